@@ -1,0 +1,32 @@
+export type Point = { x: number; y: number }
+export type Size = { width: number; height: number }
+
+/** A rectangle from its top left corner. Unless a name says pixels, in fractions 0–1 of a parent. */
+export type Rect = { x: number; y: number; w: number; h: number }
+
+export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 }
+
+export function clamp(value: number, lowest: number, highest: number): number {
+  "worklet"
+  return Math.min(Math.max(value, lowest), highest)
+}
+
+/** Takes `inner`, in fractions of `outer`, into the units that `outer` is in. */
+export function placeInside(outer: Rect, inner: Rect): Rect {
+  "worklet"
+  return {
+    x: outer.x + inner.x * outer.w,
+    y: outer.y + inner.y * outer.h,
+    w: inner.w * outer.w,
+    h: inner.h * outer.h,
+  }
+}
+
+/** The whole pixels that `rect` covers: inside the picture, and at least one. */
+export function toPixelRect(rect: Rect, { width, height }: Size): Rect {
+  const x = clamp(Math.round(rect.x * width), 0, width - 1)
+  const y = clamp(Math.round(rect.y * height), 0, height - 1)
+  const right = clamp(Math.round((rect.x + rect.w) * width), x + 1, width)
+  const bottom = clamp(Math.round((rect.y + rect.h) * height), y + 1, height)
+  return { x, y, w: right - x, h: bottom - y }
+}

@@ -1,0 +1,12 @@
+import { Asset } from "expo-asset"
+import type { ModelFile } from "./model-runtime"
+
+const BUNDLED: Record<ModelFile, number> = {
+  "detector.onnx": require("@/generated/models/detector.onnx"),
+  "recogniser.onnx": require("@/generated/models/recogniser.onnx"),
+  "characters.bin": require("@/generated/models/characters.bin"),
+}
+
+export function modelAsset(file: ModelFile): Asset {
+  return Asset.fromModule(BUNDLED[file])
+}

@@ -1,0 +1,10 @@
+import type { InferenceSession } from "onnxruntime-common"
+
+/** The files that set-up writes to `generated/models`. */
+export type ModelFile = "detector.onnx" | "recogniser.onnx" | "characters.bin"
+
+/** All that the pipeline needs from a platform. */
+export type ModelRuntime = {
+  openSession(file: ModelFile): Promise<InferenceSession>
+  readBytes(file: ModelFile): Promise<Uint8Array>
+}

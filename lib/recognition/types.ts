@@ -1,0 +1,39 @@
+import type { Rect } from "@/lib/geometry/rect"
+import type { Pixels } from "@/lib/pictures/pixels"
+
+export const DIRECTIONS = ["auto", "horizontal", "vertical"] as const
+export type Direction = (typeof DIRECTIONS)[number]
+
+export type OcrCharacter = {
+  /** One code point. */
+  text: string
+  /** Where it stands in `OcrResult.text`, as a UTF-16 index. */
+  offset: number
+  /** In fractions of the recognised crop. */
+  box: Rect
+  /** 0–1. */
+  confidence: number
+  /** What else the model thought it might be, likeliest first. */
+  runnersUp: string[]
+}
+
+/** One line or column of print. Its box is in fractions of the recognised crop. */
+export type OcrBlock = { text: string; box: Rect; vertical: boolean; characters: OcrCharacter[] }
+
+/** Blocks are in reading order. `text` joins them, with a line break between separate groups. */
+export type RecognisedText = { text: string; blocks: OcrBlock[] }
+
+export type OcrResult = RecognisedText & { captureId: string; recognisedAt: number }
+
+export type RecogniseOptions = {
+  /** Checked between lines; once it is aborted, the recognition rejects. */
+  signal?: AbortSignal
+  /** The share of the work done so far, 0–1. */
+  onProgress?: (fraction: number) => void
+}
+
+export type Pipeline = (
+  pixels: Pixels,
+  direction: Direction,
+  options?: RecogniseOptions,
+) => Promise<RecognisedText>
