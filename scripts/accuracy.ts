@@ -1,0 +1,37 @@
+import { existsSync } from "node:fs"
+import path from "node:path"
+import { command } from "./command"
+import { chosenSuites } from "./measure/arguments"
+import type { AccuracySuite, GuardedFigure } from "./measure/suite"
+
+/** Each is named after its folder of cases. */
+const SUITES: Record<string, AccuracySuite> = {}
+
+function holds(figure: GuardedFigure): boolean {
+  return "atLeast" in figure ? figure.value >= figure.atLeast : figure.value <= figure.atMost
+}
+
+function describe(figure: GuardedFigure): string {
+  const bound = "atLeast" in figure ? `at least ${figure.atLeast}` : `at most ${figure.atMost}`
+  const value = figure.value.toFixed(2).padStart(7)
+  return `${holds(figure) ? "ok  " : "FELL"} ${figure.name.padEnd(44)} ${value}  (${bound})`
+}
+
+command(async () => {
+  const { cases, chosen } = chosenSuites(SUITES)
+  const missing = chosen.find(({ name }) => !existsSync(path.join(cases, name)))
+  if (missing) {
+    throw new Error(
+      `There are no cases in ${path.join(cases, missing.name)}. Name their folder: npm run accuracy -- FOLDER`,
+    )
+  }
+
+  let fallen = 0
+  for (const { suite } of chosen) {
+    for (const figure of await suite(cases)) {
+      console.log(describe(figure))
+      if (!holds(figure)) fallen++
+    }
+  }
+  if (fallen > 0) throw new Error(`${fallen} of the figures fell back.`)
+})
