@@ -1,0 +1,39 @@
+import "@/global.css"
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet"
+import { useFonts } from "expo-font"
+import { Stack } from "expo-router"
+import * as SplashScreen from "expo-splash-screen"
+import { StatusBar } from "expo-status-bar"
+import { useEffect } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { ToastHost } from "@/components/ui/toast"
+import { usePalette } from "@/hooks/usePalette"
+import { JAPANESE_FONTS } from "@/lib/theme/fonts"
+
+export { CrashNotice as ErrorBoundary } from "@/components/ui/crash-notice"
+
+export const unstable_settings = { anchor: "index" }
+
+SplashScreen.preventAutoHideAsync()
+
+export default function RootLayout() {
+  const backgroundColor = usePalette().page
+  const [fontsLoaded, fontError] = useFonts(JAPANESE_FONTS)
+  // Without its fonts the app still works, in the system's.
+  const ready = fontsLoaded || fontError !== null
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide()
+  }, [ready])
+
+  if (!ready) return null
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+      <StatusBar style="auto" />
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </GestureHandlerRootView>
+  )
+}

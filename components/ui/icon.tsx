@@ -1,0 +1,12 @@
+import type { LucideIcon } from "lucide-react-native"
+import { usePalette } from "@/hooks/usePalette"
+import type { ColourName } from "@/lib/theme/palette"
+
+/** Import icons singly (`lucide-react-native/icons/camera`): the barrel adds 2.6 MB. */
+export type Glyph = LucideIcon
+
+type Props = { glyph: Glyph; size?: number; colour?: ColourName }
+
+export function Icon({ glyph: Drawing, size = 22, colour = "ink" }: Props) {
+  return <Drawing size={size} color={usePalette()[colour]} aria-hidden />
+}

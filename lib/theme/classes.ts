@@ -1,0 +1,7 @@
+import { type ClassValue, clsx } from "clsx"
+import { twMerge } from "tailwind-merge"
+
+/** Joins Tailwind classes; of two that set the same thing, the later wins. */
+export function classes(...parts: ClassValue[]): string {
+  return twMerge(clsx(parts))
+}

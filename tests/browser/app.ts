@@ -1,0 +1,40 @@
+import { readFileSync } from "node:fs"
+import path from "node:path"
+import { test as base, expect } from "@playwright/test"
+import { launchPhoneBrowser } from "@/scripts/browser/phone-browser"
+import { serveSite } from "@/scripts/browser/site"
+import { FIXTURES } from "@/scripts/paths"
+
+export { expect }
+
+export const acceptancePath = (id) => path.join(FIXTURES, "acceptance", "images", `${id}.jpg`)
+export const acceptanceFrame = (id) => readFileSync(acceptancePath(id))
+
+/**
+ * `openApp(options)` gives the page of a fresh install of `dist/`. Every test also fails on an
+ * uncaught error, and on any request that goes elsewhere than the site.
+ */
+export const test = base.extend({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+  openApp: async ({}, use) => {
+    const site = await serveSite()
+    const browsers = []
+    const faults = []
+
+    await use(async (options) => {
+      const browser = await launchPhoneBrowser(options)
+      browsers.push(browser)
+      browser.page.on("pageerror", (error) => faults.push(`uncaught: ${error.message}`))
+      browser.page.context().on("request", (request) => {
+        const url = request.url()
+        if (/^https?:/.test(url) && !url.startsWith(site.address)) faults.push(`request: ${url}`)
+      })
+      await browser.page.goto(site.address)
+      return browser.page
+    })
+
+    await Promise.all(browsers.map((browser) => browser.close()))
+    site.close()
+    expect(faults).toEqual([])
+  },
+})
