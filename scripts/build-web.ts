@@ -1,0 +1,4 @@
+import { exportSite } from "./browser/export-site"
+import { command } from "./command"
+
+command(() => exportSite("dist"))

@@ -1,0 +1,29 @@
+import { exportSite } from "./browser/export-site"
+import { installChromium } from "./browser/install-chromium"
+import { command, report } from "./command"
+import { runProgram } from "./run-program"
+import { findModelSources, HubOutOfReach } from "./setup/model-sources"
+
+/** The tests alone may take the third party's copy of the models without being asked to. */
+async function chooseModels(): Promise<void> {
+  try {
+    await findModelSources()
+  } catch (error) {
+    if (!(error instanceof HubOutOfReach)) throw error
+    report("The official models are out of reach, so the tests take the test copy.")
+    process.env.OCR_MODELS = "test"
+  }
+}
+
+command(async () => {
+  Object.assign(process.env, { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" })
+  installChromium()
+  await chooseModels()
+  runProgram("npm run -s setup")
+
+  runProgram("npm run -s lint")
+  runProgram("npm run -s types")
+  runProgram("npm run -s test:unit")
+  await exportSite("dist")
+  runProgram("npm run -s test:browser")
+})
