@@ -1,0 +1,67 @@
+import { readFile } from "node:fs/promises"
+import sharp, { type Sharp } from "sharp"
+import { type Rect, toPixelRect } from "@/lib/geometry/rect"
+import { type Pixels, sizeForRecognition } from "@/lib/pictures/pixels"
+import { PictureRefused, refuseIfTooLarge } from "@/lib/pictures/refusal"
+
+// Each picture is opened once, so cached work would only hold memory.
+sharp.cache(false)
+
+/** The whole picture, upright and opaque, whatever its format and colour space. */
+export async function decodePicture(file: string): Promise<Pixels> {
+  const bytes = await readFile(file).catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.code === "ENOENT" ? "does not exist" : "cannot be read as a file"
+    throw new PictureRefused(`${file} ${reason}.`, { cause })
+  })
+  let reason = "The file is damaged, or is not a picture."
+  try {
+    const image = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: "error" })
+    const header = await image.metadata()
+    refuseIfTooLarge(header)
+    if (header.compression === "hevc") reason = "HEIC cannot be decoded here: save it as JPEG."
+    if (header.hasAlpha) image.flatten({ background: await backdropOf(image) })
+    return await toPixels(image)
+  } catch (cause) {
+    throw cause instanceof PictureRefused ? cause : new PictureRefused(reason, { cause })
+  }
+}
+
+/** Crops before scaling down, so that a small box on a large photo keeps all its detail. */
+export async function cropPicture(picture: Pixels, rect: Rect): Promise<Pixels> {
+  const crop = cutOut(picture, toPixelRect(rect, picture))
+  const { width, height } = sizeForRecognition(crop)
+  if (width === crop.width && height === crop.height) return crop
+  const raw = { width: crop.width, height: crop.height, channels: 4 } as const
+  return toPixels(
+    sharp(crop.data, { raw, limitInputPixels: false }).resize(width, height, { fit: "fill" }),
+  )
+}
+
+function cutOut(picture: Pixels, { x, y, w, h }: Rect): Pixels {
+  if (w === picture.width && h === picture.height) return picture
+  const data = new Uint8Array(w * h * 4)
+  for (let row = 0; row < h; row++) {
+    const from = ((y + row) * picture.width + x) * 4
+    data.set(picture.data.subarray(from, from + w * 4), row * w * 4)
+  }
+  return { width: w, height: h, data }
+}
+
+/** Black behind light ink, white behind dark. */
+async function backdropOf(image: Sharp): Promise<string> {
+  const { data } = await toPixels(image.clone().resize(256, 256, { fit: "inside" }))
+  let lightness = 0
+  for (let at = 0; at < data.length; at += 4) {
+    lightness += ((data[at] + data[at + 1] + data[at + 2]) / 3 - 128) * data[at + 3]
+  }
+  return lightness > 0 ? "black" : "white"
+}
+
+async function toPixels(image: Sharp): Promise<Pixels> {
+  const { data, info } = await image
+    .toColourspace("srgb")
+    .ensureAlpha()
+    .raw({ depth: "uchar" })
+    .toBuffer({ resolveWithObject: true })
+  return { width: info.width, height: info.height, data }
+}
