@@ -1,0 +1,37 @@
+import { View } from "react-native"
+import type { Mode } from "@/lib/lookup/types"
+import type { Direction } from "@/lib/recognition/types"
+import { useReadingChoices } from "@/stores/reading-choices"
+import { type Pill, PillGroup } from "./pill-group"
+
+const MODE_PILLS: Pill<Mode>[] = [
+  { value: "word", label: "Word", accent: "bg-word" },
+  { value: "kanji", label: "Kanji", accent: "bg-kanji" },
+]
+
+const DIRECTION_PILLS: Pill<Direction>[] = [
+  { value: "auto", label: "Auto" },
+  { value: "horizontal", label: "Horizontal" },
+  { value: "vertical", label: "Vertical" },
+]
+
+/** Word or Kanji, and the text's direction, in one row that wraps under large text. */
+export function ReadingControls() {
+  const { mode, direction } = useReadingChoices()
+  return (
+    <View className="flex-row flex-wrap gap-x-2 px-3">
+      <PillGroup
+        label="Look up"
+        pills={MODE_PILLS}
+        chosen={mode}
+        onChoose={(mode) => useReadingChoices.setState({ mode })}
+      />
+      <PillGroup
+        label="Text direction"
+        pills={DIRECTION_PILLS}
+        chosen={direction}
+        onChoose={(direction) => useReadingChoices.setState({ direction })}
+      />
+    </View>
+  )
+}
