@@ -1,0 +1,10 @@
+import { useEffect } from "react"
+import { OpeningPicture } from "@/components/editor/opening-picture"
+import { importFromShare } from "@/stores/capture"
+
+export default function ShareScreen() {
+  useEffect(() => {
+    importFromShare()
+  }, [])
+  return <OpeningPicture />
+}

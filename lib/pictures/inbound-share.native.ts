@@ -1,0 +1,26 @@
+import { File, Paths } from "expo-file-system"
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from "expo-sharing"
+import { newId } from "@/lib/ids"
+import { PictureRefused } from "./refusal"
+
+/** The address of a copy of the picture that another app shared, or null if none is waiting. */
+export async function takeSharedPicture(): Promise<string | null> {
+  const waiting = getSharedPayloads()
+  if (waiting.length === 0) return null
+  try {
+    // Resolving a shared link would fetch it, and the app stays offline.
+    if (waiting.some(({ shareType }) => shareType !== "image")) throw new PictureRefused()
+    const [{ contentUri }] = await getResolvedSharedPayloadsAsync()
+    if (!contentUri) throw new PictureRefused()
+    // Clearing the share deletes its file.
+    const copy = new File(Paths.cache, `shared-${newId()}`)
+    await new File(contentUri).copy(copy)
+    return copy.uri
+  } finally {
+    clearSharedPayloads()
+  }
+}

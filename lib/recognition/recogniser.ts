@@ -1,0 +1,70 @@
+import { rememberSuccess } from "@/lib/async/remember-success"
+import type { Rect } from "@/lib/geometry/rect"
+import { newId } from "@/lib/ids"
+import { openPicture } from "@/lib/pictures/open-picture"
+import type { Pixels } from "@/lib/pictures/pixels"
+import { createPipeline } from "./pipeline"
+import { platformRuntime } from "./runtime/platform"
+import type { Direction, OcrResult, RecogniseOptions } from "./types"
+
+/** The models did not load, as opposed to one picture failing. Its message is fit to show. */
+export class ModelsUnavailable extends Error {
+  constructor(cause: unknown) {
+    super("The text reader could not be loaded.", { cause })
+  }
+}
+
+type Options = RecogniseOptions & { captureId?: string }
+
+const getPipeline = rememberSuccess(() =>
+  createPipeline(platformRuntime).catch((cause: unknown) => {
+    throw new ModelsUnavailable(cause)
+  }),
+)
+
+/** Loads the models ahead of the first recognition. After a failure, calling again retries. */
+export async function loadModels(): Promise<void> {
+  await getPipeline()
+}
+
+let lastInLine: Promise<unknown> = Promise.resolve()
+
+/** A model runs one input at a time, and a live frame may still be in it when the editor opens. */
+function inTurn(
+  getPixels: () => Promise<Pixels>,
+  direction: Direction,
+  { captureId = newId(), ...options }: Options = {},
+): Promise<OcrResult> {
+  const turn = lastInLine.then(async () => {
+    const pipeline = await getPipeline()
+    if (options.signal?.aborted) throw new Error("The recognition was cancelled.")
+    const recognised = await pipeline(await getPixels(), direction, options)
+    return { ...recognised, captureId, recognisedAt: Date.now() }
+  })
+  // The failure is the caller's; the line only needs to know that the turn is over.
+  lastInLine = turn.catch(() => {})
+  return turn
+}
+
+export function recognisePixels(
+  pixels: Pixels,
+  direction: Direction,
+  options?: Options,
+): Promise<OcrResult> {
+  return inTurn(async () => pixels, direction, options)
+}
+
+/** Reads the part of a picture that `rect` covers, in fractions of the upright picture. */
+export async function recognise(
+  imageUri: string,
+  rect: Rect,
+  direction: Direction,
+  options?: Options,
+): Promise<OcrResult> {
+  const picture = await openPicture(imageUri)
+  try {
+    return await inTurn(() => picture.crop(rect), direction, options)
+  } finally {
+    picture.release()
+  }
+}
