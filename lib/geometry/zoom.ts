@@ -1,0 +1,8 @@
+import { clamp } from "./rect"
+
+export const MOST_ZOOM = 8
+
+export function clampZoom(zoom: number): number {
+  "worklet"
+  return clamp(zoom, 1, MOST_ZOOM)
+}
