@@ -5,7 +5,7 @@ import { Text } from "./text"
 
 const SHOWN_MS = 2500
 /** Long enough to read the message and reach for its action. */
-const SHOWN_WITH_ACTION_MS = 8000
+export const SHOWN_WITH_ACTION_MS = 8000
 /** Clears the main buttons along a screen's bottom edge. */
 const BOTTOM_GAP = 96
 

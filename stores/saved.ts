@@ -1,0 +1,100 @@
+import { create } from "zustand"
+import { SHOWN_WITH_ACTION_MS, showToast } from "@/components/ui/toast"
+import { getDatabase } from "@/db/connection"
+import type { Database } from "@/db/database"
+import { isFullDisk } from "@/db/failure"
+import {
+  type Annotations,
+  annotateItem,
+  putItem,
+  removeAllItems,
+  removeItem,
+} from "@/db/saved-queries"
+import type { SavedItem } from "@/db/user-schema"
+import { tapFeedback } from "@/lib/haptics"
+import { newId } from "@/lib/ids"
+import { type Subject, sourceAround, summaryOf } from "@/lib/saved/draft"
+import { LIMITS } from "@/lib/saved/limits"
+
+type SavedState = {
+  /** Goes up after every change, so that whatever shows saved items reads them again. */
+  revision: number
+  /** The item in Edit saved. */
+  editing: SavedItem | null
+}
+
+export const useSaved = create<SavedState>(() => ({ revision: 0, editing: null }))
+
+/** What the Undo on screen brings back: every item deleted while it stayed there. */
+let undoable = { items: [] as SavedItem[], until: 0 }
+
+export function describeFailure(verb: string, error: unknown): string {
+  return `Could not ${verb} — ${isFullDisk(error) ? "free some storage and " : ""}try again.`
+}
+
+async function change<T>(write: (database: Database) => Promise<T>): Promise<T> {
+  try {
+    const result = await write(await getDatabase())
+    tapFeedback()
+    return result
+  } finally {
+    useSaved.setState(({ revision }) => ({ revision: revision + 1 }))
+  }
+}
+
+/** Says in a toast how it went, and never rejects. */
+export async function saveEntry(subject: Subject, text: string): Promise<void> {
+  try {
+    const now = Date.now()
+    const sourceText = sourceAround(subject, text)
+    const item = { ...summaryOf(subject), id: newId(), sourceText, note: "", tag: "" }
+    await change((database) => putItem(database, { ...item, createdAt: now, updatedAt: now }))
+    const warning = `Saved. The source text was trimmed to ${LIMITS.sourceText} characters.`
+    showToast(sourceText === text ? "Saved" : warning)
+  } catch (error) {
+    showToast(describeFailure("save", error))
+  }
+}
+
+/** Rejects on failure, so that the form can keep what was typed. */
+export function annotateSaved(id: string, annotations: Annotations): Promise<void> {
+  return change((database) => annotateItem(database, id, annotations))
+}
+
+/** Offers Undo, and tells whether the item is gone. */
+export async function deleteSaved(id: string): Promise<boolean> {
+  try {
+    const removed = await change((database) => removeItem(database, id))
+    if (removed.length > 0) offerUndo(removed)
+    return true
+  } catch (error) {
+    showToast(describeFailure("delete", error))
+    return false
+  }
+}
+
+function offerUndo(removed: SavedItem[]): void {
+  const items = Date.now() < undoable.until ? [...undoable.items, ...removed] : removed
+  undoable = { items, until: Date.now() + SHOWN_WITH_ACTION_MS }
+  const message = `Deleted ${items.length === 1 ? items[0].key : `${items.length} items`}`
+  showToast(message, { label: "Undo", onPress: () => restore(items) })
+}
+
+async function restore(items: SavedItem[]): Promise<void> {
+  undoable = { items: [], until: 0 }
+  try {
+    await change((database) => Promise.all(items.map((item) => putItem(database, item))))
+  } catch (error) {
+    showToast(describeFailure("undo", error), { label: "Retry", onPress: () => restore(items) })
+  }
+}
+
+export async function clearSaved(): Promise<void> {
+  try {
+    await change(removeAllItems)
+    undoable = { items: [], until: 0 }
+    showToast("All saved items cleared")
+  } catch (error) {
+    showToast(describeFailure("clear the list", error))
+  }
+}
