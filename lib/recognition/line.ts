@@ -1,6 +1,10 @@
-import type { Point, Rect } from "@/lib/geometry/rect"
+import { clamp, type Point, type Rect } from "@/lib/geometry/rect"
 
-/** One row or column of print, in pixels of the crop. */
+/**
+ * One row or column of print, in pixels of the crop. Seen from the line, rows and columns are
+ * alike: `along` runs with the reading, and `across` towards the next line, which is down from a
+ * row and left from a column.
+ */
 export type Line = {
   centre: Point
   length: number
@@ -9,44 +13,44 @@ export type Line = {
   /** The tilt in radians from the true horizontal or vertical, clockwise as the picture is seen. */
   angle: number
   vertical: boolean
+  /** On a curved page, how far across the line strays at even steps from its start to its end. */
+  curve?: number[]
 }
 
-/**
- * Axes in which rows and columns look alike: `along` runs with the reading, and `across` towards
- * the next line, which is down from a row and left from a column.
- */
-export type Frame = Pick<Line, "centre" | "angle" | "vertical">
-
-/** An extent in a frame: `start` to `end` along it, `top` to `bottom` across it. */
+/** An extent as seen from a line: `start` to `end` along it, `top` to `bottom` across it. */
 export type Span = { start: number; end: number; top: number; bottom: number }
 
-export function headingOf({ angle, vertical }: Frame): Point {
+export function headingOf({ angle, vertical }: Line): Point {
   const turn = vertical ? angle + Math.PI / 2 : angle
   return { x: Math.cos(turn), y: Math.sin(turn) }
 }
 
-export function pointIn(frame: Frame, along: number, across: number): Point {
-  const { x, y } = headingOf(frame)
-  return { x: frame.centre.x + along * x - across * y, y: frame.centre.y + along * y + across * x }
+function strayAt({ curve, length }: Line, along: number): number {
+  if (!curve) return 0
+  const place = clamp(along / length + 0.5, 0, 1) * (curve.length - 1)
+  const before = Math.min(Math.floor(place), curve.length - 2)
+  return curve[before] + (curve[before + 1] - curve[before]) * (place - before)
 }
 
-export function cornersOf(line: Line): Point[] {
-  const [along, across] = [line.length / 2, line.thickness / 2]
-  return [
-    pointIn(line, -along, -across),
-    pointIn(line, along, -across),
-    pointIn(line, along, across),
-    pointIn(line, -along, across),
-  ]
+/** The point at these distances from the line's middle, following its curve. */
+export function pointIn(line: Line, along: number, across: number): Point {
+  const { x, y } = headingOf(line)
+  const aside = across + strayAt(line, along)
+  return { x: line.centre.x + along * x - aside * y, y: line.centre.y + along * y + aside * x }
 }
 
-/** Where `line` lies in `frame`, as if it had the frame's tilt. */
-export function spanIn(frame: Frame, line: Line): Span {
-  const heading = headingOf(frame)
-  const [x, y] = [line.centre.x - frame.centre.x, line.centre.y - frame.centre.y]
+/** The inverse of `pointIn`. */
+export function placeIn(line: Line, point: Point): { along: number; across: number } {
+  const heading = headingOf(line)
+  const [x, y] = [point.x - line.centre.x, point.y - line.centre.y]
   const along = x * heading.x + y * heading.y
-  const across = y * heading.x - x * heading.y
-  const { length, thickness } = facing(line, frame.vertical)
+  return { along, across: y * heading.x - x * heading.y - strayAt(line, along) }
+}
+
+/** Where `other` lies as seen from `line`, as if both had the same tilt. */
+export function spanIn(line: Line, other: Line): Span {
+  const { along, across } = placeIn(line, pointIn(other, 0, 0))
+  const { length, thickness } = facing(other, line.vertical)
   return {
     start: along - length / 2,
     end: along + length / 2,
@@ -55,14 +59,17 @@ export function spanIn(frame: Frame, line: Line): Span {
   }
 }
 
-/** The line that fills `span`. */
-export function lineAt(frame: Frame, { start, end, top, bottom }: Span): Line {
+/** The line moved and resized to fill `span`. */
+export function refitted(line: Line, edges: Partial<Span>): Line {
+  const { start, end, top, bottom } = { ...spanIn(line, line), ...edges }
+  const { curve, ...straight } = line
+  const length = end - start
   return {
-    centre: pointIn(frame, (start + end) / 2, (top + bottom) / 2),
-    length: end - start,
+    ...straight,
+    centre: pointIn(straight, (start + end) / 2, (top + bottom) / 2),
+    length,
     thickness: bottom - top,
-    angle: frame.angle,
-    vertical: frame.vertical,
+    curve: curve?.map((_, step) => strayAt(line, start + (length * step) / (curve.length - 1))),
   }
 }
 
@@ -75,8 +82,10 @@ export function facing(line: Line, vertical: boolean): Line {
 
 /** The smallest upright rectangle around the line. */
 export function boundsOf(line: Line): Rect {
-  const corners = cornersOf(line)
-  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)]
+  const outline = [-0.5, 0, 0.5].flatMap((along) =>
+    [-0.5, 0.5].map((across) => pointIn(line, along * line.length, across * line.thickness)),
+  )
+  const [xs, ys] = [outline.map(({ x }) => x), outline.map(({ y }) => y)]
   const [x, y] = [Math.min(...xs), Math.min(...ys)]
   return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y }
 }

@@ -3,6 +3,7 @@ import { assemble, type ReadLine } from "./layout/assemble"
 import { facing, spanIn } from "./line"
 import { createLineReader } from "./reading/line-reader"
 import type { ModelRuntime } from "./runtime/model-runtime"
+import { refuseIfTooManyLines } from "./too-much-text"
 import type { Pipeline } from "./types"
 
 const JAPANESE = /[\u3041-\u30fa\u4e00-\u9fff]/
@@ -13,6 +14,7 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
 
   return async (pixels, direction, { signal, onProgress } = {}) => {
     const found = await detect(pixels)
+    refuseIfTooManyLines(found.length)
     const thickest = Math.max(...found.map((line) => line.thickness))
     const lines = found
       .filter((line) => line.thickness > 0.65 * thickest)

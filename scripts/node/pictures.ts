@@ -3,6 +3,7 @@ import sharp, { type Sharp } from "sharp"
 import { type Rect, toPixelRect } from "@/lib/geometry/rect"
 import { type Pixels, sizeForRecognition } from "@/lib/pictures/pixels"
 import { PictureRefused, refuseIfTooLarge } from "@/lib/pictures/refusal"
+import { flattenTransparency } from "@/lib/pictures/transparency"
 
 // Each picture is opened once, so cached work would only hold memory.
 sharp.cache(false)
@@ -19,8 +20,8 @@ export async function decodePicture(file: string): Promise<Pixels> {
     const header = await image.metadata()
     refuseIfTooLarge(header)
     if (header.compression === "hevc") reason = "HEIC cannot be decoded here: save it as JPEG."
-    if (header.hasAlpha) image.flatten({ background: await backdropOf(image) })
-    return await toPixels(image)
+    const pixels = await toPixels(image)
+    return header.hasAlpha ? flattenTransparency(pixels) : pixels
   } catch (cause) {
     throw cause instanceof PictureRefused ? cause : new PictureRefused(reason, { cause })
   }
@@ -45,16 +46,6 @@ function cutOut(picture: Pixels, { x, y, w, h }: Rect): Pixels {
     data.set(picture.data.subarray(from, from + w * 4), row * w * 4)
   }
   return { width: w, height: h, data }
-}
-
-/** Black behind light ink, white behind dark. */
-async function backdropOf(image: Sharp): Promise<string> {
-  const { data } = await toPixels(image.clone().resize(256, 256, { fit: "inside" }))
-  let lightness = 0
-  for (let at = 0; at < data.length; at += 4) {
-    lightness += ((data[at] + data[at + 1] + data[at + 2]) / 3 - 128) * data[at + 3]
-  }
-  return lightness > 0 ? "black" : "white"
 }
 
 async function toPixels(image: Sharp): Promise<Pixels> {
