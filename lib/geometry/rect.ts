@@ -30,3 +30,24 @@ export function toPixelRect(rect: Rect, { width, height }: Size): Rect {
   const bottom = clamp(Math.round((rect.y + rect.h) * height), y + 1, height)
   return { x, y, w: right - x, h: bottom - y }
 }
+
+/** The opposite of `placeInside`: gives `inner` in fractions of `outer`. */
+export function fractionOf(outer: Rect, inner: Rect): Rect {
+  "worklet"
+  return {
+    x: (inner.x - outer.x) / outer.w,
+    y: (inner.y - outer.y) / outer.h,
+    w: inner.w / outer.w,
+    h: inner.h / outer.h,
+  }
+}
+
+/** What two rectangles share, or null if they lie apart. */
+export function overlapOf(one: Rect, other: Rect): Rect | null {
+  "worklet"
+  const x = Math.max(one.x, other.x)
+  const y = Math.max(one.y, other.y)
+  const w = Math.min(one.x + one.w, other.x + other.w) - x
+  const h = Math.min(one.y + one.h, other.y + other.h) - y
+  return w > 0 && h > 0 ? { x, y, w, h } : null
+}

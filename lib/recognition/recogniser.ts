@@ -1,3 +1,4 @@
+import { oneAtATime } from "@/lib/async/one-at-a-time"
 import { rememberSuccess } from "@/lib/async/remember-success"
 import type { Rect } from "@/lib/geometry/rect"
 import { newId } from "@/lib/ids"
@@ -27,23 +28,20 @@ export async function loadModels(): Promise<void> {
   await getPipeline()
 }
 
-let lastInLine: Promise<unknown> = Promise.resolve()
-
 /** A model runs one input at a time, and a live frame may still be in it when the editor opens. */
-function inTurn(
+const inTurn = oneAtATime()
+
+function read(
   getPixels: () => Promise<Pixels>,
   direction: Direction,
   { captureId = newId(), ...options }: Options = {},
 ): Promise<OcrResult> {
-  const turn = lastInLine.then(async () => {
+  return inTurn(async () => {
     const pipeline = await getPipeline()
     if (options.signal?.aborted) throw new Error("The recognition was cancelled.")
     const recognised = await pipeline(await getPixels(), direction, options)
     return { ...recognised, captureId, recognisedAt: Date.now() }
   })
-  // The failure is the caller's; the line only needs to know that the turn is over.
-  lastInLine = turn.catch(() => {})
-  return turn
 }
 
 export function recognisePixels(
@@ -51,7 +49,7 @@ export function recognisePixels(
   direction: Direction,
   options?: Options,
 ): Promise<OcrResult> {
-  return inTurn(async () => pixels, direction, options)
+  return read(async () => pixels, direction, options)
 }
 
 /** Reads the part of a picture that `rect` covers, in fractions of the upright picture. */
@@ -63,7 +61,7 @@ export async function recognise(
 ): Promise<OcrResult> {
   const picture = await openPicture(imageUri)
   try {
-    return await inTurn(() => picture.crop(rect), direction, options)
+    return await read(() => picture.crop(rect), direction, options)
   } finally {
     picture.release()
   }
