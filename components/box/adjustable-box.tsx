@@ -9,7 +9,7 @@ import {
 import { type DerivedValue, useDerivedValue, useSharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import { type BoxLimits, dragBox, fitBox, type Grip, gripAt } from "@/lib/geometry/box"
-import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
+import { overlapOf, type Point, placeInside, type Rect } from "@/lib/geometry/rect"
 import { BoxDrawing } from "./box-drawing"
 import { BoxTarget } from "./box-target"
 
@@ -21,9 +21,9 @@ type Props = {
   label: string
   /** Where the picture stands in this view, in points. It may move and grow. */
   frame: DerivedValue<Rect>
-  /** In fractions of the frame, as are the limits. */
+  /** In fractions of the frame, as are the limits. Only its part within the bounds is current. */
   box: Rect
-  limits: BoxLimits
+  limits: DerivedValue<BoxLimits>
   /** Called when the finger lifts. Until then the box moves on the UI thread alone. */
   onChange: (box: Rect) => void
   onDragging?: (dragging: boolean) => void
@@ -40,10 +40,14 @@ type Props = {
 /** Fills its parent with a box that one finger moves, or resizes by a corner or an edge. */
 export function AdjustableBox(props: Props) {
   const { frame, box, limits, onChange, onDragging, chooseGrip, onDragElsewhere } = props
-  const shown = useSharedValue(box)
-  const onScreen = useDerivedValue(() => placeInside(frame.get(), shown.get()))
+  const current = useSharedValue(box)
+  const inView = useDerivedValue(() => {
+    const { bounds } = limits.get()
+    return overlapOf(current.get(), bounds) ?? bounds
+  })
+  const onScreen = useDerivedValue(() => placeInside(frame.get(), inView.get()))
   const held = useSharedValue<{ grip: Grip | null; from: Rect; touch: Point } | null>(null)
-  useEffect(() => shown.set(box), [shown, box])
+  useEffect(() => current.set(box), [current, box])
 
   const drag = Gesture.Pan()
     .withTestId("box-drag")
@@ -52,7 +56,7 @@ export function AdjustableBox(props: Props) {
     .onBegin(({ x, y }) => {
       const touched = gripAt({ x, y }, onScreen.get())
       const grip = chooseGrip ? chooseGrip(touched) : touched
-      held.set({ grip, from: shown.get(), touch: { x, y } })
+      held.set({ grip, from: inView.get(), touch: { x, y } })
     })
     .onStart(() => {
       if (held.get()?.grip && onDragging) scheduleOnRN(onDragging, true)
@@ -62,19 +66,21 @@ export function AdjustableBox(props: Props) {
       if (!hold?.grip) return onDragElsewhere?.({ x: changeX, y: changeY })
       const { w, h } = frame.get()
       const shift = { x: (x - hold.touch.x) / w, y: (y - hold.touch.y) / h }
-      shown.set(dragBox(hold.from, hold.grip, shift, limits))
+      current.set(dragBox(hold.from, hold.grip, shift, limits.get()))
     })
     .onEnd((_, finished) => {
       const hold = held.get()
       if (!hold?.grip) return
       // A second finger cancels the drag: it was the start of a pinch.
-      if (finished) scheduleOnRN(onChange, shown.get())
-      else shown.set(hold.from)
+      if (finished) scheduleOnRN(onChange, current.get())
+      else current.set(box)
       if (onDragging) scheduleOnRN(onDragging, false)
     })
 
-  const nudge = ({ x = 0, y = 0, w = 0, h = 0 }) =>
-    onChange(fitBox({ x: box.x + x, y: box.y + y, w: box.w + w, h: box.h + h }, limits))
+  const nudge = ({ x = 0, y = 0, w = 0, h = 0 }) => {
+    const from = inView.get()
+    onChange(fitBox({ x: from.x + x, y: from.y + y, w: from.w + w, h: from.h + h }, limits.get()))
+  }
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(drag, props.alongside)}>

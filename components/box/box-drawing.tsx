@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native"
 import Animated, { type DerivedValue, useAnimatedProps } from "react-native-reanimated"
 import Svg, { Path } from "react-native-svg"
 import type { Rect } from "@/lib/geometry/rect"
+import { roundedPath } from "@/lib/geometry/svg-path"
 
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 
@@ -9,16 +10,6 @@ const RADIUS = 6
 const HANDLE_LENGTH = 16
 /** Larger than any screen. */
 const EVERYWHERE = "M0 0H9999V9999H0Z"
-
-function outlineOf({ x, y, w, h }: Rect): string {
-  "worklet"
-  const bend = `a${RADIUS} ${RADIUS} 0 0 1`
-  return (
-    `M${x + RADIUS} ${y}H${x + w - RADIUS}${bend} ${RADIUS} ${RADIUS}` +
-    `V${y + h - RADIUS}${bend} ${-RADIUS} ${RADIUS}H${x + RADIUS}${bend} ${-RADIUS} ${-RADIUS}` +
-    `V${y + RADIUS}${bend} ${RADIUS} ${-RADIUS}Z`
-  )
-}
 
 /** A bracket on each corner, and a bar on each edge that has room for one. */
 function handlesOf({ x, y, w, h }: Rect): string {
@@ -48,8 +39,8 @@ type Props = {
 
 /** The box's outline and handles, with everything outside it dimmed. */
 export function BoxDrawing({ box }: Props) {
-  const shade = useAnimatedProps(() => ({ d: EVERYWHERE + outlineOf(box.get()) }))
-  const outline = useAnimatedProps(() => ({ d: outlineOf(box.get()) }))
+  const shade = useAnimatedProps(() => ({ d: EVERYWHERE + roundedPath(box.get(), RADIUS) }))
+  const outline = useAnimatedProps(() => ({ d: roundedPath(box.get(), RADIUS) }))
   const handles = useAnimatedProps(() => ({ d: handlesOf(box.get()) }))
   const handleEdges = useAnimatedProps(() => ({ d: handlesOf(box.get()) }))
   const line = { fill: "none", strokeLinecap: "round" } as const
