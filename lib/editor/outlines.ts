@@ -1,0 +1,62 @@
+import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
+import type { Span } from "@/lib/lookup/types"
+import type { OcrResult } from "@/lib/recognition/types"
+import { TAP_REACH } from "./tuning"
+
+/** A result, and the part of the picture that it was read from. */
+export type Reading = { crop: Rect; result: OcrResult }
+
+/** Where some of the text stands, in fractions of the picture. `offset` is where it starts. */
+export type Outline = { offset: number; box: Rect; vertical: boolean }
+
+function around(one: Rect, other: Rect): Rect {
+  const x = Math.min(one.x, other.x)
+  const y = Math.min(one.y, other.y)
+  const right = Math.max(one.x + one.w, other.x + other.w)
+  const bottom = Math.max(one.y + one.h, other.y + other.h)
+  return { x, y, w: right - x, h: bottom - y }
+}
+
+/** One outline for each span, or one on each line where a word runs on to the next. */
+export function outlinesOf({ crop, result }: Reading, spans: Span[]): Outline[] {
+  const spanAt = new Map<number, Span>()
+  for (const span of spans) {
+    for (let offset = span.start; offset < span.end; offset++) spanAt.set(offset, span)
+  }
+  return result.blocks.flatMap(({ characters, vertical }) => {
+    const boxes = new Map<Span, Rect>()
+    for (const { offset, box } of characters) {
+      const span = spanAt.get(offset)
+      if (span) boxes.set(span, around(boxes.get(span) ?? box, box))
+    }
+    return [...boxes].map(([span, box]) => ({
+      offset: span.start,
+      box: placeInside(crop, box),
+      vertical,
+    }))
+  })
+}
+
+export function characterOutlines({ crop, result }: Reading): Outline[] {
+  return result.blocks.flatMap(({ characters, vertical }) =>
+    characters.map(({ offset, box }) => ({ offset, box: placeInside(crop, box), vertical })),
+  )
+}
+
+function distanceFrom(touch: Point, { x, y, w, h }: Rect): number {
+  return Math.hypot(
+    Math.max(x - touch.x, 0, touch.x - x - w),
+    Math.max(y - touch.y, 0, touch.y - y - h),
+  )
+}
+
+/** The outline under a touch, or else the nearest within reach. `frame` is the picture on screen. */
+export function outlineAt(outlines: Outline[], frame: Rect, touch: Point): Outline | null {
+  let nearest: Outline | null = null
+  let least = TAP_REACH
+  for (const outline of outlines) {
+    const distance = distanceFrom(touch, placeInside(frame, outline.box))
+    if (distance < least) [nearest, least] = [outline, distance]
+  }
+  return nearest
+}
