@@ -6,6 +6,7 @@ export const MODELS = path.join(PROJECT, "generated", "models")
 export const DICTIONARY = path.join(PROJECT, "generated", "dictionary")
 export const DICTIONARY_FILE = path.join(DICTIONARY, "dictionary.db")
 export const TRAINED = path.join(PROJECT, "assets", "trained")
+export const LOOKUP_WEIGHTS = path.join(TRAINED, "lookup-weights.bin")
 export const FIXTURES = path.join(PROJECT, "tests", "fixtures")
 
 /** Where the scored cases, their scorers and the training sentences are looked for by default. */

@@ -1,0 +1,63 @@
+import { customType, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
+import {
+  packSenses,
+  packWritings,
+  type StoredSense,
+  unpackSenses,
+  unpackWritings,
+  type Writing,
+} from "@/lib/dictionary/stored-word"
+
+const writings = customType<{ data: Writing[]; driverData: string }>({
+  dataType: () => "text",
+  toDriver: packWritings,
+  fromDriver: unpackWritings,
+})
+
+const senses = customType<{ data: StoredSense[]; driverData: string }>({
+  dataType: () => "text",
+  toDriver: packSenses,
+  fromDriver: unpackSenses,
+})
+
+/** Drizzle's own blob needs Node's Buffer. The copy also aligns the bytes for wider views. */
+const bytes = customType<{ data: Uint8Array; driverData: Uint8Array }>({
+  dataType: () => "blob",
+  fromDriver: (value) => new Uint8Array(value),
+})
+
+/** Every JMdict entry, by its sequence number. */
+export const words = sqliteTable("words", {
+  id: integer("id").primaryKey(),
+  common: integer("common", { mode: "boolean" }).notNull(),
+  spellings: writings("spellings").notNull(),
+  readings: writings("readings").notNull(),
+  senses: senses("senses").notNull(),
+})
+
+/** The index: each spelling and reading, with all that choosing between matches needs. */
+export const forms = sqliteTable(
+  "forms",
+  {
+    key: text("key").notNull(),
+    wordId: integer("word_id").notNull(),
+    traits: integer("traits").notNull(),
+    classes: integer("classes").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.key, table.wordId, table.traits] })],
+)
+
+export const kanji = sqliteTable("kanji", {
+  literal: text("literal").primaryKey(),
+  meanings: text("meanings", { mode: "json" }).$type<string[]>().notNull(),
+  onyomi: text("onyomi", { mode: "json" }).$type<string[]>().notNull(),
+  kunyomi: text("kunyomi", { mode: "json" }).$type<string[]>().notNull(),
+  strokes: integer("strokes").notNull(),
+  grade: integer("grade"),
+})
+
+/** One row: the trained weights, as a hash table that is used without being parsed. */
+export const lookupWeights = sqliteTable("lookup_weights", {
+  id: integer("id").primaryKey(),
+  slots: bytes("slots").notNull(),
+})

@@ -1,0 +1,107 @@
+/** A word's main part of speech, as coarsely as choosing between matches needs it. */
+export const CATEGORIES = [
+  "noun",
+  "suruNoun",
+  "naAdjective",
+  "verb",
+  "adjective",
+  "adverb",
+  "pronoun",
+  "prenominal",
+  "number",
+  "counter",
+  "suffix",
+  "prefix",
+  "particle",
+  "auxiliary",
+  "copula",
+  "conjunction",
+  "interjection",
+  "expression",
+  "verbPhrase",
+  "adjectivePhrase",
+  "name",
+] as const
+export type Category = (typeof CATEGORIES)[number]
+
+/** Bits for what any of a word's senses lets it be. */
+export const ROLE = {
+  noun: 1,
+  suffix: 2,
+  prefix: 4,
+  counter: 8,
+  adverb: 16,
+  helper: 32,
+  suru: 64,
+} as const
+
+/** How a form stands to the way its word is normally written. */
+export const USAGE = {
+  mainSpelling: 0,
+  otherSpelling: 1,
+  spellingOfKanaWord: 2,
+  readingOfKanjiWord: 3,
+  sometimesKana: 4,
+  usuallyKana: 5,
+  onlyKana: 6,
+} as const
+
+/** Each trait of a form, with the number of values that it can take. */
+const RANGES = {
+  usage: 7,
+  /** 1 if the dictionary writes this form with katakana. */
+  katakana: 2,
+  /** An index into CATEGORIES. */
+  category: CATEGORIES.length,
+  /** ROLE bits. */
+  roles: 128,
+  /** 0 for one sense, up to 3 for five or more. Frequent words have many. */
+  breadth: 4,
+  irregular: 2,
+  /** 1 for a reading other than the entry's first. */
+  laterReading: 2,
+  /** 1 if every sense is archaic, rare or slang. */
+  obscure: 2,
+  /** How many other entries end with this spelling and reading, on a scale of 0 to 3. */
+  endsCompounds: 4,
+  startsCompounds: 4,
+  /** 1 if any form of the entry is common. */
+  commonEntry: 2,
+  /** 1 if this form is on a list of everyday words. */
+  everyday: 2,
+  /** 0 if this form is not among the newspaper's words, up to 4 for the most frequent. */
+  newsBand: 5,
+}
+
+export type FormTraits = Record<keyof typeof RANGES, number>
+
+const NAMES = Object.keys(RANGES) as (keyof FormTraits)[]
+
+/** One number in a mixed radix, so that a form's traits take about three bytes. */
+export function packTraits(traits: FormTraits): number {
+  return NAMES.reduceRight((packed, name) => packed * RANGES[name] + traits[name], 0)
+}
+
+const unpacked = new Map<number, FormTraits>()
+
+export function unpackTraits(packed: number): FormTraits {
+  const known = unpacked.get(packed)
+  if (known) return known
+
+  const traits: FormTraits = { ...RANGES }
+  let rest = packed
+  for (const name of NAMES) {
+    traits[name] = rest % RANGES[name]
+    rest = Math.floor(rest / RANGES[name])
+  }
+  unpacked.set(packed, traits)
+  return traits
+}
+
+export function categoryOf(traits: FormTraits): Category {
+  return CATEGORIES[traits.category]
+}
+
+export function isCommon(traits: FormTraits): boolean {
+  return traits.everyday === 1 || traits.newsBand > 1
+}

@@ -1,0 +1,109 @@
+import { MODERN_KANJI } from "./old-kanji"
+
+/** The spec's limit on a word's length, before any conjugation. */
+export const LONGEST_WORD = 12
+
+export const SCRIPT = { none: 0, hiragana: 1, katakana: 2, kanji: 3, digit: 4, latin: 5 } as const
+
+/** What stood between a character and the one before it. */
+export const GAP = { none: 0, lineBreak: 1, space: 2 } as const
+
+/** A text as the dictionary is searched for it. All of its parts share their indices. */
+export type SearchText = {
+  /** In full width, composed, with modern kanji and without white space: ｺｰﾋｰ is コーヒー. */
+  tidy: string
+  /** The same in hiragana and lower case, as the dictionary's keys are. */
+  key: string
+  scripts: number[]
+  gaps: number[]
+  /** Where each character lies in the text as it was given. */
+  starts: number[]
+  ends: number[]
+}
+
+/** A run of drawn-out marks, or one character with the marks that belong to it. */
+const CLUSTER =
+  /[ーｰ〜～]+|(?:[\ud800-\udbff][\udc00-\udfff]|[\s\S])(?:[\u3099-\u309c]|[\uff9e-\uff9f]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef])*/g
+const INVISIBLE = /[\s\u00ad\u200b\u2060]/
+const SELECTORS = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g
+/** Radicals, squared words, compatibility kanji and other widths. Not ①, which is no number. */
+const COMPATIBILITY = /[\u2f00-\u2fdf\u3300-\u3357\u337b-\u337f\uf900-\ufaff\uff00-\uffef]/
+const KATAKANA_OFFSET = 0x60
+const OLD_KANA: Record<string, string> = { ゐ: "い", ゑ: "え" }
+
+function scriptOf(code: number): number {
+  if (code >= 0x3041 && code <= 0x3096) return SCRIPT.hiragana
+  if (code >= 0x30a1 && code <= 0x30fa) return SCRIPT.katakana
+  if (code >= 0x3400 && code <= 0x9fff) return SCRIPT.kanji
+  if (code >= 0x3005 && code <= 0x3007) return SCRIPT.kanji
+  if (code >= 0xf900 && code <= 0xfaff) return SCRIPT.kanji
+  if (code >= 0x20000 && code <= 0x323af) return SCRIPT.kanji
+  if (code >= 0x30 && code <= 0x39) return SCRIPT.digit
+  if ((code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a) return SCRIPT.latin
+  return SCRIPT.none
+}
+
+export function isKana(script: number): boolean {
+  return script === SCRIPT.hiragana || script === SCRIPT.katakana
+}
+
+function composed(cluster: string): string {
+  if (cluster.length === 1 && !COMPATIBILITY.test(cluster)) return cluster
+  return cluster
+    .replace(SELECTORS, "")
+    .replace("゛", "\u3099")
+    .replace("゜", "\u309a")
+    .normalize("NFKC")
+}
+
+/** Writes out a mark that stands for the character before it: 人々 is 人人, and いすゞ is いすず. */
+function tidied(cluster: string, previous: string, previousScript: number): string {
+  const [first] = cluster
+  if ("ーｰ〜～".includes(first)) {
+    return isKana(previousScript) || "ーｰ".includes(first) ? "ー" : "〜"
+  }
+  if (first === "々" && previousScript === SCRIPT.kanji) return previous
+  if ("ゝゞヽヾ".includes(first) && isKana(previousScript)) {
+    const [unvoiced] = previous.normalize("NFD")
+    const voiced = `${unvoiced}\u3099`.normalize("NFC")
+    return "ゞヾ".includes(first) && voiced.length === 1 ? voiced : unvoiced
+  }
+  const character = composed(cluster)
+  return MODERN_KANJI.get(character) ?? character
+}
+
+function keyOf(unit: string, script: number): string {
+  if (script === SCRIPT.latin) return unit.toLowerCase()
+  const code = unit.charCodeAt(0)
+  const plain =
+    code >= 0x30a1 && code <= 0x30f6 ? String.fromCharCode(code - KATAKANA_OFFSET) : unit
+  return OLD_KANA[plain] ?? plain
+}
+
+export function toSearchText(given: string): SearchText {
+  const text: SearchText = { tidy: "", key: "", scripts: [], gaps: [], starts: [], ends: [] }
+  let end = 0
+  let gap: number = GAP.none
+  let previous = ""
+  let script: number = SCRIPT.none
+  for (const cluster of given.match(CLUSTER) ?? []) {
+    const start = end
+    end += cluster.length
+    if (INVISIBLE.test(cluster)) {
+      gap = gap === GAP.lineBreak || /[\n\r]/.test(cluster) ? GAP.lineBreak : GAP.space
+      continue
+    }
+    previous = tidied(cluster, previous, script)
+    if (previous !== "ー" || !isKana(script)) script = scriptOf(previous.codePointAt(0) ?? 0)
+    text.tidy += previous
+    for (let unit = 0; unit < previous.length; unit++) {
+      text.key += keyOf(previous[unit], script)
+      text.scripts.push(script)
+      text.gaps.push(unit === 0 ? gap : GAP.none)
+      text.starts.push(start)
+      text.ends.push(end)
+    }
+    gap = GAP.none
+  }
+  return text
+}

@@ -1,0 +1,31 @@
+import type { Choice } from "./best-path"
+import type { Match } from "./search"
+import { HOMOGRAPH_MARGIN, MOST_ALTERNATIVES } from "./tuning"
+
+/**
+ * The other ways to read a word's spot. The longest match comes first if it was passed over, then
+ * entries for the same characters, then the best entry of each other length.
+ */
+export function alternativesTo(chosen: Match, rivals: Choice["rivals"]): Match[] {
+  const ranked = rivals
+    .flatMap(({ candidate: { match }, score }) => (match ? [{ match, score }] : []))
+    .sort((a, b) => b.match.end - a.match.end || b.score - a.score)
+  const bestOfEachLength = ranked.filter(
+    ({ match }, at) => match.end !== chosen.end && match.end !== ranked[at - 1]?.match.end,
+  )
+  const sameLength = ranked.filter(({ match }) => match.end === chosen.end)
+  const homographs = sameLength.filter(
+    ({ score }) => score > sameLength[0].score - HOMOGRAPH_MARGIN,
+  )
+  const longest = ranked[0].match.end > chosen.end ? [ranked[0]] : []
+
+  const offered = new Set([chosen.form.wordId])
+  return [...longest, ...homographs, ...bestOfEachLength]
+    .map(({ match }) => match)
+    .filter(({ form, end }, at) => {
+      const isNew = !offered.has(form.wordId) || (at === 0 && end > chosen.end)
+      offered.add(form.wordId)
+      return isNew
+    })
+    .slice(0, MOST_ALTERNATIVES)
+}

@@ -1,0 +1,36 @@
+/** Ten times a dense page. Longer text is refused. */
+export const LONGEST_TEXT = 20_000
+
+/** Of the entries that match the same characters, this many go on to be scored in context. */
+export const RIVALS_KEPT = 5
+
+/** Other readings offered for one word. */
+export const MOST_ALTERNATIVES = 6
+
+/**
+ * A match's score before the trained weights are added, in natural-log units. It decides which
+ * rivals are kept, and it stands alone where the training sentences have nothing to teach.
+ */
+export const PRIOR = {
+  word: -6,
+  perCharacter: 0.1,
+  commonForm: 1,
+  commonEntry: 0.4,
+  perNewsBand: 0.1,
+  perSeenLevel: 0.4,
+  functionWordInKana: 1.2,
+  /** By USAGE, from the main spelling to words that have only kana. */
+  usage: [0, -0.3, -0.4, -1.6, -0.4, 0, 0],
+  irregular: -1,
+  obscure: -1,
+  otherScript: -2,
+  perStep: -0.2,
+  respelt: -0.5,
+  /** By GAP: a word may wrap over a line's end, and signs space their letters out. */
+  acrossGap: [0, -1, -1.5],
+  unknownWord: -8,
+  unknownCharacter: -10,
+} as const
+
+/** A homograph that scores this far below the best, in natural-log units, is not worth a tap. */
+export const HOMOGRAPH_MARGIN = 12

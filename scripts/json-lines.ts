@@ -1,0 +1,23 @@
+import { readFile } from "node:fs/promises"
+import { gunzipSync } from "node:zlib"
+import type { z } from "zod"
+
+/** Reads a file of one JSON value a line, packed or not. `wanted` words the schema for errors. */
+export async function readJsonLines<Line>(
+  file: string,
+  schema: z.ZodType<Line>,
+  wanted: string,
+): Promise<Line[]> {
+  const bytes = await readFile(file).catch((cause: unknown) => {
+    throw new Error(`The file ${file} could not be read.`, { cause })
+  })
+  const text = (file.endsWith(".gz") ? gunzipSync(bytes) : bytes).toString()
+  return text.split("\n").flatMap((line, index) => {
+    if (!line.trim()) return []
+    try {
+      return [schema.parse(JSON.parse(line.trim()))]
+    } catch (cause) {
+      throw new Error(`${file}:${index + 1} is not JSON with ${wanted}.`, { cause })
+    }
+  })
+}
