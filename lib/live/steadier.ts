@@ -1,0 +1,44 @@
+import { distance } from "fastest-levenshtein"
+import { FAR, NEAR } from "./tuning"
+
+/** 0 for the same text, 1 for nothing in common. */
+function gapBetween(one: string, other: string): number {
+  return distance(one, other) / Math.max(1, one.length, other.length)
+}
+
+/**
+ * What a frame's text means for the panel: "new" replaces what is shown, "same" is what is shown
+ * give or take a character, and "other" is something else that has yet to be seen twice.
+ */
+export type Verdict = "new" | "same" | "other"
+
+/** Decides when the panel changes, so that it does not flicker. */
+export function createSteadier() {
+  let shown: string | null = null
+  let candidate: string | null = null
+
+  function isConfirmed(text: string): boolean {
+    if (shown === null || text === candidate) return true
+    if (candidate === null) return false
+    // A long passage may never read the same twice.
+    const bothFar = gapBetween(text, shown) > FAR && gapBetween(candidate, shown) > FAR
+    return bothFar && gapBetween(text, candidate) <= NEAR
+  }
+
+  return {
+    judge(text: string): Verdict {
+      if (text !== shown && isConfirmed(text)) {
+        shown = text
+        candidate = null
+        return "new"
+      }
+      candidate = text === shown ? null : text
+      return gapBetween(text, shown ?? "") <= NEAR ? "same" : "other"
+    },
+    awaitsSecondFrame: () => candidate !== null,
+    /** The next frame does not follow on from the last. */
+    breakRun(): void {
+      candidate = null
+    },
+  }
+}

@@ -1,0 +1,32 @@
+export const FRAME_INTERVAL_MS = { normal: 500, saver: 1000 }
+
+/** An unchanged picture is read again at least this often. */
+export const REREAD_MS = 2000
+/** Timers run a little late, which must not bring each re-reading a whole frame forward. */
+export const TIMER_SLACK_MS = 50
+
+/** Two texts nearly agree up to this edit distance, as a share of the longer: 1 character in 7. */
+export const NEAR = 0.15
+/** Beyond this share they are different texts, and not two readings of one. */
+export const FAR = 0.35
+
+/** A frame is thinned to about this many grey samples before it is compared. */
+export const GLIMPSE_SAMPLES = 100_000
+/** How far a hand may shake the picture, in pixels, and as a share of the box's longer side. */
+export const SHAKE_PIXELS = 12
+export const SHAKE_SHARE = 0.03
+/** Samples are compared in cells this wide, and cells in patches about the size of a character. */
+export const CELL_SAMPLES = 2
+export const PATCH_CELLS = 10
+/** Contrast below this many grey levels is sensor noise or the grain of the paper. */
+export const NOISE_LEVEL = 6
+/** So is this share of the whole picture's contrast: the edge of a stroke in the next patch. */
+export const FAINT_SHARE = 0.08
+/** A patch has changed above this: 0 is the same, and 1 unrelated. */
+export const PATCH_CHANGE = 0.25
+/** A blurred frame is forgiven more, since it would not read better. */
+export const BLURRED_PATCH_CHANGE = 0.55
+/** A picture is blurred when it has lost this share of its fine contrast. */
+export const BLURRED = 0.5
+/** A picture with this much more fine contrast has come into focus, and may read better. */
+export const SHARPER = 1.4
