@@ -66,7 +66,9 @@ async function install(
   try {
     await files.copyDictionary(name, (fraction) => onProgress(fraction * COPY_SHARE))
     await withConnection(files, name, async (copy) => {
-      await checkCopy(copy, edition.bytes)
+      await checkSize(copy, edition.bytes)
+      // In a private window this takes seconds, so it waits until a sound file is at stake.
+      if (previous) await checkPages(copy)
       await complete(copy, items, { generation, edition: edition.version, format: SAVED_FORMAT })
     })
   } catch (error) {
@@ -86,13 +88,15 @@ async function readItems({ run }: Connection): Promise<SavedItem[]> {
   }
 }
 
-async function checkCopy({ run }: Connection, expectedBytes: number): Promise<void> {
+async function checkSize({ run }: Connection, expectedBytes: number): Promise<void> {
   const [[pages]] = await run("PRAGMA page_count", [])
   const [[pageBytes]] = await run("PRAGMA page_size", [])
+  if (Number(pages) * Number(pageBytes) !== expectedBytes) throw new DatabaseFailure("badCopy")
+}
+
+async function checkPages({ run }: Connection): Promise<void> {
   const [[verdict]] = await run("PRAGMA quick_check(1)", [])
-  if (Number(pages) * Number(pageBytes) !== expectedBytes || verdict !== "ok") {
-    throw new DatabaseFailure("badCopy")
-  }
+  if (verdict !== "ok") throw new DatabaseFailure("badCopy")
 }
 
 /** Nothing else has this connection yet, so no other statement can fall inside the transaction. */

@@ -1,12 +1,12 @@
 import { and, count, desc, eq, or, sql } from "drizzle-orm"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
+import type { Annotations } from "@/lib/saved/annotations"
 import type { ItemKey } from "@/lib/saved/draft"
 import { mergeItems } from "@/lib/saved/merge"
 import { searchPatterns } from "@/lib/saved/search-patterns"
 import type { Database } from "./database"
 import { type SavedItem, savedItems } from "./user-schema"
 
-export type Annotations = Pick<SavedItem, "note" | "tag">
 export type SavedPage = { items: SavedItem[]; total: number }
 
 /**
