@@ -6,7 +6,9 @@ import * as SplashScreen from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { useEffect } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { DatabaseGate } from "@/components/startup/database-gate"
 import { ToastHost } from "@/components/ui/toast"
+import { openDatabase } from "@/db/connection"
 import { usePalette } from "@/hooks/usePalette"
 import { JAPANESE_FONTS } from "@/lib/theme/fonts"
 
@@ -22,6 +24,8 @@ export default function RootLayout() {
   // Without its fonts the app still works, in the system's.
   const ready = fontsLoaded || fontError !== null
 
+  useEffect(openDatabase, [])
+
   useEffect(() => {
     if (ready) SplashScreen.hide()
   }, [ready])
@@ -31,7 +35,10 @@ export default function RootLayout() {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
       <StatusBar style="auto" />
       <BottomSheetModalProvider>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+          screenLayout={({ children }) => <DatabaseGate>{children}</DatabaseGate>}
+        />
       </BottomSheetModalProvider>
       <ToastHost />
     </GestureHandlerRootView>

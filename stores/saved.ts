@@ -1,26 +1,24 @@
+import { router } from "expo-router"
 import { create } from "zustand"
 import { SHOWN_WITH_ACTION_MS, showToast } from "@/components/ui/toast"
 import { getDatabase } from "@/db/connection"
 import type { Database } from "@/db/database"
 import { isFullDisk } from "@/db/failure"
-import {
-  type Annotations,
-  annotateItem,
-  putItem,
-  removeAllItems,
-  removeItem,
-} from "@/db/saved-queries"
+import { annotateItem, putItem, removeAllItems, removeItem } from "@/db/saved-queries"
 import type { SavedItem } from "@/db/user-schema"
 import { tapFeedback } from "@/lib/haptics"
 import { newId } from "@/lib/ids"
+import type { Annotations } from "@/lib/saved/annotations"
 import { type Subject, sourceAround, summaryOf } from "@/lib/saved/draft"
 import { LIMITS } from "@/lib/saved/limits"
+
+export type Editing = { item: SavedItem; start: Annotations }
 
 type SavedState = {
   /** Goes up after every change, so that whatever shows saved items reads them again. */
   revision: number
-  /** The item in Edit saved. */
-  editing: SavedItem | null
+  /** The item in Edit saved, and what its form starts with. */
+  editing: Editing | null
 }
 
 export const useSaved = create<SavedState>(() => ({ revision: 0, editing: null }))
@@ -54,6 +52,11 @@ export async function saveEntry(subject: Subject, text: string): Promise<void> {
   } catch (error) {
     showToast(describeFailure("save", error))
   }
+}
+
+export function editSaved(item: SavedItem, start: Annotations = item): void {
+  useSaved.setState({ editing: { item, start } })
+  router.navigate("/edit-saved")
 }
 
 /** Rejects on failure, so that the form can keep what was typed. */

@@ -24,3 +24,7 @@ export const useSettings = create<Settings>()(
     merge: (stored, defaults) => storedSettings.safeParse(stored).data ?? defaults,
   }),
 )
+
+export function changeSettings(changes: Partial<Settings>): void {
+  useSettings.setState(changes)
+}

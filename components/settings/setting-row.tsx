@@ -1,0 +1,59 @@
+import type { ReactNode } from "react"
+import { Pressable, type PressableProps, View } from "react-native"
+import { type Glyph, Icon } from "@/components/ui/icon"
+import { SwitchMark } from "@/components/ui/switch-mark"
+import { Text } from "@/components/ui/text"
+import { classes } from "@/lib/theme/classes"
+
+export function SettingGroup({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View>
+      <Text role="heading" className="px-4 pt-6 pb-1 font-semibold text-muted text-xs uppercase">
+        {title}
+      </Text>
+      {children}
+    </View>
+  )
+}
+
+type Props = Omit<PressableProps, "children"> & {
+  glyph: Glyph
+  label: string
+  description?: string
+  destructive?: boolean
+  trailing?: ReactNode
+}
+
+export function SettingRow({ glyph, label, description, destructive, trailing, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      className="min-h-14 flex-row items-center gap-3 border-rule border-b px-4 py-3 active:opacity-60"
+      {...props}
+    >
+      <Icon glyph={glyph} colour={destructive ? "danger-ink" : "ink"} />
+      <View className="flex-1">
+        <Text className={classes("font-medium", destructive && "text-danger-ink")}>{label}</Text>
+        {description && <Text className="text-muted text-sm">{description}</Text>}
+      </View>
+      {trailing}
+    </Pressable>
+  )
+}
+
+type SwitchProps = Pick<Props, "glyph" | "label" | "description"> & {
+  on: boolean
+  onChange: (on: boolean) => void
+}
+
+export function SwitchRow({ on, onChange, ...row }: SwitchProps) {
+  return (
+    <SettingRow
+      role="switch"
+      aria-checked={on}
+      trailing={<SwitchMark on={on} />}
+      onPress={() => onChange(!on)}
+      {...row}
+    />
+  )
+}
