@@ -13,3 +13,13 @@ export function sizeForRecognition({ width, height }: Size): Size {
     height: Math.max(1, Math.round(height * scale)),
   }
 }
+
+/** A view with one number a pixel, red in its lowest byte. */
+export function coloursOf({ data, width, height }: Pixels): Int32Array {
+  return new Int32Array(data.buffer, data.byteOffset, width * height)
+}
+
+/** 0–255, for one of `coloursOf`. */
+export function lightnessOf(colour: number): number {
+  return ((colour & 0xff) + ((colour >> 7) & 0x1fe) + ((colour >> 16) & 0xff)) >> 2
+}

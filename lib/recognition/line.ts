@@ -89,3 +89,19 @@ export function boundsOf(line: Line): Rect {
   const [x, y] = [Math.min(...xs), Math.min(...ys)]
   return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y }
 }
+
+/** How far two lines run side by side. Below zero, it is the gap from one's end to the other. */
+export function sharedLength(line: Line, other: Line): number {
+  const { start, end } = spanIn(line, other)
+  return Math.min(end, line.length / 2) - Math.max(start, -line.length / 2)
+}
+
+/** About how many characters the line holds. */
+export function elongationOf({ length, thickness }: Line): number {
+  return length / thickness
+}
+
+/** 1 for print of one size, and less the more two sizes differ. */
+export function likenessOf(line: Line, other: Line): number {
+  return Math.min(line.thickness, other.thickness) / Math.max(line.thickness, other.thickness)
+}

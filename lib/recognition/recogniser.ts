@@ -4,6 +4,7 @@ import type { Rect } from "@/lib/geometry/rect"
 import { newId } from "@/lib/ids"
 import { openPicture } from "@/lib/pictures/open-picture"
 import type { Pixels } from "@/lib/pictures/pixels"
+import { stopIfCancelled } from "./cancellation"
 import { createPipeline } from "./pipeline"
 import { platformRuntime } from "./runtime/platform"
 import type { Direction, OcrResult, RecogniseOptions } from "./types"
@@ -38,7 +39,7 @@ function read(
 ): Promise<OcrResult> {
   return inTurn(async () => {
     const pipeline = await getPipeline()
-    if (options.signal?.aborted) throw new Error("The recognition was cancelled.")
+    stopIfCancelled(options.signal)
     const recognised = await pipeline(await getPixels(), direction, options)
     return { ...recognised, captureId, recognisedAt: Date.now() }
   })

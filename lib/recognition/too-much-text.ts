@@ -1,15 +1,21 @@
-/** A broadsheet page has about 900 short columns. */
-const MOST_LINES = 1500
+import { sumOf } from "@/lib/numbers"
+import { elongationOf, type Line } from "./line"
+
+/** A broadsheet page holds about 10,000 characters in 900 short columns. */
+const MOST_CHARACTERS = 20_000
+const MOST_LINES = 2_000
 
 /** A box that holds more text than is read in one go. Its message is fit to show to the user. */
 export class TooMuchText extends Error {
   constructor() {
     super(
-      `There are more than ${MOST_LINES} lines of text here. Crop to the part you want to read.`,
+      `There is too much text here (over ${MOST_LINES} lines or ${MOST_CHARACTERS} characters). Crop to the part you want to read.`,
     )
   }
 }
 
-export function refuseIfTooManyLines(count: number): void {
-  if (count > MOST_LINES) throw new TooMuchText()
+export function refuseIfTooMuchText(lines: Line[]): void {
+  if (lines.length > MOST_LINES || sumOf(lines, elongationOf) > MOST_CHARACTERS) {
+    throw new TooMuchText()
+  }
 }

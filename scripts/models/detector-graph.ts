@@ -1,29 +1,73 @@
-import { SAMPLES_PER_PIXEL } from "@/lib/recognition/tuning"
+import { DETAIL_CELL, SAMPLES_PER_POINT } from "@/lib/recognition/detection/detector-shape"
 import { FLOAT, type Graph, UINT8 } from "./graph"
 
-/** Where blue, green and red, the order that the model wants, lie in an RGBA pixel. */
-const BGR = [2, 1, 0]
-const RGBA = [0, 1, 2, 3]
+/** The weights of red, green, blue and alpha. */
+const BLUE_GREEN_RED = [
+  [0, 0, 1, 0],
+  [0, 1, 0, 0],
+  [1, 0, 0, 0],
+]
+const GREY = [0.25, 0.5, 0.25, 0]
 
-/** Makes the detector take RGBA bytes and give a map of bytes, so that no script loops over floats. */
+/** The weights of a point's four samples. */
+const MEAN = [0.25, 0.25, 0.25, 0.25]
+const DIFFERENCES = [
+  [1, -1, 0, 0],
+  [1, 0, -1, 0],
+  [1, 0, 0, -1],
+  [0, 1, -1, 0],
+]
+
+const WINDOW = [SAMPLES_PER_POINT, SAMPLES_PER_POINT]
+
+/** Makes the detector take RGBA bytes and give maps of bytes, so that no script loops over floats. */
 export function editDetector(graph: Graph): void {
-  const window = [SAMPLES_PER_PIXEL, SAMPLES_PER_PIXEL]
-  const samples = SAMPLES_PER_PIXEL ** 2
-  // One convolution averages the samples, orders the channels and scales them to −1…1.
-  const weights = BGR.flatMap((wanted) =>
-    RGBA.flatMap((channel) => Array(samples).fill(channel === wanted ? 1 / 127.5 / samples : 0)),
-  )
-  const kernel = graph.constant(Float32Array.from(weights), [BGR.length, RGBA.length, ...window])
-  graph.replaceInput(
-    [{ name: "pixels", type: UINT8, dims: [1, "rows", "columns", 4] }],
-    (pixels) => {
-      const planes = graph.add("Transpose", [pixels], { perm: [0, 3, 1, 2] })
-      const floats = graph.add("Cast", [planes], { to: FLOAT })
-      return graph.add("Conv", [floats, kernel, graph.floats(-1, -1, -1)], { strides: window })
-    },
-  )
+  const planes = graph.add("Transpose", ["pixels"], { perm: [0, 3, 1, 2] })
+  const samples = graph.add("Cast", [planes], { to: FLOAT })
+  const asBytes = (name: string, values: string) => ({
+    name,
+    type: UINT8,
+    dims: [1, 1, `${name}.height`, `${name}.width`],
+    from: graph.add("Cast", [values], { to: UINT8 }),
+  })
 
-  const scaled = graph.add("Mul", [graph.output, graph.floats(255)])
-  const from = graph.add("Cast", [scaled], { to: UINT8 })
-  graph.replaceOutputs([{ name: "chances", type: UINT8, dims: [1, 1, "height", "width"], from }])
+  graph.replaceInput([{ name: "pixels", type: UINT8, dims: [1, "rows", "columns", 4] }], () =>
+    normalised(graph, samples),
+  )
+  graph.replaceOutputs([
+    asBytes("chances", graph.add("Mul", [graph.output, graph.floats(255)])),
+    asBytes("detail", detailOf(graph, samples)),
+  ])
+}
+
+/** Averages each point's samples, orders the channels and scales them to −1…1. */
+function normalised(graph: Graph, samples: string): string {
+  const weights = MEAN.map((weight) => weight / 127.5)
+  const filters = BLUE_GREEN_RED.map((colour) => filter(colour, weights))
+  const bias = graph.floats(-1, -1, -1)
+  return graph.add("Conv", [samples, kernel(graph, filters), bias], { strides: WINDOW })
+}
+
+/** Contrast in the direction that has least, so that print counts and a page's edge does not. */
+function detailOf(graph: Graph, samples: string): string {
+  const filters = DIFFERENCES.map((weights) => filter(GREY, weights))
+  const differences = graph.add("Conv", [samples, kernel(graph, filters)], { strides: WINDOW })
+  const cell = [DETAIL_CELL, DETAIL_CELL]
+  const contrasts = graph.add("AveragePool", [graph.add("Abs", [differences])], {
+    kernel_shape: cell,
+    strides: cell,
+  })
+  // Split and ReduceMin would be shorter, but their form differs between versions of ONNX.
+  const directions = filters.map((_, index) =>
+    graph.add("Gather", [contrasts, graph.integers(index)], { axis: 1 }),
+  )
+  return graph.add("Min", directions)
+}
+
+function filter(colour: number[], weights: number[]): number[] {
+  return colour.flatMap((share) => weights.map((weight) => share * weight))
+}
+
+function kernel(graph: Graph, filters: number[][]): string {
+  return graph.constant(Float32Array.from(filters.flat()), [filters.length, GREY.length, ...WINDOW])
 }

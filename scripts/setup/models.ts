@@ -6,7 +6,10 @@ import { buildIfChanged } from "./files"
 import { findModelSources } from "./model-sources"
 
 /** Everything besides the published files that decides what lands in `generated/models`. */
-const BUILT_WITH = [path.join(PROJECT, "scripts", "models")]
+const BUILT_WITH = [
+  path.join(PROJECT, "scripts", "models"),
+  path.join(PROJECT, "lib", "recognition", "detection", "detector-shape.ts"),
+]
 
 /** Every command that runs the models calls this first, so none runs a copy it did not ask for. */
 export async function prepareModels({ forPhone = false } = {}): Promise<void> {

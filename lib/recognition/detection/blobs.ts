@@ -1,42 +1,33 @@
-import type { TextMap } from "./text-map"
+import { clustersOf } from "@/lib/clusters"
+import type { Grid } from "./text-map"
 
-/** Touching points of one row of the map, from `start` up to but not including `end`. */
-export type Run = { y: number; start: number; end: number; chanceSum: number }
+/** Touching points of one row of a grid, from `start` up to but not including `end`. */
+export type Run = { y: number; start: number; end: number; total: number }
 
-/** The connected areas of the map that reach `threshold`, each as its runs. */
-export function findBlobs({ chances, width, height }: TextMap, threshold: number): Run[][] {
+/** The connected areas of a grid that reach `threshold`, each as its runs from the top down. */
+export function findBlobs({ values, width, height }: Grid, threshold: number): Run[][] {
   const runs: Run[] = []
-  const parents: number[] = []
-  const rootOf = (run: number) => {
-    let root = run
-    while (parents[root] !== root) root = parents[root] = parents[parents[root]]
-    return root
-  }
-
+  const links: [Run, Run][] = []
   let above = 0
   for (let y = 0; y < height; y++) {
     const row = y * width
     const firstInRow = runs.length
     for (let x = 0; x < width; x++) {
-      if (chances[row + x] < threshold) continue
-      const start = x
-      let chanceSum = 0
-      for (; x < width && chances[row + x] >= threshold; x++) chanceSum += chances[row + x]
-      const run = runs.push({ y, start, end: x, chanceSum }) - 1
-      parents.push(run)
-      while (above < firstInRow && runs[above].end <= start) above++
-      for (let other = above; other < firstInRow && runs[other].start < x; other++) {
-        parents[rootOf(other)] = rootOf(run)
+      if (values[row + x] < threshold) continue
+      const run = { y, start: x, end: x, total: 0 }
+      for (; x < width && values[row + x] >= threshold; x++) run.total += values[row + x]
+      run.end = x
+      runs.push(run)
+      while (above < firstInRow && runs[above].end <= run.start) above++
+      for (let other = above; other < firstInRow && runs[other].start < run.end; other++) {
+        links.push([runs[other], run])
       }
     }
     above = firstInRow
   }
+  return clustersOf(runs, links)
+}
 
-  const blobs = new Map<number, Run[]>()
-  runs.forEach((run, index) => {
-    const blob = blobs.get(rootOf(index))
-    if (blob) blob.push(run)
-    else blobs.set(rootOf(index), [run])
-  })
-  return [...blobs.values()]
+export function areaOf(blob: Run[]): number {
+  return blob.reduce((area, { start, end }) => area + end - start, 0)
 }

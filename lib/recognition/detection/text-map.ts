@@ -1,72 +1,114 @@
 import { type InferenceSession, Tensor } from "onnxruntime-common"
-import type { Rect, Size } from "@/lib/geometry/rect"
-import type { Pixels } from "@/lib/pictures/pixels"
+import type { Point, Rect, Size } from "@/lib/geometry/rect"
+import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
 import { runModel } from "../runtime/run-model"
-import { DETECTOR_STEP, SAMPLES_PER_PIXEL } from "../tuning"
+import { MAP } from "../tuning"
+import { DETAIL_CELL, DETECTOR_STEP, SAMPLES_PER_POINT } from "./detector-shape"
 
-/** How likely each point is to lie in the core of a line, 0–255. */
-export type TextMap = Size & {
-  chances: Uint8Array
-  /** Points of the map for each pixel of the crop. */
-  scale: number
-  /** Where the map's corner lies, in pixels of the crop. */
-  left: number
-  top: number
+/** A grid laid over the crop: its corner in the crop's pixels, and its points for each pixel. */
+type Placement = Size & { corner: Point; scale: number }
+export type Grid = Placement & { values: Uint8Array }
+
+export type TextMap = {
+  /** How likely each point is to lie in the core of a line, 0–255. */
+  chances: Grid
+  /** How much contrast each cell holds that is too fine for the detector to see. */
+  detail: Grid
 }
 
-const MARGIN = 4
-
+/** Runs the detector on an area of the crop, a tile at a time so that memory stays bounded. */
 export async function mapText(
   detector: InferenceSession,
   pixels: Pixels,
   area: Rect,
   scale: number,
 ): Promise<TextMap> {
-  const padded = (side: number) =>
-    Math.ceil((side * scale + 2 * MARGIN) / DETECTOR_STEP) * DETECTOR_STEP
-  const [width, height] = [padded(area.w), padded(area.h)]
-  const left = area.x + (area.w - width / scale) / 2
-  const top = area.y + (area.h - height / scale) / 2
-  const step = 1 / scale / SAMPLES_PER_PIXEL
-  const [columns, rows] = [width * SAMPLES_PER_PIXEL, height * SAMPLES_PER_PIXEL]
-  const source = new Uint32Array(
-    pixels.data.buffer,
-    pixels.data.byteOffset,
-    pixels.width * pixels.height,
-  )
-  const samples = new Uint32Array(columns * rows).fill(borderColour(pixels, source))
-  const xs = Int32Array.from({ length: columns }, (_, column) =>
-    Math.floor(left + (column + 0.5) * step),
-  )
-  const first = xs.findIndex((x) => x >= 0)
-  const end = xs.filter((x) => x < pixels.width).length
-  for (let row = 0; row < rows; row++) {
-    const y = Math.floor(top + (row + 0.5) * step)
-    if (y < 0 || y >= pixels.height) continue
-    const [from, to] = [y * pixels.width, row * columns]
-    for (let column = first; column < end; column++)
-      samples[to + column] = source[from + xs[column]]
+  const [width, height] = [area.w, area.h].map((side) => inSteps(side * scale + 2 * MAP.margin))
+  const corner = {
+    x: area.x + (area.w - width / scale) / 2,
+    y: area.y + (area.h - height / scale) / 2,
   }
-  const input = new Tensor("uint8", new Uint8Array(samples.buffer), [1, rows, columns, 4])
-  const output = await runModel(detector, { pixels: input })
-  return { width, height, scale, left, top, chances: output.chances.data as Uint8Array }
+  const chances = emptyGrid({ corner, scale, width, height }, 1)
+  const detail = emptyGrid(chances, DETAIL_CELL)
+  const paper = borderColour(pixels)
+  for (const across of tilesAlong(width)) {
+    for (const down of tilesAlong(height)) {
+      const tile = {
+        corner: { x: corner.x + across.start / scale, y: corner.y + down.start / scale },
+        scale,
+        width: across.size,
+        height: down.size,
+      }
+      const output = await runModel(detector, { pixels: sample(pixels, tile, paper) })
+      paste(output.chances.data as Uint8Array, chances, across, down, 1)
+      paste(output.detail.data as Uint8Array, detail, across, down, DETAIL_CELL)
+    }
+  }
+  return { chances, detail }
 }
 
-function borderColour({ width, height }: Size, source: Uint32Array): number {
-  const colours: number[] = []
-  for (let step = 0; step < 16; step++) {
-    const [x, y] = [
-      Math.floor((width * (step + 0.5)) / 16),
-      Math.floor((height * (step + 0.5)) / 16),
-    ]
-    colours.push(
-      source[x],
-      source[(height - 1) * width + x],
-      source[y * width],
-      source[(y + 1) * width - 1],
-    )
+function inSteps(size: number): number {
+  return Math.ceil(size / DETECTOR_STEP) * DETECTOR_STEP
+}
+
+function emptyGrid({ corner, scale, ...size }: Placement, cell: number): Grid {
+  const [width, height] = [size.width / cell, size.height / cell]
+  return { corner, scale: scale / cell, width, height, values: new Uint8Array(width * height) }
+}
+
+/** One side of a tile. Its first `skip` points are left as the tile before it saw them. */
+type Stretch = { start: number; size: number; skip: number }
+
+function tilesAlong(side: number): Stretch[] {
+  const count = Math.ceil(side / MAP.tileSide)
+  const step = inSteps((side - MAP.tileOverlap) / count)
+  return Array.from({ length: count }, (_, index) => ({
+    start: index * step,
+    size: Math.min(step + MAP.tileOverlap, side - index * step),
+    skip: index === 0 ? 0 : MAP.tileOverlap / 2,
+  }))
+}
+
+function paste(tile: Uint8Array, grid: Grid, across: Stretch, down: Stretch, cell: number): void {
+  const [width, skip] = [across.size / cell, across.skip / cell]
+  for (let row = down.skip / cell; row < down.size / cell; row++) {
+    const to = (down.start / cell + row) * grid.width + across.start / cell + skip
+    grid.values.set(tile.subarray(row * width + skip, (row + 1) * width), to)
   }
-  const lightness = (colour: number) =>
-    (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255)
-  return colours.sort((a, b) => lightness(a) - lightness(b))[colours.length / 2]
+}
+
+/** Beyond the crop lies plain paper, so that no pixel outside the box reaches the model. */
+function sample(pixels: Pixels, { corner, scale, width, height }: Placement, paper: number) {
+  const colours = coloursOf(pixels)
+  const step = 1 / scale / SAMPLES_PER_POINT
+  const [columns, rows] = [width * SAMPLES_PER_POINT, height * SAMPLES_PER_POINT]
+  const xs = new Int32Array(columns).map((_, column) =>
+    Math.floor(corner.x + (column + 0.5) * step),
+  )
+  const first = xs.filter((x) => x < 0).length
+  const end = xs.filter((x) => x < pixels.width).length
+  const samples = new Int32Array(columns * rows).fill(paper)
+  for (let row = 0; row < rows; row++) {
+    const y = Math.floor(corner.y + (row + 0.5) * step)
+    if (y < 0 || y >= pixels.height) continue
+    const from = y * pixels.width
+    const to = row * columns
+    for (let column = first; column < end; column++) {
+      samples[to + column] = colours[from + xs[column]]
+    }
+  }
+  return new Tensor("uint8", new Uint8Array(samples.buffer), [1, rows, columns, 4])
+}
+
+const BORDER_SAMPLES_A_SIDE = 16
+
+function borderColour(pixels: Pixels): number {
+  const { width, height } = pixels
+  const colours = coloursOf(pixels)
+  const border = Array.from({ length: BORDER_SAMPLES_A_SIDE }).flatMap((_, index) => {
+    const share = (index + 0.5) / BORDER_SAMPLES_A_SIDE
+    const [x, row] = [Math.floor(width * share), Math.floor(height * share) * width]
+    return [x, (height - 1) * width + x, row, row + width - 1].map((at) => colours[at])
+  })
+  return border.sort((a, b) => lightnessOf(a) - lightnessOf(b))[border.length / 2]
 }

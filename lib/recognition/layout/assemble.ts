@@ -3,10 +3,10 @@ import { boundsOf, type Line } from "../line"
 import type { ReadCharacter } from "../reading/line-reader"
 import type { OcrBlock, RecognisedText } from "../types"
 
-export type ReadLine = Line & { characters: ReadCharacter[] }
+export type TextLine = Line & { characters: ReadCharacter[] }
 
 /** Lines of a group join without a gap, so that a word broken across them is found. */
-export function assemble(groups: ReadLine[][], crop: Size): RecognisedText {
+export function assemble(groups: TextLine[][], crop: Size): RecognisedText {
   let text = ""
   const blocks: OcrBlock[] = []
   for (const group of groups) {
@@ -29,4 +29,8 @@ function inFractions({ x, y, w, h }: Rect, { width, height }: Size): Rect {
   const [left, right] = [x, x + w].map((edge) => clamp(edge / width, 0, 1))
   const [top, bottom] = [y, y + h].map((edge) => clamp(edge / height, 0, 1))
   return { x: left, y: top, w: right - left, h: bottom - top }
+}
+
+export function textOf({ characters }: TextLine): string {
+  return characters.map(({ text }) => text).join("")
 }

@@ -1,0 +1,23 @@
+export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => number): number {
+  return items.reduce((total, item) => total + amount(item), 0)
+}
+
+/** The first of the items that measure least. */
+export function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | undefined {
+  let best: { item: Item; value: number } | undefined
+  for (const item of items) {
+    const value = measure(item)
+    if (!best || value < best.value) best = { item, value }
+  }
+  return best?.item
+}
+
+/** Nearest rank, as the scorers have it. */
+export function percentile(values: ArrayLike<number>, share: number): number {
+  const sorted = Float64Array.from(values).sort()
+  return sorted[Math.max(0, Math.ceil(share * sorted.length) - 1)]
+}
+
+export function median(values: ArrayLike<number>): number {
+  return percentile(values, 0.5)
+}

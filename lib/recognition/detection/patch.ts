@@ -1,0 +1,53 @@
+import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
+import { headingOf, type Line, pointIn } from "../line"
+import { INK } from "../tuning"
+
+/** Marks a sample that lies outside the crop. */
+export const OUTSIDE = -1
+
+/** The lightness in and around a line, straightened: `columns` along it, `rows` across it. */
+export type Patch = {
+  /** Column after column. */
+  lightness: Int16Array
+  columns: number
+  rows: number
+  /** The crop's pixels from one sample to the next. */
+  step: number
+}
+
+export function cutPatch(pixels: Pixels, line: Line): Patch {
+  const { width, height } = pixels
+  const colours = coloursOf(pixels)
+  const step = line.thickness / INK.samples
+  const columns = Math.ceil(line.length / step + 2 * INK.reach.along * INK.samples)
+  const rows = Math.ceil(2 * INK.reach.across * INK.samples)
+  const heading = headingOf(line)
+  const [stepX, stepY] = [-heading.y * step, heading.x * step]
+
+  const lightness = new Int16Array(columns * rows).fill(OUTSIDE)
+  for (let column = 0; column < columns; column++) {
+    let { x, y } = pointIn(line, (column + 0.5 - columns / 2) * step, (0.5 - rows / 2) * step)
+    const end = (column + 1) * rows
+    for (let at = column * rows; at < end; at++, x += stepX, y += stepY) {
+      if (x < 0 || y < 0 || x >= width || y >= height) continue
+      lightness[at] = lightnessOf(colours[(y | 0) * width + (x | 0)])
+    }
+  }
+  return { lightness, columns, rows, step }
+}
+
+/** Lightest less darkest among `count` samples, or OUTSIDE if under half of them are in the crop. */
+export function contrastOf({ lightness }: Patch, first: number, count: number, stride: number) {
+  let darkest = 255
+  let lightest = 0
+  let missing = 0
+  for (let at = first, end = first + count * stride; at < end; at += stride) {
+    const value = lightness[at]
+    if (value < 0) missing++
+    else {
+      if (value < darkest) darkest = value
+      if (value > lightest) lightest = value
+    }
+  }
+  return missing * 2 > count ? OUTSIDE : lightest - darkest
+}

@@ -1,0 +1,34 @@
+import type { Size } from "@/lib/geometry/rect"
+import { type Line, pointIn } from "../line"
+import { SLIVER } from "../tuning"
+
+const PROBES = [-0.4, -0.2, 0, 0.2, 0.4]
+
+/** The share of a track beside the line's middle that lies outside the crop. */
+export function shareOutside(line: Line, across: number, { width, height }: Size): number {
+  const outside = PROBES.map((along) => pointIn(line, along * line.length, across)).filter(
+    ({ x, y }) => x < 0 || y < 0 || x > width || y > height,
+  )
+  return outside.length / PROBES.length
+}
+
+/** The thickness of the print that has most ink. */
+export function mainThickness(lines: Line[]): number {
+  const sorted = [...lines].sort((a, b) => a.thickness - b.thickness)
+  const inkOf = (line: Line) => line.length * line.thickness ** 2
+  let rest = sorted.reduce((total, line) => total + inkOf(line), 0) / 2
+  return sorted.find((line) => (rest -= inkOf(line)) <= 0)?.thickness ?? 0
+}
+
+/** Drops what the box's edge has sliced off a neighbouring line. */
+export function withoutSlivers(lines: Line[], crop: Size): Line[] {
+  const main = mainThickness(lines)
+  return lines.filter(
+    (line) =>
+      ![-1, 1].some((side) => {
+        const isCut = shareOutside(line, side * (line.thickness / 2 + 1), crop) > 0.5
+        const needed = side * (SLIVER.visible * main - line.thickness / 2)
+        return isCut && line.thickness < main && shareOutside(line, needed, crop) > 0.5
+      }),
+  )
+}
