@@ -17,7 +17,11 @@ export function mainThickness(lines: Line[]): number {
   const sorted = [...lines].sort((a, b) => a.thickness - b.thickness)
   const inkOf = (line: Line) => line.length * line.thickness ** 2
   let rest = sorted.reduce((total, line) => total + inkOf(line), 0) / 2
-  return sorted.find((line) => (rest -= inkOf(line)) <= 0)?.thickness ?? 0
+  for (const line of sorted) {
+    rest -= inkOf(line)
+    if (rest <= 0) return line.thickness
+  }
+  return 0
 }
 
 /** Drops what the box's edge has sliced off a neighbouring line. */
