@@ -1,0 +1,31 @@
+import { View } from "react-native"
+import { Card } from "@/components/ui/card"
+import { Text } from "@/components/ui/text"
+import type { Sense } from "@/lib/dictionary/types"
+import { describePartOfSpeech } from "@/lib/lookup/parts-of-speech"
+
+/** As in a printed dictionary, a part of speech is named where it changes. */
+export function SensesCard({ senses }: { senses: Sense[] }) {
+  const numbered = senses.map(({ gloss, pos }, index) => ({
+    number: index + 1,
+    meaning: gloss.join("; "),
+    wordClass: [...new Set(pos.map(describePartOfSpeech))].join(" · "),
+  }))
+  return (
+    <Card title="Meanings">
+      {numbered.map(({ number, meaning, wordClass }, index) => (
+        <View key={number} className="gap-1">
+          {wordClass !== numbered[index - 1]?.wordClass && (
+            <Text className="text-muted text-sm">{wordClass}</Text>
+          )}
+          <View className="flex-row gap-1">
+            {senses.length > 1 && <Text className="min-w-6 text-muted">{number}.</Text>}
+            <Text selectable className="flex-1">
+              {meaning}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Card>
+  )
+}

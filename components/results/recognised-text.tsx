@@ -1,0 +1,58 @@
+import { FlashList } from "@shopify/flash-list"
+import { useMemo } from "react"
+import { useWindowDimensions, View } from "react-native"
+import { useItemInView } from "@/hooks/useItemInView"
+import { covers, type Findings, type Row } from "@/lib/results/findings"
+import { piecesOf, type TextLine, wrapPieces } from "@/lib/results/text-lines"
+import { type PieceActions, TextPiece, TYPE, widthOf } from "./text-piece"
+
+type Props = PieceActions & {
+  findings: Findings
+  picked: Row | null
+  /** A place in the text to keep in view. */
+  focus: number
+  width: number
+  /** About how tall it may grow. It shows whole lines, and scrolls to the rest. */
+  room: number
+}
+
+/** The text as it was read, with each row's extent marked and the rest greyed. */
+export function RecognisedText({ findings, picked, focus, width, room, ...actions }: Props) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, TYPE.maxScale)
+  const { doubtful } = actions
+  const lines = useMemo(
+    () => wrapPieces(piecesOf(findings), width, (piece) => widthOf(piece, fontScale, doubtful)),
+    [findings, width, fontScale, doubtful],
+  )
+  const list = useItemInView<TextLine>(lines.findIndex((line) => covers(line, focus)))
+  const lineHeight = Math.ceil(TYPE.line * fontScale)
+  const linesShown = Math.min(lines.length, Math.max(1, Math.round(room / lineHeight)))
+
+  return (
+    <View
+      testID="recognised-text"
+      role="group"
+      aria-label={findings.text}
+      style={{ width, height: linesShown * lineHeight }}
+    >
+      <FlashList
+        ref={list}
+        data={lines}
+        drawDistance={2 * lineHeight}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <View className="flex-row flex-wrap items-center" style={{ minHeight: lineHeight }}>
+            {item.pieces.map((piece) => (
+              <TextPiece
+                key={piece.start}
+                piece={piece}
+                picked={picked !== null && piece.row === picked}
+                {...actions}
+              />
+            ))}
+          </View>
+        )}
+      />
+    </View>
+  )
+}

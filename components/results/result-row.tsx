@@ -1,0 +1,79 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { memo } from "react"
+import { Pressable, ScrollView, View } from "react-native"
+import { KanjiSummary } from "@/components/entry/kanji-summary"
+import { WordSummary } from "@/components/entry/word-summary"
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import type { WordMatch } from "@/lib/lookup/types"
+import { identityOf, isKanjiRow, type Row } from "@/lib/results/findings"
+import { readingOf } from "@/lib/results/wording"
+import { classes } from "@/lib/theme/classes"
+import { openEntry } from "@/stores/entries"
+
+const PILL = "min-h-8 flex-row items-center gap-1 rounded-full px-3"
+const TARGET = "min-h-11 justify-center active:opacity-60"
+
+function OtherReading({ word, onPress }: { word: WordMatch; onPress(): void }) {
+  const name = [word.entry.headword, readingOf(word.entry)].filter(Boolean).join(" ")
+  return (
+    <Pressable role="button" aria-label={`Or ${name}`} className={TARGET} onPress={onPress}>
+      <View className={classes(PILL, "border border-rule bg-page")}>
+        <Text className="text-sm">{name}</Text>
+      </View>
+    </Pressable>
+  )
+}
+
+/** Under the picked row: the way to its detail, and the other ways to read the same spot. */
+function PickedChoices({ row, sourceText }: { row: Row; sourceText: string }) {
+  const others = isKanjiRow(row) ? [] : row.alternatives
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mt-1"
+      contentContainerClassName="items-center gap-2 px-4"
+    >
+      <Pressable role="button" className={TARGET} onPress={() => openEntry(row, sourceText)}>
+        <View className={classes(PILL, "bg-main pr-2")}>
+          <Text className="font-medium text-on-main text-sm">Details</Text>
+          <Icon glyph={ChevronRight} size={16} colour="on-main" />
+        </View>
+      </Pressable>
+      {others.length > 0 && <Text className="text-sm">or</Text>}
+      {others.map((word) => (
+        <OtherReading
+          key={identityOf(word)}
+          word={word}
+          onPress={() => openEntry(word, sourceText)}
+        />
+      ))}
+    </ScrollView>
+  )
+}
+
+type Props = {
+  row: Row
+  sourceText: string
+  picked: boolean
+  /** How many lines a long meaning or list of readings may take. */
+  lines: number
+  onPress(row: Row): void
+}
+
+export const ResultRow = memo(function ResultRow(props: Props) {
+  const { row, sourceText, picked, lines, onPress } = props
+  const button = { testID: "result-row", "aria-selected": picked, onPress: () => onPress(row) }
+  const light = isKanjiRow(row) ? "bg-kanji-mark/40" : "bg-word-mark/40"
+  return (
+    <View className={classes("border-rule border-b", picked ? light : "bg-page")}>
+      {isKanjiRow(row) ? (
+        <KanjiSummary kanji={row} lines={lines} {...button} />
+      ) : (
+        <WordSummary word={row} meaningLines={lines} {...button} />
+      )}
+      {picked && <PickedChoices row={row} sourceText={sourceText} />}
+    </View>
+  )
+})

@@ -1,0 +1,34 @@
+import Languages from "lucide-react-native/icons/languages"
+import { ActivityIndicator, Pressable, View } from "react-native"
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import { usePalette } from "@/hooks/usePalette"
+import type { PhraseTranslation } from "@/hooks/usePhraseTranslation"
+
+/** The button and its answer share a row, so that the answer is in view whenever the button is. */
+export function TranslationRow({ request, busy, outcome }: PhraseTranslation) {
+  const { muted } = usePalette()
+  return (
+    <View className="flex-row items-center gap-3 border-rule border-b px-4">
+      <Pressable
+        role="button"
+        aria-busy={busy}
+        disabled={busy}
+        className="min-h-11 max-w-[60%] flex-row items-center gap-2 active:opacity-60"
+        onPress={request}
+      >
+        {busy ? (
+          <ActivityIndicator size={18} color={muted} />
+        ) : (
+          <Icon glyph={Languages} size={18} />
+        )}
+        <Text className="shrink font-medium text-sm">Translate phrase</Text>
+      </Pressable>
+      {outcome && (
+        <Text role="alert" selectable className="flex-1 py-1 text-muted text-sm">
+          {"refusal" in outcome ? outcome.refusal : outcome.translation}
+        </Text>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,59 @@
+import type { Span } from "@/lib/lookup/types"
+import { type Findings, placesOf, type Row } from "./findings"
+
+/** A row's extent in the text, or one character that has no row. */
+export type Piece = Span & { text: string; row: Row | null }
+
+export type TextLine = Span & { pieces: Piece[] }
+
+/** No line starts with one of these, as in print. */
+const CLOSING_MARK = /^[、。，．,.・：；！？!?）)」』】〉》…]$/
+const NARROW = /[\u0020-\u024f\uff61-\uff9f]/
+const NARROW_EMS = 0.65
+
+export function piecesOf(findings: Findings): Piece[] {
+  const marked = new Map<number, { end: number; row: Row }>()
+  for (const row of findings.rows) {
+    for (const { start, end } of placesOf(findings, row)) marked.set(start, { end, row })
+  }
+
+  const pieces: Piece[] = []
+  let start = 0
+  for (const character of findings.text) {
+    if (start >= (pieces.at(-1)?.end ?? 0)) {
+      const { end, row } = marked.get(start) ?? { end: start + character.length, row: null }
+      pieces.push({ start, end, text: findings.text.slice(start, end), row })
+    }
+    start += character.length
+  }
+  return pieces
+}
+
+/** The width of a text in font sizes: 2 for 東京. */
+export function emsOf(text: string): number {
+  return [...text].reduce((sum, character) => sum + (NARROW.test(character) ? NARROW_EMS : 1), 0)
+}
+
+/**
+ * Wraps the text between words. Knowing the lines lets a list draw only those in view, and
+ * scroll to a word's own line.
+ */
+export function wrapPieces(
+  pieces: Piece[],
+  lineWidth: number,
+  widthOf: (piece: Piece) => number,
+): TextLine[] {
+  const lines: Piece[][] = [[]]
+  for (const piece of pieces) {
+    const line = lines[lines.length - 1]
+    const width = line.reduce((sum, placed) => sum + widthOf(placed), widthOf(piece))
+    if (piece.text === "\n") lines.push([])
+    else if (width <= lineWidth) line.push(piece)
+    else if (CLOSING_MARK.test(piece.text))
+      lines.push([...line.splice(Math.max(1, line.length - 1)), piece])
+    else lines.push([piece])
+  }
+  return lines
+    .filter((line) => line.length > 0)
+    .map((line) => ({ start: line[0].start, end: line[line.length - 1].end, pieces: line }))
+}

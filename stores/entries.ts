@@ -1,0 +1,36 @@
+import { router } from "expo-router"
+import { create } from "zustand"
+import { showToast } from "@/components/ui/toast"
+import { newId } from "@/lib/ids"
+import type { KanjiRow, Span, WordMatch, WordRow } from "@/lib/lookup/types"
+import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
+import { findKanji } from "./lookup"
+
+/** Far more than anyone goes back through. */
+const VISITS_KEPT = 100
+const DOUBLE_TAP_MS = 500
+
+export type Subject = WordRow | WordMatch | KanjiRow
+
+/** One opening of Entry detail. The subject's span lies in `sourceText`. */
+export type Visit = { id: string; subject: Subject; sourceText: string; openedAt: number }
+
+/** The route carries only an id, so that nothing a user reads gets into a URL or the history. */
+export const useVisits = create<{ visits: Visit[] }>(() => ({ visits: [] }))
+
+export function openEntry(subject: Subject, sourceText: string): void {
+  const { visits } = useVisits.getState()
+  const visit = { id: newId(), subject, sourceText, openedAt: Date.now() }
+  const last = visits.at(-1)
+  const again = last && JSON.stringify(last.subject) === JSON.stringify(subject)
+  if (again && visit.openedAt - last.openedAt < DOUBLE_TAP_MS) return
+  useVisits.setState({ visits: [...visits, visit].slice(-VISITS_KEPT) })
+  router.push({ pathname: "/entry", params: { visit: visit.id } })
+}
+
+/** Opens a kanji that belongs to no word. */
+export async function openKanjiAt({ start, end }: Span, sourceText: string): Promise<void> {
+  const rows = await findKanji(sourceText.slice(start, end)).catch(() => null)
+  if (rows) openEntry({ ...rows[0], start, end }, sourceText)
+  else showToast(LOOKUP_FAILED)
+}

@@ -1,0 +1,31 @@
+import { create } from "zustand"
+import { getDatabase } from "@/db/connection"
+import { lookUpKanji } from "@/lib/lookup/kanji"
+import type { KanjiRow, Mode } from "@/lib/lookup/types"
+import { lookUpWords } from "@/lib/lookup/words"
+import type { Findings } from "@/lib/results/findings"
+import { lookupState } from "@/lib/results/lookup-state"
+import { useReadingChoices } from "./reading-choices"
+
+export async function findKanji(text: string): Promise<KanjiRow[]> {
+  return lookUpKanji(await getDatabase(), text)
+}
+
+async function find(text: string, mode: Mode): Promise<Findings> {
+  return mode === "word"
+    ? { text, mode, rows: await lookUpWords(await getDatabase(), text) }
+    : { text, mode, rows: await findKanji(text) }
+}
+
+function createLookupStore() {
+  const store = create(lookupState({ find, currentMode: () => useReadingChoices.getState().mode }))
+  useReadingChoices.subscribe(({ mode }, before) => {
+    if (mode !== before.mode) store.getState().lookUpAgain()
+  })
+  return store
+}
+
+export type LookupStore = ReturnType<typeof createLookupStore>
+
+export const useLiveLookup = createLookupStore()
+export const useEditorLookup = createLookupStore()
