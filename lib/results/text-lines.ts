@@ -43,15 +43,16 @@ export function wrapPieces(
   lineWidth: number,
   widthOf: (piece: Piece) => number,
 ): TextLine[] {
+  const fits = (line: Piece[]) => line.reduce((sum, piece) => sum + widthOf(piece), 0) <= lineWidth
   const lines: Piece[][] = [[]]
   for (const piece of pieces) {
     const line = lines[lines.length - 1]
-    const width = line.reduce((sum, placed) => sum + widthOf(placed), widthOf(piece))
     if (piece.text === "\n") lines.push([])
-    else if (width <= lineWidth) line.push(piece)
-    else if (CLOSING_MARK.test(piece.text))
-      lines.push([...line.splice(Math.max(1, line.length - 1)), piece])
-    else lines.push([piece])
+    else if (fits([...line, piece])) line.push(piece)
+    else {
+      const takesWordAlong = CLOSING_MARK.test(piece.text) && fits([...line.slice(-1), piece])
+      lines.push(takesWordAlong ? [...line.splice(-1), piece] : [piece])
+    }
   }
   return lines
     .filter((line) => line.length > 0)

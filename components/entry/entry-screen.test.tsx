@@ -1,0 +1,68 @@
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library"
+import EntryScreen from "@/app/entry"
+import { lookUpWords } from "@/lib/lookup/words"
+import { copyText } from "@/lib/sharing/copy"
+import { openEntry, openKanjiAt } from "@/stores/entries"
+import { saveEntry } from "@/stores/saved"
+import { getDatabase } from "@/tests/support/bundled-database"
+
+jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
+jest.mock("@/hooks/useIsSaved", () => ({ useIsSaved: () => false }))
+jest.mock("@/lib/sharing/copy", () => ({ copyText: jest.fn() }))
+jest.mock("@/stores/saved", () => ({ saveEntry: jest.fn() }))
+
+const ROUTES = { index: () => null, entry: EntryScreen }
+const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })))
+const expectTexts = (...texts) => {
+  for (const text of texts) expect(screen.getAllByText(text)[0]).toBeOnTheScreen()
+}
+
+async function openLastWordOf(text) {
+  renderRouter(ROUTES)
+  const word = (await lookUpWords(await getDatabase(), text)).at(-1)
+  await act(async () => openEntry(word, text))
+  return word
+}
+
+test("a word shows its reading, romaji, senses, part of speech and conjugation", async () => {
+  const word = await openLastWordOf("寿司を食べました")
+  expectTexts("食べる", "たべる", "taberu", "to eat", /transitive/i)
+  expectTexts("食べました", "たべました", "tabemashita", "polite", "past")
+
+  await press("Copy")
+  expect(copyText).toHaveBeenCalledWith("食べる")
+  await press("Save")
+  expect(saveEntry).toHaveBeenLastCalledWith(word, "寿司を食べました")
+})
+
+test("a kanji in a word opens its own detail, and Back returns to the word", async () => {
+  await openLastWordOf("私は学生")
+  await press(/^生.*life/)
+  expectTexts("5 strokes", "School grade 1", "セイ", "ショウ", "い.きる", /life/)
+  await press("Save")
+  expect(saveEntry).toHaveBeenLastCalledWith(
+    expect.objectContaining({ literal: "生", start: 2, end: 4 }),
+    "私は学生",
+  )
+
+  await press("Back")
+  expectTexts("がくせい")
+  expect(screen.queryByText("5 strokes")).toBeNull()
+})
+
+test("another reading of the same spot is one tap away", async () => {
+  await openLastWordOf("学校へ行った")
+  await press(/^行う/)
+  expectTexts("おこなった")
+})
+
+test("a kanji with no entry still has a page", async () => {
+  renderRouter(ROUTES)
+  await act(() => openKanjiAt({ start: 0, end: 1 }, "鿕"))
+  expectTexts("鿕", "The dictionary has no entry for this kanji.")
+})
+
+test("opened with nothing to show, it goes to the camera", () => {
+  renderRouter(ROUTES, { initialUrl: "/entry?visit=gone" })
+  expect(screen).toHavePathname("/")
+})

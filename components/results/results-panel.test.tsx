@@ -1,0 +1,182 @@
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native"
+import { router } from "expo-router"
+import { copyText } from "@/lib/sharing/copy"
+import { sendText } from "@/lib/sharing/send"
+import { useVisits } from "@/stores/entries"
+import { useEditorLookup } from "@/stores/lookup"
+import { useReadingChoices } from "@/stores/reading-choices"
+import { useSettings } from "@/stores/settings"
+import { getDatabase } from "@/tests/support/bundled-database"
+import { translate, translator } from "@/tests/support/test-translator"
+import { ResultsPanel } from "./results-panel"
+
+jest.mock("expo-router", () => ({ router: { push: jest.fn() } }))
+jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
+jest.mock("@/lib/sharing/copy", () => ({ copyText: jest.fn() }))
+jest.mock("@/lib/sharing/send", () => ({ sendText: jest.fn() }))
+jest.mock("@/lib/translation/connection", () => ({ isOffline: async () => false }))
+jest.mock("@/lib/translation/translate", () => require("@/tests/support/test-translator"))
+
+const lookup = useEditorLookup.getState
+const show = (text) => act(() => lookup().show(text))
+const rows = () => screen.queryAllByTestId("result-row")
+const button = (name) => screen.getByRole("button", { name })
+const press = (element) => act(async () => fireEvent.press(element))
+const opened = () => useVisits.getState().visits.at(-1)
+
+async function panelWith(text, props = {}) {
+  render(<ResultsPanel lookup={useEditorLookup} idleMessage="Point at print." {...props} />)
+  await show(text)
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  jest.clearAllMocks()
+  lookup().reset()
+  useVisits.setState({ visits: [] })
+  useSettings.setState(useSettings.getInitialState())
+  useReadingChoices.setState({ mode: "word" })
+})
+
+describe("Word mode", () => {
+  test("gives each word its reading, romaji and meaning, in the text's order", async () => {
+    await panelWith("日本語を話す")
+    expect(rows()).toHaveLength(3)
+    expect(rows()[0]).toHaveTextContent(/^日本語にほんごnihongoJapanese \(language\)/)
+    expect(rows()[1]).toHaveTextContent(/^をo · /)
+    expect(rows()[2]).toHaveTextContent(/^話すはなすhanasuto talk/)
+
+    act(() => useSettings.setState({ showRomaji: false }))
+    expect(screen.queryByText(/nihongo/)).toBeNull()
+  })
+
+  test("explains a conjugated form", async () => {
+    await panelWith("食べさせられなかった")
+    expect(rows()[0]).toHaveTextContent(/^食べる.*たべさせられなかった · causative, passive.*, negative, past$/)
+  })
+
+  test("opens a row's detail once for a double tap, with no text in the route", async () => {
+    await panelWith("日本語を話す")
+    await press(rows()[2])
+    await press(rows()[2])
+    expect(opened()).toMatchObject({ subject: { surface: "話す" }, sourceText: "日本語を話す" })
+    expect(router.push.mock.calls).toEqual([[{ pathname: "/entry", params: { visit: opened().id } }]])
+  })
+
+  test("looks up a kanji that is in no word on its own", async () => {
+    await panelWith("猫と龘")
+    await press(button("Look up 龘"))
+    expect(opened().subject).toMatchObject({ literal: "龘", start: 2, end: 3 })
+  })
+
+  test("draws only the rows in view of a whole page", async () => {
+    await panelWith("日本語を話す。".repeat(300))
+    expect(lookup().findings.rows).toHaveLength(900)
+    expect(rows().length).toBeLessThan(40)
+  })
+})
+
+describe("Kanji mode", () => {
+  const chooseKanji = () => act(async () => useReadingChoices.setState({ mode: "kanji" }))
+
+  test("looks the text up again, with one row for each distinct kanji", async () => {
+    await panelWith("生きて生まれた鿕")
+    await chooseKanji()
+    expect(rows()).toHaveLength(2)
+    expect(rows()[0]).toHaveTextContent(/^生life.*Onセイ、ショウKunい\.きる/)
+    expect(rows()[1]).toHaveTextContent("鿕The dictionary has no entry for this kanji.")
+  })
+
+  test("says when there is no kanji", async () => {
+    await panelWith("ありがとう")
+    await chooseKanji()
+    expect(screen.getByText("No kanji found in the selection.")).toBeVisible()
+    expect(button("Copy")).toBeEnabled()
+  })
+})
+
+describe("states", () => {
+  test("Copy and Send take the exact text, and are disabled without one", async () => {
+    await panelWith("「東京」\n大阪")
+    await press(button("Copy"))
+    await press(button("Send"))
+    expect([copyText.mock.calls, sendText.mock.calls]).toEqual([[["「東京」\n大阪"]], [["「東京」\n大阪"]]])
+
+    await show("")
+    act(() => lookup().beginRecognising())
+    expect(screen.getByText("No Japanese text detected — try enlarging the box or zooming in.")).toBeVisible()
+    expect(button("Copy")).toBeDisabled()
+    expect(button("Send")).toBeDisabled()
+  })
+
+  test("a failed recognition keeps the rows and offers the screen's Retry", async () => {
+    const onRetry = jest.fn()
+    await panelWith("東京", { onRetry })
+    act(() => lookup().fail())
+    expect(screen.getByText("The text could not be recognised.")).toBeVisible()
+    expect(rows()[0]).toHaveTextContent(/Tokyo/)
+    await press(button("Retry"))
+    expect(onRetry).toHaveBeenCalledTimes(1)
+  })
+
+  test("after a failed lookup, Retry asks the dictionary again", async () => {
+    getDatabase.mockRejectedValueOnce(new Error("disk I/O error"))
+    await panelWith("東京")
+    expect(screen.getByText("The dictionary could not be read.")).toBeVisible()
+    await press(button("Retry"))
+    expect(rows()[0]).toHaveTextContent(/Tokyo/)
+    expect(screen.queryByText("Retry")).toBeNull()
+  })
+})
+
+describe("in the editor", () => {
+  test("a tap picks a row and offers its detail and its other readings", async () => {
+    await panelWith("学校へ行った", { pickable: true })
+    await press(rows()[2])
+    expect(lookup().picked.entry.headword).toBe("行く")
+    expect(rows()[2]).toBeSelected()
+    expect(router.push).not.toHaveBeenCalled()
+
+    await press(button("Details"))
+    expect(opened().subject.entry.headword).toBe("行く")
+    await press(button("Or 行う おこなう"))
+    expect(opened().subject.entry.headword).toBe("行う")
+  })
+
+  test("a doubtful character reports its place, and the rest of its word picks", async () => {
+    const onCorrect = jest.fn()
+    await panelWith("😀日本語を話す", { pickable: true, doubtful: new Set([4]), onCorrect })
+    await press(button("Correct 語"))
+    expect(onCorrect.mock.calls).toEqual([[4]])
+    await press(within(screen.getByTestId("recognised-text")).getByText("日本"))
+    expect(lookup().picked.surface).toBe("日本語")
+  })
+})
+
+describe("Translate phrase", () => {
+  const optIn = () => act(() => useSettings.setState({ onlineTranslation: true }))
+
+  test("is opt-in, runs only when tapped, and is not shown beside another text", async () => {
+    translator.resolves("I speak Japanese.")
+    await panelWith("日本語を話す")
+    expect(screen.queryByText("Translate phrase")).toBeNull()
+    optIn()
+    expect(translate).not.toHaveBeenCalled()
+    await press(button("Translate phrase"))
+    expect(screen.getByText("I speak Japanese.")).toBeVisible()
+    await show("東京")
+    expect(screen.queryByText("I speak Japanese.")).toBeNull()
+  })
+
+  test("a timeout leaves the dictionary's rows as they were", async () => {
+    translator.delays(9000, "Too late")
+    await panelWith("東京")
+    optIn()
+    await press(button("Translate phrase"))
+    await act(() => jest.advanceTimersByTimeAsync(9000))
+    expect(screen.getByText("Translation timed out — try again.")).toBeVisible()
+    expect(screen.queryByText("Too late")).toBeNull()
+    expect(lookup().status).toBe("shown")
+    expect(rows()[0]).toHaveTextContent(/Tokyo/)
+  })
+})

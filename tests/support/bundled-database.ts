@@ -1,0 +1,10 @@
+import { openNodeDatabase } from "@/scripts/node/database"
+
+/**
+ * The real dictionary for component tests:
+ *
+ *   jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
+ */
+const database = openNodeDatabase()
+
+export const getDatabase = jest.fn(async () => database)
