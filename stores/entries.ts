@@ -2,15 +2,14 @@ import { router } from "expo-router"
 import { create } from "zustand"
 import { showToast } from "@/components/ui/toast"
 import { newId } from "@/lib/ids"
-import type { KanjiRow, Span, WordMatch, WordRow } from "@/lib/lookup/types"
+import type { Span } from "@/lib/lookup/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
+import type { Subject } from "@/lib/saved/draft"
 import { findKanji } from "./lookup"
 
 /** Far more than anyone goes back through. */
 const VISITS_KEPT = 100
 const DOUBLE_TAP_MS = 500
-
-export type Subject = WordRow | WordMatch | KanjiRow
 
 /** One opening of Entry detail. The subject's span lies in `sourceText`. */
 export type Visit = { id: string; subject: Subject; sourceText: string; openedAt: number }

@@ -14,9 +14,9 @@ import { useIsSaved } from "@/hooks/useIsSaved"
 import { goBack } from "@/lib/navigation"
 import { isKanjiRow } from "@/lib/results/findings"
 import { emsOf } from "@/lib/results/text-lines"
+import type { Subject } from "@/lib/saved/draft"
 import { copyText } from "@/lib/sharing/copy"
 import { classes } from "@/lib/theme/classes"
-import type { Subject } from "@/stores/entries"
 import { saveEntry } from "@/stores/saved"
 
 /** A long headword shrinks to stay on one line, and wraps once it is this small. */

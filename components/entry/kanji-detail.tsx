@@ -1,9 +1,9 @@
 import { View } from "react-native"
 import { Card } from "@/components/ui/card"
 import { Text } from "@/components/ui/text"
-import { toRomaji } from "@/lib/lookup/romaji"
 import type { KanjiRow } from "@/lib/lookup/types"
 import { kanjiTagsOf, NO_KANJI_ENTRY } from "@/lib/results/wording"
+import { toHepburn } from "@/lib/romaji/hepburn"
 import { useSettings } from "@/stores/settings"
 import { DetailPage } from "./detail-page"
 
@@ -20,7 +20,7 @@ function ReadingsCard({ title, hint, readings }: ReadingsProps) {
             <Text selectable className="text-lg">
               {reading}
             </Text>
-            {showRomaji && <Text className="text-muted text-xs">{toRomaji(reading)}</Text>}
+            {showRomaji && <Text className="text-muted text-xs">{toHepburn(reading)}</Text>}
           </View>
         ))}
       </View>

@@ -4,13 +4,14 @@ import { Card } from "@/components/ui/card"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import type { WordMatch } from "@/lib/lookup/types"
+import { printedFormOf } from "@/lib/results/wording"
 import { useSettings } from "@/stores/settings"
 
 /** How the word stands on the page, and the steps that lead there from the dictionary's form. */
 export function PrintedFormCard({ word }: { word: WordMatch }) {
   const showRomaji = useSettings((settings) => settings.showRomaji)
   const { entry, surface, surfaceReading, surfaceRomaji, steps } = word
-  if (surface === entry.headword) return null
+  if (surface === entry.headword && !printedFormOf(word)) return null
 
   const numbered = steps.map((step, order) => ({ ...step, order }))
   return (

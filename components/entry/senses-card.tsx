@@ -1,8 +1,8 @@
 import { View } from "react-native"
 import { Card } from "@/components/ui/card"
 import { Text } from "@/components/ui/text"
+import { describePartOfSpeech } from "@/lib/dictionary/parts-of-speech"
 import type { Sense } from "@/lib/dictionary/types"
-import { describePartOfSpeech } from "@/lib/lookup/parts-of-speech"
 
 /** As in a printed dictionary, a part of speech is named where it changes. */
 export function SensesCard({ senses }: { senses: Sense[] }) {

@@ -52,7 +52,9 @@ describe("Word mode", () => {
 
   test("explains a conjugated form", async () => {
     await panelWith("食べさせられなかった")
-    expect(rows()[0]).toHaveTextContent(/^食べる.*たべさせられなかった · causative, passive.*, negative, past$/)
+    expect(rows()[0]).toHaveTextContent(
+      /^食べる.*たべさせられなかった · causative, passive.*, negative, past$/,
+    )
   })
 
   test("opens a row's detail once for a double tap, with no text in the route", async () => {
@@ -60,7 +62,9 @@ describe("Word mode", () => {
     await press(rows()[2])
     await press(rows()[2])
     expect(opened()).toMatchObject({ subject: { surface: "話す" }, sourceText: "日本語を話す" })
-    expect(router.push.mock.calls).toEqual([[{ pathname: "/entry", params: { visit: opened().id } }]])
+    expect(router.push.mock.calls).toEqual([
+      [{ pathname: "/entry", params: { visit: opened().id } }],
+    ])
   })
 
   test("looks up a kanji that is in no word on its own", async () => {
@@ -100,11 +104,16 @@ describe("states", () => {
     await panelWith("「東京」\n大阪")
     await press(button("Copy"))
     await press(button("Send"))
-    expect([copyText.mock.calls, sendText.mock.calls]).toEqual([[["「東京」\n大阪"]], [["「東京」\n大阪"]]])
+    expect([copyText.mock.calls, sendText.mock.calls]).toEqual([
+      [["「東京」\n大阪"]],
+      [["「東京」\n大阪"]],
+    ])
 
     await show("")
     act(() => lookup().beginRecognising())
-    expect(screen.getByText("No Japanese text detected — try enlarging the box or zooming in.")).toBeVisible()
+    expect(
+      screen.getByText("No Japanese text detected — try enlarging the box or zooming in."),
+    ).toBeVisible()
     expect(button("Copy")).toBeDisabled()
     expect(button("Send")).toBeDisabled()
   })

@@ -34,17 +34,31 @@ test("a kanji is marked wherever it is printed, and each place leads to its one 
 })
 
 test("every character is drawn once, in order, and only a lone piece overflows", () => {
-  const parts = fc.constantFrom("[東京]", "[食べさせられた]", "[は]", "。", "」", "𠮷", "A", "\n", "\ud800")
+  const parts = fc.constantFrom(
+    "[東京]",
+    "[食べさせられた]",
+    "[は]",
+    "。",
+    "」",
+    "𠮷",
+    "A",
+    "\n",
+    "\ud800",
+  )
   fc.assert(
-    fc.property(fc.array(parts, { maxLength: 40 }), fc.integer({ min: 1, max: 14 }), (chosen, ems) => {
-      const findings = wordsIn(chosen.join(""))
-      const lines = wrap(findings, ems)
-      const texts = lines.map(({ start, end }) => findings.text.slice(start, end))
-      expect(texts.join("")).toBe(findings.text.replaceAll("\n", ""))
-      lines.forEach(({ pieces }, index) => {
-        if (pieces.length > 1) expect(emsOf(texts[index])).toBeLessThanOrEqual(ems + 1e-9)
-      })
-    }),
+    fc.property(
+      fc.array(parts, { maxLength: 40 }),
+      fc.integer({ min: 1, max: 14 }),
+      (chosen, ems) => {
+        const findings = wordsIn(chosen.join(""))
+        const lines = wrap(findings, ems)
+        const texts = lines.map(({ start, end }) => findings.text.slice(start, end))
+        expect(texts.join("")).toBe(findings.text.replaceAll("\n", ""))
+        lines.forEach(({ pieces }, index) => {
+          if (pieces.length > 1) expect(emsOf(texts[index])).toBeLessThanOrEqual(ems + 1e-9)
+        })
+      },
+    ),
     { seed: 1, numRuns: 300 },
   )
 })

@@ -19,10 +19,10 @@ export function readingOf({ headword, readings }: WordEntry): string | undefined
   return readings[0] === headword ? undefined : readings[0]
 }
 
-/** "たべました · polite, past"; nothing for a word in its dictionary form. */
-export function printedFormOf({ steps, surfaceReading }: WordMatch): string | undefined {
-  if (steps.length === 0) return undefined
-  return `${surfaceReading} · ${steps.map((step) => step.name).join(", ")}`
+/** How it is said on the page, where that differs: "たべました · polite, past", or "6匹 ろっぴき". */
+export function printedFormOf({ entry, steps, surface, surfaceReading }: WordMatch) {
+  if (steps.length > 0) return `${surfaceReading} · ${steps.map((step) => step.name).join(", ")}`
+  return surfaceReading === entry.readings[0] ? undefined : `${surface} ${surfaceReading}`
 }
 
 /** KANJIDIC's grades: 1–6 are primary school's, 8 the other everyday kanji, 9 and 10 for names. */

@@ -1,8 +1,8 @@
-import NativeNetInfo from "@react-native-community/netinfo/src/internal/nativeInterface"
+import NativeNetInfo from "@react-native-community/netinfo/lib/commonjs/internal/nativeInterface"
 import { isOffline } from "./connection"
 
 // Only the native side is replaced, so the library's own probe would run if it were left on.
-jest.mock("@react-native-community/netinfo/src/internal/nativeInterface", () => ({
+jest.mock("@react-native-community/netinfo/lib/commonjs/internal/nativeInterface", () => ({
   __esModule: true,
   default: {
     configure: jest.fn(),
