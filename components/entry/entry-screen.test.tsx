@@ -37,7 +37,7 @@ test("a word shows its reading, romaji, senses, part of speech and conjugation",
 
 test("a kanji in a word opens its own detail, and Back returns to the word", async () => {
   await openLastWordOf("私は学生")
-  await press(/^生.*life/)
+  await press(/life, genuine/)
   expectTexts("5 strokes", "School grade 1", "セイ", "ショウ", "い.きる", /life/)
   await press("Save")
   expect(saveEntry).toHaveBeenLastCalledWith(

@@ -15,3 +15,5 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }))
+// Published as ES modules only, and never reached here, where `crypto.randomUUID` exists.
+jest.mock("@paralleldrive/cuid2", () => ({}))
