@@ -1,0 +1,52 @@
+import { FlashList } from "@shopify/flash-list"
+import Bookmark from "lucide-react-native/icons/bookmark"
+import SearchX from "lucide-react-native/icons/search-x"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { Button } from "@/components/ui/button"
+import { Notice } from "@/components/ui/notice"
+import { Text } from "@/components/ui/text"
+import type { SavedItem } from "@/db/user-schema"
+import type { SavedListState } from "@/hooks/useSavedList"
+import { SavedRow } from "./saved-row"
+
+/** Otherwise a row that Undo puts back at the top would land just out of sight. */
+const FOLLOW_THE_TOP = { disabled: true }
+
+const renderRow = ({ item }: { item: SavedItem }) => <SavedRow item={item} />
+
+export function SavedList({ page, failed, retry, showMore }: SavedListState) {
+  if (failed) {
+    return (
+      <Notice failed glyph={TriangleAlert} message="Your saved items could not be read.">
+        <Button label="Retry" onPress={retry} />
+      </Notice>
+    )
+  }
+  if (!page) return null
+  if (page.total === 0) {
+    return page.search ? (
+      <Notice glyph={SearchX} message="Nothing matches — try a word, a meaning, a note or a tag." />
+    ) : (
+      <Notice glyph={Bookmark} message="Nothing saved yet — tap Save on any result." />
+    )
+  }
+  return (
+    <>
+      <Text aria-live="polite" className="border-rule border-b px-4 pb-2 text-muted text-sm">
+        {page.total.toLocaleString("en")} {page.search ? "found" : "saved"}
+      </Text>
+      <FlashList
+        // A new search starts at its top.
+        key={page.search}
+        data={page.items}
+        renderItem={renderRow}
+        keyExtractor={(item) => item.id}
+        onEndReached={showMore}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  )
+}
