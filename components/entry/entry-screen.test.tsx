@@ -51,9 +51,10 @@ test("a kanji in a word opens its own detail, and Back returns to the word", asy
 })
 
 test("another reading of the same spot is one tap away", async () => {
-  await openLastWordOf("学校へ行った")
-  await press(/^行う/)
-  expectTexts("おこなった")
+  await openLastWordOf("私は学生")
+  await press(/がくしょう/)
+  expect(screen.getByRole("heading", { name: "学生" })).toBeOnTheScreen()
+  expectTexts("Heian-period student of government administration")
 })
 
 test("a kanji with no entry still has a page", async () => {

@@ -140,16 +140,16 @@ describe("states", () => {
 
 describe("in the editor", () => {
   test("a tap picks a row and offers its detail and its other readings", async () => {
-    await panelWith("学校へ行った", { pickable: true })
+    await panelWith("私は学生", { pickable: true })
     await press(rows()[2])
-    expect(lookup().picked.entry.headword).toBe("行く")
+    expect(lookup().picked.surface).toBe("学生")
     expect(rows()[2]).toBeSelected()
     expect(router.push).not.toHaveBeenCalled()
 
     await press(button("Details"))
-    expect(opened().subject.entry.headword).toBe("行く")
-    await press(button("Or 行う おこなう"))
-    expect(opened().subject.entry.headword).toBe("行う")
+    expect(opened().subject.surfaceReading).toBe("がくせい")
+    await press(button("Or 学生 がくしょう"))
+    expect(opened().subject.surfaceReading).toBe("がくしょう")
   })
 
   test("a doubtful character reports its place, and the rest of its word picks", async () => {
@@ -182,7 +182,7 @@ describe("Translate phrase", () => {
     await panelWith("東京")
     optIn()
     await press(button("Translate phrase"))
-    await act(() => jest.advanceTimersByTimeAsync(9000))
+    await act(async () => jest.advanceTimersByTime(9000))
     expect(screen.getByText("Translation timed out — try again.")).toBeVisible()
     expect(screen.queryByText("Too late")).toBeNull()
     expect(lookup().status).toBe("shown")
