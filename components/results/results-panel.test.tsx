@@ -21,7 +21,7 @@ const lookup = useEditorLookup.getState
 const show = (text) => act(() => lookup().show(text))
 const rows = () => screen.queryAllByTestId("result-row")
 const button = (name) => screen.getByRole("button", { name })
-const press = (element) => act(async () => fireEvent.press(element))
+const press = (element) => act(async () => void fireEvent.press(element))
 const opened = () => useVisits.getState().visits.at(-1)
 
 async function panelWith(text, props = {}) {
