@@ -7,7 +7,7 @@ const FACTS = [
   { title: "Version", text: Constants.expoConfig?.version },
   {
     title: "JMdict and KANJIDIC2",
-    text: `Words and kanji, edition of ${EDITION.date}. They are the property of the Electronic Dictionary Research and Development Group (EDRDG), and are shortened and used under its licence, CC BY-SA 4.0.`,
+    text: `The words (edition of ${EDITION.date}) and the kanji are the property of the Electronic Dictionary Research and Development Group (EDRDG), and are shortened and used under its licence, CC BY-SA 4.0.`,
     address: "www.edrdg.org/edrdg/licence.html",
   },
   {
