@@ -1,12 +1,18 @@
-import Camera from "lucide-react-native/icons/camera"
-import { Button } from "@/components/ui/button"
-import { Notice } from "@/components/ui/notice"
-import { showToast } from "@/components/ui/toast"
+import { useIsFocused } from "expo-router"
+import { LiveView } from "@/components/camera/live-view"
+import { CameraBlocked, CameraFailed, CameraRequest } from "@/components/camera/without-camera"
+import { useCamera } from "@/hooks/useCamera"
+import { useCameraPermission } from "@/hooks/useCameraPermission"
+import { useInForeground } from "@/hooks/useInForeground"
 
 export default function CameraScreen() {
-  return (
-    <Notice glyph={Camera} title="日本語" message="Point the camera at Japanese print.">
-      <Button label="Start" onPress={() => showToast("Started")} />
-    </Notice>
-  )
+  const focused = useIsFocused()
+  const inView = useInForeground() && focused
+  const { permission, ask } = useCameraPermission(inView)
+  const camera = useCamera(inView && permission === "granted")
+
+  if (permission === "askable") return <CameraRequest onAllow={ask} />
+  if (permission === "blocked") return <CameraBlocked />
+  if (camera.fault) return <CameraFailed fault={camera.fault} onRetry={camera.retry} />
+  return <LiveView camera={camera} />
 }

@@ -1,0 +1,30 @@
+import { View } from "react-native"
+import { placeInside, type Rect } from "@/lib/geometry/rect"
+import { classes } from "@/lib/theme/classes"
+import { useReadingChoices } from "@/stores/reading-choices"
+
+type Props = {
+  /** In points. */
+  box: Rect
+  /** In fractions of the box. */
+  lines: Rect[]
+}
+
+/** Marks each line that was read, as a highlighter would. */
+export function FoundLines({ box, lines }: Props) {
+  const mode = useReadingChoices((choices) => choices.mode)
+  return lines.map((line) => {
+    const { x, y, w, h } = placeInside(box, line)
+    return (
+      <View
+        key={`${x} ${y}`}
+        testID="found-line"
+        className={classes(
+          "absolute rounded border",
+          mode === "word" ? "border-word/70 bg-word/15" : "border-kanji/70 bg-kanji/15",
+        )}
+        style={{ left: x, top: y, width: w, height: h }}
+      />
+    )
+  })
+}

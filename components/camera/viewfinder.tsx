@@ -1,0 +1,74 @@
+import { StatusBar } from "expo-status-bar"
+import Flashlight from "lucide-react-native/icons/flashlight"
+import FlashlightOff from "lucide-react-native/icons/flashlight-off"
+import { type ReactNode, useRef, useState } from "react"
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import Animated, { useAnimatedStyle } from "react-native-reanimated"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { IconButton } from "@/components/ui/icon-button"
+import { ZoomButton } from "@/components/ui/zoom-button"
+import type { Camera } from "@/hooks/useCamera"
+import { usePreviewZoom } from "@/hooks/usePreviewZoom"
+import type { Framing } from "@/lib/geometry/preview"
+import type { Rect, Size } from "@/lib/geometry/rect"
+import { AimingLayer } from "./aiming-layer"
+import { CameraFeed } from "./camera-feed"
+import { TopBar } from "./top-bar"
+
+type Props = {
+  camera: Camera
+  /** How much of its lower edge the panel lies over, in points. */
+  underPanel: number
+  lines: Rect[]
+  onFraming: (framing: Framing | null) => void
+  onSize: (size: Size) => void
+  preview: Size | null
+  /** Drawn over the box and under the buttons. */
+  children?: ReactNode
+}
+
+/** The preview with its box and buttons. It zooms by scaling, since expo-camera has no factor. */
+export function Viewfinder({ camera, preview, underPanel, onSize, children, ...aiming }: Props) {
+  const view = useRef<View>(null)
+  const zoom = usePreviewZoom(view)
+  const { shown } = zoom
+  const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: shown.get() }] }))
+  const [torch, setTorch] = useState(false)
+  const covered = { top: useSafeAreaInsets().top, bottom: underPanel }
+
+  function measure({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout
+    // In a browser, a screen under another has no size.
+    if (width > 0 && height > 0) onSize({ width, height })
+  }
+
+  return (
+    <View
+      ref={view}
+      testID="viewfinder"
+      onLayout={measure}
+      className="flex-1 overflow-hidden bg-black"
+    >
+      {camera.running && (
+        <Animated.View style={[StyleSheet.absoluteFill, zoomed]}>
+          <StatusBar style="light" />
+          <CameraFeed torch={torch} onReady={camera.onReady} onFault={camera.onFault} />
+        </Animated.View>
+      )}
+      {preview && <AimingLayer preview={preview} covered={covered} zoom={zoom} {...aiming} />}
+      {children}
+      <TopBar kind="floating">
+        <ZoomButton zoom={shown} onZoom={zoom.zoomTo} />
+        {camera.source?.hasTorch && (
+          <IconButton
+            label={torch ? "Turn the torch off" : "Turn the torch on"}
+            glyph={torch ? Flashlight : FlashlightOff}
+            kind="floating"
+            className={torch ? "bg-word" : undefined}
+            onPress={() => setTorch(!torch)}
+          />
+        )}
+      </TopBar>
+    </View>
+  )
+}
