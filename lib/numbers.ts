@@ -12,6 +12,11 @@ export function leastBy<Item>(items: Item[], measure: (item: Item) => number): I
   return best?.item
 }
 
+/** From each value to the next. */
+export function stepsOf(values: number[]): number[] {
+  return values.slice(1).map((value, index) => value - values[index])
+}
+
 /** Nearest rank, as the scorers have it. */
 export function percentile(values: ArrayLike<number>, share: number): number {
   const sorted = Float64Array.from(values).sort()

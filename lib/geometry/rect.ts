@@ -51,3 +51,17 @@ export function overlapOf(one: Rect, other: Rect): Rect | null {
   const h = Math.min(one.y + one.h, other.y + other.h) - y
   return w > 0 && h > 0 ? { x, y, w, h } : null
 }
+
+export function grown({ x, y, w, h }: Rect, margin: number): Rect {
+  return { x: x - margin, y: y - margin, w: w + 2 * margin, h: h + 2 * margin }
+}
+
+/** The smallest rectangle that holds them all. */
+export function around(rects: Rect[]): Rect {
+  return rects.reduce((one, other) => {
+    const [x, y] = [Math.min(one.x, other.x), Math.min(one.y, other.y)]
+    const right = Math.max(one.x + one.w, other.x + other.w)
+    const bottom = Math.max(one.y + one.h, other.y + other.h)
+    return { x, y, w: right - x, h: bottom - y }
+  })
+}

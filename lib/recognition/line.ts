@@ -1,4 +1,5 @@
 import { clamp, type Point, type Rect } from "@/lib/geometry/rect"
+import { DIRECTION } from "./tuning"
 
 /**
  * One row or column of print, in pixels of the crop. Seen from the line, rows and columns are
@@ -99,6 +100,11 @@ export function sharedLength(line: Line, other: Line): number {
 /** About how many characters the line holds. */
 export function elongationOf({ length, thickness }: Line): number {
   return length / thickness
+}
+
+/** Long enough to have a direction of its own. */
+export function isElongated(line: Line): boolean {
+  return elongationOf(line) > DIRECTION.elongated
 }
 
 /** 1 for print of one size, and less the more two sizes differ. */

@@ -1,13 +1,9 @@
-import { overlapOf, type Rect } from "@/lib/geometry/rect"
+import { grown, overlapOf, type Rect } from "@/lib/geometry/rect"
 import { median } from "@/lib/numbers"
 import { boundsOf, type Line } from "./line"
 
 /** The side of a cell of the index, in typical thicknesses. */
 const CELL = 8
-
-export function grown({ x, y, w, h }: Rect, margin: number): Rect {
-  return { x: x - margin, y: y - margin, w: w + 2 * margin, h: h + 2 * margin }
-}
 
 /**
  * Gives a way to find which of `lines` come within `reach` thicknesses of a line, so that no stage

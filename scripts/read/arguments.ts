@@ -1,5 +1,6 @@
 import { parseArgs } from "node:util"
 import { type Rect, WHOLE } from "@/lib/geometry/rect"
+import { MODES } from "@/lib/lookup/types"
 import { DIRECTIONS } from "@/lib/recognition/types"
 import { userPath } from "../paths"
 
@@ -38,7 +39,7 @@ export function parseReadArguments(args: string[]) {
     image: userPath(positionals[0]),
     box: values.box === undefined ? WHOLE : parseBox(values.box),
     direction: oneOf(DIRECTIONS, "--direction", values.direction ?? "auto"),
-    mode: oneOf(["word", "kanji"] as const, "--mode", values.mode ?? "word"),
+    mode: oneOf(MODES, "--mode", values.mode ?? "word"),
     json: values.json ?? false,
   }
   return { threads, job }

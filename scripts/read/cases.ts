@@ -1,8 +1,8 @@
-import { readFile } from "node:fs/promises"
 import path from "node:path"
 import { z } from "zod"
 import { messageOf } from "@/lib/errors"
 import type { Pipeline } from "@/lib/recognition/types"
+import { readJsonLines } from "../json-lines"
 import { cropPicture, decodePicture } from "../node/pictures"
 
 const caseSchema = z.object({
@@ -17,20 +17,8 @@ export type Case = z.infer<typeof caseSchema>
 export type Prediction = { id: Case["id"]; text: string; ms?: number; error?: string }
 
 export async function readCases(file: string): Promise<Case[]> {
-  const text = await readFile(file, "utf8").catch((cause: unknown) => {
-    throw new Error(`The cases file ${file} could not be read.`, { cause })
-  })
-  return text.split("\n").flatMap((line, index) => {
-    if (!line.trim()) return []
-    try {
-      const parsed = caseSchema.parse(JSON.parse(line.trim()))
-      return [{ ...parsed, image: path.resolve(path.dirname(file), parsed.image) }]
-    } catch (cause) {
-      throw new Error(`${file}:${index + 1} is not JSON with an id, an image and a rect.`, {
-        cause,
-      })
-    }
-  })
+  const cases = await readJsonLines(file, caseSchema, "an id, an image and a rect")
+  return cases.map((each) => ({ ...each, image: path.resolve(path.dirname(file), each.image) }))
 }
 
 /** `ms` runs from the decoded picture to the text. */

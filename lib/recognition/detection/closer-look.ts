@@ -1,7 +1,6 @@
-import { overlapOf, type Rect } from "@/lib/geometry/rect"
+import { around, grown, overlapOf, type Rect } from "@/lib/geometry/rect"
 import { median } from "@/lib/numbers"
 import { type Line, pointIn } from "../line"
-import { grown } from "../neighbours"
 import { SEARCH } from "../tuning"
 import { areaOf, findBlobs, type Run } from "./blobs"
 import type { Grid } from "./text-map"
@@ -42,15 +41,6 @@ function rectAround(blob: Run[], { corner, scale }: Grid): Rect {
       h: 1 / scale,
     })),
   )
-}
-
-export function around(rects: Rect[]): Rect {
-  return rects.reduce((one, other) => {
-    const [x, y] = [Math.min(one.x, other.x), Math.min(one.y, other.y)]
-    const right = Math.max(one.x + one.w, other.x + other.w)
-    const bottom = Math.max(one.y + one.h, other.y + other.h)
-    return { x, y, w: right - x, h: bottom - y }
-  })
 }
 
 /** Gathers views that overlap into one, at the scale that most of them ask for. */

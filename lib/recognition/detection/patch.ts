@@ -1,9 +1,12 @@
 import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
 import { headingOf, type Line, pointIn } from "../line"
-import { INK } from "../tuning"
+import { PATCH } from "../tuning"
 
 /** Marks a sample that lies outside the crop. */
 export const OUTSIDE = -1
+
+/** Rows or columns of a patch, from the first up to but not including the second. */
+export type Range = [number, number]
 
 /** The lightness in and around a line, straightened: `columns` along it, `rows` across it. */
 export type Patch = {
@@ -11,6 +14,8 @@ export type Patch = {
   lightness: Int16Array
   columns: number
   rows: number
+  /** The columns that the detector took the line to cover. */
+  detected: Range
   /** The crop's pixels from one sample to the next. */
   step: number
 }
@@ -18,9 +23,9 @@ export type Patch = {
 export function cutPatch(pixels: Pixels, line: Line): Patch {
   const { width, height } = pixels
   const colours = coloursOf(pixels)
-  const step = line.thickness / INK.samples
-  const columns = Math.ceil(line.length / step + 2 * INK.reach.along * INK.samples)
-  const rows = Math.ceil(2 * INK.reach.across * INK.samples)
+  const step = line.thickness / PATCH.samples
+  const columns = Math.ceil(line.length / step + 2 * PATCH.reach.along * PATCH.samples)
+  const rows = Math.ceil(2 * PATCH.reach.across * PATCH.samples)
   const heading = headingOf(line)
   const [stepX, stepY] = [-heading.y * step, heading.x * step]
 
@@ -33,11 +38,20 @@ export function cutPatch(pixels: Pixels, line: Line): Patch {
       lightness[at] = lightnessOf(colours[(y | 0) * width + (x | 0)])
     }
   }
-  return { lightness, columns, rows, step }
+  const beyond = Math.round(PATCH.reach.along * PATCH.samples)
+  return { lightness, columns, rows, detected: [beyond, columns - beyond], step }
+}
+
+export function contrastAlong(patch: Patch, row: number, [first, end]: Range): number {
+  return contrastOf(patch, first * patch.rows + row, end - first, patch.rows)
+}
+
+export function contrastAcross(patch: Patch, column: number, [first, end]: Range): number {
+  return contrastOf(patch, column * patch.rows + first, end - first, 1)
 }
 
 /** Lightest less darkest among `count` samples, or OUTSIDE if under half of them are in the crop. */
-export function contrastOf({ lightness }: Patch, first: number, count: number, stride: number) {
+function contrastOf({ lightness }: Patch, first: number, count: number, stride: number) {
   let darkest = 255
   let lightest = 0
   let missing = 0

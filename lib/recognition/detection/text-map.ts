@@ -1,6 +1,7 @@
 import { type InferenceSession, Tensor } from "onnxruntime-common"
 import type { Point, Rect, Size } from "@/lib/geometry/rect"
 import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
+import { stopIfCancelled } from "../cancellation"
 import { runModel } from "../runtime/run-model"
 import { MAP } from "../tuning"
 import { DETAIL_CELL, DETECTOR_STEP, SAMPLES_PER_POINT } from "./detector-shape"
@@ -16,10 +17,11 @@ export type TextMap = {
   detail: Grid
 }
 
+export type MapJob = { detector: InferenceSession; pixels: Pixels; signal?: AbortSignal }
+
 /** Runs the detector on an area of the crop, a tile at a time so that memory stays bounded. */
 export async function mapText(
-  detector: InferenceSession,
-  pixels: Pixels,
+  { detector, pixels, signal }: MapJob,
   area: Rect,
   scale: number,
 ): Promise<TextMap> {
@@ -33,6 +35,7 @@ export async function mapText(
   const paper = borderColour(pixels)
   for (const across of tilesAlong(width)) {
     for (const down of tilesAlong(height)) {
+      stopIfCancelled(signal)
       const tile = {
         corner: { x: corner.x + across.start / scale, y: corner.y + down.start / scale },
         scale,

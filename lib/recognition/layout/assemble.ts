@@ -1,9 +1,7 @@
 import { clamp, type Rect, type Size } from "@/lib/geometry/rect"
-import { boundsOf, type Line } from "../line"
-import type { ReadCharacter } from "../reading/line-reader"
+import { boundsOf } from "../line"
+import type { TextLine } from "../text-line"
 import type { OcrBlock, RecognisedText } from "../types"
-
-export type TextLine = Line & { characters: ReadCharacter[] }
 
 /** Lines of a group join without a gap, so that a word broken across them is found. */
 export function assemble(groups: TextLine[][], crop: Size): RecognisedText {
@@ -29,8 +27,4 @@ function inFractions({ x, y, w, h }: Rect, { width, height }: Size): Rect {
   const [left, right] = [x, x + w].map((edge) => clamp(edge / width, 0, 1))
   const [top, bottom] = [y, y + h].map((edge) => clamp(edge / height, 0, 1))
   return { x: left, y: top, w: right - left, h: bottom - top }
-}
-
-export function textOf({ characters }: TextLine): string {
-  return characters.map(({ text }) => text).join("")
 }

@@ -1,14 +1,10 @@
-import { leastBy, sumOf } from "@/lib/numbers"
-import { elongationOf, facing, type Line, placeIn, pointIn } from "../line"
+import { leastBy, median, stepsOf, sumOf } from "@/lib/numbers"
+import { elongationOf, facing, isElongated, type Line, likenessOf, placeIn, pointIn } from "../line"
 import { neighboursAmong } from "../neighbours"
+import { centreOf, glyphsOf, placesOf, type TextLine } from "../text-line"
 import { DIRECTION } from "../tuning"
 import type { Direction } from "../types"
-import type { TextLine } from "./assemble"
 import { joinPieces } from "./join"
-
-export function isElongated(line: Line): boolean {
-  return elongationOf(line) > DIRECTION.elongated
-}
 
 /**
  * A line is vertical when it is over 1.5 times as tall as it is wide. A near-square piece follows
@@ -29,9 +25,7 @@ function followsColumns(piece: Line, others: Line[]): boolean {
   const guide = leastBy(others.filter(isElongated), (line) => distanceTo(line, piece))
   if (guide) return guide.vertical
   // Widely spaced characters come as separate pieces, and their nearest fellow shows the way.
-  const fellows = others.filter(
-    (other) => other.thickness > 0.75 * piece.thickness && other.thickness * 0.75 < piece.thickness,
-  )
+  const fellows = others.filter((other) => likenessOf(piece, other) > DIRECTION.fellowLikeness)
   const fellow = leastBy(fellows, (other) => distanceTo(other, piece))
   if (!fellow) return false
   const { along, across } = placeIn(facing(piece, false), fellow.centre)
@@ -50,19 +44,39 @@ export function commonTilt(lines: Line[]): number {
 }
 
 /**
- * For a direction that the user chose: lines that run the other way are cut into their characters,
+ * The detector can run rows through a block of very short columns, or the reverse. Lines that all
+ * but touch, with wide gaps between their own characters, give that away.
+ */
+export function runAcrossTheGrain(lines: TextLine[]): boolean {
+  const [first] = lines
+  if (lines.length < 2 || lines.some((line) => line.vertical !== first.vertical)) return false
+  const middles = lines.map((line) => placeIn(first, line.centre).across).sort((a, b) => a - b)
+  const pitches = stepsOf(middles)
+  const steps = lines.flatMap((line) => stepsOf(placesOf(line)))
+  const thickness = median(lines.map((line) => line.thickness))
+  const { leastPitch, mostPitch, leastStep } = DIRECTION.acrossTheGrain
+  return (
+    pitches.every((pitch) => pitch > leastPitch * thickness && pitch < mostPitch * thickness) &&
+    steps.length > 0 &&
+    steps.every((step) => step > leastStep * median(pitches))
+  )
+}
+
+/**
+ * Sets all lines in one direction: those that run the other way are cut into their characters,
  * and those are strung together anew, so that a grid of characters can be read either way.
  */
 export function recut(lines: TextLine[], vertical: boolean): Line[] {
   const pieces = lines.flatMap((line): Line[] => {
     if (line.vertical === vertical) return [line]
     const { thickness, angle } = line
-    return line.characters
-      .filter(({ text }) => text.trim())
-      .map(({ box }) => {
-        const centre = { x: box.x + box.w / 2, y: box.y + box.h / 2 }
-        return { centre, length: thickness, thickness, angle, vertical }
-      })
+    return glyphsOf(line).map((glyph) => ({
+      centre: centreOf(glyph),
+      length: thickness,
+      thickness,
+      angle,
+      vertical,
+    }))
   })
   return joinPieces(pieces, DIRECTION.gridGap)
 }

@@ -1,44 +1,49 @@
 import type { Size } from "@/lib/geometry/rect"
 import { type Line, sharedLength, spanIn } from "../line"
+import { glyphsOf, type TextLine, textOf } from "../text-line"
 import { FURIGANA } from "../tuning"
-import type { TextLine } from "./assemble"
 import { shareOutside } from "./slivers"
 
 const KANJI = /[\u3400-\u9fff々]/
-const HIRAGANA = /[\u3041-\u3096]/
+/** Small ー and ニ are often read as 一 and 二, so those prove nothing. */
+const SURE_SIGN_OF_TEXT = /[\u3400-\u9fff\d]/
+const LIKE_KANA = /[一二力口工夕卜]/
+const ALL_HIRAGANA = /^[\u3041-\u3096ー\s]+$/
+const ANY_KANA = /[\u3041-\u30fa]/
 
-/** Furigana stands close above a row or right of a column, and is about half its size. */
+/** Furigana stands close above a row or right of a column, and is under `size` times as thick. */
 export function standsOver(line: Line, base: Line, size: number): boolean {
   const { top, bottom } = spanIn(base, line)
-  const gap = -base.thickness / 2 - bottom
+  const [upper, lower] = [top, bottom].map((edge) => -edge / base.thickness - 0.5)
   return (
-    bottom - top < size * base.thickness &&
-    gap < FURIGANA.gap * base.thickness &&
-    top + bottom < -0.6 * base.thickness &&
-    sharedLength(base, line) > -0.3 * base.thickness
+    upper - lower < size &&
+    lower < FURIGANA.gap &&
+    upper > FURIGANA.leastRise &&
+    sharedLength(base, line) > -FURIGANA.overhang * base.thickness
   )
 }
 
-export function isFurigana(line: TextLine, larger: TextLine[], main: number, crop: Size): boolean {
-  const { characters } = line
-  const kanji = characters.filter(
-    ({ text, confidence }) => KANJI.test(text) && confidence > 0.9 && !"一二".includes(text),
+/** `bases` are the lines near it, and `main` is the thickness of the box's main print. */
+export function isFurigana(line: TextLine, bases: TextLine[], main: number, crop: Size): boolean {
+  if (isText(line)) return false
+  const text = textOf(line)
+  const size = ALL_HIRAGANA.test(text) ? FURIGANA.size.hiragana : FURIGANA.size.other
+  // Over a line without kanji, legible kana is text: スタンプ over ためる.
+  const couldGloss = (base: TextLine) => KANJI.test(textOf(base)) || !ANY_KANA.test(text)
+  if (bases.some((base) => standsOver(line, base, size) && couldGloss(base))) return true
+
+  const baseWouldLie = line.thickness / 2 + FURIGANA.baseDepth * main
+  return (
+    line.thickness < FURIGANA.size.unread * main && shareOutside(line, baseWouldLie, crop) > 0.5
   )
-  if (kanji.length > 0.2 * characters.length) return false
-  const hiragana = characters.filter(({ text }) => HIRAGANA.test(text))
-  const size = hiragana.length === characters.length ? FURIGANA.size.hiragana : FURIGANA.size.kana
-  const isDots = characters.every(({ text }) => !/[\p{L}\p{N}]/u.test(text))
-  const hasBase = larger.some(
-    (base) =>
-      standsOver(line, base, size) &&
-      (isDots ||
-        line.thickness < 0.35 * base.thickness ||
-        base.characters.some(({ text }) => KANJI.test(text))),
+}
+
+function isText(line: TextLine): boolean {
+  const glyphs = glyphsOf(line)
+  const signs = glyphs.filter(
+    ({ text, confidence }) =>
+      confidence > FURIGANA.sureKanji && SURE_SIGN_OF_TEXT.test(text) && !LIKE_KANA.test(text),
   )
-  // The line that it belongs to may lie outside the box.
-  const baseIsOutside =
-    line.thickness < FURIGANA.size.unread * main &&
-    hiragana.length > 0 &&
-    shareOutside(line, line.thickness / 2 + 0.7 * main, crop) > 0.5
-  return hasBase || baseIsOutside
+  const isSentence = glyphs.length > FURIGANA.longestWord && /[、。？?！!]/.test(textOf(line))
+  return isSentence || signs.length > Math.min(1, glyphs.length * FURIGANA.kanjiShare)
 }

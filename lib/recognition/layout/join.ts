@@ -1,6 +1,14 @@
 import { clustersOf } from "@/lib/clusters"
 import { leastBy, sumOf } from "@/lib/numbers"
-import { elongationOf, type Line, likenessOf, placeIn, pointIn, sharedLength } from "../line"
+import {
+  elongationOf,
+  isElongated,
+  type Line,
+  likenessOf,
+  placeIn,
+  pointIn,
+  sharedLength,
+} from "../line"
 import { neighboursAmong } from "../neighbours"
 import { CORE, JOIN } from "../tuning"
 
@@ -15,12 +23,14 @@ export function offsetBetween(one: Line, other: Line): number {
 /** Mends lines that the detector broke, as it does at a 、 or a faint character. */
 export function joinPieces(pieces: Line[], widestGap: number): Line[] {
   const near = neighboursAmong(pieces)
+  // Widely spaced characters, as in 国 土 交 通 省, come one to a piece.
+  const gapFor = (...pair: Line[]) => (pair.some(isElongated) ? widestGap : JOIN.spacedGap)
   const links = pieces.flatMap((piece) =>
-    near(piece, widestGap)
+    near(piece, Math.max(widestGap, JOIN.spacedGap))
       .filter(
         (other) =>
           other.vertical === piece.vertical &&
-          -sharedLength(piece, other) < widestGap * piece.thickness &&
+          -sharedLength(piece, other) < gapFor(piece, other) * piece.thickness &&
           offsetBetween(piece, other) < JOIN.offset &&
           likenessOf(piece, other) > JOIN.likeness,
       )

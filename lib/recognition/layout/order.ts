@@ -1,13 +1,12 @@
 import { sumOf } from "@/lib/numbers"
 import { type Line, spanIn } from "../line"
+import { ORDER } from "../tuning"
 import { commonTilt } from "./direction"
+import { mainThickness } from "./slivers"
 
 type Extent = [number, number]
 /** A group's place once the page's tilt is taken out. */
-type Placed<Group> = { group: Group; x: Extent; y: Extent }
-
-/** Groups are shrunk by this share at each side, so that perspective closes no gap between them. */
-const INSET = 0.2
+type Placed<Group = Line[]> = { group: Group; x: Extent; y: Extent }
 
 /** Cuts the page into bands from the top, and each band into parts in the direction of its text. */
 export function orderGroups<Group extends Line[]>(groups: Group[]): Group[] {
@@ -17,30 +16,47 @@ export function orderGroups<Group extends Line[]>(groups: Group[]): Group[] {
     const spans = group.map((line) => spanIn(page, line))
     const x = extentOf(spans.flatMap(({ start, end }) => [start, end]))
     const y = extentOf(spans.flatMap(({ top, bottom }) => [top, bottom]))
-    return { group, x, y }
+    return { group, x: inset(x, y), y: inset(y, x) }
   })
   return inOrder(placed).map(({ group }) => group)
 }
 
 function extentOf(edges: number[]): Extent {
-  const [least, most] = [Math.min(...edges), Math.max(...edges)]
-  const inset = INSET * (most - least)
-  return [least + inset, most - inset]
+  return [Math.min(...edges), Math.max(...edges)]
 }
 
-function inOrder<Group extends Line[]>(placed: Placed<Group>[]): Placed<Group>[] {
+/** Perspective slants a group's edges, and would close the gap to the next group. */
+function inset([from, to]: Extent, other: Extent): Extent {
+  const by = Math.min(ORDER.mostInset * (to - from), ORDER.slant * (other[1] - other[0]))
+  return [from + by, to - by]
+}
+
+function linesIn(placed: Placed[]): Line[] {
+  return placed.flatMap(({ group }) => group)
+}
+
+function inOrder<Each extends Placed>(placed: Each[]): Each[] {
   if (placed.length <= 1) return placed
-  const lines = placed.flatMap(({ group }) => group)
-  const vertical = sumOf(lines, (line) => (line.vertical ? line.length : -line.length)) > 0
+  const vertical = sumOf(linesIn(placed), (line) => (line.vertical ? 1 : -1) * line.length) > 0
+  const parts = vertical ? cut(placed, "x").reverse() : cut(placed, "x")
+  if (vertical && startsWithHeadline(parts)) {
+    return [parts[0], parts.slice(1).flat()].flatMap(inOrder)
+  }
   const bands = vertical ? cut(placed, "y") : keepColumnsWhole(cut(placed, "y"))
   if (bands.length > 1) return bands.flatMap(inOrder)
-  const parts = cut(placed, "x")
-  if (parts.length > 1) return (vertical ? parts.reverse() : parts).flatMap(inOrder)
-  return placed.sort((a, b) => (vertical ? b.x[1] - a.x[1] : a.y[0] - b.y[0]))
+  if (parts.length > 1) return parts.flatMap(inOrder)
+  return [...placed].sort((a, b) => (vertical ? b.x[1] - a.x[1] : a.y[0] - b.y[0]))
 }
 
-function cut<Group>(placed: Placed<Group>[], axis: "x" | "y"): Placed<Group>[][] {
-  const parts: Placed<Group>[][] = []
+/** A headline on the right comes before all its tiers, however far down it stands. */
+function startsWithHeadline([first, ...rest]: Placed[][]): boolean {
+  if (rest.length === 0) return false
+  const body = mainThickness(linesIn(rest.flat()))
+  return linesIn(first).every((line) => line.vertical && line.thickness > ORDER.headline * body)
+}
+
+function cut<Each extends Placed>(placed: Each[], axis: "x" | "y"): Each[][] {
+  const parts: Each[][] = []
   let reached = Number.NEGATIVE_INFINITY
   for (const each of [...placed].sort((a, b) => a[axis][0] - b[axis][0])) {
     if (each[axis][0] > reached) parts.push([])
@@ -51,13 +67,12 @@ function cut<Group>(placed: Placed<Group>[], axis: "x" | "y"): Placed<Group>[][]
 }
 
 /** Paragraphs of two columns may end at the same height, but the gutter between them runs on. */
-function keepColumnsWhole<Group>(bands: Placed<Group>[][]): Placed<Group>[][] {
-  const kept: Placed<Group>[][] = []
+function keepColumnsWhole<Each extends Placed>(bands: Each[][]): Each[][] {
+  const kept: Each[][] = []
   for (const band of bands) {
-    const above = kept.at(-1)
-    const columns = above ? cut(above, "x").length : 0
-    if (above && columns > 1 && cut([...above, ...band], "x").length === columns)
-      above.push(...band)
+    const above = kept.at(-1) ?? []
+    const columns = cut(above, "x").length
+    if (columns > 1 && cut([...above, ...band], "x").length === columns) above.push(...band)
     else kept.push(band)
   }
   return kept

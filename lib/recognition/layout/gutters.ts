@@ -1,0 +1,63 @@
+import { median, stepsOf } from "@/lib/numbers"
+import { elongationOf, likenessOf, placeIn, refitted } from "../line"
+import { centreOf, glyphsOf, placesOf, type TextLine } from "../text-line"
+import { GROUP, GUTTER } from "../tuning"
+import { offsetBetween } from "./join"
+
+/**
+ * Whether the paper between two places along a line runs on through the lines beside it, as it does
+ * between tiers or columns. A space within a line has print beside it.
+ */
+export function isGutter(line: TextLine, from: number, to: number, near: TextLine[]): boolean {
+  const beside = near.filter(
+    (other) =>
+      other.vertical === line.vertical &&
+      likenessOf(line, other) > GROUP.likeness &&
+      offsetBetween(line, other) > 1,
+  )
+  const clearance = GUTTER.clearance * line.thickness
+  const reach = GUTTER.reach * line.thickness
+  const placesIn = (other: TextLine) =>
+    glyphsOf(other)
+      .map((glyph) => placeIn(line, centreOf(glyph)))
+      .filter(
+        ({ along, across }) =>
+          along > from - reach && along < to + reach && Math.abs(across) < reach,
+      )
+      .map(({ along }) => along)
+  const prose = beside.filter(
+    (other) => elongationOf(other) > GUTTER.leastLength && placesIn(other).length > 0,
+  )
+  if (prose.length < GUTTER.leastLines) return false
+
+  const taken = [
+    from,
+    to,
+    ...beside
+      .flatMap(placesIn)
+      .filter((along) => along > from - clearance && along < to + clearance),
+  ]
+  taken.sort((a, b) => a - b)
+  return stepsOf(taken).some((step) => step > clearance)
+}
+
+/** The detector runs a column on into the next tier when the gutter is narrow. */
+export function splitAtGutters(line: TextLine, near: TextLine[]): TextLine[] {
+  const glyphs = glyphsOf(line)
+  const places = placesOf(line)
+  const steps = stepsOf(places)
+  const wide = GUTTER.leastStep * median(steps)
+  const cut = steps.findIndex(
+    (step, index) => step > wide && isGutter(line, places[index], places[index + 1], near),
+  )
+  if (cut < 0) return [line]
+
+  const [last, next] = [glyphs[cut], glyphs[cut + 1]].map((glyph) => line.characters.indexOf(glyph))
+  const head = refitted(line, { end: places[cut] + line.thickness / 2 })
+  const tail = refitted(line, { start: places[cut + 1] - line.thickness / 2 })
+  const others = near.filter((other) => other !== line)
+  return [
+    { ...head, characters: line.characters.slice(0, last + 1) },
+    ...splitAtGutters({ ...tail, characters: line.characters.slice(next) }, others),
+  ]
+}

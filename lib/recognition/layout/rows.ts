@@ -1,0 +1,82 @@
+import { clustersOf } from "@/lib/clusters"
+import { leastBy } from "@/lib/numbers"
+import { likenessOf, placeIn, sharedLength, spanIn } from "../line"
+import { neighboursAmong } from "../neighbours"
+import { type TextLine, textOf } from "../text-line"
+import { GUTTER, JOIN, ROW } from "../tuning"
+import { commonTilt } from "./direction"
+import { isGutter, splitAtGutters } from "./gutters"
+import { offsetBetween } from "./join"
+
+/** The pieces of one printed line, in reading order: 親子丼 and its price, say. */
+export type Row = TextLine[]
+type Link = [TextLine, TextLine]
+
+const FIGURES = "\\d０-９,.，、・〇○Oo一二三四五六七八九十百千\\s"
+const PRICE = new RegExp(
+  `^[^\\p{L}\\p{N}]*(税込|各)?([¥￥][${FIGURES}]+|[${FIGURES}]+円|[\\d０-９,.，]{3,}$)`,
+  "u",
+)
+/** The dots that lead the eye from a dish to its price. */
+const LEADER = /[\s.．・·…‥_\-—―]/
+
+export function isPrice(line: TextLine): boolean {
+  return line.characters.length <= ROW.longestPrice && PRICE.test(textOf(line))
+}
+
+/** Parts lines at gutters, and puts together what only a space parts. */
+export function rowsOf(readLines: TextLine[]): Row[] {
+  const nearUncut = neighboursAmong(readLines)
+  const lines = readLines.flatMap((line) => splitAtGutters(line, nearUncut(line, GUTTER.reach)))
+  const near = neighboursAmong(lines)
+
+  const links = lines.flatMap((line): Link[] => {
+    const others = near(line, GUTTER.reach)
+    const dish = isPrice(line) && dishOf(line, near(line, ROW.priceReach))
+    const earlier = dish ? [dish] : others.filter((other) => runsOn(other, line, others))
+    return earlier.map((other) => [other, line])
+  })
+  return clustersOf(lines, links).map((row) =>
+    withoutLeaders(row.sort((a, b) => -placeIn(a, b.centre).along)),
+  )
+}
+
+function runsOn(line: TextLine, next: TextLine, near: TextLine[]): boolean {
+  const { start } = spanIn(line, next)
+  const [end, half] = [line.length / 2, line.thickness / 2]
+  return (
+    line.vertical === next.vertical &&
+    start > 0 &&
+    start - end < ROW.widestSpace * line.thickness &&
+    offsetBetween(line, next) < JOIN.offset &&
+    likenessOf(line, next) > ROW.likeness &&
+    !isGutter(line, end - half, start + half, near)
+  )
+}
+
+/** On a tilted menu, a price can be level with the wrong dish, so the tilt is followed. */
+function dishOf(price: TextLine, near: TextLine[]): TextLine | undefined {
+  const candidates = near.flatMap((dish) => {
+    const ray = { ...dish, curve: undefined, angle: commonTilt([dish, price]) }
+    const { along, across } = placeIn(ray, price.centre)
+    const offset = Math.abs(across) / dish.thickness
+    const fits =
+      dish.vertical === price.vertical &&
+      along > dish.length / 2 &&
+      offset < ROW.priceOffset &&
+      dish.thickness > ROW.leastDishSize * price.thickness
+    const gap = -sharedLength(dish, price) / dish.thickness
+    return fits ? [{ dish, cost: offset + ROW.gapCost * gap }] : []
+  })
+  return leastBy(candidates, ({ cost }) => cost)?.dish
+}
+
+function withoutLeaders(row: Row): Row {
+  return row.map((line, index) => {
+    const isText = line.characters.map(({ text }) => !LEADER.test(text))
+    const leadsToPrice = index + 1 < row.length && isPrice(row[index + 1])
+    const start = isPrice(line) ? isText.indexOf(true) : 0
+    const end = leadsToPrice ? isText.lastIndexOf(true) + 1 : undefined
+    return { ...line, characters: line.characters.slice(start, end) }
+  })
+}

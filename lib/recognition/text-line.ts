@@ -1,0 +1,24 @@
+import type { Point } from "@/lib/geometry/rect"
+import { type Line, placeIn } from "./line"
+import type { ReadCharacter } from "./reading/line-reader"
+
+/** A line that has been read. */
+export type TextLine = Line & { characters: ReadCharacter[] }
+
+export function textOf({ characters }: TextLine): string {
+  return characters.map(({ text }) => text).join("")
+}
+
+/** Its characters without the spaces. */
+export function glyphsOf({ characters }: TextLine): ReadCharacter[] {
+  return characters.filter(({ text }) => text.trim())
+}
+
+/** How far along the line the middle of each glyph lies. */
+export function placesOf(line: TextLine): number[] {
+  return glyphsOf(line).map((glyph) => placeIn(line, centreOf(glyph)).along)
+}
+
+export function centreOf({ box }: ReadCharacter): Point {
+  return { x: box.x + box.w / 2, y: box.y + box.h / 2 }
+}
