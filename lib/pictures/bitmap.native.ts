@@ -5,6 +5,7 @@ import {
   SaveFormat,
   type SaveOptions,
 } from "expo-image-manipulator"
+import { NitroModules } from "react-native-nitro-modules"
 import { type Rect, type Size, toPixelRect, WHOLE } from "@/lib/geometry/rect"
 import { toRgba } from "./channel-order"
 import { discardFile } from "./files"
@@ -59,7 +60,8 @@ async function saveCrop(image: NativeImage, rect: Rect, file: SaveOptions): Prom
 }
 
 async function readPixels(uri: string): Promise<Pixels> {
-  // Required late, so that a linking fault is an error with Retry and not a crash at launch.
+  // Metro makes a crash of a package that throws as it loads, as this one does if it is not linked.
+  if (!NitroModules.hasHybridObject("ImageFactory")) throw new Error("Nitro Image is not linked.")
   const { Images }: typeof import("react-native-nitro-image") = require("react-native-nitro-image")
   const image = await Images.loadFromFileAsync(uri)
   try {

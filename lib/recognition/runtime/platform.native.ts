@@ -1,4 +1,5 @@
 import { File } from "expo-file-system"
+import { NativeModules } from "react-native"
 import { modelAsset } from "./model-assets"
 import type { ModelFile, ModelRuntime } from "./model-runtime"
 
@@ -8,10 +9,19 @@ async function localUriOf(file: ModelFile): Promise<string> {
   return localUri
 }
 
+/**
+ * The package throws as it loads if its native half is missing. Metro makes that a crash which no
+ * `catch` sees, so the native half is tried first, and a linking fault is an error with Retry.
+ */
+function loadOnnxRuntime(): typeof import("onnxruntime-react-native") {
+  const installed = "OrtApi" in globalThis || NativeModules.Onnxruntime?.install()
+  if (!installed) throw new Error("ONNX Runtime is not linked into this build.")
+  return require("onnxruntime-react-native")
+}
+
 export const platformRuntime: ModelRuntime = {
   async openSession(file) {
-    // Required late, so that a linking fault is an error with Retry and not a crash at launch.
-    const ort: typeof import("onnxruntime-react-native") = require("onnxruntime-react-native")
+    const ort = loadOnnxRuntime()
     // By path, since loading from bytes drops the options. The library leaves %20 undecoded.
     const path = decodeURI(await localUriOf(file))
     return ort.InferenceSession.create(path, { executionProviders: ["cpu"] })
