@@ -1,3 +1,12 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset")
+
+const ONLY_ES_MODULES = [
+  "@noble/hashes",
+  "@paralleldrive/cuid2",
+  "bignumber.js",
+  "onnxruntime-react-native",
+]
+const testEnvironment = "<rootDir>/tests/support/node-environment.js"
 const projectRoot = { "^@/(.*)$": "<rootDir>/$1" }
 
 /** `*.test.tsx` files render components, once as each phone would. */
@@ -6,10 +15,14 @@ function phoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.tsx"],
-    setupFiles: [
-      "react-native-gesture-handler/jestSetup",
-      "<rootDir>/tests/support/phone-setup.ts",
-    ],
+    testEnvironment,
+    testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/phone-setup.ts"],
+    transform: { "\\.(onnx|bin|db)$": "<rootDir>/tests/support/asset-path.js" },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${ONLY_ES_MODULES.join("|")}|`),
+    ),
     moduleNameMapper: {
       "\\.css$": "<rootDir>/tests/support/no-styles.ts",
       "^lucide-react-native/icons/(.*)$":
@@ -24,7 +37,7 @@ module.exports = {
   projects: [
     {
       displayName: "logic",
-      testEnvironment: "<rootDir>/tests/support/node-environment.js",
+      testEnvironment,
       testMatch: ["<rootDir>/**/*.test.ts"],
       moduleNameMapper: projectRoot,
     },

@@ -2,22 +2,11 @@ import { rmSync, writeFileSync } from "node:fs"
 import sharp from "sharp"
 import { WHOLE } from "@/lib/geometry/rect"
 import { cropPicture, decodePicture } from "@/scripts/node/pictures"
-import {
-  imageManipulator,
-  leftBehind,
-  newCacheFile,
-  nitroImage,
-  uriOf,
-} from "@/tests/support/phone-pictures"
+import * as imageManipulator from "@/tests/support/native/expo-image-manipulator"
+import { leftBehind, newCacheFile, uriOf } from "@/tests/support/native/phone"
+import * as nitroImage from "@/tests/support/native/react-native-nitro-image"
 import { FILE_CASES, pictureFile, pngClaiming } from "@/tests/support/picture-files"
 import { openPicture } from "./open-picture"
-
-jest.mock("expo-file-system", () => require("@/tests/support/phone-pictures").fileSystem)
-jest.mock(
-  "expo-image-manipulator",
-  () => require("@/tests/support/phone-pictures").imageManipulator,
-)
-jest.mock("react-native-nitro-image", () => require("@/tests/support/phone-pictures").nitroImage)
 
 const { manipulate } = imageManipulator.ImageManipulator
 

@@ -1,5 +1,25 @@
+import { NativeModules } from "react-native"
+import "./native/phone"
+
+// Hermes has none.
+Object.defineProperty(globalThis, "crypto", { value: undefined })
+
+jest.mock("expo-asset", () => require("./native/expo-asset"))
+jest.mock("expo-camera", () => require("./native/expo-camera"))
+jest.mock("expo-device", () => require("./native/expo-device"))
+jest.mock("expo-file-system", () => require("./native/expo-file-system"))
+jest.mock("expo-image-manipulator", () => require("./native/expo-image-manipulator"))
+jest.mock("expo-image-picker", () => require("./native/expo-image-picker"))
+jest.mock("expo-sensors", () => require("./native/expo-sensors"))
+jest.mock("expo-sharing", () => require("./native/expo-sharing"))
+jest.mock("react-native-nitro-image", () => require("./native/react-native-nitro-image"))
+jest.mock("@/node_modules/expo-sqlite/build/ExpoSQLite", () => require("./native/expo-sqlite"))
+jest.mock("react-native-nitro-modules", () => ({
+  NitroModules: { hasHybridObject: jest.fn(() => true) },
+}))
+NativeModules.Onnxruntime = { install: () => require("./native/onnxruntime").install() }
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
-jest.mock("react-native-nitro-modules", () => ({}))
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
@@ -15,5 +35,3 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }))
-// Published as ES modules only, and never reached here, where `crypto.randomUUID` exists.
-jest.mock("@paralleldrive/cuid2", () => ({}))

@@ -1,15 +1,9 @@
-/**
- * A phone's camera, behaving as expo-camera's Kotlin and Swift sources do. It needs the stand-ins
- * of `phone-pictures` too. Each export stands in for one package:
- *
- *     jest.mock("expo-camera", () => require("@/tests/support/phone-camera").expoCamera)
- *     jest.mock("expo-sensors", () => require("…").sensors)
- *     jest.mock("expo-device", () => require("…").device)
- */
 import { useEffect, useImperativeHandle, useRef } from "react"
 import { Platform, View } from "react-native"
 import sharp from "sharp"
-import { imageRef } from "./phone-pictures"
+import { bitmapOf } from "./bitmaps"
+import { imageRef } from "./expo-image-manipulator"
+import { Accelerometer, feel } from "./expo-sensors"
 
 export const PREVIEW = { width: 390, height: 480 }
 
@@ -38,15 +32,11 @@ const AT_FIRST = {
 export const phoneCamera = { ...AT_FIRST, shots: [] }
 export const resetPhoneCamera = () => Object.assign(phoneCamera, AT_FIRST, { shots: [] })
 
-const tiltListeners = new Set()
-
 /** Tilts the phone, then lays it flat over a book, where the last tilt still holds. */
 export function holdPhone(orientation) {
   phoneCamera.orientation = orientation
-  for (const listener of tiltListeners) {
-    listener(HOLDS[orientation].gravity)
-    listener({ x: 0, y: 0, z: 1 })
-  }
+  feel(HOLDS[orientation].gravity)
+  feel({ x: 0, y: 0, z: 1 })
 }
 
 async function photograph() {
@@ -56,12 +46,10 @@ async function photograph() {
     const height = Math.round((width * PREVIEW.height) / PREVIEW.width)
     picture = sharp(await picture.resize(width, height).toBuffer())
   }
-  const turned = picture.rotate(HOLDS[phoneCamera.orientation].turn).toColourspace("srgb")
-  const { data, info } = await turned.ensureAlpha().raw().toBuffer({ resolveWithObject: true })
-  return imageRef({ data, width: info.width, height: info.height })
+  return imageRef(await bitmapOf(picture.rotate(HOLDS[phoneCamera.orientation].turn)))
 }
 
-function CameraView({ ref, ...props }) {
+export function CameraView({ ref, ...props }) {
   const latest = useRef(props)
   latest.current = props
   useImperativeHandle(ref, () => {
@@ -85,36 +73,17 @@ function CameraView({ ref, ...props }) {
     if (Platform.OS !== "ios" || !latest.current.responsiveOrientationWhenOrientationLocked) return
     const report = () =>
       latest.current.onResponsiveOrientationChanged({ orientation: phoneCamera.orientation })
-    const { remove } = sensors.Accelerometer.addListener(report)
+    const { remove } = Accelerometer.addListener(report)
     return remove
   }, [])
 
   return <View testID="camera-view" {...props} />
 }
 
-export const expoCamera = {
-  CameraView,
-  Camera: {
-    getCameraPermissionsAsync: async () => phoneCamera.permission,
-    async requestCameraPermissionsAsync() {
-      phoneCamera.permission = phoneCamera.answer
-      return phoneCamera.permission
-    },
+export const Camera = {
+  getCameraPermissionsAsync: async () => phoneCamera.permission,
+  async requestCameraPermissionsAsync() {
+    phoneCamera.permission = phoneCamera.answer
+    return phoneCamera.permission
   },
 }
-
-export const sensors = {
-  Accelerometer: {
-    setUpdateInterval() {},
-    addListener(listener) {
-      tiltListeners.add(listener)
-      return {
-        remove() {
-          tiltListeners.delete(listener)
-        },
-      }
-    },
-  },
-}
-
-export const device = { hasPlatformFeatureAsync: async () => phoneCamera.hasTorch }

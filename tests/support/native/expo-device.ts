@@ -1,0 +1,3 @@
+import { phoneCamera } from "./expo-camera"
+
+export const hasPlatformFeatureAsync = async () => phoneCamera.hasTorch
