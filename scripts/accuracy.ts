@@ -2,10 +2,11 @@ import { existsSync } from "node:fs"
 import path from "node:path"
 import { command } from "./command"
 import { chosenSuites } from "./measure/arguments"
+import { ocrAccuracy } from "./measure/ocr/accuracy"
 import type { AccuracySuite, GuardedFigure } from "./measure/suite"
 
 /** Each is named after its folder of cases. */
-const SUITES: Record<string, AccuracySuite> = {}
+const SUITES: Record<string, AccuracySuite> = { ocr: ocrAccuracy }
 
 function holds(figure: GuardedFigure): boolean {
   return "atLeast" in figure ? figure.value >= figure.atLeast : figure.value <= figure.atMost

@@ -1,10 +1,11 @@
 import { execFileSync } from "node:child_process"
 import type { Page } from "@playwright/test"
+import { median } from "@/lib/numbers"
 import { liveResults, liveText, placeOf, slideBoxTo } from "../browser/live-screen"
 import { launchPhoneBrowser } from "../browser/phone-browser"
 import { handHeldClip, lasting, printPage } from "../browser/printed-frames"
 import { serveSite } from "../browser/site"
-import { type Benchmark, median, millisecondsOf } from "./suite"
+import { type Benchmark, millisecondsOf } from "./suite"
 
 const WORDS = ["日本語", "図書館", "電車", "新聞"]
 const WORD_SECONDS = 3.1

@@ -1,0 +1,36 @@
+import { createPipeline } from "@/lib/recognition/pipeline"
+import { nodeRuntime } from "../../node/model-runtime"
+import { type Prediction, predict, readCases } from "../../read/cases"
+import { prepareModels } from "../../setup/models"
+import type { AccuracySuite, GuardedFigure } from "../suite"
+import { casesFile, scoreSet } from "./sets"
+
+type Floors = { error: number; exact?: number; refused?: number }
+
+/** In per cent, just short of what is reached. The one miss in `files` is HEIC, which sharp lacks. */
+const FLOORS: Record<string, Floors> = {
+  acceptance: { error: 0, exact: 100 },
+  files: { error: 4.4, exact: 95.8, refused: 3 },
+  simulated: { error: 2.2, exact: 77 },
+  real: { error: 2.7, exact: 78 },
+  pages: { error: 3.8 },
+}
+
+export const ocrAccuracy: AccuracySuite = async (cases) => {
+  await prepareModels()
+  const pipeline = await createPipeline(nodeRuntime())
+  const figures: GuardedFigure[] = []
+  for (const [set, { error, exact, refused }] of Object.entries(FLOORS)) {
+    const predictions: Prediction[] = []
+    for (const each of await readCases(casesFile(cases, set))) {
+      predictions.push(await predict(pipeline, each))
+    }
+    const score = await scoreSet(cases, set, predictions)
+    const named = (figure: string, value: number) => ({ name: `ocr/${set}: ${figure}`, value })
+    figures.push({ ...named("character error, %", 100 * score.cer), atMost: error })
+    if (exact) figures.push({ ...named("read exactly, %", 100 * score.exact), atLeast: exact })
+    if (refused) figures.push({ ...named("bad files refused", score.refused), atLeast: refused })
+    if (score.noTextCases) figures.push({ ...named("text invented", score.falseText), atMost: 0 })
+  }
+  return figures
+}
