@@ -1,5 +1,6 @@
 import type { SavedItem } from "@/db/user-schema"
 import type { KanjiRow, Span, WordMatch } from "@/lib/lookup/types"
+import { meaningsOf } from "@/lib/results/wording"
 import { charactersOf, LIMITS, trimTo } from "./limits"
 
 /** What can be saved: a word or a kanji of the results. */
@@ -8,9 +9,6 @@ export type ItemKey = Pick<SavedItem, "kind" | "key">
 export type Draft = ItemKey & Pick<SavedItem, "reading" | "glossSummary" | "sourceText">
 
 export const READING_SEPARATOR = "、"
-/** A short summary leaves room for the meaning of a second reading. */
-const SENSES_KEPT = 3
-const GLOSSES_PER_SENSE = 3
 
 /** A list row's worth of an entry. */
 export function summaryOf(subject: Subject): Omit<Draft, "sourceText"> {
@@ -23,15 +21,12 @@ export function summaryOf(subject: Subject): Omit<Draft, "sourceText"> {
       glossSummary: trimGlosses(meanings.join(", ")),
     }
   }
-  const { headword, readings, senses } = subject.entry
-  const meanings = senses
-    .slice(0, SENSES_KEPT)
-    .map(({ gloss }) => gloss.slice(0, GLOSSES_PER_SENSE).join(", "))
+  const { headword, readings } = subject.entry
   return {
     kind: "word",
     key: headword,
     reading: readings[0],
-    glossSummary: trimGlosses(meanings.join("; ")),
+    glossSummary: trimGlosses(meaningsOf(subject.entry)),
   }
 }
 
