@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useRef } from "react"
+import { View } from "react-native"
+import { withTiming } from "react-native-reanimated"
+import { AdjustableBox } from "@/components/box/adjustable-box"
+import { useOutlines } from "@/hooks/useOutlines"
+import { usePictureGestures } from "@/hooks/usePictureGestures"
+import type { ViewportControl } from "@/hooks/useViewport"
+import { outlineAt } from "@/lib/editor/outlines"
+import { canSlide, revealing } from "@/lib/editor/viewport"
+import type { Grip } from "@/lib/geometry/box"
+import type { Rect } from "@/lib/geometry/rect"
+import type { Picture } from "@/lib/pictures/picture"
+import { useEditorLookup } from "@/stores/lookup"
+import { beginCorrection, endCorrection } from "@/stores/still-reading"
+import { WordOutlines } from "./word-outlines"
+import { ZoomedPicture } from "./zoomed-picture"
+
+type Props = {
+  picture: Picture
+  control: ViewportControl
+  crop: Rect
+  onCrop(crop: Rect): void
+}
+
+/** The picture with its crop and its outlined words, and every gesture on them. */
+export function PictureStage({ picture, control, crop, onCrop }: Props) {
+  const { stage, viewport, frame, limits } = control
+  const surface = useRef<View>(null)
+  const { characters, ...outlines } = useOutlines()
+
+  const { gestures, pan } = usePictureGestures(surface, control, {
+    onTap(at) {
+      endCorrection()
+      useEditorLookup.getState().pickAt(outlineAt(outlines.all, frame.get(), at)?.offset ?? null)
+    },
+    onHold(at) {
+      const character = outlineAt(characters, frame.get(), at)
+      if (character) beginCorrection(character.offset)
+    },
+  })
+
+  function chooseGrip(touched: Grip | null) {
+    "worklet"
+    const inside = touched?.x === 0 && touched.y === 0
+    return inside && !canSlide(crop, limits.get().bounds) ? null : touched
+  }
+
+  const litPlaces = outlines.lit
+  const reveal = useEffectEvent((places: Rect[]) => {
+    const moved = revealing(stage, viewport.get(), places)
+    if (moved) viewport.set(withTiming(moved))
+  })
+  useEffect(() => reveal(litPlaces.map(({ box }) => box)), [litPlaces])
+
+  return (
+    <View ref={surface} testID="stage" className="flex-1" onLayout={control.onLayout}>
+      {control.measured && (
+        <AdjustableBox
+          label="Crop"
+          frame={frame}
+          box={crop}
+          limits={limits}
+          onChange={onCrop}
+          chooseGrip={chooseGrip}
+          onDragElsewhere={pan}
+          alongside={gestures}
+        >
+          <ZoomedPicture picture={picture} frame={frame} />
+          <WordOutlines {...outlines} frame={frame} />
+        </AdjustableBox>
+      )}
+    </View>
+  )
+}

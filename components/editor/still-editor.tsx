@@ -1,0 +1,88 @@
+import { useIsFocused } from "expo-router"
+import { StatusBar } from "expo-status-bar"
+import { useEffect, useMemo, useState } from "react"
+import { useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { ReadingControls } from "@/components/reading/reading-controls"
+import { ResultsPanel } from "@/components/results/results-panel"
+import { PullUpPanel } from "@/components/ui/pull-up-panel"
+import { useViewport } from "@/hooks/useViewport"
+import { doubtfulOffsets } from "@/lib/editor/corrections"
+import type { Rect } from "@/lib/geometry/rect"
+import type { Picture } from "@/lib/pictures/picture"
+import type { StillCapture } from "@/stores/capture"
+import { useEditorLookup } from "@/stores/lookup"
+import {
+  beginCorrection,
+  forgetReading,
+  readAgain,
+  readCrop,
+  useStillReading,
+} from "@/stores/still-reading"
+import { CorrectionChoices } from "./correction-choices"
+import { EditorActions } from "./editor-actions"
+import { EditorTopBar } from "./editor-top-bar"
+import { PictureStage } from "./picture-stage"
+import { ReadingProgress } from "./reading-progress"
+
+/** The results panel, in shares of the screen's height and in points. */
+const PANEL = { share: 0.34, leastHeight: 220, riseShare: 0.36 }
+
+type Props = { capture: StillCapture; picture: Picture }
+
+export function StillEditor({ capture, picture }: Props) {
+  const { bottom } = useSafeAreaInsets()
+  const { height } = useWindowDimensions()
+  const focused = useIsFocused()
+  const [crop, setCrop] = useState(capture.cropRect)
+  const [raised, setRaised] = useState(false)
+  const control = useViewport(picture.size, crop)
+  const reading = useStillReading((state) => state.reading)
+  const correction = useStillReading((state) => state.correction)
+  const busy = useStillReading((state) => state.progress !== null)
+  const doubtful = useMemo(() => (reading ? doubtfulOffsets(reading.result) : undefined), [reading])
+  useEffect(() => forgetReading, [])
+
+  function moveCrop(moved: Rect) {
+    setCrop(moved)
+    readAgain(moved)
+  }
+
+  function recogniseWhatIsInView() {
+    const inView = control.cropInView()
+    setCrop(inView)
+    setRaised(false)
+    readCrop(capture, inView)
+  }
+
+  return (
+    <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
+      {focused && <StatusBar style="light" />}
+      <View className="flex-1 bg-black">
+        <PictureStage picture={picture} control={control} crop={crop} onCrop={moveCrop} />
+        <EditorTopBar fromCamera={capture.source === "photo"} control={control} />
+        {busy && <ReadingProgress />}
+        {reading && correction && (
+          <CorrectionChoices picture={picture} reading={reading} correction={correction} />
+        )}
+      </View>
+      <PullUpPanel
+        height={Math.max(PANEL.leastHeight, height * PANEL.share)}
+        rise={height * PANEL.riseShare}
+        raised={raised && !correction}
+        onRaised={setRaised}
+      >
+        <ReadingControls />
+        <ResultsPanel
+          lookup={useEditorLookup}
+          idleMessage="Crop to the text, then tap Recognise."
+          onRetry={recogniseWhatIsInView}
+          pickable
+          doubtful={doubtful}
+          onCorrect={beginCorrection}
+        />
+      </PullUpPanel>
+      <EditorActions busy={busy} onRecognise={recogniseWhatIsInView} />
+    </View>
+  )
+}

@@ -1,0 +1,63 @@
+import type { FileChooser, Locator, Page } from "@playwright/test"
+import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
+import { moveFingers } from "./touch"
+
+export type PictureFile = Parameters<FileChooser["setFiles"]>[0]
+
+export const buttonNamed = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true })
+
+export const cropBox = (page: Page) => page.getByRole("group", { name: "Crop" })
+
+/** The camera's own panel stays in the page, hidden under the editor. */
+export const recognisedText = (page: Page) =>
+  page.getByTestId("recognised-text").filter({ visible: true })
+
+export async function pickFile(page: Page, file: PictureFile, button = "Gallery"): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser", { timeout: 0 }),
+    buttonNamed(page, button).tap({ timeout: 0 }),
+  ])
+  await chooser.setFiles(file)
+}
+
+/** Opens a picture in the Still editor, from the camera screen. */
+export async function importPicture(page: Page, file: PictureFile): Promise<void> {
+  await pickFile(page, file)
+  await cropBox(page).waitFor()
+}
+
+/** Where an element stands on screen, once it has stopped moving. */
+export async function placeOf(element: Locator): Promise<Rect> {
+  await (await element.elementHandle())?.waitForElementState("stable")
+  const box = await element.boundingBox()
+  if (!box) throw new Error(`${element} is not on screen.`)
+  return { x: box.x, y: box.y, w: box.width, h: box.height }
+}
+
+/** Where a part of the picture, given in fractions, now stands on screen. */
+export async function onScreen(page: Page, part: Rect): Promise<Rect> {
+  return placeInside(await placeOf(page.getByTestId("picture").first()), part)
+}
+
+export const middleOf = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y + h / 2 })
+
+/** Drags two opposite corners of the crop onto `part`, given in fractions of the picture. */
+export async function cropTo(page: Page, part: Rect): Promise<void> {
+  const wanted = await onScreen(page, part)
+  for (const end of [0, 1]) {
+    const corner = ({ x, y, w, h }: Rect) => ({ x: x + end * w, y: y + end * h })
+    await moveFingers(page, { from: corner(await placeOf(cropBox(page))), to: corner(wanted) })
+  }
+}
+
+/** Spreads two fingers about a point, to `factor` times their distance. */
+export function pinch(page: Page, { x, y }: Point, factor: number): Promise<void> {
+  const widest = 130
+  const [from, to] = factor > 1 ? [widest / factor, widest] : [widest, widest * factor]
+  const finger = (side: number) => ({
+    from: { x: x + side * from, y },
+    to: { x: x + side * to, y },
+  })
+  return moveFingers(page, finger(-1), finger(1))
+}
