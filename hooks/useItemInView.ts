@@ -6,11 +6,10 @@ function reveal<Item>(list: FlashListRef<Item>, index: number): void {
   if (!item) return
   const top = item.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset()
   const room = list.getWindowSize().height - item.height
-  if (top >= 0 && top <= room) return
-  list.scrollToIndex({ index, animated: true, viewPosition: top < 0 || room < 0 ? 0 : 1 })
+  if (top < 0 || top > room) list.scrollToIndex({ index, animated: true })
 }
 
-/** A ref for a list, which then scrolls as little as it must to show an item (-1 for none). */
+/** A ref for a list, which brings an item (-1 for none) to its top unless it is wholly in view. */
 export function useItemInView<Item>(index: number) {
   const list = useRef<FlashListRef<Item>>(null)
   useEffect(() => {

@@ -3,7 +3,7 @@ import Bookmark from "lucide-react-native/icons/bookmark"
 import BookmarkCheck from "lucide-react-native/icons/bookmark-check"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import Copy from "lucide-react-native/icons/copy"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/ui/button"
@@ -21,11 +21,10 @@ import { saveEntry } from "@/stores/saved"
 
 /** A long headword shrinks to stay on one line, and wraps once it is this small. */
 const HEADWORD_SIZE = { largest: 60, smallest: 28 }
-/** Keeps the headword clear of the Back button, with a margin to match on the other side. */
-const BESIDE_THE_HEADWORD = 64
+const MARGIN = 16
 
 function Headword({ text }: { text: string }) {
-  const room = useWindowDimensions().width - 2 * BESIDE_THE_HEADWORD
+  const room = useWindowDimensions().width - 2 * MARGIN
   const fitting = Math.floor(room / emsOf(text))
   const fontSize = Math.max(HEADWORD_SIZE.smallest, Math.min(HEADWORD_SIZE.largest, fitting))
   return (
@@ -35,7 +34,7 @@ function Headword({ text }: { text: string }) {
       role="heading"
       maxFontSizeMultiplier={1}
       className="text-center font-bold text-white"
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.25), maxWidth: room }}
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
     >
       {text}
     </Text>
@@ -55,24 +54,46 @@ type Props = {
 export function DetailPage({ subject, sourceText, caption, tags, children }: Props) {
   const { top, bottom } = useSafeAreaInsets()
   const saved = useIsSaved(subject)
+  const [scrolledPast, setScrolledPast] = useState(false)
   const headword = isKanjiRow(subject) ? subject.literal : subject.entry.headword
+  const labels = saved ? [...tags, "In your list"] : tags
   const accent = isKanjiRow(subject) ? "bg-kanji" : "bg-word"
   return (
     <View className="flex-1 bg-page">
       <StatusBar style="light" />
-      <View className={accent} style={{ height: top }} />
-      <View className="absolute left-3 z-10" style={{ top: top + 12 }}>
-        <IconButton kind="floating" label="Back" glyph={ChevronLeft} onPress={goBack} />
+      <View
+        className={classes("z-10 -mb-px flex-row items-center gap-1 px-2", accent)}
+        style={{ paddingTop: top }}
+      >
+        <IconButton
+          kind="floating"
+          label="Back"
+          glyph={ChevronLeft}
+          className="my-1 bg-transparent"
+          onPress={goBack}
+        />
+        {scrolledPast && (
+          <Text numberOfLines={1} className="flex-1 font-bold text-lg text-white">
+            {headword}
+          </Text>
+        )}
       </View>
-      <ScrollView>
-        <View className={classes("items-center gap-3 px-4 py-5", accent)}>
+      <ScrollView
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setScrolledPast(nativeEvent.contentOffset.y > HEADWORD_SIZE.largest)
+        }
+      >
+        {/* Fills the gap that opens when iOS bounces past the top. */}
+        <View className={classes("absolute inset-x-0 -top-[600px] h-[601px]", accent)} />
+        <View className={classes("items-center gap-3 px-4 pb-5", accent)}>
           <View className="items-center">
             <Headword text={headword} />
             {caption}
           </View>
-          {tags.length > 0 && (
+          {labels.length > 0 && (
             <View className="flex-row flex-wrap justify-center gap-2">
-              {tags.map((label) => (
+              {labels.map((label) => (
                 <Tag key={label} label={label} onAccent />
               ))}
             </View>
@@ -93,7 +114,6 @@ export function DetailPage({ subject, sourceText, caption, tags, children }: Pro
         />
         <Button
           label="Save"
-          aria-label={saved ? "Save (already saved)" : undefined}
           glyph={saved ? BookmarkCheck : Bookmark}
           className="flex-1"
           onPress={() => saveEntry(subject, sourceText)}

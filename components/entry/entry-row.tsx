@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
-import { Pressable, type PressableProps, View } from "react-native"
+import { Pressable, type PressableProps, useWindowDimensions, View } from "react-native"
 import { Text } from "@/components/ui/text"
+import { emsOf } from "@/lib/results/text-lines"
 import { classes } from "@/lib/theme/classes"
 
 /** `quiet` is for particles and endings, and for a kanji that has no entry. */
@@ -12,15 +13,24 @@ const TILES = {
 
 type TileProps = { kind: keyof typeof TILES; text: string }
 
-function sizeFor({ length }: string): string {
-  if (length === 1) return "text-2xl"
-  if (length <= 3) return "text-xl"
-  return length <= 6 ? "text-base" : "text-sm"
+/** Past this many characters a headword wraps, into lines of about equal length. */
+const LONGEST_LINE = 7
+const WRAPPED_SIZE = 14
+
+function sizeFor(ems: number): string {
+  if (ems <= 1) return "text-2xl"
+  if (ems <= 3) return "text-xl"
+  return ems <= 6 ? "text-base" : "text-sm"
 }
 
 /** Widens for a long word, and wraps rather than crowd out its meaning. */
 export function EntryTile({ kind, text }: TileProps) {
+  const { fontScale } = useWindowDimensions()
   const tile = TILES[kind]
+  const ems = emsOf(text)
+  const perLine = Math.ceil(ems / Math.ceil(ems / LONGEST_LINE))
+  const width = (perLine + 0.5) * WRAPPED_SIZE * fontScale
+  const wrapped = ems > LONGEST_LINE && { fontSize: WRAPPED_SIZE, width }
   return (
     <View
       className={classes(
@@ -28,7 +38,11 @@ export function EntryTile({ kind, text }: TileProps) {
         tile.surface,
       )}
     >
-      <Text japanese className={classes("text-center", sizeFor(text), tile.text)}>
+      <Text
+        japanese
+        className={classes("max-w-full text-center", sizeFor(ems), tile.text)}
+        style={wrapped}
+      >
         {text}
       </Text>
     </View>
@@ -61,33 +75,5 @@ export function EntryFrame({
       <View className="flex-1">{children}</View>
       {trailing}
     </Pressable>
-  )
-}
-
-type Props = Omit<FrameProps, "children"> & {
-  reading?: string
-  romaji?: string
-  meaning: string
-  meaningLines?: number
-  /** A smaller line under the meaning. */
-  remark?: string
-}
-
-export function EntryRow({ reading, romaji, meaning, meaningLines = 1, remark, ...frame }: Props) {
-  return (
-    <EntryFrame {...frame}>
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        {reading ? <Text className="shrink leading-[22px]">{reading}</Text> : null}
-        {romaji ? <Text className="shrink text-muted text-sm">{romaji}</Text> : null}
-      </View>
-      <Text numberOfLines={meaningLines} className="text-sm">
-        {meaning}
-      </Text>
-      {remark ? (
-        <Text numberOfLines={3} className="text-muted text-xs">
-          {remark}
-        </Text>
-      ) : null}
-    </EntryFrame>
   )
 }

@@ -31,9 +31,9 @@ export function PrintedFormCard({ word }: { word: WordMatch }) {
               <View className="pt-0.5">
                 <Icon glyph={CornerDownRight} size={16} colour="muted" />
               </View>
-              <View className="flex-1">
-                <Text className="font-medium">{name}</Text>
-                <Text className="text-muted text-sm">{meaning}</Text>
+              <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+                <Text className="shrink font-medium">{name}</Text>
+                <Text className="shrink text-muted text-sm">{meaning}</Text>
               </View>
             </View>
           ))}

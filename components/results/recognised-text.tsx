@@ -1,10 +1,14 @@
 import { FlashList } from "@shopify/flash-list"
 import { useMemo } from "react"
 import { useWindowDimensions, View } from "react-native"
+import { BottomFade } from "@/components/ui/bottom-fade"
 import { useItemInView } from "@/hooks/useItemInView"
 import { covers, type Findings, type Row } from "@/lib/results/findings"
 import { piecesOf, type TextLine, wrapPieces } from "@/lib/results/text-lines"
 import { type PieceActions, TextPiece, TYPE, widthOf } from "./text-piece"
+
+/** Of a line: enough to show that the text goes on. */
+const PEEK = 0.4
 
 type Props = PieceActions & {
   findings: Findings
@@ -12,7 +16,7 @@ type Props = PieceActions & {
   /** A place in the text to keep in view. */
   focus: number
   width: number
-  /** About how tall it may grow. It shows whole lines, and scrolls to the rest. */
+  /** About how tall it may grow. It scrolls to the rest. */
   room: number
 }
 
@@ -27,17 +31,19 @@ export function RecognisedText({ findings, picked, focus, width, room, ...action
   const list = useItemInView<TextLine>(lines.findIndex((line) => covers(line, focus)))
   const lineHeight = Math.ceil(TYPE.line * fontScale)
   const linesShown = Math.min(lines.length, Math.max(1, Math.round(room / lineHeight)))
+  const peek = linesShown < lines.length ? Math.round(PEEK * lineHeight) : 0
 
   return (
     <View
       testID="recognised-text"
       role="group"
       aria-label={findings.text}
-      style={{ width, height: linesShown * lineHeight }}
+      style={{ width, height: linesShown * lineHeight + peek, marginVertical: peek ? 0 : 4 }}
     >
       <FlashList
         ref={list}
         data={lines}
+        contentContainerStyle={{ paddingBottom: peek }}
         drawDistance={2 * lineHeight}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
@@ -53,6 +59,7 @@ export function RecognisedText({ findings, picked, focus, width, room, ...action
           </View>
         )}
       />
+      {peek > 0 && <BottomFade height={peek} />}
     </View>
   )
 }

@@ -11,15 +11,24 @@ import { readingOf } from "@/lib/results/wording"
 import { classes } from "@/lib/theme/classes"
 import { openEntry } from "@/stores/entries"
 
-const PILL = "min-h-8 flex-row items-center gap-1 rounded-full px-3"
+const PILL = "min-h-8 flex-row items-center gap-1.5 rounded-full px-3"
 const TARGET = "min-h-11 justify-center active:opacity-60"
 
 function OtherReading({ word, onPress }: { word: WordMatch; onPress(): void }) {
   const name = [word.entry.headword, readingOf(word.entry)].filter(Boolean).join(" ")
+  const [meaning] = word.entry.senses[0].gloss
   return (
-    <Pressable role="button" aria-label={`Or ${name}`} className={TARGET} onPress={onPress}>
+    <Pressable
+      role="button"
+      aria-label={`Or ${name}, ${meaning}`}
+      className={TARGET}
+      onPress={onPress}
+    >
       <View className={classes(PILL, "border border-rule bg-page")}>
         <Text className="text-sm">{name}</Text>
+        <Text numberOfLines={1} className="max-w-28 text-muted text-xs">
+          {meaning}
+        </Text>
       </View>
     </Pressable>
   )

@@ -148,7 +148,7 @@ describe("in the editor", () => {
 
     await press(button("Details"))
     expect(opened().subject.surfaceReading).toBe("がくせい")
-    await press(button("Or 学生 がくしょう"))
+    await press(button(/^Or 学生 がくしょう, Heian/))
     expect(opened().subject.surfaceReading).toBe("がくしょう")
   })
 

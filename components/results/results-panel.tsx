@@ -1,37 +1,32 @@
 import Copy from "lucide-react-native/icons/copy"
-import SearchX from "lucide-react-native/icons/search-x"
 import Share from "lucide-react-native/icons/share"
-import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useCallback, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
-import { Button } from "@/components/ui/button"
+import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
-import { NoticeStrip } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
 import { usePhraseTranslation } from "@/hooks/usePhraseTranslation"
+import { usePlaceInText } from "@/hooks/usePlaceInText"
 import type { Row } from "@/lib/results/findings"
-import { failedInLookup } from "@/lib/results/lookup-state"
 import type { Piece } from "@/lib/results/text-lines"
 import { copyText } from "@/lib/sharing/copy"
 import { sendText } from "@/lib/sharing/send"
 import { openEntry, openKanjiAt } from "@/stores/entries"
 import type { LookupStore } from "@/stores/lookup"
 import { useSettings } from "@/stores/settings"
+import { Failure, NoRows } from "./panel-notices"
 import { RecognisedText } from "./recognised-text"
 import { ResultList } from "./result-list"
 import type { PieceActions } from "./text-piece"
 import { TranslationRow } from "./translation-row"
 
 const NO_TEXT = "No Japanese text detected — try enlarging the box or zooming in."
-const NO_ROWS = {
-  word: "No dictionary words found in the selection.",
-  kanji: "No kanji found in the selection.",
-}
 
 /** The margins, Copy and Send. */
 const BESIDE_THE_TEXT = 16 + 2 * 44 + 4
 /** The rest of the panel's height is for the rows. */
 const TEXT_SHARE = 0.3
+/** While the panel is pulled up, its content is laid out again only at each of these. */
+const HEIGHT_STEP = 20
 
 type Props = Omit<PieceActions, "onPress"> & {
   lookup: LookupStore
@@ -43,17 +38,16 @@ type Props = Omit<PieceActions, "onPress"> & {
   pickable?: boolean
 }
 
-function Failure({ lookup, onRetry }: Pick<Props, "lookup" | "onRetry">) {
-  const failure = lookup((state) => state.failure)
-  const retry = lookup((state) => (failedInLookup(state) ? state.lookUpAgain : onRetry))
-  if (!failure) return null
-  return (
-    <NoticeStrip failed glyph={TriangleAlert} message={failure}>
-      {retry && (
-        <Button kind="quiet" label="Retry" className="-my-2 min-h-11" onPress={() => retry()} />
-      )}
-    </NoticeStrip>
-  )
+function usePanelSize() {
+  const [width, setWidth] = useState(useWindowDimensions().width)
+  const [height, setHeight] = useState(0)
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A browser gives no size to a screen that lies under another.
+    if (layout.width === 0) return
+    setWidth(layout.width)
+    setHeight(Math.round(layout.height / HEIGHT_STEP) * HEIGHT_STEP)
+  }
+  return { width, height, onLayout }
 }
 
 /** Fills the height that it is given. */
@@ -64,10 +58,9 @@ export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correc
   const text = findings?.text ?? ""
   const translation = usePhraseTranslation(text)
   const mayTranslate = useSettings((settings) => settings.onlineTranslation)
-  const { width } = useWindowDimensions()
-  const [size, setSize] = useState({ width, height: 0 })
-  const [rowsInView, setRowsInView] = useState<Row[]>([])
-  const leading = picked && rowsInView.includes(picked) ? picked : rowsInView[0]
+  const failed = lookup((state) => state.failure !== null)
+  const size = usePanelSize()
+  const { place, onRowsInView } = usePlaceInText(passage, picked)
 
   const choose = useCallback(
     (row: Row) => {
@@ -80,24 +73,22 @@ export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correc
   const choosePiece = (piece: Piece) => (piece.row ? choose(piece.row) : openKanjiAt(piece, text))
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <View className="flex-row border-rule border-b pr-1 pb-1 pl-4">
+    <View className="flex-1" onLayout={size.onLayout}>
+      <View className="flex-row border-rule border-b pr-1 pl-4">
         <View className="flex-1 justify-center">
           {findings?.text ? (
             <RecognisedText
               key={passage}
               findings={findings}
               picked={picked}
-              focus={leading?.start ?? 0}
+              focus={place}
               width={size.width - BESIDE_THE_TEXT}
               room={size.height * TEXT_SHARE}
               onPress={choosePiece}
               {...correction}
             />
           ) : (
-            <Text role="status" className="text-muted text-sm">
-              {findings ? NO_TEXT : idleMessage}
-            </Text>
+            <Text className="text-muted text-sm">Recognised text</Text>
           )}
         </View>
         <IconButton label="Copy" glyph={Copy} disabled={!text} onPress={() => copyText(text)} />
@@ -111,11 +102,12 @@ export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correc
           picked={picked}
           panelHeight={size.height}
           header={mayTranslate ? <TranslationRow {...translation} /> : null}
-          empty={<NoticeStrip glyph={SearchX} message={NO_ROWS[findings.mode]} />}
           onPress={choose}
-          onRowsInView={setRowsInView}
+          onRowsInView={onRowsInView}
         />
-      ) : null}
+      ) : (
+        !failed && <NoRows message={findings ? NO_TEXT : idleMessage} />
+      )}
     </View>
   )
 }

@@ -81,17 +81,12 @@ export function TextPiece({ piece, picked, doubtful, onCorrect, onPress }: Props
           role="button"
           aria-label={`Correct ${text}`}
           hitSlop={REACH}
-          className="active:opacity-60"
+          className="rounded bg-page active:opacity-60"
           style={{ paddingHorizontal: TYPE.doubtPadding }}
           onPress={() => onCorrect?.(start)}
         >
-          <Characters text={text} className={picked ? ink : "font-bold text-caution"} />
-          <View
-            className={classes(
-              "absolute inset-x-0.5 bottom-0 h-0.5",
-              picked ? "bg-white" : "bg-caution",
-            )}
-          />
+          <Characters text={text} className="text-caution" />
+          <View className="absolute inset-0 rounded border border-caution border-dashed" />
         </Pressable>
       )
     }

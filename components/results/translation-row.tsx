@@ -5,11 +5,11 @@ import { Text } from "@/components/ui/text"
 import { usePalette } from "@/hooks/usePalette"
 import type { PhraseTranslation } from "@/hooks/usePhraseTranslation"
 
-/** The button and its answer share a row, so that the answer is in view whenever the button is. */
+/** A refusal stands beside the button, so that it takes no room from the rows. */
 export function TranslationRow({ request, busy, outcome }: PhraseTranslation) {
   const { muted } = usePalette()
   return (
-    <View className="flex-row items-center gap-3 border-rule border-b px-4">
+    <View className="flex-row flex-wrap items-center gap-x-3 border-rule border-b px-4">
       <Pressable
         role="button"
         aria-busy={busy}
@@ -24,9 +24,14 @@ export function TranslationRow({ request, busy, outcome }: PhraseTranslation) {
         )}
         <Text className="shrink font-medium text-sm">Translate phrase</Text>
       </Pressable>
-      {outcome && (
-        <Text role="alert" selectable className="flex-1 py-1 text-muted text-sm">
-          {"refusal" in outcome ? outcome.refusal : outcome.translation}
+      {outcome && "refusal" in outcome && (
+        <Text role="alert" className="flex-1 py-1 text-caution text-sm">
+          {outcome.refusal}
+        </Text>
+      )}
+      {outcome && "translation" in outcome && (
+        <Text role="status" selectable className="w-full pb-3">
+          {outcome.translation}
         </Text>
       )}
     </View>
