@@ -4,11 +4,12 @@ import path from "node:path"
 import type { Page } from "@playwright/test"
 import { sql } from "drizzle-orm"
 import { savedItems } from "@/db/user-schema"
+import { median } from "@/lib/numbers"
 import { FIRST_FORMAT_DATABASE, relaunchWithDatabase } from "../browser/installed-database"
 import { launchPhoneBrowser } from "../browser/phone-browser"
 import { serveSite } from "../browser/site"
 import { openNodeDatabase } from "../node/database"
-import { type Benchmark, median, millisecondsOf } from "./suite"
+import { type Benchmark, millisecondsOf } from "./suite"
 
 const ITEMS = 10_000
 const TARGET_MS = 200
