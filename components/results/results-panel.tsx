@@ -1,6 +1,6 @@
 import Copy from "lucide-react-native/icons/copy"
 import Share from "lucide-react-native/icons/share"
-import { useCallback, useState } from "react"
+import { type ReactNode, useCallback, useState } from "react"
 import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
@@ -32,6 +32,8 @@ type Props = Omit<PieceActions, "onPress"> & {
   lookup: LookupStore
   /** What to do, shown until there is a first result. */
   idleMessage: string
+  /** More to say before a first result. It takes the rows' place, and the message moves up. */
+  idleHelp?: ReactNode
   /** Offered beside a failed recognition. */
   onRetry?(): void
   /** A tap picks a row, and only a second opens it. */
@@ -51,7 +53,8 @@ function usePanelSize() {
 }
 
 /** Fills the height that it is given. */
-export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correction }: Props) {
+export function ResultsPanel(props: Props) {
+  const { lookup, idleMessage, idleHelp, onRetry, pickable, ...correction } = props
   const findings = lookup((state) => state.findings)
   const passage = lookup((state) => state.passage)
   const picked = lookup((state) => (pickable ? state.picked : null))
@@ -59,6 +62,7 @@ export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correc
   const translation = usePhraseTranslation(text)
   const mayTranslate = useSettings((settings) => settings.onlineTranslation)
   const failed = lookup((state) => state.failure !== null)
+  const help = findings ? undefined : idleHelp
   const size = usePanelSize()
   const { place, onRowsInView } = usePlaceInText(passage, picked)
 
@@ -88,7 +92,7 @@ export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correc
               {...correction}
             />
           ) : (
-            <Text className="text-muted text-sm">Recognised text</Text>
+            <Text className="text-muted text-sm">{help ? idleMessage : "Recognised text"}</Text>
           )}
         </View>
         <IconButton label="Copy" glyph={Copy} disabled={!text} onPress={() => copyText(text)} />
@@ -106,7 +110,7 @@ export function ResultsPanel({ lookup, idleMessage, onRetry, pickable, ...correc
           onRowsInView={onRowsInView}
         />
       ) : (
-        !failed && <NoRows message={findings ? NO_TEXT : idleMessage} />
+        !failed && (help ?? <NoRows message={findings ? NO_TEXT : idleMessage} />)
       )}
     </View>
   )

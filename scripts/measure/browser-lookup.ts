@@ -2,11 +2,12 @@ import path from "node:path"
 import { z } from "zod"
 import type { getDatabase } from "@/db/connection"
 import type { lookUpWords } from "@/lib/lookup/words"
+import { median, percentile } from "@/lib/numbers"
 import { exposeAppExports } from "../browser/app-exports"
 import { launchPhoneBrowser } from "../browser/phone-browser"
 import { serveSite } from "../browser/site"
 import { readJsonLines } from "../json-lines"
-import { type Benchmark, median, percentile } from "./suite"
+import type { Benchmark } from "./suite"
 
 const JOBS = [
   { characters: 30, runs: 100, target: "40" },
