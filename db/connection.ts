@@ -7,6 +7,9 @@ import { DatabaseFailure, explainFailure, isDamage } from "./failure"
 import { openInstalled } from "./install"
 import { SLOT_NAMES } from "./slots"
 
+/** Holds 10,000 saved items and the dictionary's busy pages: in a browser, reading a page is slow. */
+const CACHE_KILOBYTES = 16_000
+
 export type DatabaseStatus =
   | { phase: "opening" | "ready" }
   | { phase: "installing"; fraction: number }
@@ -25,6 +28,16 @@ function reportFailure(error: unknown): void {
   report({ phase: "failed", message: explainFailure(error), itemsUnreadable })
 }
 
+async function open(): Promise<Connection> {
+  const connection = await openInstalled(deviceFiles, {
+    edition: EDITION,
+    repair: foundDamaged,
+    onProgress: (fraction) => report({ phase: "installing", fraction }),
+  })
+  await connection.run(`PRAGMA cache_size = -${CACHE_KILOBYTES}`, [])
+  return connection
+}
+
 /** Lets go of the connection in use, if any, and opens a new one once `prepare` is done. */
 function connect(prepare?: () => Promise<void>): Promise<Connection> {
   report({ phase: "opening" })
@@ -32,13 +45,7 @@ function connect(prepare?: () => Promise<void>): Promise<Connection> {
   connecting = released
     .catch(() => {})
     .then(prepare)
-    .then(() =>
-      openInstalled(deviceFiles, {
-        edition: EDITION,
-        repair: foundDamaged,
-        onProgress: (fraction) => report({ phase: "installing", fraction }),
-      }),
-    )
+    .then(open)
   connecting.then(() => {
     foundDamaged = false
     report({ phase: "ready" })

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, or, sql } from "drizzle-orm"
+import { and, count, desc, eq, sql } from "drizzle-orm"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
 import type { Annotations } from "@/lib/saved/annotations"
 import type { ItemKey } from "@/lib/saved/draft"
@@ -15,19 +15,21 @@ export type SavedPage = { items: SavedItem[]; total: number }
  */
 const inTurn = oneAtATime()
 
-const SEARCHED = [
-  savedItems.key,
-  savedItems.reading,
-  // So that いきる finds 生, whose reading is kept as い.きる.
-  sql`replace(${savedItems.reading}, '.', '')`,
-  savedItems.glossSummary,
-  savedItems.note,
-  savedItems.tag,
-]
+/** The reading is there twice, so that いきる finds 生, which is kept as い.きる. */
+const SEARCHED = sql`lower(${sql.join(
+  [
+    savedItems.key,
+    savedItems.reading,
+    sql`replace(${savedItems.reading}, '.', '')`,
+    savedItems.glossSummary,
+    savedItems.note,
+    savedItems.tag,
+  ],
+  sql` || ' ' || `,
+)})`
 
 function matching(search: string) {
-  const anywhere = (pattern: string) => or(...SEARCHED.map((text) => sql`${text} GLOB ${pattern}`))
-  return and(...searchPatterns(search).map(anywhere))
+  return and(...searchPatterns(search).map((pattern) => sql`${SEARCHED} GLOB ${pattern}`))
 }
 
 /** The newest `limit` items that hold every word of the search, and how many do. */

@@ -1,7 +1,8 @@
-import { FlashList } from "@shopify/flash-list"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import Bookmark from "lucide-react-native/icons/bookmark"
 import SearchX from "lucide-react-native/icons/search-x"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useEffect, useRef } from "react"
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
@@ -15,6 +16,13 @@ const FOLLOW_THE_TOP = { disabled: true }
 const renderRow = ({ item }: { item: SavedItem }) => <SavedRow item={item} />
 
 export function SavedList({ page, failed, retry, showMore }: SavedListState) {
+  const list = useRef<FlashListRef<SavedItem>>(null)
+  const search = page?.search
+  useEffect(() => {
+    // A new search starts at its top.
+    if (search !== undefined) list.current?.scrollToOffset({ offset: 0 })
+  }, [search])
+
   if (failed) {
     return (
       <Notice failed glyph={TriangleAlert} message="Your saved items could not be read.">
@@ -36,8 +44,7 @@ export function SavedList({ page, failed, retry, showMore }: SavedListState) {
         {page.total.toLocaleString("en")} {page.search ? "found" : "saved"}
       </Text>
       <FlashList
-        // A new search starts at its top.
-        key={page.search}
+        ref={list}
         data={page.items}
         renderItem={renderRow}
         keyExtractor={(item) => item.id}

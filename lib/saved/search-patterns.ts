@@ -6,6 +6,9 @@ const LONGEST_SEARCH = 200
 const KANA = /[ぁ-ゖァ-ヶ]/
 const GLOB_SYNTAX = /[*?[]/
 
+/** As SQLite's `lower` does. */
+const lowerAscii = (form: string) => (/[A-Z]/.test(form) ? form.toLowerCase() : form)
+
 function formsOf(character: string): string[] {
   const plain = character.normalize("NFKC")
   const others = KANA.test(plain)
@@ -13,17 +16,17 @@ function formsOf(character: string): string[] {
     : [plain.toLowerCase(), plain.toUpperCase()]
   // Only letters and digits, since ] and - mean something between brackets; and ß is not SS.
   const alike = others.filter((form) => /^[\p{L}\p{N}]$/u.test(form))
-  return [...new Set([character, ...alike])]
+  return [...new Set([character, ...alike].map(lowerAscii))]
 }
 
 function patternOf(character: string): string {
   const forms = formsOf(character)
-  return forms.length > 1 || GLOB_SYNTAX.test(character) ? `[${forms.join("")}]` : character
+  return forms.length > 1 || GLOB_SYNTAX.test(character) ? `[${forms.join("")}]` : forms[0]
 }
 
 /**
- * A GLOB pattern for each word of a search. LIKE folds only ASCII, whereas these let ねこ find ネコ,
- * école find École and Ｎ５ find N5.
+ * A GLOB pattern for each word of a search, for text that has been through SQLite's `lower`. That
+ * folds only ASCII, so the patterns do the rest: ねこ finds ネコ, école finds École and Ｎ５ finds N5.
  */
 export function searchPatterns(search: string): string[] {
   const words = trimTo(LONGEST_SEARCH, search).match(/\S+/g) ?? []

@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test"
 import { sql } from "drizzle-orm"
 import { savedItems } from "@/db/user-schema"
 import { median } from "@/lib/numbers"
+import { buttonNamed } from "../browser/editor"
 import { FIRST_FORMAT_DATABASE, relaunchWithDatabase } from "../browser/installed-database"
 import { launchPhoneBrowser } from "../browser/phone-browser"
 import { serveSite } from "../browser/site"
@@ -75,7 +76,7 @@ async function timeList(page: Page): Promise<Map<string, number[]>> {
   return times
 }
 
-const savedButton = (page: Page) => page.getByRole("button", { name: "Saved", exact: true })
+const savedButton = (page: Page) => buttonNamed(page, "Saved")
 
 async function timeLaunch(page: Page, name: string, launch: () => Promise<unknown>) {
   const ms = await millisecondsOf(() => launch().then(() => savedButton(page).waitFor()))
