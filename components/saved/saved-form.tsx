@@ -8,15 +8,21 @@ import { NoticeStrip } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
 import { TextField } from "@/components/ui/text-field"
 import type { SavedItem } from "@/db/user-schema"
+import { useFieldInView } from "@/hooks/useFieldInView"
 import { useSavedForm } from "@/hooks/useSavedForm"
 import { charactersOf, LIMITS } from "@/lib/saved/limits"
 import type { Editing } from "@/stores/saved"
 
 export function SavedForm({ item, start }: Editing) {
   const { typed, type, busy, failure, guard, save, remove } = useSavedForm({ item, start })
+  const { scrollerProps, fieldProps } = useFieldInView()
   return (
     <KeyboardRoom>
-      <ScrollView contentContainerClassName="gap-5 p-4" keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerClassName="gap-5 p-4"
+        keyboardShouldPersistTaps="handled"
+        {...scrollerProps}
+      >
         <Heading item={item} />
         <LimitedField
           multiline
@@ -24,6 +30,7 @@ export function SavedForm({ item, start }: Editing) {
           limit={LIMITS.note}
           value={typed.note}
           onChangeText={(note) => type({ note })}
+          {...fieldProps("note")}
         />
         <LimitedField
           label="Tag"
@@ -32,6 +39,7 @@ export function SavedForm({ item, start }: Editing) {
           autoCapitalize="none"
           enterKeyHint="done"
           onChangeText={(tag) => type({ tag })}
+          {...fieldProps("tag")}
         />
         <View className="gap-1.5">
           <Text className="font-medium text-sm">Saved from</Text>

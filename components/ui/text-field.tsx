@@ -11,9 +11,9 @@ type Props = Omit<TextInputProps, "style" | "className"> & {
 }
 
 /** The warning stands above the input, where the keyboard cannot cover it. */
-export function TextField({ label, counter, warning, ...props }: Props) {
+export function TextField({ label, counter, warning, onLayout, ...props }: Props) {
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5" onLayout={onLayout}>
       <View className="flex-row items-baseline justify-between gap-3">
         <Text className="font-medium text-sm">{label}</Text>
         <Text className={classes("text-xs", warning ? "text-caution" : "text-muted")}>
