@@ -1,9 +1,10 @@
+import { buttonNamed } from "@/scripts/browser/editor"
 import { expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 
 const DICTIONARY = "**/dictionary*.db"
 
-const camera = (page) => page.getByRole("button", { name: "Saved", exact: true })
+const camera = (page) => buttonNamed(page, "Saved")
 const retry = (page) => page.getByRole("button", { name: "Retry" })
 
 /** The app's first page opens before a test can step in, so this starts it over with no data. */
