@@ -44,8 +44,6 @@ function usePanelSize() {
   const [width, setWidth] = useState(useWindowDimensions().width)
   const [height, setHeight] = useState(0)
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A browser gives no size to a screen that lies under another.
-    if (layout.width === 0) return
     setWidth(layout.width)
     setHeight(Math.round(layout.height / HEIGHT_STEP) * HEIGHT_STEP)
   }
