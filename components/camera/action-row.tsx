@@ -56,7 +56,7 @@ export function ActionRow({ shutter = NO_SHUTTER }: { shutter?: Shutter }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 8)
   return (
     <View
-      className="w-full max-w-md flex-row items-center gap-4 self-center px-3 pt-1"
+      className="w-full max-w-md flex-row items-center gap-4 self-center px-3 pt-1.5"
       style={{ paddingBottom }}
     >
       <SideButton label="Gallery" glyph={Images} onPress={importFromGallery} />

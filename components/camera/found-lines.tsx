@@ -3,6 +3,9 @@ import { placeInside, type Rect } from "@/lib/geometry/rect"
 import { classes } from "@/lib/theme/classes"
 import { useReadingChoices } from "@/stores/reading-choices"
 
+/** Lines are found tight on their ink; in points. */
+const PADDING = 3
+
 type Props = {
   /** In points. */
   box: Rect
@@ -20,10 +23,15 @@ export function FoundLines({ box, lines }: Props) {
         key={`${x} ${y}`}
         testID="found-line"
         className={classes(
-          "absolute rounded border",
-          mode === "word" ? "border-word/70 bg-word/15" : "border-kanji/70 bg-kanji/15",
+          "absolute rounded-md border",
+          mode === "word" ? "border-word/50 bg-word/15" : "border-kanji/50 bg-kanji/15",
         )}
-        style={{ left: x, top: y, width: w, height: h }}
+        style={{
+          left: x - PADDING,
+          top: y - PADDING,
+          width: w + 2 * PADDING,
+          height: h + 2 * PADDING,
+        }}
       />
     )
   })

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
 import { ResultsPanel } from "@/components/results/results-panel"
-import { PANEL_LIP, PullUpPanel } from "@/components/ui/pull-up-panel"
+import { PANEL_LIP, PANEL_REACH, PullUpPanel } from "@/components/ui/pull-up-panel"
 import type { Camera } from "@/hooks/useCamera"
 import { useFingerDown } from "@/hooks/useFingerDown"
 import { useLiveReading } from "@/hooks/useLiveReading"
@@ -63,7 +63,7 @@ export function LiveView({ camera }: { camera: Camera }) {
       <Viewfinder
         camera={camera}
         preview={preview}
-        underPanel={beside ? 0 : PANEL_LIP}
+        underPanel={beside ? 0 : PANEL_REACH}
         lines={lines}
         onSize={setPreview}
         onFraming={setFraming}

@@ -7,6 +7,8 @@ import { clamp } from "@/lib/geometry/rect"
 
 /** The panel's rounded top, which lies over whatever is above it. */
 export const PANEL_LIP = 20
+/** How far above the panel's content its handle's target reaches. */
+export const PANEL_REACH = PANEL_LIP + 20
 /** A flick counts as the distance that it would cover in this many seconds. */
 const FLICK_SECONDS = 0.2
 

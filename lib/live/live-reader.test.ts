@@ -58,6 +58,12 @@ test("a slow recognition delays the next frame", async () => {
   expect(log.grabs).toEqual([0, 800, 1600])
 })
 
+test("models that take longer than 2 s still rest between readings of a still picture", async () => {
+  const { log } = startReading({ takesMs: 3000 })
+  await after(8200)
+  expect(log.reads).toEqual([0, 4000, 8000])
+})
+
 test("a new text is read a second time though its picture stays the same", async () => {
   const { log, scene } = startReading()
   await after(200)

@@ -4,7 +4,7 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import type { RecognisedText } from "@/lib/recognition/types"
 import { type Glimpse, glimpseOf, showsTheSame } from "./glimpse"
 import { createSteadier, type Verdict } from "./steadier"
-import { REREAD_MS, TIMER_SLACK_MS } from "./tuning"
+import { LEAST_REST_MS, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
 /** One spell of reading, with the same box, zoom, mode and direction throughout. */
 export type LiveRun = {
@@ -18,7 +18,12 @@ export type LiveRun = {
   onFailure(error: unknown): void
 }
 
-type LastRead = { glimpse: Glimpse; at: number }
+type LastRead = { glimpse: Glimpse; takenAt: number; finishedAt: number }
+
+function isRereadDue(last: LastRead, now: number, intervalMs: number): boolean {
+  const nextFrameIsTooLate = now + intervalMs - last.takenAt > REREAD_MS + TIMER_SLACK_MS
+  return nextFrameIsTooLate && now - last.finishedAt > LEAST_REST_MS - TIMER_SLACK_MS
+}
 
 /** Gives the function that starts a run. What the panel shows is remembered from run to run. */
 export function createLiveReader(): (run: LiveRun) => Promise<void> {
@@ -26,23 +31,19 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
   // A run that has been ended may still be in the camera or the models when the next one starts.
   const inTurn = oneAtATime()
 
-  function canSkip(last: LastRead, now: LastRead, intervalMs: number): boolean {
-    const nextFrameIsTooLate = now.at + intervalMs - last.at > REREAD_MS + TIMER_SLACK_MS
-    if (steadier.awaitsSecondFrame() || nextFrameIsTooLate) return false
-    return showsTheSame(last.glimpse, now.glimpse)
-  }
-
   /** Resolves to the picture that the next frame is to be compared with. */
   async function readFrame(run: LiveRun, last: LastRead | null): Promise<LastRead | null> {
-    const at = performance.now()
+    const takenAt = performance.now()
     const pixels = await run.grab().catch(() => null)
     if (pixels === null || run.signal.aborted) return last
-    const now = { glimpse: glimpseOf(pixels), at }
-    if (last && canSkip(last, now, run.intervalMs)) return last
+    const glimpse = glimpseOf(pixels)
+    const maySkip =
+      last && !steadier.awaitsSecondFrame() && !isRereadDue(last, takenAt, run.intervalMs)
+    if (maySkip && showsTheSame(last.glimpse, glimpse)) return last
     try {
       const recognised = await run.recognise(pixels)
       if (!run.signal.aborted) run.onRead(recognised, steadier.judge(recognised.text))
-      return now
+      return { glimpse, takenAt, finishedAt: performance.now() }
     } catch (error) {
       if (!run.signal.aborted) run.onFailure(error)
       return null

@@ -2,7 +2,9 @@ export const FRAME_INTERVAL_MS = { normal: 500, saver: 1000 }
 
 /** An unchanged picture is read again at least this often. */
 export const REREAD_MS = 2000
-/** Timers run a little late, which must not bring each re-reading a whole frame forward. */
+/** Where one reading takes most of that time, the models would otherwise never rest. */
+export const LEAST_REST_MS = 1000
+/** Timers are a little off, which must not move a re-reading by a whole frame. */
 export const TIMER_SLACK_MS = 50
 
 /** Two texts nearly agree up to this edit distance, as a share of the longer: 1 character in 7. */
