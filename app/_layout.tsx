@@ -1,5 +1,4 @@
 import "@/global.css"
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet"
 import { useFonts } from "expo-font"
 import { Stack } from "expo-router"
 import * as SplashScreen from "expo-splash-screen"
@@ -34,12 +33,10 @@ export default function RootLayout() {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
       <StatusBar style="auto" />
-      <BottomSheetModalProvider>
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
-          screenLayout={({ children }) => <DatabaseGate>{children}</DatabaseGate>}
-        />
-      </BottomSheetModalProvider>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+        screenLayout={({ children }) => <DatabaseGate>{children}</DatabaseGate>}
+      />
       <ToastHost />
     </GestureHandlerRootView>
   )
