@@ -4,13 +4,14 @@ import { detectAgain } from "./detection/detector"
 import type { MapJob } from "./detection/text-map"
 import { orient } from "./layout/direction"
 import { isFurigana, standsOver } from "./layout/furigana"
+import { withoutOverlaps } from "./layout/overlaps"
 import { settleLines } from "./layout/settle"
 import { mainThickness } from "./layout/slivers"
 import { confidenceOf, evidenceOf, isCredible } from "./layout/trust"
 import { elongationOf, type Line } from "./line"
 import { neighboursAmong } from "./neighbours"
 import type { ReadLine } from "./reading/line-reader"
-import type { TextLine } from "./text-line"
+import { glyphsOf, type TextLine } from "./text-line"
 import { FURIGANA, RETRY } from "./tuning"
 import type { RecogniseOptions } from "./types"
 
@@ -38,7 +39,7 @@ export async function readMainText(lines: Line[], job: Job): Promise<TextLine[]>
 
     const first = await read(line, job)
     const mayBeSeveral = lines.length === 1 || line.thickness > RETRY.thickerBy * usual
-    const isDoubtful = mayBeSeveral && confidenceOf(first) < RETRY.confidence
+    const isDoubtful = mayBeSeveral && readsBadly(first)
     const readings = isDoubtful ? await readAgain(first, near(line, 1), job) : [first]
 
     const text: TextLine[] = []
@@ -48,7 +49,7 @@ export async function readMainText(lines: Line[], job: Job): Promise<TextLine[]>
     }
     kept.set(line, text)
   }
-  return [...kept.values()].flat()
+  return withoutOverlaps([...kept.values()].flat())
 }
 
 function largestFirst(lines: Line[]): Line[] {
@@ -58,6 +59,12 @@ function largestFirst(lines: Line[]): Line[] {
 async function read(line: Line, { readLine, pixels, signal }: Job): Promise<TextLine> {
   stopIfCancelled(signal)
   return { ...line, characters: await readLine(pixels, line) }
+}
+
+/** Unsure, or with more characters than square ones would fit. */
+function readsBadly(line: TextLine): boolean {
+  const isCrowded = glyphsOf(line).length > RETRY.crowding * elongationOf(line)
+  return isCrowded || confidenceOf(line) < RETRY.confidence
 }
 
 /** A thick line that reads badly is often a speech bubble's columns, detected as one. */

@@ -5,6 +5,8 @@
 export const MAP = {
   /** Points of paper around the area. */
   margin: 3,
+  /** A scale may be lowered to this share of itself, if that saves a step of the map's size. */
+  give: 0.9,
   /** Larger maps are made in tiles, which keeps memory bounded. */
   tileSide: 640,
   tileOverlap: 64,
@@ -43,6 +45,7 @@ export const SEARCH = {
 export const RETRY = {
   thickerBy: 1.3,
   confidence: 0.85,
+  crowding: 1.4,
   margin: 0.4,
   /** In points: room for three lines at the best size. */
   thickness: 60,
@@ -137,6 +140,8 @@ export const TRUST = {
   foreign: 0.8,
   leastJapanese: 0.85,
   plainStrokePower: 8,
+  /** The share of a line that a better one may cover. */
+  mostCovered: 0.25,
 }
 
 export const GUTTER = {

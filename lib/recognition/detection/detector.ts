@@ -40,10 +40,10 @@ function firstScale({ width, height }: Size): number {
 
 /** The lines in a view, other than those already `known`. */
 async function search(job: MapJob, view: View, known: Line[], looksLeft: number): Promise<Line[]> {
-  const { scale } = view
   const area = overlapOf(view.area, wholeOf(job.pixels))
   if (!area) return []
-  const { chances, detail } = await mapText(job, area, scale)
+  const { chances, detail } = await mapText(job, area, view.scale)
+  const { scale } = chances
   const lines = withoutRepeats(linesIn(chances), known)
   if (looksLeft === 0 || scale * SEARCH.leastZoom > SEARCH.largestScale) return lines
 

@@ -19,13 +19,13 @@ export type TextMap = {
 
 export type MapJob = { detector: InferenceSession; pixels: Pixels; signal?: AbortSignal }
 
-/** Runs the detector on an area of the crop, a tile at a time so that memory stays bounded. */
+/** Runs the detector on an area at about this scale, a tile at a time so that memory stays bounded. */
 export async function mapText(
   { detector, pixels, signal }: MapJob,
   area: Rect,
-  scale: number,
+  wantedScale: number,
 ): Promise<TextMap> {
-  const [width, height] = [area.w, area.h].map((side) => inSteps(side * scale + 2 * MAP.margin))
+  const { width, height, scale } = sizeFor(area, wantedScale)
   const corner = {
     x: area.x + (area.w - width / scale) / 2,
     y: area.y + (area.h - height / scale) / 2,
@@ -48,6 +48,14 @@ export async function mapText(
     }
   }
   return { chances, detail }
+}
+
+/** The detector costs the same for paper as for print, so the area is scaled to fill the map. */
+function sizeFor({ w, h }: Rect, wantedScale: number): Size & { scale: number } {
+  const margins = 2 * MAP.margin
+  const [width, height] = [w, h].map((side) => inSteps(side * wantedScale * MAP.give + margins))
+  const fitting = Math.min((width - margins) / w, (height - margins) / h)
+  return { width, height, scale: Math.min(fitting, wantedScale / MAP.give) }
 }
 
 function inSteps(size: number): number {
