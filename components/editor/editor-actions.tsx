@@ -6,7 +6,7 @@ import { useEditorLookup } from "@/stores/lookup"
 import { saveEntry } from "@/stores/saved"
 
 /** Equal widths, and a row each once large text no longer fits side by side. */
-const PAIRED = "min-w-[45%] grow px-3"
+const PAIRED = "min-w-[45%] grow px-1"
 
 type Props = { busy: boolean; onRecognise(): void }
 
@@ -14,7 +14,7 @@ export function EditorActions({ busy, onRecognise }: Props) {
   const picked = useEditorLookup((state) => state.picked)
   const text = useEditorLookup((state) => state.findings?.text ?? "")
   return (
-    <View className="flex-row flex-wrap gap-2 border-rule border-t bg-page px-4 py-2">
+    <View className="flex-row flex-wrap gap-2 border-rule border-t bg-page px-3 py-2">
       <Button
         kind="outline"
         label="Save entry"

@@ -20,7 +20,9 @@ export function ReadingProgress() {
   return (
     <Tray>
       <View className="flex-1 gap-1.5 pl-2">
-        <Text className="text-sm">Reading the text…</Text>
+        <Text className="text-sm">
+          {fraction > 0 ? `Reading… ${Math.round(fraction * 100)}%` : "Finding the text…"}
+        </Text>
         <ProgressBar label="Recognition" fraction={fraction} />
       </View>
       <Button kind="borderless" label="Cancel" className="px-3" onPress={cancelReading} />

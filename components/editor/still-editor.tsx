@@ -1,14 +1,14 @@
 import { useIsFocused } from "expo-router"
 import { StatusBar } from "expo-status-bar"
 import { useEffect, useMemo, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { type ScaledSize, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
 import { ResultsPanel } from "@/components/results/results-panel"
 import { PullUpPanel } from "@/components/ui/pull-up-panel"
 import { useViewport } from "@/hooks/useViewport"
 import { doubtfulOffsets } from "@/lib/editor/corrections"
-import type { Rect } from "@/lib/geometry/rect"
+import { clamp, type Rect } from "@/lib/geometry/rect"
 import type { Picture } from "@/lib/pictures/picture"
 import type { StillCapture } from "@/stores/capture"
 import { useEditorLookup } from "@/stores/lookup"
@@ -21,18 +21,24 @@ import {
 } from "@/stores/still-reading"
 import { CorrectionChoices } from "./correction-choices"
 import { EditorActions } from "./editor-actions"
+import { EditorTips } from "./editor-tips"
 import { EditorTopBar } from "./editor-top-bar"
 import { PictureStage } from "./picture-stage"
 import { ReadingProgress } from "./reading-progress"
 
-/** The results panel, in shares of the screen's height and in points. */
-const PANEL = { share: 0.34, leastHeight: 220, riseShare: 0.36 }
+/** The raised panel covers this share of the picture's area, and never the buttons above it. */
+const RISE_SHARE = 0.8
+
+/** A third of the screen, but at least the controls and one result, which grow with the text. */
+function panelHeight({ height, fontScale }: ScaledSize): number {
+  return Math.max(height / 3, 120 + 100 * clamp(fontScale, 1, 1.6))
+}
 
 type Props = { capture: StillCapture; picture: Picture }
 
 export function StillEditor({ capture, picture }: Props) {
   const { bottom } = useSafeAreaInsets()
-  const { height } = useWindowDimensions()
+  const screen = useWindowDimensions()
   const focused = useIsFocused()
   const [crop, setCrop] = useState(capture.cropRect)
   const [raised, setRaised] = useState(false)
@@ -58,7 +64,7 @@ export function StillEditor({ capture, picture }: Props) {
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
       {focused && <StatusBar style="light" />}
-      <View className="flex-1 bg-black">
+      <View className="flex-1 bg-zinc-700">
         <PictureStage picture={picture} control={control} crop={crop} onCrop={moveCrop} />
         <EditorTopBar fromCamera={capture.source === "photo"} control={control} />
         {busy && <ReadingProgress />}
@@ -67,15 +73,16 @@ export function StillEditor({ capture, picture }: Props) {
         )}
       </View>
       <PullUpPanel
-        height={Math.max(PANEL.leastHeight, height * PANEL.share)}
-        rise={height * PANEL.riseShare}
+        height={panelHeight(screen)}
+        rise={control.stage.area.h * RISE_SHARE}
         raised={raised && !correction}
         onRaised={setRaised}
       >
         <ReadingControls />
         <ResultsPanel
           lookup={useEditorLookup}
-          idleMessage="Crop to the text, then tap Recognise."
+          idleMessage={busy ? "Recognising…" : "Crop to the text, then tap Recognise."}
+          idleHelp={<EditorTips />}
           onRetry={recogniseWhatIsInView}
           pickable
           doubtful={doubtful}

@@ -1,5 +1,6 @@
 import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
 import type { Span } from "@/lib/lookup/types"
+import { leastBy } from "@/lib/numbers"
 import type { OcrResult } from "@/lib/recognition/types"
 import { TAP_REACH } from "./tuning"
 
@@ -52,11 +53,7 @@ function distanceFrom(touch: Point, { x, y, w, h }: Rect): number {
 
 /** The outline under a touch, or else the nearest within reach. `frame` is the picture on screen. */
 export function outlineAt(outlines: Outline[], frame: Rect, touch: Point): Outline | null {
-  let nearest: Outline | null = null
-  let least = TAP_REACH
-  for (const outline of outlines) {
-    const distance = distanceFrom(touch, placeInside(frame, outline.box))
-    if (distance < least) [nearest, least] = [outline, distance]
-  }
-  return nearest
+  const distanceTo = ({ box }: Outline) => distanceFrom(touch, placeInside(frame, box))
+  const nearest = leastBy(outlines, distanceTo)
+  return nearest && distanceTo(nearest) <= TAP_REACH ? nearest : null
 }
