@@ -1,5 +1,6 @@
 import type { FileChooser, Locator, Page } from "@playwright/test"
 import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
+import { placeOf } from "./live-screen"
 import { moveFingers } from "./touch"
 
 export type PictureFile = Parameters<FileChooser["setFiles"]>[0]
@@ -28,26 +29,25 @@ export async function importPicture(page: Page, file: PictureFile): Promise<void
 }
 
 /** Where an element stands on screen, once it has stopped moving. */
-export async function placeOf(element: Locator): Promise<Rect> {
+export async function restingPlaceOf(element: Locator): Promise<Rect> {
   await (await element.elementHandle())?.waitForElementState("stable")
-  const box = await element.boundingBox()
-  if (!box) throw new Error(`${element} is not on screen.`)
-  return { x: box.x, y: box.y, w: box.width, h: box.height }
+  return placeOf(element)
 }
 
 /** Where a part of the picture, given in fractions, now stands on screen. */
 export async function onScreen(page: Page, part: Rect): Promise<Rect> {
-  return placeInside(await placeOf(page.getByTestId("picture").first()), part)
+  return placeInside(await restingPlaceOf(page.getByTestId("picture").first()), part)
 }
-
-export const middleOf = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y + h / 2 })
 
 /** Drags two opposite corners of the crop onto `part`, given in fractions of the picture. */
 export async function cropTo(page: Page, part: Rect): Promise<void> {
   const wanted = await onScreen(page, part)
   for (const end of [0, 1]) {
     const corner = ({ x, y, w, h }: Rect) => ({ x: x + end * w, y: y + end * h })
-    await moveFingers(page, { from: corner(await placeOf(cropBox(page))), to: corner(wanted) })
+    await moveFingers(page, {
+      from: corner(await restingPlaceOf(cropBox(page))),
+      to: corner(wanted),
+    })
   }
 }
 

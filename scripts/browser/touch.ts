@@ -3,6 +3,8 @@ import type { Point } from "@/lib/geometry/rect"
 
 const STEPS = 12
 const STEP_MS = 16
+/** Fingers that lift at speed start a fling, and Chromium spends the next tap on stopping it. */
+const REST_MS = 120
 
 export type Stroke = { from: Point; to: Point }
 
@@ -22,6 +24,7 @@ export async function moveFingers(page: Page, ...strokes: Stroke[]): Promise<voi
     await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints })
     await page.waitForTimeout(STEP_MS)
   }
+  await page.waitForTimeout(REST_MS)
   await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
   await devtools.detach()
 }
