@@ -6,7 +6,6 @@ import { copyText } from "./copy"
 import { sendText } from "./send"
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }))
-jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }))
 jest.mock("@/components/ui/toast", () => ({ showToast: jest.fn() }))
 
 const TEXT = '「東京」へ\n100% <b>"𠮟"'

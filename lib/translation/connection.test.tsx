@@ -1,15 +1,5 @@
-import NativeNetInfo from "@react-native-community/netinfo/lib/commonjs/internal/nativeInterface"
+import NativeNetInfo from "@/tests/support/native/netinfo"
 import { isOffline } from "./connection"
-
-// Only the native side is replaced, so the library's own probe would run if it were left on.
-jest.mock("@react-native-community/netinfo/lib/commonjs/internal/nativeInterface", () => ({
-  __esModule: true,
-  default: {
-    configure: jest.fn(),
-    getCurrentState: jest.fn(async () => ({ type: "wifi", isConnected: true })),
-    eventEmitter: { addListener: () => ({ remove() {} }) },
-  },
-}))
 
 test.each([
   [true, false],

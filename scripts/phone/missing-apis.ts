@@ -97,9 +97,19 @@ export const HARMLESS_USES: Record<string, string[]> = {
   scheduler: ["MessageChannel"],
   tslib: ["Iterator", "Symbol.asyncDispose", "Symbol.dispose"],
   "whatwg-url-minimum": ["Iterator"],
-  // In code that only a browser runs.
+  // In code that only a browser runs, or that looks first.
   "expo-asset": ["Image"],
   "react-native-reanimated": ["document"],
+  "onnxruntime-common": [
+    "Float16Array",
+    "Image",
+    "ImageData",
+    "OffscreenCanvas",
+    "SharedArrayBuffer",
+    "document",
+  ],
+  // Its blob columns and its query cache, which the app does not use.
+  "drizzle-orm": ["Buffer", "crypto"],
   // The default storage, which the app replaces.
   zustand: ["localStorage"],
   // The `keys()` of Metro's `require.context` is an array.

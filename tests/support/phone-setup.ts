@@ -10,10 +10,14 @@ jest.mock("expo-device", () => require("./native/expo-device"))
 jest.mock("expo-file-system", () => require("./native/expo-file-system"))
 jest.mock("expo-image-manipulator", () => require("./native/expo-image-manipulator"))
 jest.mock("expo-image-picker", () => require("./native/expo-image-picker"))
+jest.mock("expo-intent-launcher", () => require("./native/expo-intent-launcher"))
 jest.mock("expo-sensors", () => require("./native/expo-sensors"))
 jest.mock("expo-sharing", () => require("./native/expo-sharing"))
 jest.mock("react-native-nitro-image", () => require("./native/react-native-nitro-image"))
 jest.mock("@/node_modules/expo-sqlite/build/ExpoSQLite", () => require("./native/expo-sqlite"))
+jest.mock("@react-native-community/netinfo/lib/commonjs/internal/nativeInterface", () =>
+  require("./native/netinfo"),
+)
 jest.mock("react-native-nitro-modules", () => ({
   NitroModules: { hasHybridObject: jest.fn(() => true) },
 }))
