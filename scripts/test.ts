@@ -24,6 +24,7 @@ command(async () => {
   runProgram("npm run -s lint")
   runProgram("npm run -s types")
   runProgram("npm run -s test:unit")
+  runProgram("npm run -s test:phone")
   await exportSite("dist")
   runProgram("npm run -s test:browser")
 })

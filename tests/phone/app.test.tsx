@@ -1,0 +1,166 @@
+import { readdirSync } from "node:fs"
+import path from "node:path"
+import { screen, waitFor } from "@testing-library/react-native"
+import { NativeModules } from "react-native"
+import { GestureDetector } from "react-native-gesture-handler"
+import { FRAME_INTERVAL_MS } from "@/lib/live/tuning"
+import { useLiveLookup } from "@/stores/lookup"
+import { holdPhone, phoneCamera, resetPhoneCamera } from "@/tests/support/native/expo-camera"
+import { SHARE_LINK, share } from "@/tests/support/native/expo-sharing"
+import { phoneRuntime } from "@/tests/support/native/onnxruntime"
+import { DOCUMENTS } from "@/tests/support/native/phone"
+import {
+  acceptancePicture,
+  expectNothingLeftBehind,
+  expectText,
+  launch,
+  layOut,
+  moveApp,
+  openCamera,
+  openLink,
+  press,
+  sceneOf,
+} from "./whole-app"
+import { animations, callsOffTheUiThread } from "./worklets"
+
+jest.mock("react-native-reanimated", () => require("./worklets").recordingReanimated())
+jest.setTimeout(120_000)
+
+const complaints = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")]
+// One frame follows another at once.
+FRAME_INTERVAL_MS.normal = 0
+
+beforeEach(async () => {
+  resetPhoneCamera()
+  phoneCamera.scene = await sceneOf("nihongo")
+  useLiveLookup.getState().reset()
+})
+
+afterEach(async () => {
+  await expectNothingLeftBehind()
+  expect(complaints.flatMap(({ mock }) => mock.calls.splice(0))).toEqual([])
+})
+
+// The models and the dictionary stay loaded for the tests after it, so this one comes first.
+test("the first launch installs the dictionary, and shows the preview before the models load", async () => {
+  const linked = jest.spyOn(NativeModules.Onnxruntime, "install").mockReturnValue(false)
+  await openCamera()
+  await screen.findByText("The text reader could not be loaded.")
+  expect(readdirSync(path.join(DOCUMENTS, "SQLite"))).toContain("reader-a.db")
+
+  let finishLoading
+  phoneRuntime.loading = new Promise((resolve) => {
+    finishLoading = resolve
+  })
+  linked.mockRestore()
+  await press("Retry")
+  expect(screen.getByText("Getting ready to read…")).toBeOnTheScreen()
+  expect(screen.getByTestId("camera-view")).toBeOnTheScreen()
+
+  finishLoading()
+  await expectText("日本語")
+})
+
+test.each(["portrait", "landscapeLeft", "landscapeRight"])(
+  "held %s, a camera frame comes out as 日本語 and にほんご",
+  async (orientation) => {
+    launch()
+    await screen.findByTestId("camera-view")
+    holdPhone(orientation)
+    await layOut("viewfinder")
+    await expectText("日本語")
+    expect(await screen.findByText("にほんご")).toBeOnTheScreen()
+    expect(screen.getByText(/Japanese \(language\)/)).toBeOnTheScreen()
+  },
+)
+
+test("200 frames leave no file or native object behind", async () => {
+  const scenes = [
+    ["生", await sceneOf("sei")],
+    ["日本語", phoneCamera.scene],
+  ]
+  await openCamera()
+  for (let frames = 20; frames <= 200; frames += 20) {
+    const [text, scene] = scenes[(frames / 20) % 2]
+    phoneCamera.scene = scene
+    await expectText(text)
+    await waitFor(() => expect(phoneCamera.shots.length).toBeGreaterThanOrEqual(frames))
+  }
+  moveApp("background")
+  await expectNothingLeftBehind()
+})
+
+test("a run that rejects with a bare string keeps the results, and reading goes on", async () => {
+  await openCamera()
+  await expectText("日本語")
+  phoneRuntime.failure = "Non-zero status code returned while running Conv node"
+  phoneCamera.scene = await sceneOf("sei")
+  await waitFor(() => expect(useLiveLookup.getState().status).toBe("error"))
+  await expectText("日本語")
+  phoneRuntime.failure = null
+  await expectText("生")
+})
+
+test("a capture that hangs is reported, and Retry reads again", async () => {
+  phoneCamera.trouble = "hung"
+  await openCamera()
+  await screen.findByText("The camera is not answering")
+  phoneCamera.trouble = null
+  await press("Retry")
+  await layOut("viewfinder")
+  await expectText("日本語")
+})
+
+test("a word is photographed sideways, read in the editor and saved", async () => {
+  await openCamera()
+  await screen.findByTestId("camera-view")
+  holdPhone("landscapeLeft")
+  await press("Shutter")
+  await press("Recognise")
+  await expectText("日本語")
+  await press("Save entry")
+  await press("Retake")
+  await press("Saved")
+  expect(await screen.findByText("にほんご")).toBeOnTheScreen()
+})
+
+test("a picture shared on a cold start opens in the editor, and reads", async () => {
+  share(acceptancePicture("tokyo-vertical"))
+  launch(SHARE_LINK)
+  await press("Recognise")
+  await expectText("東京")
+})
+
+test("a picture shared while the camera is reading opens in the editor", async () => {
+  await openCamera()
+  await expectText("日本語")
+  share(acceptancePicture("tabemashita"))
+  await openLink(SHARE_LINK)
+  await press("Recognise")
+  await expectText("食べました")
+  expect(await screen.findByText("食べる")).toBeOnTheScreen()
+})
+
+test("gestures and animations call only what the UI thread can run", async () => {
+  await openCamera()
+  await press("Shutter")
+  await press("Recognise")
+  await expectText("日本語")
+  const handlers = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .flatMap(({ props }) => props.gesture.toGestureArray())
+    .flatMap((gesture) => Object.values(gesture.handlers))
+    .filter((handler) => typeof handler === "function")
+  const worklets = [...handlers, ...animations]
+  expect(worklets.filter((worklet) => worklet.__workletHash).length).toBeGreaterThan(10)
+  expect([...new Set(worklets.flatMap((worklet) => callsOffTheUiThread(worklet)))]).toEqual([])
+})
+
+test("a worklet that calls an ordinary function is caught", () => {
+  const ordinary = (zoom) => 2 * zoom
+  const planted = () => {
+    "worklet"
+    return ordinary(1)
+  }
+  expect(callsOffTheUiThread(planted)).toEqual([expect.stringContaining("calls ordinary")])
+})
