@@ -7,53 +7,51 @@ import { isFurigana, standsOver } from "./layout/furigana"
 import { withoutOverlaps } from "./layout/overlaps"
 import { settleLines } from "./layout/settle"
 import { mainThickness } from "./layout/slivers"
-import { confidenceOf, evidenceOf, isCredible } from "./layout/trust"
+import { evidenceOf, isCredible, readsBadly } from "./layout/trust"
 import { elongationOf, type Line } from "./line"
 import { neighboursAmong } from "./neighbours"
 import type { ReadLine } from "./reading/line-reader"
-import { glyphsOf, type TextLine } from "./text-line"
+import type { TextLine } from "./text-line"
 import { FURIGANA, RETRY } from "./tuning"
 import type { RecogniseOptions } from "./types"
 
-type Job = MapJob & RecogniseOptions & { readLine: ReadLine }
+export type Job = MapJob & RecogniseOptions & { readLine: ReadLine }
 
 /** Reads the lines, and leaves out furigana, emphasis dots and whatever is not print. */
 export async function readMainText(lines: Line[], job: Job): Promise<TextLine[]> {
-  const near = neighboursAmong(lines)
+  const credible = withoutOverlaps(await readCredible(lines, job))
+  const main = mainThickness(credible)
+  const near = neighboursAmong(credible)
+  return credible.filter((line) => !isFurigana(line, near(line, FURIGANA.reach), main, job.pixels))
+}
+
+async function readCredible(lines: Line[], job: Job): Promise<TextLine[]> {
   const main = mainThickness(lines)
+  const near = neighboursAmong(lines)
   const usual = median(lines.map(({ thickness }) => thickness))
   const work = sumOf(lines, elongationOf)
-  const kept = new Map<Line, TextLine[]>()
+  const readings = new Map<Line, TextLine[]>()
   let done = 0
   let furiganaSeen = 0
 
   // Largest first, so that a line has been read by the time that its furigana comes up.
-  for (const line of largestFirst(lines)) {
+  for (const line of [...lines].sort((a, b) => b.thickness - a.thickness)) {
     job.onProgress?.(done / work)
     done += elongationOf(line)
-    const bases = near(line, FURIGANA.reach).flatMap((other) => kept.get(other) ?? [])
+    const bases = near(line, FURIGANA.reach).flatMap((other) => readings.get(other) ?? [])
     const needsNoReading =
       furiganaSeen >= FURIGANA.enoughSeen &&
       bases.some((base) => standsOver(line, base, FURIGANA.size.unread))
     if (needsNoReading) continue
 
     const first = await read(line, job)
+    if (isFurigana(first, bases, main, job.pixels)) furiganaSeen++
     const mayBeSeveral = lines.length === 1 || line.thickness > RETRY.thickerBy * usual
     const isDoubtful = mayBeSeveral && readsBadly(first)
-    const readings = isDoubtful ? await readAgain(first, near(line, 1), job) : [first]
-
-    const text: TextLine[] = []
-    for (const reading of readings) {
-      if (isFurigana(reading, [...bases, ...text], main, job.pixels)) furiganaSeen++
-      else if (isCredible(reading)) text.push(reading)
-    }
-    kept.set(line, text)
+    const best = isDoubtful ? await readAgain(first, near(line, 1), job) : [first]
+    readings.set(line, best.filter(isCredible))
   }
-  return withoutOverlaps([...kept.values()].flat())
-}
-
-function largestFirst(lines: Line[]): Line[] {
-  return [...lines].sort((a, b) => b.thickness - a.thickness)
+  return [...readings.values()].flat()
 }
 
 async function read(line: Line, { readLine, pixels, signal }: Job): Promise<TextLine> {
@@ -61,16 +59,11 @@ async function read(line: Line, { readLine, pixels, signal }: Job): Promise<Text
   return { ...line, characters: await readLine(pixels, line) }
 }
 
-/** Unsure, or with more characters than square ones would fit. */
-function readsBadly(line: TextLine): boolean {
-  const isCrowded = glyphsOf(line).length > RETRY.crowding * elongationOf(line)
-  return isCrowded || confidenceOf(line) < RETRY.confidence
-}
-
 /** A thick line that reads badly is often a speech bubble's columns, detected as one. */
 async function readAgain(first: TextLine, neighbours: Line[], job: Job): Promise<TextLine[]> {
   const lines = settleLines(job.pixels, orient(await detectAgain(job, first, neighbours), "auto"))
   const readings: TextLine[] = []
-  for (const line of largestFirst(lines)) readings.push(await read(line, job))
-  return sumOf(readings, evidenceOf) > evidenceOf(first) ? readings : [first]
+  for (const line of lines) readings.push(await read(line, job))
+  const sure = readings.filter((reading) => !readsBadly(reading))
+  return sure.length > 0 && sumOf(sure, evidenceOf) > evidenceOf(first) ? readings : [first]
 }

@@ -1,14 +1,16 @@
-import { detectLines } from "./detection/detector"
+import { detectFromAfar, detectLines } from "./detection/detector"
 import { assemble } from "./layout/assemble"
 import { orient, recut, runAcrossTheGrain } from "./layout/direction"
 import { groupLines } from "./layout/groups"
 import { orderGroups } from "./layout/order"
 import { settleLines } from "./layout/settle"
-import { holdsJapanese } from "./layout/trust"
-import { readMainText } from "./main-text"
+import { holdsJapanese, readsBadly } from "./layout/trust"
+import type { Line } from "./line"
+import { type Job, readMainText } from "./main-text"
 import { createLineReader } from "./reading/line-reader"
 import type { ModelRuntime } from "./runtime/model-runtime"
-import type { TextLine } from "./text-line"
+import { glyphsOf, type TextLine } from "./text-line"
+import { RETRY } from "./tuning"
 import type { Direction, Pipeline } from "./types"
 
 /** The stages are described in docs/recognition.md. */
@@ -19,18 +21,29 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
   return async (pixels, direction, { signal, onProgress } = {}) => {
     const job = { detector, readLine, pixels, signal }
     const found = await detectLines(job)
-    let lines = await readMainText(settleLines(pixels, orient(found, direction)), {
-      ...job,
-      onProgress,
-    })
+    let lines = await readPieces(orient(found, direction), { ...job, onProgress })
 
+    if (mayBeOneLargeGlyph(lines)) {
+      const distant = await readPieces(orient(await detectFromAfar(job), direction), job)
+      if (holdsJapanese(distant) && !distant.some(readsBadly)) lines = distant
+    }
     const vertical = wantedDirection(lines, direction)
     if (vertical !== undefined && lines.some((line) => line.vertical !== vertical)) {
-      lines = await readMainText(settleLines(pixels, recut(lines, vertical)), job)
+      lines = await readPieces(recut(lines, vertical), job)
     }
     onProgress?.(1)
     return assemble(holdsJapanese(lines) ? orderGroups(groupLines(lines)) : [], pixels)
   }
+}
+
+function readPieces(pieces: Line[], job: Job): Promise<TextLine[]> {
+  return readMainText(settleLines(job.pixels, pieces), job)
+}
+
+/** Seen from too close, a glyph that fills the box is missed, or 監 is read as its parts. */
+function mayBeOneLargeGlyph(lines: TextLine[]): boolean {
+  const isLittle = lines.flatMap(glyphsOf).length <= RETRY.fewGlyphs
+  return isLittle && (lines.length === 0 || lines.some(readsBadly))
 }
 
 /** Whether every line must be a column, every line a row, or (undefined) each as it was found. */

@@ -25,7 +25,7 @@ export const SEARCH = {
   /** A closer look that enlarges less than this is not worth its time. */
   leastZoom: 1.3,
   /** At this scale 14-pixel print is seen, so nothing can hide. */
-  finestScale: 0.55,
+  finestScale: 0.5,
   /** Print under this many points is seen badly, and is looked at again at the best size. */
   clearSize: 11,
   bestSize: 17,
@@ -51,6 +51,8 @@ export const RETRY = {
   thickness: 60,
   zoom: 1.6,
   largestScale: 2,
+  /** With no more than this in the box, a bad reading also gets a look from afar. */
+  fewGlyphs: 4,
 }
 
 /** The detector marks only a line's core. */
@@ -88,10 +90,14 @@ export const BAND = {
 export const ENDS = {
   /** The share of the last glyphs' contrast that a mark needs. */
   faintest: 0.35,
-  widestGap: 0.6,
+  /** A 、 or 。 fills only a corner of its square, so more paper follows it. */
+  widestGap: { afterGlyph: 0.6, afterMark: 0.95 },
+  longestMark: 0.4,
   /** Ink that the box's edge has cut shorter than this is a neighbour's. */
   sliver: 0.42,
+  /** A frame is looked for from this far inside the detected end, and may be this much fainter. */
   frameZone: 0.3,
+  faintestFrame: 0.75,
 }
 
 export const DIRECTION = {
@@ -99,11 +105,11 @@ export const DIRECTION = {
   /** From this elongation up, a line's own tilt is trusted. */
   sureTilt: 4,
   reach: 3,
-  fellowLikeness: 0.75,
+  fellowLikeness: 0.7,
   /** The widest gap between characters that a chosen direction strings together. */
   gridGap: 1.5,
   /** From line to line, and from character to character against that. */
-  acrossTheGrain: { leastPitch: 0.8, mostPitch: 1.45, leastStep: 1.15 },
+  acrossTheGrain: { leastPitch: 0.8, mostPitch: 1.45, leastStep: 1.1 },
 }
 
 export const JOIN = { gap: 0.7, spacedGap: 1.8, offset: 0.35, likeness: 0.6 }
@@ -112,6 +118,8 @@ export const SLIVER = {
   /** The share of a line's thickness that must lie inside the box. */
   visible: 0.66,
   leastPixels: 6,
+  /** A lone near-square piece under this share of the main print. */
+  speck: 0.55,
 }
 
 export const FURIGANA = {
@@ -128,17 +136,21 @@ export const FURIGANA = {
   sureKanji: 0.9,
   kanjiShare: 0.2,
   longestWord: 4,
+  /** The greatest elongation of one character together with its furigana. */
+  glyphWithFurigana: 2.5,
   /** After this many, the rest of a picture's furigana is dropped unread. */
   enoughSeen: 3,
 }
 
 /** The mean confidence that a line needs, and what the whole box needs to count as Japanese. */
 export const TRUST = {
-  line: 0.5,
+  line: 0.6,
   short: 0.65,
   shortLength: 2,
-  foreign: 0.8,
-  leastJapanese: 0.85,
+  longestGlyph: 3.5,
+  /** For a line with no Japanese in it, and for at least one line of the box. */
+  sure: 0.78,
+  leastJapanese: 0.75,
   plainStrokePower: 8,
   /** The share of a line that a better one may cover. */
   mostCovered: 0.25,
@@ -150,7 +162,9 @@ export const GUTTER = {
   leastLength: 6,
   reach: 4,
   /** From the middle of a character on one side to that of one on the other. */
-  clearance: 1.7,
+  clearance: 1.6,
+  /** Perspective slants a gutter against the lines. */
+  slants: [0, -0.06, 0.06, -0.12, 0.12],
   /** Against the line's usual step from one character to the next. */
   leastStep: 1.6,
 }

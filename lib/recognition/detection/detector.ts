@@ -2,6 +2,7 @@ import { clamp, grown, overlapOf, type Rect, type Size } from "@/lib/geometry/re
 import { sumOf } from "@/lib/numbers"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { standsOver } from "../layout/furigana"
+import { touchesEdge } from "../layout/slivers"
 import { boundsOf, type Line, sharedLength, spanIn } from "../line"
 import { neighboursAmong } from "../neighbours"
 import { FURIGANA, MAP, RETRY, SEARCH } from "../tuning"
@@ -12,11 +13,14 @@ import { strokePitch } from "./strokes"
 import { type Grid, type MapJob, mapText } from "./text-map"
 
 /** Finds lines of any size: a first look at the whole crop, then closer ones where they are needed. */
-export async function detectLines(job: MapJob): Promise<Line[]> {
+export function detectLines(job: MapJob): Promise<Line[]> {
+  const view = { area: wholeOf(job.pixels), scale: firstScale(job.pixels) }
+  return search(job, view, [], SEARCH.closerLooks)
+}
+
+/** What the crop holds when it is shrunk to the size of a character or two. */
+export function detectFromAfar(job: MapJob): Promise<Line[]> {
   const area = wholeOf(job.pixels)
-  const lines = await search(job, { area, scale: firstScale(job.pixels) }, [], SEARCH.closerLooks)
-  if (lines.length > 0) return lines
-  // One glyph that fills the box can be too large for the first look.
   return search(job, { area, scale: Math.sqrt(SEARCH.distantPoints / (area.w * area.h)) }, [], 0)
 }
 
@@ -67,7 +71,10 @@ function linesIn(chances: Grid): Line[] {
     .map((blob) => fitLine(blob, chances))
 }
 
-/** Keeps the lines whose print was large enough to see well, and asks for a view of each other. */
+/**
+ * Keeps the lines whose print was large enough to see well, and asks for a view of each other,
+ * unless it looks like furigana or a sliver beside one of those.
+ */
 function sortByClearness(pixels: Pixels, lines: Line[], scale: number) {
   const sized = lines.map((line) => ({ line, size: printSize(pixels, line, scale) }))
   const found = sized.filter(({ size }) => size * scale >= SEARCH.clearSize).map(({ line }) => line)
@@ -75,7 +82,10 @@ function sortByClearness(pixels: Pixels, lines: Line[], scale: number) {
   const views: View[] = []
   for (const { line, size } of sized.filter(({ size }) => size * scale < SEARCH.clearSize)) {
     const bases = nearClear(line, FURIGANA.reach)
-    if (bases.some((base) => standsOver(line, base, FURIGANA.size.hiragana))) found.push(line)
+    const isAside =
+      bases.some((base) => standsOver(line, base, FURIGANA.size.hiragana)) ||
+      (bases.length > 0 && touchesEdge(line, pixels))
+    if (isAside) found.push(line)
     else {
       views.push({
         area: grown(boundsOf(line), SEARCH.lineMargin * size),

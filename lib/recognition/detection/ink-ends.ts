@@ -25,18 +25,20 @@ function reachOf(patch: Patch, [top, bottom]: Range, middle: number, way: -1 | 1
     const columns = [columnAt(from - 4), columnAt(Math.min(to + 4, available - 1))]
     const around: Range = [Math.min(...columns), Math.max(...columns)]
     const sides = [Math.max(0, top - 3), Math.min(patch.rows - 1, bottom + 2)]
-    return sides.every((row) => contrastAlong(patch, row, around) > threshold)
+    return sides.every((row) => contrastAlong(patch, row, around) > ENDS.faintestFrame * threshold)
   }
 
   let reach = 0
+  let widestGap = ENDS.widestGap.afterGlyph
   for (const mark of marksIn(contrasts, threshold)) {
     const [from, to] = mark
     const isSliver = edge >= 0 && to >= edge - 1 && edge - from < ENDS.sliver * glyph
     if (isSliver && reach > 0) break
     if (to === available) return from > detected ? reach || detected : detected
-    if (from > detected && from - reach > ENDS.widestGap * glyph) break
+    if (from > detected && from - reach > widestGap * glyph) break
     if (from > detected - ENDS.frameZone * glyph && reach > 0 && isFrame(mark)) break
     reach = to
+    widestGap = ENDS.widestGap[to - from < ENDS.longestMark * glyph ? "afterMark" : "afterGlyph"]
   }
   return reach || detected
 }

@@ -22,10 +22,11 @@ export function orient(lines: Line[], direction: Direction): Line[] {
 }
 
 function followsColumns(piece: Line, others: Line[]): boolean {
-  const guide = leastBy(others.filter(isElongated), (line) => distanceTo(line, piece))
+  // Size matters, since a ？ by itself is tall enough to pass for a column.
+  const fellows = others.filter((other) => likenessOf(piece, other) > DIRECTION.fellowLikeness)
+  const guide = leastBy(fellows.filter(isElongated), (line) => distanceTo(line, piece))
   if (guide) return guide.vertical
   // Widely spaced characters come as separate pieces, and their nearest fellow shows the way.
-  const fellows = others.filter((other) => likenessOf(piece, other) > DIRECTION.fellowLikeness)
   const fellow = leastBy(fellows, (other) => distanceTo(other, piece))
   if (!fellow) return false
   const { along, across } = placeIn(facing(piece, false), fellow.centre)

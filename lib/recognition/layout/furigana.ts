@@ -1,18 +1,32 @@
 import type { Size } from "@/lib/geometry/rect"
-import { type Line, sharedLength, spanIn } from "../line"
+import {
+  elongationOf,
+  facing,
+  isElongated,
+  type Line,
+  refitted,
+  sharedLength,
+  spanIn,
+} from "../line"
 import { glyphsOf, type TextLine, textOf } from "../text-line"
 import { FURIGANA } from "../tuning"
 import { shareOutside } from "./slivers"
 
-const KANJI = /[\u3400-\u9fff々]/
+const KANJI = /\p{Unified_Ideograph}/u
 /** Small ー and ニ are often read as 一 and 二, so those prove nothing. */
-const SURE_SIGN_OF_TEXT = /[\u3400-\u9fff\d]/
+const SURE_SIGN_OF_TEXT = /[\p{Unified_Ideograph}\d]/u
 const LIKE_KANA = /[一二力口工夕卜]/
 const ALL_HIRAGANA = /^[\u3041-\u3096ー\s]+$/
 const ANY_KANA = /[\u3041-\u30fa]/
 
 /** Furigana stands close above a row or right of a column, and is under `size` times as thick. */
 export function standsOver(line: Line, base: Line, size: number): boolean {
+  // A lone character has no direction, so its furigana may be on either side.
+  const ways = isElongated(base) ? [base] : [facing(base, false), facing(base, true)]
+  return ways.some((way) => liesAlongTop(line, way, size))
+}
+
+function liesAlongTop(line: Line, base: Line, size: number): boolean {
   const { top, bottom } = spanIn(base, line)
   const [upper, lower] = [top, bottom].map((edge) => -edge / base.thickness - 0.5)
   return (
@@ -21,6 +35,22 @@ export function standsOver(line: Line, base: Line, size: number): boolean {
     upper > FURIGANA.leastRise &&
     sharedLength(base, line) > -FURIGANA.overhang * base.thickness
   )
+}
+
+/** A lone kanji and the furigana beside it are often detected as one short line across both. */
+export function withoutFuriganaEnd(line: Line, other: Line): Line {
+  const { start, end, top, bottom } = spanIn(line, other)
+  const crosses =
+    other.vertical !== line.vertical &&
+    isElongated(other) &&
+    other.thickness < FURIGANA.size.hiragana * line.thickness &&
+    Math.abs(top + bottom) < line.thickness &&
+    elongationOf(line) < FURIGANA.glyphWithFurigana
+  if (!crosses) return line
+  const [first, last] = [-line.length / 2, line.length / 2]
+  if (line.vertical)
+    return end > first && end < line.length / 4 ? refitted(line, { start: end }) : line
+  return start < last && start > -line.length / 4 ? refitted(line, { end: start }) : line
 }
 
 /** `bases` are the lines near it, and `main` is the thickness of the box's main print. */

@@ -4,6 +4,9 @@ import { centreOf, glyphsOf, placesOf, type TextLine } from "../text-line"
 import { GROUP, GUTTER } from "../tuning"
 import { offsetBetween } from "./join"
 
+/** A rule in the gutter is sometimes read as one of these. */
+const LIKE_A_RULE = /[一ー\-—―_|]/
+
 /**
  * Whether the paper between two places along a line runs on through the lines beside it, as it does
  * between tiers or columns. A space within a line has print beside it.
@@ -17,28 +20,24 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
   )
   const clearance = GUTTER.clearance * line.thickness
   const reach = GUTTER.reach * line.thickness
+  const isWithin = (along: number, margin: number) => along > from - margin && along < to + margin
   const placesIn = (other: TextLine) =>
     glyphsOf(other)
+      .filter(({ text }) => !LIKE_A_RULE.test(text))
       .map((glyph) => placeIn(line, centreOf(glyph)))
-      .filter(
-        ({ along, across }) =>
-          along > from - reach && along < to + reach && Math.abs(across) < reach,
-      )
-      .map(({ along }) => along)
+      .filter(({ along, across }) => isWithin(along, reach) && Math.abs(across) < reach)
   const prose = beside.filter(
     (other) => elongationOf(other) > GUTTER.leastLength && placesIn(other).length > 0,
   )
   if (prose.length < GUTTER.leastLines) return false
 
-  const taken = [
-    from,
-    to,
-    ...beside
-      .flatMap(placesIn)
-      .filter((along) => along > from - clearance && along < to + clearance),
-  ]
-  taken.sort((a, b) => a - b)
-  return stepsOf(taken).some((step) => step > clearance)
+  const places = beside.flatMap(placesIn)
+  return GUTTER.slants.some((slant) => {
+    const taken = places
+      .map(({ along, across }) => along - slant * across)
+      .filter((along) => isWithin(along, 0))
+    return stepsOf([from, ...taken.sort((a, b) => a - b), to]).some((step) => step > clearance)
+  })
 }
 
 /** The detector runs a column on into the next tier when the gutter is narrow. */

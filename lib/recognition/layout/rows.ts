@@ -13,12 +13,13 @@ export type Row = TextLine[]
 type Link = [TextLine, TextLine]
 
 const FIGURES = "\\d０-９,.，、・〇○Oo一二三四五六七八九十百千\\s"
+/** The dots that lead the eye from a dish to its price. */
+const DOTS = "\\s.．・·…‥_\\-—―"
+const LEADER = new RegExp(`[${DOTS}]`)
 const PRICE = new RegExp(
-  `^[^\\p{L}\\p{N}]*(税込|各)?([¥￥][${FIGURES}]+|[${FIGURES}]+円|[\\d０-９,.，]{3,}$)`,
+  `^[${DOTS}(（]*(税込|各)?([¥￥][${FIGURES}]+|[${FIGURES}]+円|[\\d０-９,.，]{3,}$)`,
   "u",
 )
-/** The dots that lead the eye from a dish to its price. */
-const LEADER = /[\s.．・·…‥_\-—―]/
 
 export function isPrice(line: TextLine): boolean {
   return line.characters.length <= ROW.longestPrice && PRICE.test(textOf(line))

@@ -1,8 +1,10 @@
 import type { Pixels } from "@/lib/pictures/pixels"
 import { fitInk } from "../detection/fit-ink"
 import type { Line } from "../line"
+import { neighboursAmong } from "../neighbours"
 import { refuseIfTooMuchText } from "../too-much-text"
 import { JOIN, SLIVER } from "../tuning"
+import { withoutFuriganaEnd } from "./furigana"
 import { joinPieces } from "./join"
 import { withoutSlivers } from "./slivers"
 
@@ -13,5 +15,8 @@ export function settleLines(pixels: Pixels, pieces: Line[]): Line[] {
     .map((line) => fitInk(pixels, line))
     .filter((line) => line.thickness >= SLIVER.leastPixels)
   // Fitting can grow two pieces over the same character.
-  return withoutSlivers(joinPieces(fitted, 0), pixels)
+  const lines = joinPieces(fitted, 0)
+  const near = neighboursAmong(lines)
+  const trimmed = lines.map((line) => near(line, 0).reduce(withoutFuriganaEnd, line))
+  return withoutSlivers(trimmed, pixels)
 }

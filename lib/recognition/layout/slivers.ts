@@ -1,7 +1,8 @@
 import type { Size } from "@/lib/geometry/rect"
-import { type Line, pointIn } from "../line"
+import { isElongated, type Line, pointIn } from "../line"
 import { SLIVER } from "../tuning"
 
+const SIDES = [-1, 1]
 const PROBES = [-0.4, -0.2, 0, 0.2, 0.4]
 
 /** The share of a track beside the line's middle that lies outside the crop. */
@@ -24,15 +25,23 @@ export function mainThickness(lines: Line[]): number {
   return 0
 }
 
-/** Drops what the box's edge has sliced off a neighbouring line. */
+export function touchesEdge(line: Line, crop: Size): boolean {
+  return SIDES.some((side) => isCutOn(side, line, crop))
+}
+
+function isCutOn(side: number, line: Line, crop: Size): boolean {
+  return shareOutside(line, side * (line.thickness / 2 + 1), crop) > 0.5
+}
+
+/** Drops what the box's edge has sliced off a neighbouring line, and specks too small to be words. */
 export function withoutSlivers(lines: Line[], crop: Size): Line[] {
   const main = mainThickness(lines)
-  return lines.filter(
-    (line) =>
-      ![-1, 1].some((side) => {
-        const isCut = shareOutside(line, side * (line.thickness / 2 + 1), crop) > 0.5
-        const needed = side * (SLIVER.visible * main - line.thickness / 2)
-        return isCut && line.thickness < main && shareOutside(line, needed, crop) > 0.5
-      }),
-  )
+  const isSliver = (line: Line) =>
+    line.thickness < main &&
+    SIDES.some((side) => {
+      const needed = side * (SLIVER.visible * main - line.thickness / 2)
+      return isCutOn(side, line, crop) && shareOutside(line, needed, crop) > 0.5
+    })
+  const isSpeck = (line: Line) => !isElongated(line) && line.thickness < SLIVER.speck * main
+  return lines.filter((line) => !isSliver(line) && !isSpeck(line))
 }

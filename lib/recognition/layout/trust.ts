@@ -1,13 +1,14 @@
 import { sumOf } from "@/lib/numbers"
+import { elongationOf } from "../line"
 import { glyphsOf, type TextLine, textOf } from "../text-line"
-import { TRUST } from "../tuning"
+import { RETRY, TRUST } from "../tuning"
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
-const JAPANESE = /[\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff]/
+const JAPANESE = /[ぁ-ゖァ-ヺ\p{Unified_Ideograph}]/u
 /** What joints, grain and railings are read as. */
 const PLAIN_STROKES = /[一二三十口ロ川卜トノニへヘ人入ハ八厂工エ]/
 
-export function confidenceOf(line: TextLine): number {
+function confidenceOf(line: TextLine): number {
   const glyphs = glyphsOf(line)
   return sumOf(glyphs, ({ confidence }) => confidence) / Math.max(1, glyphs.length)
 }
@@ -17,15 +18,25 @@ export function evidenceOf(line: TextLine): number {
   return sumOf(glyphsOf(line), ({ confidence }) => confidence - TRUST.short)
 }
 
+/** Unsure, or with more characters than square ones would fit. */
+export function readsBadly(line: TextLine): boolean {
+  const isCrowded = glyphsOf(line).length > RETRY.crowding * elongationOf(line)
+  return isCrowded || confidenceOf(line) < RETRY.confidence
+}
+
 export function isCredible(line: TextLine): boolean {
+  // A lock of hair or a crack can be read, quite surely, as one character. 一 alone is that long.
+  const isStreak = glyphsOf(line).length === 1 && elongationOf(line) > TRUST.longestGlyph
+  if (isStreak && textOf(line) !== "一") return false
   const isShort = glyphsOf(line).length <= TRUST.shortLength
-  const needed = JAPANESE.test(textOf(line)) ? (isShort ? TRUST.short : TRUST.line) : TRUST.foreign
+  const needed = JAPANESE.test(textOf(line)) ? (isShort ? TRUST.short : TRUST.line) : TRUST.sure
   return LETTER_OR_DIGIT.test(textOf(line)) && confidenceOf(line) >= needed
 }
 
 /** Without this much Japanese, the answer is that there is no text. */
 export function holdsJapanese(lines: TextLine[]): boolean {
-  const japanese = lines.flatMap(glyphsOf).filter(({ text }) => JAPANESE.test(text))
+  const sure = lines.filter((line) => confidenceOf(line) >= TRUST.sure)
+  const japanese = sure.flatMap(glyphsOf).filter(({ text }) => JAPANESE.test(text))
   const weight = sumOf(japanese, ({ text, confidence }) =>
     PLAIN_STROKES.test(text) ? confidence ** TRUST.plainStrokePower : confidence,
   )
