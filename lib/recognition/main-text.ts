@@ -11,7 +11,7 @@ import { evidenceOf, isCredible, readsBadly } from "./layout/trust"
 import { elongationOf, type Line } from "./line"
 import { neighboursAmong } from "./neighbours"
 import type { ReadLine } from "./reading/line-reader"
-import type { TextLine } from "./text-line"
+import { glyphsOf, type TextLine } from "./text-line"
 import { FURIGANA, RETRY } from "./tuning"
 import type { RecogniseOptions } from "./types"
 
@@ -46,8 +46,10 @@ async function readCredible(lines: Line[], job: Job): Promise<TextLine[]> {
 
     const first = await read(line, job)
     if (isFurigana(first, bases, main, job.pixels)) furiganaSeen++
-    const mayBeSeveral = lines.length === 1 || line.thickness > RETRY.thickerBy * usual
-    const isDoubtful = mayBeSeveral && readsBadly(first)
+    const isThick = line.thickness > RETRY.thickerBy * usual
+    const isDoubtful = isThick
+      ? readsBadly(first) || glyphsOf(first).length === 1 && lines.length > RETRY.fewGlyphs
+      : readsBadly(first) && lines.length === 1
     const best = isDoubtful ? await readAgain(first, near(line, 1), job) : [first]
     readings.set(line, best.filter(isCredible))
   }
