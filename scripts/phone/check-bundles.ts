@@ -3,8 +3,8 @@ import path from "node:path"
 import { command, report } from "../command"
 import { DICTIONARY_FILE, MODELS, PROJECT } from "../paths"
 import { assetFaults, missingApiFaults, strayCodeFaults } from "./bundle-faults"
-import { type Bundle, exportBundles } from "./exported"
-import { compileForHermes } from "./hermes"
+import { type Bundle, type BundledAsset, exportBundles } from "./exported"
+import { compileWith, HERMESC } from "./hermes"
 import { sizesOf, sumOf, tableOf } from "./sizes"
 
 const MOST_MEGABYTES = 55
@@ -16,9 +16,14 @@ async function dataFiles(): Promise<string[]> {
   )
 }
 
+async function programOf({ file }: Bundle): Promise<BundledAsset> {
+  if (HERMESC) return { source: "Hermes bytecode", file: await compileWith(HERMESC, file) }
+  report("NOT COMPILED: React Native ships no Hermes compiler for this machine.")
+  return { source: "JavaScript", file }
+}
+
 async function faultsOf(bundle: Bundle): Promise<string[]> {
-  const bytecode = { source: "Hermes bytecode", file: compileForHermes(bundle.file) }
-  const sizes = await sizesOf([bytecode, ...bundle.assets])
+  const sizes = await sizesOf([await programOf(bundle), ...bundle.assets])
   const total = sumOf("in all", sizes)
   report(`\n${bundle.platform}\n${tableOf([...sizes, total])}`)
 
@@ -35,8 +40,8 @@ async function faultsOf(bundle: Bundle): Promise<string[]> {
 }
 
 command(async () => {
-  const faults: string[] = []
-  for (const bundle of await exportBundles()) faults.push(...(await faultsOf(bundle)))
+  const bundles = await exportBundles()
+  const faults = (await Promise.all(bundles.map(faultsOf))).flat()
   if (faults.length > 0) throw new Error(`\n${faults.join("\n")}\n\nSee docs/phone.md.`)
   report("\nBoth phone bundles are sound.")
 })

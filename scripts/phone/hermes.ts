@@ -1,5 +1,6 @@
-import { spawnSync } from "node:child_process"
+import { execFile } from "node:child_process"
 import path from "node:path"
+import { promisify } from "node:util"
 
 const PROGRAMS: Record<string, string | undefined> = {
   "linux x64": "linux64-bin/hermesc",
@@ -7,20 +8,17 @@ const PROGRAMS: Record<string, string | undefined> = {
   "darwin arm64": "osx-bin/hermesc",
   "win32 x64": "win64-bin/hermesc.exe",
 }
+const program = PROGRAMS[`${process.platform} ${process.arch}`]
+const folder = path.dirname(require.resolve("hermes-compiler/package.json"))
+
+/** React Native ships no compiler for Arm Linux. */
+export const HERMESC = program && path.join(folder, "hermesc", program)
 
 /** Compiles a script as a release build does, and gives the bytecode's file. */
-export function compileForHermes(script: string): string {
-  const machine = `${process.platform} ${process.arch}`
-  const program = PROGRAMS[machine]
-  if (!program) throw new Error(`React Native ships no Hermes compiler for ${machine}.`)
-
-  const folder = path.dirname(require.resolve("hermes-compiler/package.json"))
+export async function compileWith(hermesc: string, script: string): Promise<string> {
   const bytecode = `${script}.hbc`
   // With a source map beside it, the bytecode holds no debugging tables.
   const flags = ["-emit-binary", "-O", "-w", "-output-source-map", "-out", bytecode]
-  const { status, stderr } = spawnSync(path.join(folder, "hermesc", program), [...flags, script], {
-    encoding: "utf8",
-  })
-  if (status !== 0) throw new Error(`Hermes cannot compile ${script}:\n${stderr?.slice(0, 2000)}`)
+  await promisify(execFile)(hermesc, [...flags, script])
   return bytecode
 }

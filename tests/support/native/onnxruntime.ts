@@ -2,7 +2,7 @@
 import { binding } from "onnxruntime-node/dist/binding"
 
 /** Tests set these. `loading` holds the models back, and `failure` is what the next run meets. */
-export const phoneRuntime = { loading: Promise.resolve(), failure: null, runs: 0 }
+export const phoneRuntime = { loading: Promise.resolve(), failure: null }
 
 /** A phone rejects with the bare message. */
 async function offThread(work) {
@@ -38,7 +38,6 @@ function createInferenceSession() {
     run: (feeds, fetches) =>
       // Inputs are not copied, so they are read only now.
       offThread(() => {
-        phoneRuntime.runs++
         if (phoneRuntime.failure) throw new Error(phoneRuntime.failure)
         const inputs = Object.entries(feeds).map(([name, tensor]) => [name, asPhonesRead(tensor)])
         return session.run(Object.fromEntries(inputs), fetches, {})
