@@ -9,6 +9,7 @@ import { DatabaseGate } from "@/components/startup/database-gate"
 import { ToastHost } from "@/components/ui/toast"
 import { openDatabase } from "@/db/connection"
 import { usePalette } from "@/hooks/usePalette"
+import { loadModels } from "@/lib/recognition/recogniser"
 import { JAPANESE_FONTS } from "@/lib/theme/fonts"
 
 export { CrashNotice as ErrorBoundary } from "@/components/ui/crash-notice"
@@ -24,6 +25,10 @@ export default function RootLayout() {
   const ready = fontsLoaded || fontError !== null
 
   useEffect(openDatabase, [])
+  useEffect(() => {
+    // A head start while the fonts and the database load. The camera screen reports a failure.
+    loadModels().catch(() => {})
+  }, [])
 
   useEffect(() => {
     if (ready) SplashScreen.hide()

@@ -15,8 +15,10 @@ import type { Direction, Pipeline } from "./types"
 
 /** The stages are described in docs/recognition.md. */
 export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
-  const detector = await runtime.openSession("detector.onnx")
-  const readLine = await createLineReader(runtime)
+  const [detector, readLine] = await Promise.all([
+    runtime.openSession("detector.onnx"),
+    createLineReader(runtime),
+  ])
 
   return async (pixels, direction, { signal, onProgress } = {}) => {
     const job = { detector, readLine, pixels, signal }
