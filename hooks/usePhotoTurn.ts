@@ -21,6 +21,7 @@ export function usePhotoTurn() {
 
   return {
     turnOf: (photo: Size) => (Platform.OS === "android" ? tilt.turnOf(photo) : reported.current),
+    onRestart: tilt.forget,
     onOrientation({ orientation }: ResponsiveOrientationChanged) {
       reported.current = TURN_FOR_ORIENTATION[orientation] ?? 0
     },

@@ -24,7 +24,7 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
   const camera = useRef<CameraView>(null)
   const announced = useRef(false)
   const [resolution, setResolution] = useState<Resolution>("standard")
-  const { turnOf, onOrientation } = usePhotoTurn()
+  const { turnOf, onOrientation, onRestart } = usePhotoTurn()
 
   async function announce() {
     // Android is ready anew after each change of picture size.
@@ -37,6 +37,7 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
       hasTorch: torchFitted,
       setResolution(wanted) {
         setResolution(wanted)
+        onRestart()
         return pause(REFOCUS_MS)
       },
     })

@@ -3,6 +3,7 @@ import {
   browserCapture,
   closeBrowserCamera,
   faultOf,
+  hasTorch,
   openBrowserCamera,
   setTorch,
 } from "@/lib/camera/browser-capture"
@@ -40,7 +41,7 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
 
   useEffect(() => {
     // A torch that will not switch is plain to see, and no reason to stop reading.
-    if (track && "torch" in track.getSettings()) setTorch(track, torch).catch(() => {})
+    if (track && hasTorch(track)) setTorch(track, torch).catch(() => {})
   }, [track, torch])
 
   return (

@@ -21,6 +21,10 @@ export function faultOf(error: unknown): CameraFault {
   return error instanceof DOMException && error.name === "NotFoundError" ? "missing" : "busy"
 }
 
+export function hasTorch(track: MediaStreamTrack): boolean {
+  return "torch" in track.getSettings()
+}
+
 export function setTorch(track: MediaStreamTrack, torch: boolean): Promise<void> {
   return track.applyConstraints({ advanced: [{ torch } as MediaTrackConstraintSet] })
 }
@@ -37,7 +41,7 @@ function nextFrame(video: HTMLVideoElement): Promise<Size> {
 /** Takes pictures from a video element that plays `track`. */
 export function browserCapture(video: HTMLVideoElement, track: MediaStreamTrack): CameraDevice {
   return {
-    hasTorch: "torch" in track.getSettings(),
+    hasTorch: hasTorch(track),
     async setResolution(resolution) {
       // Another shape would take in another view, and move the crop.
       const { aspectRatio } = track.getSettings()

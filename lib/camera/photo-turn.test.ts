@@ -27,6 +27,14 @@ test("a sideways photo after a tilt too brief to be sampled goes by the last lea
   expect(turnAfter([UPRIGHT, { x: -0.35, y: 0, z: 0.93 }, FLAT], LANDSCAPE)).toBe(270)
 })
 
+test("a camera restarted while flat no longer takes its photos upside down", () => {
+  const tilt = createTiltTracker()
+  tilt.feel({ x: 0, y: -0.7, z: 0.7 })
+  tilt.forget()
+  tilt.feel(FLAT)
+  expect(tilt.turnOf(PORTRAIT)).toBe(0)
+})
+
 test("a portrait photo is never turned sideways", () => {
   expect(turnAfter([{ x: 0.7, y: 0, z: 0.7 }], PORTRAIT)).toBe(0)
 })

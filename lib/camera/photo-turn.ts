@@ -33,6 +33,10 @@ export function createTiltTracker() {
       if (turn % 180 !== 0) sideways = turn
       else if (Math.abs(x) > CLEAR_LEAN) sideways = side
     },
+    /** A camera that restarts forgets the tilt, and takes upright photos until the next one. */
+    forget(): void {
+      turn = 0
+    },
     /** The photo's shape has the last word, since the camera may have noticed a tilt that we missed. */
     turnOf({ width, height }: Size): Turn {
       if (width > height) return sideways

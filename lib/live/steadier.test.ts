@@ -32,6 +32,15 @@ test("differing readings of the passage that is shown change nothing", () => {
   expect(shownFor([first, ...[3, 9, 20, 41].map((at) => misread(first, at))])).toEqual([first])
 })
 
+test("a passage that never reads the same does not keep a second frame due for ever", () => {
+  const steadier = createSteadier()
+  const awaits = [first, misread(first, 3), misread(first, 9), second, "", "東京"].map((text) => {
+    steadier.judge(text)
+    return steadier.awaitsSecondFrame()
+  })
+  expect(awaits).toEqual([false, true, false, true, true, true])
+})
+
 test("a misread character is mended once two frames agree", () => {
   expect(shownFor([misread(first, 3), first, first])).toEqual([misread(first, 3), first])
 })

@@ -16,6 +16,7 @@ export type Verdict = "new" | "same" | "other"
 export function createSteadier() {
   let shown: string | null = null
   let candidate: string | null = null
+  let awaiting = false
 
   function isConfirmed(text: string): boolean {
     if (shown === null || text === candidate) return true
@@ -27,18 +28,20 @@ export function createSteadier() {
 
   return {
     judge(text: string): Verdict {
-      if (text !== shown && isConfirmed(text)) {
-        shown = text
-        candidate = null
-        return "new"
-      }
+      const confirmed = text !== shown && isConfirmed(text)
+      if (confirmed) shown = text
+      const near = gapBetween(text, shown ?? "") <= NEAR
       candidate = text === shown ? null : text
-      return gapBetween(text, shown ?? "") <= NEAR ? "same" : "other"
+      // A second frame that is only one more reading of the passage shown does not call for a third.
+      awaiting = candidate !== null && !(awaiting && near)
+      if (confirmed) return "new"
+      return near ? "same" : "other"
     },
-    awaitsSecondFrame: () => candidate !== null,
+    awaitsSecondFrame: () => awaiting,
     /** The next frame does not follow on from the last. */
     breakRun(): void {
       candidate = null
+      awaiting = false
     },
   }
 }

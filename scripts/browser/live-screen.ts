@@ -36,12 +36,18 @@ export async function slideBoxTo(page: Page, to: Point): Promise<void> {
   await moveFingers(page, { from: centreOf(await placeOf(detectionBox(page))), to })
 }
 
-/** Gives the box a place and a size with a finger: pulled to size by a corner, then slid. */
-export async function fitBoxTo(page: Page, { x, y, w, h }: Rect): Promise<void> {
-  const { w: boxWidth, h: boxHeight, ...corner } = await placeOf(detectionBox(page))
-  const from = { x: corner.x + boxWidth, y: corner.y + boxHeight }
-  await moveFingers(page, { from, to: { x: corner.x + w, y: corner.y + h } })
-  await slideBoxTo(page, { x: x + w / 2, y: y + h / 2 })
+/** Gives the box a place and a size with a finger: its corner is pulled, then the box is slid. */
+export async function fitBoxTo(page: Page, wanted: Rect): Promise<void> {
+  // The first pull may be stopped by the panel.
+  for (let attempt = 0; attempt < 2; attempt++) {
+    const { x, y, w, h } = await placeOf(detectionBox(page))
+    if (attempt > 0 && Math.hypot(w - wanted.w, h - wanted.h) < 2) return
+    await moveFingers(page, {
+      from: { x: x + w, y: y + h },
+      to: { x: x + wanted.w, y: y + wanted.h },
+    })
+    await slideBoxTo(page, centreOf(wanted))
+  }
 }
 
 type Activity = { frames: number; framesRead: number; panelChanges: string[] }
