@@ -3,7 +3,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from "@testing-lib
 import { getLinkingURL } from "expo-linking"
 import { ExpoRoot } from "expo-router"
 import requireContext from "expo-router/build/testing-library/require-context-ponyfill"
-import { AppState, Linking } from "react-native"
+import { AppState, DeviceEventEmitter, Linking, Platform } from "react-native"
 import sharp from "sharp"
 import { FIXTURES, PROJECT } from "@/scripts/paths"
 import { PREVIEW } from "@/tests/support/native/expo-camera"
@@ -62,6 +62,12 @@ export function moveApp(state) {
   act(() => {
     for (const [, listener] of listeners) listener(state)
   })
+}
+
+/** Android's back button, or on iOS the screen's own. */
+export async function goBack() {
+  if (Platform.OS === "ios") return press(/^(Back|Retake)$/)
+  act(() => DeviceEventEmitter.emit("hardwareBackPress"))
 }
 
 export function openLink(url) {

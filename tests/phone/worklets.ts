@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native"
+
 /**
  * Under Jest and in a browser a worklet may call any function. On a phone it runs on the UI thread,
  * where calling one that is not a worklet is a crash.
@@ -22,7 +24,7 @@ const ANIMATION_HOOKS = [
 ]
 
 /** Every function that the app has given to an animation hook. */
-export const animations = new Set()
+const animations = new Set()
 
 export function recordingReanimated() {
   const reanimated = jest.requireActual("react-native-reanimated")
@@ -34,4 +36,18 @@ export function recordingReanimated() {
     },
   ])
   return { __esModule: true, ...reanimated, ...Object.fromEntries(recording) }
+}
+
+/** Checks the gestures now mounted, and every animation so far. */
+export function expectSoundWorklets() {
+  // Required here because it requires Reanimated, which this file stands in front of.
+  const { GestureDetector } = require("react-native-gesture-handler")
+  const handlers = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .flatMap(({ props }) => props.gesture.toGestureArray())
+    .filter(({ config }) => !config.runOnJS)
+    .flatMap((gesture) => Object.values(gesture.handlers))
+  const worklets = [...handlers, ...animations].filter((handler) => handler?.__workletHash)
+  expect(worklets.length).toBeGreaterThan(10)
+  expect([...new Set(worklets.flatMap((worklet) => callsOffTheUiThread(worklet)))]).toEqual([])
 }
