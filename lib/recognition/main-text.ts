@@ -48,7 +48,7 @@ async function readCredible(lines: Line[], job: Job): Promise<TextLine[]> {
     if (isFurigana(first, bases, main, job.pixels)) furiganaSeen++
     const isThick = line.thickness > RETRY.thickerBy * usual
     const isDoubtful = isThick
-      ? readsBadly(first) || glyphsOf(first).length === 1 && lines.length > RETRY.fewGlyphs
+      ? readsBadly(first) || (glyphsOf(first).length === 1 && lines.length > RETRY.fewGlyphs)
       : readsBadly(first) && lines.length === 1
     const best = isDoubtful ? await readAgain(first, near(line, 1), job) : [first]
     readings.set(line, best.filter(isCredible))

@@ -4,7 +4,7 @@
 
 export const MAP = {
   /** Points of paper around the area. */
-  margin: 3,
+  margin: 1,
   /** A scale may be lowered to this share of itself, if that saves a step of the map's size. */
   give: 0.9,
   /** Larger maps are made in tiles, which keeps memory bounded. */
@@ -18,7 +18,7 @@ export const MAP = {
 
 export const SEARCH = {
   /** The first look's size: a share of the crop's pixels, which tapers off for whole pages. */
-  firstPoints: { least: 10_000, share: 0.16, page: 40_000, pageShare: 0.035 },
+  firstPoints: { least: 6_000, share: 0.1, page: 40_000, pageShare: 0.035 },
   distantPoints: 1500,
   closerLooks: 2,
   largestScale: 1.5,
@@ -27,12 +27,13 @@ export const SEARCH = {
   /** At this scale 14-pixel print is seen, so nothing can hide. */
   finestScale: 0.5,
   /** Print under this many points is seen badly, and is looked at again at the best size. */
-  clearSize: 11,
+  clearSize: 10,
   bestSize: 17,
   /** No glyph is longer than about this many of its strokes' pitches. */
   strokesAGlyph: 4,
   /** What a closer look takes in around a line, and in points around a patch of detail. */
   lineMargin: 1.5,
+  lineReach: 3,
   context: 12,
   /** Detail counts from this contrast, this many times the map's usual, over this many cells. */
   leastDetail: 6,
@@ -98,6 +99,18 @@ export const ENDS = {
   /** A frame is looked for from this far inside the detected end, and may be this much fainter. */
   frameZone: 0.3,
   faintestFrame: 0.75,
+}
+
+export const FOLLOW = {
+  /** Ink is followed on when it has been found this far past the detected end. */
+  from: 0.4,
+  /** Against the print before it, and in grey levels. */
+  faintest: 0.45,
+  leastContrast: 12,
+  /** Paper is looked for in this many rows of the patch on each side. */
+  sideRows: 4,
+  /** The share of the thickness that a glyph covers, and a leader's dots do not. */
+  leastGlyph: 0.5,
 }
 
 export const DIRECTION = {

@@ -87,8 +87,10 @@ function sortByClearness(pixels: Pixels, lines: Line[], scale: number) {
       (bases.length > 0 && touchesEdge(line, pixels))
     if (isAside) found.push(line)
     else {
+      // What was seen so badly may be only a part of its line.
+      const longer = { ...line, length: line.length + 2 * SEARCH.lineReach * size }
       views.push({
-        area: grown(boundsOf(line), SEARCH.lineMargin * size),
+        area: grown(boundsOf(longer), SEARCH.lineMargin * size),
         scale: clamp(SEARCH.bestSize / size, scale * SEARCH.leastZoom, SEARCH.largestScale),
       })
     }

@@ -1,5 +1,7 @@
 import type { Pixels } from "@/lib/pictures/pixels"
-import { type Line, refitted } from "../line"
+import { type Line, refitted, spanIn } from "../line"
+import { FOLLOW } from "../tuning"
+import { followInk } from "./follow-ink"
 import { bandOf } from "./ink-band"
 import { endsOf } from "./ink-ends"
 import { cutPatch } from "./patch"
@@ -9,6 +11,16 @@ import { cutPatch } from "./patch"
  * much to tell furigana by, and it often stops short of a closing 。 or 」.
  */
 export function fitInk(pixels: Pixels, line: Line): Line {
+  const fitted = fitOnce(pixels, line)
+  const { start, end } = spanIn(line, fitted)
+  const wellBeyond = line.length / 2 + FOLLOW.from * line.thickness
+  let followed = fitted
+  if (start < -wellBeyond) followed = followInk(pixels, followed, -1)
+  if (end > wellBeyond) followed = followInk(pixels, followed, 1)
+  return followed.length > fitted.length + 1 ? fitOnce(pixels, followed) : fitted
+}
+
+function fitOnce(pixels: Pixels, line: Line): Line {
   const patch = cutPatch(pixels, line)
   const band = bandOf(patch)
   const [top, bottom] = band.map((row) => (row - patch.rows / 2) * patch.step)

@@ -58,8 +58,7 @@ export function runAcrossTheGrain(lines: TextLine[]): boolean {
   const { leastPitch, mostPitch, leastStep } = DIRECTION.acrossTheGrain
   return (
     pitches.every((pitch) => pitch > leastPitch * thickness && pitch < mostPitch * thickness) &&
-    steps.length > 0 &&
-    steps.every((step) => step > leastStep * median(pitches))
+    median(steps) > leastStep * median(pitches)
   )
 }
 
