@@ -86,7 +86,7 @@ export async function photograph(page: Grey, flaws: Flaws = {}): Promise<Grey> {
 }
 
 /** Chromium's fake camera plays this many frames a second. */
-export const CLIP_FPS = 30
+const CLIP_FPS = 30
 /** A prime, so that a reader that takes every fifteenth frame still meets them all. */
 const HAND_HELD_FRAMES = 37
 const SHAKE = 5
