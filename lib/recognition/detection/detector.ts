@@ -59,7 +59,8 @@ async function search(job: MapJob, view: View, known: Line[], looksLeft: number)
     }
   }
   for (const next of gather(views)) {
-    found.push(...(await search(job, next, [...known, ...found], looksLeft - 1)))
+    const inView = [...known, ...found].filter((line) => overlapOf(boundsOf(line), next.area))
+    found.push(...(await search(job, next, inView, looksLeft - 1)))
   }
   return found
 }
