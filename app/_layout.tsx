@@ -39,7 +39,12 @@ export default function RootLayout() {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
       <StatusBar style="auto" />
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor },
+          // On iOS a drag to the right would close the editor instead of moving the crop.
+          gestureEnabled: route.name !== "editor",
+        })}
         screenLayout={({ children }) => <DatabaseGate>{children}</DatabaseGate>}
       />
       <ToastHost />

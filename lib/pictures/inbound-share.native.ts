@@ -4,8 +4,14 @@ import {
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
 } from "expo-sharing"
+import { Platform } from "react-native"
 import { newId } from "@/lib/ids"
 import { PictureRefused } from "./refusal"
+
+/** On Android the router waits only 150 ms for the link that started the app, and then drops it. */
+export function launchedByShare(): boolean {
+  return Platform.OS === "android" && getSharedPayloads().length > 0
+}
 
 /** The address of a copy of the picture that another app shared, or null if none is waiting. */
 export async function takeSharedPicture(): Promise<string | null> {

@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs"
 import path from "node:path"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
-import { NativeModules } from "react-native"
+import { NativeModules, Platform } from "react-native"
 import { FRAME_INTERVAL_MS } from "@/lib/live/tuning"
 import { useLiveLookup } from "@/stores/lookup"
 import { holdPhone, phoneCamera, resetPhoneCamera } from "@/tests/support/native/expo-camera"
@@ -145,7 +145,8 @@ test("a live result opens its detail, and Settings opens over the camera", async
 
 test("a picture shared on a cold start opens in the editor, and reads", async () => {
   share(acceptancePicture("tokyo-vertical"))
-  launch(SHARE_LINK)
+  // A busy Android phone gives the link too late for the router.
+  launch(Platform.OS === "android" ? new Promise(() => {}) : SHARE_LINK)
   await press("Recognise")
   await expectText("東京")
 })
