@@ -9,7 +9,7 @@ export const FRAMED_SHARE = 0.8
 /** A tap this near to a word takes it, so that small print is still a thumb's target. */
 export const TAP_REACH = 22
 
-/** A character read with less confidence than this is marked. See docs/editor.md. */
+/** A character read with less confidence than this is marked. */
 export const DOUBTFUL_BELOW = 0.8
 
 /** A recognition shows its progress once it has run this long. One line is done sooner. */
