@@ -1,15 +1,28 @@
-import { copyFile, writeFile } from "node:fs/promises"
+import { copyFile, readFile, writeFile } from "node:fs/promises"
 import path from "node:path"
+import type { ModelFile } from "@/lib/recognition/runtime/model-runtime"
 import type { ModelSources } from "../setup/model-sources"
-import { publishedCharacters } from "./characters"
+import { decodeAdapter } from "./adapter"
+import { loadClasses, TRAINED_FILES } from "./classes"
 import { editDetector } from "./detector-graph"
 import { Graph } from "./graph"
+import { storeWeightsAsHalves } from "./half-weights"
+import { editRecogniser } from "./recogniser-graph"
 
 export async function writeModels(sources: ModelSources, folder: string): Promise<void> {
+  const placeOf = (file: ModelFile) => path.join(folder, file)
+
   const detector = await Graph.load(sources.detector)
   editDetector(detector)
-  await writeFile(path.join(folder, "detector.onnx"), detector.encode())
-  await copyFile(sources.recogniser, path.join(folder, "recogniser.onnx"))
-  const classes = ["", ...(await publishedCharacters(sources)), " "]
-  await writeFile(path.join(folder, "characters.bin"), classes.join("\n"))
+  storeWeightsAsHalves(detector)
+  await writeFile(placeOf("detector.onnx"), detector.encode())
+
+  const classes = await loadClasses(sources)
+  const recogniser = await Graph.load(sources.recogniser)
+  editRecogniser(recogniser, classes, decodeAdapter(await readFile(TRAINED_FILES.adapter)))
+  storeWeightsAsHalves(recogniser)
+  await writeFile(placeOf("recogniser.onnx"), recogniser.encode())
+  const texts = [...classes.adapted, ...classes.fixed].map(({ text }) => text)
+  await writeFile(placeOf("characters.bin"), texts.join("\n"))
+  await copyFile(TRAINED_FILES.language, placeOf("language.bin"))
 }

@@ -1,5 +1,6 @@
 import path from "node:path"
 import { report } from "../command"
+import { TRAINED_FILES } from "../models/classes"
 import { writeModels } from "../models/write-models"
 import { MODELS, PROJECT } from "../paths"
 import { buildIfChanged } from "./files"
@@ -9,6 +10,8 @@ import { findModelSources } from "./model-sources"
 const BUILT_WITH = [
   path.join(PROJECT, "scripts", "models"),
   path.join(PROJECT, "lib", "recognition", "detection", "detector-shape.ts"),
+  path.join(PROJECT, "lib", "recognition", "reading", "strip-shape.ts"),
+  ...Object.values(TRAINED_FILES),
 ]
 
 /** Every command that runs the models calls this first, so none runs a copy it did not ask for. */

@@ -5,6 +5,7 @@ const BUNDLED: Record<ModelFile, number> = {
   "detector.onnx": require("@/generated/models/detector.onnx"),
   "recogniser.onnx": require("@/generated/models/recogniser.onnx"),
   "characters.bin": require("@/generated/models/characters.bin"),
+  "language.bin": require("@/generated/models/language.bin"),
 }
 
 export function modelAsset(file: ModelFile): Asset {
