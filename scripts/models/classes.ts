@@ -61,7 +61,6 @@ export async function loadClasses(sources: ModelSources): Promise<Classes> {
   const added = Array.from(UPRIGHT_PAIR + ADDED_CHARACTERS, (text) => ({ text }))
   return {
     adapted: [...kept.filter((each) => !isFixed(each)), ...added],
-    // The adapter was trained on no ¥ and scores it down, so it also has a class without the adapter.
-    fixed: kept.filter((each) => isFixed(each) || each.text === "¥"),
+    fixed: kept.filter(isFixed),
   }
 }

@@ -29,8 +29,12 @@ function roundKeepingSum(values: number[]): number[] {
   const misses = values.map((value, at) => value - wholes[at])
   const drift = Math.round(misses.reduce((sum, miss) => sum + miss))
   const way = Math.sign(drift)
-  const nearestFirst = [...misses.keys()].sort((a, b) => way * (misses[b] - misses[a]))
-  for (const at of nearestFirst.slice(0, Math.abs(drift))) wholes[at] += way
+  const leanings = misses.map((miss) => way * miss)
+  for (let turned = 0; turned < Math.abs(drift); turned++) {
+    const nearest = leanings.indexOf(Math.max(...leanings))
+    wholes[nearest] += way
+    leanings[nearest] = -1
+  }
   return wholes
 }
 

@@ -19,12 +19,15 @@ export type ReadCharacter = {
   text: string
   /** In pixels of the crop. */
   box: Rect
+  /** 0–1: about how often a character that is this sure is right. */
   confidence: number
+  /** Likeliest first, given the text on both sides. */
   runnersUp: string[]
 }
 
 export type ReadLine = (pixels: Pixels, line: Line) => Promise<ReadCharacter[]>
 
+/** The stages are described in docs/reading-lines.md. */
 export async function createLineReader(runtime: ModelRuntime): Promise<ReadLine> {
   const [recognise, language] = await Promise.all([
     openLineModel(runtime),

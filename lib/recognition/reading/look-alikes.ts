@@ -2,7 +2,7 @@ import type { Candidates } from "./line-model"
 import { LENT } from "./tuning"
 
 /** Many typefaces draw these alike, however sure the recogniser is of one of them. */
-const TWINS = "力カ 口ロ 二ニ 夕タ 工エ 卜ト 八ハ 一ー― へヘ べベ ぺペ 〇○0O".split(" ")
+const TWINS = "力カ 口ロ 二ニ 夕タ 工エ 卜ト 八ハ 一ー へヘ べベ ぺペ 〇○".split(" ")
 /** These differ in size alone. */
 const SIZES =
   "つっ やゃ ゆゅ よょ あぁ いぃ うぅ えぇ おぉ ツッ ヤャ ユュ ヨョ アァ イィ ウゥ エェ オォ カヵ ケヶ".split(

@@ -21,7 +21,7 @@ command(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      sheets: { type: "string", default: "3000" },
+      sheets: { type: "string", default: "3600" },
       seed: { type: "string", default: "1" },
     },
   })

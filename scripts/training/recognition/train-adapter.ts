@@ -7,8 +7,9 @@ import { findModelSources } from "../../setup/model-sources"
 import { type Example, examplesIn, openFrozenModel } from "./examples"
 import { fitAdapter } from "./fit-adapter"
 import { Random } from "./random"
+import { spareRareClasses } from "./rare-classes"
 
-const EPOCHS = 6
+const EPOCHS = 3
 
 command(async () => {
   const folders = process.argv.slice(2).map(userPath)
@@ -21,8 +22,7 @@ command(async () => {
       if (examples.push(example) % 1000 === 0) report(`${examples.length} lines read`)
     }
   }
-  await writeFile(
-    TRAINED_FILES.adapter,
-    encodeAdapter(await fitAdapter(examples, model, EPOCHS, random)),
-  )
+  const adapter = await fitAdapter(examples, model, EPOCHS, random)
+  spareRareClasses(adapter, model.classes.adapted, examples)
+  await writeFile(TRAINED_FILES.adapter, encodeAdapter(adapter))
 })
