@@ -11,9 +11,9 @@ type Floors = { error: number; exact?: number; refused?: number }
 const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
-  simulated: { error: 2.2, exact: 77 },
-  real: { error: 2.7, exact: 78 },
-  pages: { error: 3.8 },
+  simulated: { error: 0.6, exact: 93.5 },
+  real: { error: 1.6, exact: 86 },
+  pages: { error: 0.3 },
 }
 
 export const ocrAccuracy: AccuracySuite = async (cases) => {
