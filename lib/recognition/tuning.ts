@@ -29,6 +29,8 @@ export const SEARCH = {
   /** Print under this many points is seen badly, and is looked at again at the best size. */
   clearSize: 10,
   bestSize: 17,
+  /** No glyph is longer than about this many of its strokes' pitches. */
+  strokesAGlyph: 4,
   /** What a closer look takes in around a line, and in points around a patch of detail. */
   lineMargin: 1.5,
   lineReach: 3,

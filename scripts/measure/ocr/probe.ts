@@ -45,11 +45,14 @@ async function peakMemory(cases: string): Promise<string> {
 
 async function memoryGrowth(cases: string): Promise<string> {
   const { pipeline } = await timedPipeline()
-  const crops = await cropsIn(cases)
+  // Decoded beforehand, since the app never runs sharp, whose threads keep memory of their own.
+  const crops: Pixels[] = []
+  for (const { image, rect } of await cropsIn(cases)) {
+    crops.push(await cropPicture(await decodePicture(image), rect))
+  }
   const readings: string[] = []
   for (let count = 1; count <= CROPS_IN_A_ROW; count++) {
-    const { image, rect } = crops[count % crops.length]
-    await pipeline(await cropPicture(await decodePicture(image), rect), "auto")
+    await pipeline(crops[count % crops.length], "auto")
     if (count % (CROPS_IN_A_ROW / 5) > 0) continue
     gc?.()
     readings.push(`${(process.memoryUsage.rss() / MEGABYTE).toFixed(0)} MB at ${count}`)
