@@ -8,13 +8,13 @@ export type CutShape = {
 }
 
 export const CUTS = {
-  row: { fill: 0.8, margin: 0.25, squeeze: 0.52 },
-  column: { fill: 0.8, margin: 0.25, squeeze: 0.6 },
+  row: { fill: 0.8, margin: 0.25, squeeze: 0.48 },
+  column: { fill: 0.8, margin: 0.25, squeeze: 0.55 },
   uprightPair: { fill: 0.85, margin: 0.1, squeeze: 1.2 },
 } satisfies Record<string, CutShape>
 
 /** A line with a character less sure than this is read again, this much less narrowed. */
-export const SECOND_READING = { below: 0.8, widening: 1.45 }
+export const SECOND_READING = { below: 0.75, widening: 1.7 }
 
 export const SEARCH = {
   beams: 6,
