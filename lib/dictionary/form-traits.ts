@@ -33,6 +33,7 @@ export const ROLE = {
   adverb: 16,
   helper: 32,
   suru: 64,
+  transitive: 128,
 } as const
 
 /** How a form stands to the way its word is normally written. */
@@ -51,10 +52,12 @@ const RANGES = {
   usage: 7,
   /** 1 if the dictionary writes this form with katakana. */
   katakana: 2,
+  /** 1 for kanji that are read by their on-yomi. Such words join up with each other. */
+  onyomi: 2,
   /** An index into CATEGORIES. */
   category: CATEGORIES.length,
   /** ROLE bits. */
-  roles: 128,
+  roles: 256,
   /** 0 for one sense, up to 3 for five or more. Frequent words have many. */
   breadth: 4,
   irregular: 2,
@@ -62,9 +65,9 @@ const RANGES = {
   laterReading: 2,
   /** 1 if every sense is archaic, rare or slang. */
   obscure: 2,
-  /** How many other entries end with this spelling and reading, on a scale of 0 to 3. */
-  endsCompounds: 4,
-  startsCompounds: 4,
+  /** How many other entries end with this spelling and reading, on a scale of 0 to 5. */
+  endsCompounds: 6,
+  startsCompounds: 6,
   /** 1 if any form of the entry is common. */
   commonEntry: 2,
   /** 1 if this form is on a list of everyday words. */

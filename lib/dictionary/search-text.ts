@@ -6,7 +6,10 @@ export const LONGEST_WORD = 12
 export const SCRIPT = { none: 0, hiragana: 1, katakana: 2, kanji: 3, digit: 4, latin: 5 } as const
 
 /** What stood between a character and the one before it. */
-export const GAP = { none: 0, lineBreak: 1, space: 2 } as const
+export const GAP = { none: 0, wrap: 1, space: 2 } as const
+
+/** The only white space that stays in a search text. No word crosses it. */
+export const HARD_BREAK = "\n"
 
 /** A text as the dictionary is searched for it. All of its parts share their indices. */
 export type SearchText = {
@@ -28,6 +31,8 @@ const INVISIBLE = /[\s\u00ad\u200b\u2060]/
 const SELECTORS = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g
 /** Radicals, squared words, compatibility kanji and other widths. Not ①, which is no number. */
 const COMPATIBILITY = /[\u2f00-\u2fdf\u3300-\u3357\u337b-\u337f\uf900-\ufaff\uff00-\uffef]/
+/** A line this long, beside the longest, may have been wrapped in the middle of a word. */
+const FULL_LINE = 0.75
 const KATAKANA_OFFSET = 0x60
 const OLD_KANA: Record<string, string> = { ゐ: "い", ゑ: "え" }
 
@@ -80,8 +85,22 @@ function keyOf(unit: string, script: number): string {
   return OLD_KANA[plain] ?? plain
 }
 
+/** Where lines end that are too short to have been wrapped, as on a menu or in a speech bubble. */
+function hardBreaksIn(given: string): Set<number> {
+  const lines = given.split("\n")
+  const longest = lines.reduce((most, line) => Math.max(most, line.trim().length), 0)
+  const breaks = new Set<number>()
+  let end = -1
+  for (const line of lines) {
+    end += line.length + 1
+    if (line.trim().length < longest * FULL_LINE) breaks.add(end)
+  }
+  return breaks
+}
+
 export function toSearchText(given: string): SearchText {
   const text: SearchText = { tidy: "", key: "", scripts: [], gaps: [], starts: [], ends: [] }
+  const hardBreaks = hardBreaksIn(given)
   let end = 0
   let gap: number = GAP.none
   let previous = ""
@@ -89,8 +108,8 @@ export function toSearchText(given: string): SearchText {
   for (const cluster of given.match(CLUSTER) ?? []) {
     const start = end
     end += cluster.length
-    if (INVISIBLE.test(cluster)) {
-      gap = gap === GAP.lineBreak || /[\n\r]/.test(cluster) ? GAP.lineBreak : GAP.space
+    if (INVISIBLE.test(cluster) && !hardBreaks.has(start)) {
+      gap = gap === GAP.wrap || cluster === HARD_BREAK ? GAP.wrap : GAP.space
       continue
     }
     previous = tidied(cluster, previous, script)

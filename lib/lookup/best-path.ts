@@ -2,6 +2,7 @@ import type { SearchText } from "@/lib/dictionary/search-text"
 import { featuresOf, TEXT_EDGE } from "./features"
 import { buildLattice, type Candidate, type SeenLevel } from "./lattice"
 import type { Match } from "./search"
+import { surroundingsOf } from "./surroundings"
 import { mix, seenFeature, weightOf } from "./weights"
 
 /** A candidate, with the score of the best path from the text's start through it. */
@@ -34,11 +35,12 @@ function bestLeadingTo(head: number[], paths: Path[], weights: Int32Array) {
 export function chooseWords(text: SearchText, matches: Match[], weights: Int32Array): Choice[] {
   const seenLevel: SeenLevel = (wordId, inKanji) => weightOf(weights, seenFeature(wordId, inKanji))
   const lattice = buildLattice(text, matches, seenLevel)
+  const around = surroundingsOf(text)
   const pathsTo: Path[][] = [[{ score: 0, tail: TEXT_EDGE.tail }], ...lattice.map(() => [])]
 
   const scored = lattice.map((candidates, at) =>
     candidates.map((candidate) => {
-      const { general, lexical, head, tail } = featuresOf(text, candidate, seenLevel)
+      const { general, lexical, head, tail } = featuresOf(around, candidate)
       const { previous, score: before } = bestLeadingTo(head, pathsTo[at], weights)
       const score = before + candidate.prior + sumOf(weights, general) + sumOf(weights, lexical)
       pathsTo[candidate.end].push({ score, tail, last: candidate, previous })

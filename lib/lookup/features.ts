@@ -1,14 +1,14 @@
 import { isCommon, ROLE } from "@/lib/dictionary/form-traits"
-import { SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import { SCRIPT } from "@/lib/dictionary/search-text"
 import { STEPS } from "./conjugation/steps"
 import {
   type Candidate,
   hasScript,
   isInOtherScript,
-  type SeenLevel,
   type UnknownCandidate,
   type WordCandidate,
 } from "./lattice"
+import { OUTSIDE, type Surroundings } from "./surroundings"
 import { hashOf, mix } from "./weights"
 
 // Any change here needs the weights to be trained again: `npm run train:lookup`.
@@ -20,132 +20,130 @@ import { hashOf, mix } from "./weights"
  */
 export type Features = { general: number[]; lexical: number[]; head: number[]; tail: number[] }
 
+/** One side of a candidate, as its neighbour sees it. */
+type Side = { identity: number; kind: number; shape: number; sound: number }
+
+const EDGE: Side = { identity: -1, kind: -1, shape: -1, sound: -1 }
 const STEP_HASHES = Object.fromEntries(Object.keys(STEPS).map((step) => [step, hashOf(step)]))
-const NUMERALS = "〇一二三四五六七八九十百千万億兆何数"
 const LONGEST_LENGTH = 6
-/** Kinds of neighbouring character, beyond the scripts. */
-const NUMERAL = 6
-const EDGE = 7
+const SHORT = 3
+/** From this seen level on, a word's neighbours know it by name. */
+const FAMILIAR = 2
 
-/** A feature: its template's number, then up to four values. */
+/** A feature: its template's number, a hash, a character's code at most, and two small values. */
 function feature(template: number, a: number, b = 0, c = 0, d = 0): number {
-  return mix(mix(template * 0x10001, a), b + c * 0x10000 + d * 0x1000000)
+  return mix(mix(template * 0x10001, a), b | (c << 16) | (d << 24))
 }
 
-function kindAt({ scripts, key }: SearchText, at: number): number {
-  if (scripts[at] === SCRIPT.kanji && NUMERALS.includes(key[at])) return NUMERAL
-  return scripts[at] ?? EDGE
+function headOf({ identity, kind, shape, sound }: Side): number[] {
+  return [mix(1, kind), mix(2, identity), mix(3, kind), mix(4, identity), mix(5, shape), mix(6, kind), mix(7, sound), mix(8, identity)]
 }
 
-function codeAt({ tidy, scripts }: SearchText, at: number): number {
-  return scripts[at] === SCRIPT.digit ? 0x30 : tidy.charCodeAt(at) || 0
+function tailOf({ identity, kind, shape, sound }: Side): number[] {
+  return [kind, kind, identity, identity, kind, shape, sound, sound]
 }
 
-function linkOf(identity: number, kind: number, shape: number) {
-  return {
-    head: [kind, identity, kind, identity, shape, kind].map((value, at) =>
-      mix(at + 0x100000, value),
-    ),
-    tail: [kind, kind, identity, identity, kind, shape],
-  }
-}
-
-function wordFeatures(text: SearchText, candidate: WordCandidate, seenLevel: SeenLevel): Features {
-  const { start, end, match, scripts, seen, rank } = candidate
+function wordFeatures(around: Surroundings, candidate: WordCandidate): Features {
+  const { start, end, match, bond, seen, seenOtherwise, rank } = candidate
+  const scripts = candidate.scripts + 64 * bond
+  const { kinds, codes } = around
   const { wordId: id, traits } = match.form
   const { category, roles, usage, endsCompounds, startsCompounds } = traits
   const steps = match.inflection?.steps ?? []
   const lastStep = STEP_HASHES[steps[steps.length - 1]] ?? 0
-  const inKanji = hasScript(scripts, SCRIPT.kanji)
+  const inKanji = Number(hasScript(candidate.scripts, SCRIPT.kanji))
   const length = Math.min(match.key.length, LONGEST_LENGTH)
   const common = isCommon(traits) ? 2 : traits.commonEntry
-  const priority = traits.newsBand * 2 + traits.everyday
   const shape = scripts * 8 + length
   const inflected = Number(steps.length > 0)
-  const [kindBefore, kindAfter] = [kindAt(text, start - 1), kindAt(text, end)]
-  const [before, after] = [codeAt(text, start - 1), codeAt(text, end)]
-  const [first, last] = [codeAt(text, start), codeAt(text, end - 1)]
-  const form = lastStep || category
-  const word = mix(id, Number(inKanji))
+  const kindBefore = kinds[start - 1] ?? OUTSIDE
+  const kindAfter = kinds[end] ?? OUTSIDE
+  const before = codes[start - 1] ?? 0
+  const after = codes[end] ?? 0
+  const form = lastStep || category + 1
+  const word = mix(id, inKanji + bond)
+  const asSuffix = roles & (ROLE.suffix | ROLE.counter | ROLE.noun)
+  const asPrefix = roles & (ROLE.prefix | ROLE.noun)
 
   const general = [
     feature(1, shape, category, inflected),
-    feature(2, scripts, usage, Number(isInOtherScript(match, scripts)), common),
-    feature(3, scripts, priority, traits.commonEntry),
+    feature(2, scripts, usage, Number(isInOtherScript(match, candidate.scripts)), common),
+    feature(3, scripts, traits.newsBand, traits.everyday, traits.commonEntry),
     feature(4, shape, common, usage),
     feature(5, scripts, traits.irregular, traits.obscure, traits.laterReading),
-    feature(6, scripts, traits.breadth, Math.min(length, 3)),
+    feature(6, scripts, traits.breadth, Math.min(length, SHORT)),
     feature(7, shape, seen),
-    feature(8, usage, seenLevel(id, !inKanji), Number(seen > 0)),
+    feature(8, usage, seenOtherwise, Number(seen > 0)),
     feature(9, shape, category, kindBefore),
     feature(10, shape, category, kindAfter, inflected),
     feature(11, shape, kindBefore, kindAfter, common),
-    feature(12, shape, roles & (ROLE.suffix | ROLE.counter | ROLE.noun), kindBefore),
-    feature(13, shape, roles & (ROLE.prefix | ROLE.noun), kindAfter),
+    feature(12, shape, asSuffix, kindBefore),
+    feature(13, shape, asPrefix, kindAfter),
     feature(14, shape, endsCompounds, kindBefore),
     feature(15, shape, startsCompounds, kindAfter),
-    feature(16, scripts, rank, Math.min(length, 3)),
+    feature(16, scripts, rank, Math.min(length, SHORT)),
     feature(17, form, after),
-    feature(18, category, before, Number(inKanji)),
-    feature(19, category, inKanji ? 0 : first, kindBefore, common),
-    feature(
-      20,
-      category,
-      kindAt(text, end - 1) === SCRIPT.hiragana ? last : 0,
-      inflected,
-      Number(inKanji),
-    ),
-    feature(21, lastStep, scripts, Math.min(match.stemLength, 3), common),
-    feature(22, kindAt(text, start), kindBefore, Number(match.respelt)),
-    ...steps.map((step, at) =>
-      feature(23, mix(STEP_HASHES[step], STEP_HASHES[steps[at - 1]] ?? 0)),
-    ),
+    feature(18, category, before, inKanji, inflected),
+    feature(19, category, inKanji ? 0 : codes[start], kindBefore, common),
+    feature(20, category, kinds[end - 1] === SCRIPT.hiragana ? codes[end - 1] : 0, inflected, inKanji),
+    feature(21, lastStep, scripts, Math.min(match.stemLength, SHORT), common),
+    feature(22, kinds[start], kindBefore, Number(match.respelt)),
+    feature(24, shape, around.intoRun[start], around.leftInRun[end - 1]),
+    feature(25, category, around.particles[start], roles & ROLE.transitive, inflected),
+    feature(26, mix(form, codes[end + 1] ?? 0), after),
+    feature(27, shape, seen, Number(kindBefore === kinds[start]), Number(kindAfter === kinds[end - 1])),
+    feature(28, inKanji + bond, traits.newsBand, traits.everyday, around.formality[start]),
+    feature(29, shape, traits.onyomi, kindBefore, kindAfter),
+    feature(30, form, inKanji, around.formality[start], traits.onyomi),
+    feature(31, hashOf(match.inflection?.said ?? ""), inKanji),
+    feature(32, lastStep, roles, category),
+    ...steps.map((step, at) => feature(23, mix(STEP_HASHES[step], STEP_HASHES[steps[at - 1]] ?? 0))),
   ]
   const lexical = [
-    feature(40, id),
+    feature(40, id, bond),
     feature(41, mix(id, hashOf(match.key)), scripts),
     feature(42, mix(word, lastStep)),
     feature(43, word, before),
     feature(44, word, after),
     feature(45, word, kindBefore),
     feature(46, word, kindAfter),
-    feature(47, mix(word, codeAt(text, start - 2)), before),
-    feature(48, mix(word, codeAt(text, end + 1)), after),
-    feature(49, before, first),
+    feature(47, mix(word, codes[start - 2] ?? 0), before),
+    feature(48, mix(word, codes[end + 1] ?? 0), after),
+    feature(49, before, codes[start]),
+    feature(50, word, around.particles[start]),
+    feature(52, word, before, kinds[start - 2] ?? OUTSIDE),
+    feature(53, word, around.intoRun[start - 2] ?? 0, kinds[start - 2] ?? OUTSIDE),
+    feature(51, word, around.formality[start]),
   ]
-  const { head } = linkOf(
-    word,
-    category,
-    mix(shape, endsCompounds + 4 * (roles & (ROLE.suffix | ROLE.counter))),
-  )
-  const { tail } = linkOf(
-    mix(word, lastStep),
-    form,
-    mix(shape, startsCompounds + 4 * (roles & (ROLE.prefix | ROLE.adverb | ROLE.suru))),
-  )
+  const identity = seen >= FAMILIAR ? word : mix(category, inKanji)
+  const sound = feature(0, shape, traits.onyomi, inflected)
+  const head = headOf({ identity, sound, kind: category + 1, shape: feature(0, shape, endsCompounds, asSuffix) })
+  const tail = tailOf({
+    identity: mix(identity, lastStep),
+    kind: form,
+    sound,
+    shape: feature(0, shape, startsCompounds, inflected ? 0xff : roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)),
+  })
   return { general, lexical, head, tail }
 }
 
-function unknownFeatures(text: SearchText, { start, end, kind }: UnknownCandidate): Features {
-  const script = kindAt(text, start)
-  const length = Math.min(end - start, 2 * LONGEST_LENGTH)
-  const type = mix(0x200000 + kind, script)
+function unknownFeatures({ kinds, codes }: Surroundings, { start, end, kind }: UnknownCandidate): Features {
+  const type = feature(60, kind, kinds[start])
   const general = [
-    feature(60, type),
-    feature(61, type, length),
-    feature(62, type, kindAt(text, start - 1), kindAt(text, end)),
-    feature(63, type, codeAt(text, end)),
+    type,
+    feature(61, type, Math.min(end - start, 2 * LONGEST_LENGTH)),
+    feature(62, type, kinds[start - 1] ?? OUTSIDE, kinds[end] ?? OUTSIDE),
+    feature(63, type, codes[end] ?? 0),
   ]
-  const lexical = [feature(64, type, codeAt(text, start)), feature(65, type, codeAt(text, end - 1))]
-  const identity = script === SCRIPT.none ? mix(type, codeAt(text, start)) : type
-  return { general, lexical, ...linkOf(identity, type, type) }
+  const lexical = [feature(64, type, codes[start]), feature(65, type, codes[end - 1])]
+  const identity = kinds[start] === SCRIPT.none ? mix(type, codes[start]) : type
+  const side = kinds[start] === OUTSIDE ? EDGE : { identity, kind: type, shape: type, sound: type }
+  return { general, lexical, head: headOf(side), tail: tailOf(side) }
 }
 
-export function featuresOf(text: SearchText, candidate: Candidate, seenLevel: SeenLevel): Features {
-  return candidate.match
-    ? wordFeatures(text, candidate, seenLevel)
-    : unknownFeatures(text, candidate)
+export function featuresOf(around: Surroundings, candidate: Candidate): Features {
+  return candidate.match ? wordFeatures(around, candidate) : unknownFeatures(around, candidate)
 }
 
-/** The links of the text's two ends. */
-export const TEXT_EDGE = linkOf(0x300000, 0x300000, 0x300000)
+/** How the text's two ends look to their neighbours. */
+export const TEXT_EDGE = { head: headOf(EDGE), tail: tailOf(EDGE) }

@@ -1,13 +1,15 @@
 import { isCommon, ROLE, USAGE } from "@/lib/dictionary/form-traits"
-import { SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import { GAP, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
 import { boundariesOf } from "./boundaries"
 import type { Match } from "./search"
 import { PRIOR, RIVALS_KEPT } from "./tuning"
 import type { Span } from "./types"
-import { UNKNOWN, type UnknownSpan, unknownSpansOf } from "./unknown-words"
+import { type UnknownSpan, unknownSpansOf } from "./unknown-words"
 
 /** How often training met a word, written in kanji or in kana, from 0 to 4. */
 export type SeenLevel = (wordId: number, inKanji: boolean) => number
+
+export const BOND = { free: 0, toWordBefore: 1, toWordAfter: 2 } as const
 
 export type WordCandidate = Span & {
   match: Match
@@ -16,7 +18,11 @@ export type WordCandidate = Span & {
   rank: number
   /** One bit for each SCRIPT that its stem is printed in. */
   scripts: number
+  /** A BOND. A kanji reads differently against another: 後 is あと, but 試合後 ends in ご. */
+  bond: number
+  /** Its seen levels as it is printed here, and in the other of kanji and kana. */
   seen: number
+  seenOtherwise: number
 }
 export type UnknownCandidate = UnknownSpan & { match: undefined; prior: number }
 export type Candidate = WordCandidate | UnknownCandidate
@@ -37,6 +43,13 @@ function stemScripts({ scripts }: SearchText, { start, stemLength }: Match): num
   let bits = 1 << scripts[start]
   for (let at = start + 1; at < start + stemLength; at++) bits |= 1 << scripts[at]
   return bits
+}
+
+function bondOf({ scripts, gaps }: SearchText, { start, end }: Match): number {
+  if (end - start > 1 || scripts[start] !== SCRIPT.kanji) return BOND.free
+  const binds = (script = 0) => script !== SCRIPT.none && script !== SCRIPT.hiragana
+  if (binds(scripts[start - 1]) && gaps[start] !== GAP.space) return BOND.toWordBefore
+  return binds(scripts[end]) && gaps[end] !== GAP.space ? BOND.toWordAfter : BOND.free
 }
 
 function gapCost({ gaps }: SearchText, { start, end }: Span): number {
@@ -66,9 +79,14 @@ function priorOf(match: Match, scripts: number): number {
 
 function wordCandidate(text: SearchText, match: Match, seenLevel: SeenLevel): WordCandidate {
   const scripts = stemScripts(text, match)
-  const seen = seenLevel(match.form.wordId, hasScript(scripts, SCRIPT.kanji))
-  const prior = priorOf(match, scripts) + PRIOR.perSeenLevel * seen + gapCost(text, match)
-  return { start: match.start, end: match.end, match, prior, rank: 0, scripts, seen }
+  const inKanji = hasScript(scripts, SCRIPT.kanji)
+  const seen = seenLevel(match.form.wordId, inKanji)
+  const seenOtherwise = seenLevel(match.form.wordId, !inKanji)
+  const bond = bondOf(text, match)
+  const { endsCompounds, startsCompounds } = match.form.traits
+  const familiarity = [seen, endsCompounds, startsCompounds][bond]
+  const prior = priorOf(match, scripts) + PRIOR.perFamiliarity * familiarity + gapCost(text, match)
+  return { start: match.start, end: match.end, match, prior, rank: 0, scripts, bond, seen, seenOtherwise }
 }
 
 /** Longest first, and for each length the likeliest few entries, each once. */
@@ -79,7 +97,8 @@ function strongest(candidates: WordCandidate[]): WordCandidate[] {
   for (const candidate of candidates) {
     if (candidate.end !== kept[kept.length - 1]?.end) rivals = []
     const { wordId } = candidate.match.form
-    if (rivals.length === RIVALS_KEPT || rivals.includes(wordId)) continue
+    const most = RIVALS_KEPT[hasScript(candidate.scripts, SCRIPT.kanji) ? "inKanji" : "inKana"]
+    if (rivals.length >= most || rivals.includes(wordId)) continue
     candidate.rank = rivals.length
     rivals.push(wordId)
     kept.push(candidate)
@@ -88,8 +107,7 @@ function strongest(candidates: WordCandidate[]): WordCandidate[] {
 }
 
 function unknownCandidate({ start, end, kind }: UnknownSpan): UnknownCandidate {
-  const prior = kind === UNKNOWN.character ? PRIOR.unknownCharacter : PRIOR.unknownWord
-  return { start, end, kind, match: undefined, prior }
+  return { start, end, kind, match: undefined, prior: PRIOR.unknown[kind] }
 }
 
 export function buildLattice(text: SearchText, matches: Match[], seenLevel: SeenLevel): Lattice {

@@ -14,6 +14,8 @@ export type Match = Span & {
   /** How much of the key is printed as it stands: 2 for 食べました. */
   stemLength: number
   inflection: Inflection | undefined
+  /** The word classes that the inflection belongs to, as bits. */
+  classes: number
   /** Found only by undoing a drawn-out sound. */
   respelt: boolean
 }
@@ -27,6 +29,7 @@ type ProbedRun = { probes: Probe[]; placeOf: (index: number) => number; respelt:
 /** Only these can end the stem of an ichidan verb, whose bare stem would otherwise fit anywhere. */
 const ICHIDAN_STEM_END = /[いきぎしじちにひびみりえけげせぜてでねへべめれ\u3400-\u9fff]/
 const ICHIDAN = classBit("v1")
+const DIGITS = /^\d+$/
 const NEVER_FIRST = "ゃゅょぁぃぅぇぉー"
 
 function probesOf(run: string): Probe[] {
@@ -38,7 +41,8 @@ function probesOf(run: string): Probe[] {
     for (let start = Math.max(0, stemEnd - LONGEST_WORD); start <= stemEnd; start++) {
       if (NEVER_FIRST.includes(run[start])) continue
       const stem = run.slice(start, stemEnd)
-      if (stem) probes.push({ key: stem, start, stemEnd, group: undefined })
+      // JMdict has some numbers in digits and lacks others. They are read with their counters.
+      if (stem && !DIGITS.test(stem)) probes.push({ key: stem, start, stemEnd, group: undefined })
       for (const group of groups) {
         const key = stem + group.ending
         if (key && key.length <= LONGEST_WORD) probes.push({ key, start, stemEnd, group })
@@ -86,11 +90,12 @@ function addMatches(run: ProbedRun, probe: Probe, forms: Form[], matches: Match[
   const { key, group } = probe
   const start = run.placeOf(probe.start)
   const stemLength = probe.stemEnd - probe.start
+  const classes = group?.classes ?? 0
   for (const inflection of group?.inflections ?? UNINFLECTED) {
     const end = run.placeOf(inflection?.end ?? probe.stemEnd)
     for (const form of forms) {
-      if (group && !(form.classes & group.classes)) continue
-      matches.push({ start, end, form, key, stemLength, inflection, respelt: run.respelt })
+      if (group && !(form.classes & classes)) continue
+      matches.push({ start, end, form, key, stemLength, inflection, classes, respelt: run.respelt })
     }
   }
 }

@@ -2,7 +2,7 @@
 export const LONGEST_TEXT = 20_000
 
 /** Of the entries that match the same characters, this many go on to be scored in context. */
-export const RIVALS_KEPT = 5
+export const RIVALS_KEPT = { inKana: 6, inKanji: 10 }
 
 /** Other readings offered for one word. */
 export const MOST_ALTERNATIVES = 6
@@ -17,7 +17,8 @@ export const PRIOR = {
   commonForm: 1,
   commonEntry: 0.4,
   perNewsBand: 0.1,
-  perSeenLevel: 0.4,
+  /** For each level of how often it was seen or, against another word, forms compounds. */
+  perFamiliarity: 0.4,
   functionWordInKana: 1.2,
   /** By USAGE, from the main spelling to words that have only kana. */
   usage: [0, -0.3, -0.4, -1.6, -0.4, 0, 0],
@@ -27,9 +28,9 @@ export const PRIOR = {
   perStep: -0.2,
   respelt: -0.5,
   /** By GAP: a word may wrap over a line's end, and signs space their letters out. */
-  acrossGap: [0, -1, -1.5],
-  unknownWord: -8,
-  unknownCharacter: -10,
+  acrossGap: [0, -1, -2.5],
+  /** By UNKNOWN, from a single character to the ending of a word that was cut off. */
+  unknown: [-10, -8, -8, -8, -8, -2],
 } as const
 
 /** A homograph that scores this far below the best, in natural-log units, is not worth a tap. */

@@ -10,7 +10,7 @@ export type Span = { start: number; end: number }
 export type ConjugationStep = { name: string; meaning: string }
 
 export type WordMatch = Span & {
-  /** The characters as printed: 食べました. */
+  /** The characters as printed: 食べました. A counter's has its number too, unlike its span: 6匹. */
   surface: string
   /**
    * Narrowed to the printed spelling: the headword is the one to show (の, not 乃), the first

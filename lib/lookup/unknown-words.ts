@@ -1,5 +1,5 @@
 import { isCommon } from "@/lib/dictionary/form-traits"
-import { GAP, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import { GAP, HARD_BREAK, LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
 import type { Match } from "./search"
 import type { Span } from "./types"
 
@@ -9,63 +9,75 @@ export const UNKNOWN = {
   katakanaPart: 2,
   name: 3,
   titledName: 4,
+  cutEnding: 5,
 } as const
 
 /** Characters that may be left without an entry, and which UNKNOWN kind they are. */
 export type UnknownSpan = Span & { kind: number }
 
-/** A known word must be this long before the rest of a katakana run may be left unknown. */
-const TRUSTED_KATAKANA_LENGTH = 4
+/** Shorter katakana words than these fit inside names by chance: ジョン + ソン. */
+const TRUSTED_LENGTH = { common: 3, other: 5 }
 const LONGEST_NAME = 5
+const LONGEST_TITLE = 3
 
 const TITLE =
   /^(さん|さま|くん|ちゃん|せんせい|氏|君|様|殿|先生|先輩|教授|博士|選手|監督|社長|部長|課長|首相|議員|容疑者|被告|夫人|夫妻)/
 const SURNAME_STARTS =
   "佐鈴高田伊渡山中小加吉松井木林斎斉清池橋阿石森前藤後岡長村近坂遠青福太西金三原竹上柴酒工横宮内安谷大丸今河武杉千久岩桜野菊新古市平川島水北浜黒秋永矢飯関荒星堀早篠須片荻浅"
-const SURNAME_ENDS =
-  "藤木橋田中辺本村林口上水崎川下島野井岡谷原山沢浦尾部内塚森瀬倉宮坂松沼久戸江屋嶺垣"
+const SURNAME_ENDS = "藤木橋田中辺本村林口上水崎川下島野井岡谷原山沢浦尾部内塚森瀬倉宮坂松沼久戸江屋嶺垣"
 const GIVEN_NAME_ENDS = "子郎夫雄男美恵代江介助之也哉彦樹太平司治二一香奈菜里紀織"
 
-function kanjiNameKind({ key }: SearchText, { start, end }: Span): number | undefined {
-  if (TITLE.test(key.slice(end, end + 4))) return UNKNOWN.titledName
-  const length = end - start
+/** What is left of a verb whose stem lies outside the box. Alone, ました would be 増す. */
+const CUT_ENDING = /^(ました|ませんでした|ません|ましょう|ます|かった|った)(?![ぁ-ゖ])/
+const LONGEST_CUT_ENDING = 7
+
+function nameKind({ key }: SearchText, { start, end }: Span): number | undefined {
+  if (TITLE.test(key.slice(end, end + LONGEST_TITLE))) return UNKNOWN.titledName
   const hasSurname = SURNAME_STARTS.includes(key[start]) && SURNAME_ENDS.includes(key[start + 1])
   const hasGivenName = GIVEN_NAME_ENDS.includes(key[end - 1])
-  const isName = length === 2 ? hasSurname || hasGivenName : hasSurname && hasGivenName
+  const isName = end - start === 2 ? hasSurname || hasGivenName : hasSurname && hasGivenName
   return isName ? UNKNOWN.name : undefined
 }
 
 function namesFrom(text: SearchText, start: number): UnknownSpan[] {
   const names: UnknownSpan[] = []
-  const { scripts } = text
-  for (
-    let end = start + 2;
-    end <= start + LONGEST_NAME && scripts[end - 1] === SCRIPT.kanji;
-    end++
-  ) {
-    const kind = kanjiNameKind(text, { start, end })
+  for (let end = start + 2; end <= start + LONGEST_NAME; end++) {
+    if (text.scripts[end - 1] !== SCRIPT.kanji) break
+    const kind = nameKind(text, { start, end })
     if (kind !== undefined) names.push({ start, end, kind })
   }
   return names
 }
 
-function katakanaRunEnd({ scripts, gaps }: SearchText, start: number): number {
+function katakanaRunFrom({ scripts, gaps }: SearchText, start: number): Span {
   let end = start + 1
-  while (scripts[end] === SCRIPT.katakana && gaps[end] === GAP.none) end++
-  return end
+  while (scripts[end] === SCRIPT.katakana && gaps[end] !== GAP.space) end++
+  return { start, end }
 }
 
-/** The whole run, and what is left of it beside a well-known word: トヨタ in トヨタグループ. */
+export function isTrusted({ start, end, form: { traits } }: Match): boolean {
+  return traits.katakana === 1 && end - start >= TRUSTED_LENGTH[isCommon(traits) ? "common" : "other"]
+}
+
+/** The whole run, and whatever lies between the known words in it: ミュンヘン + オリンピック. */
 function katakanaSpans(run: Span, matchesFrom: Match[][]): UnknownSpan[] {
-  const spans = [{ ...run, kind: UNKNOWN.katakana as number }]
-  for (const { start, end, form } of matchesFrom.slice(run.start, run.end).flat()) {
-    if (end - start < TRUSTED_KATAKANA_LENGTH || !isCommon(form.traits)) continue
-    const rest =
-      start === run.start ? { start: end, end: run.end } : { start: run.start, end: start }
-    const touchesEnd = start === run.start || end === run.end
-    if (touchesEnd && rest.end - rest.start > 1) spans.push({ ...rest, kind: UNKNOWN.katakanaPart })
+  const trusted = matchesFrom.slice(run.start, run.end).flat().filter(isTrusted)
+  const starts = new Set([run.start, ...trusted.map(({ end }) => end)])
+  const ends = new Set([run.end, ...trusted.map(({ start }) => start)])
+  const spans: UnknownSpan[] = run.end - run.start > 1 ? [{ ...run, kind: UNKNOWN.katakana }] : []
+  for (const start of starts) {
+    for (let end = start + 2; end <= Math.min(run.end, start + LONGEST_WORD); end++) {
+      const isWholeRun = start === run.start && end === run.end
+      if (ends.has(end) && !isWholeRun) spans.push({ start, end, kind: UNKNOWN.katakanaPart })
+    }
   }
   return spans
+}
+
+function cutEndingsFrom({ tidy }: SearchText, start: number): UnknownSpan[] {
+  if (start > 0 && tidy[start - 1] !== HARD_BREAK) return []
+  const ending = CUT_ENDING.exec(tidy.slice(start, start + LONGEST_CUT_ENDING))
+  return ending ? [{ start, end: start + ending[0].length, kind: UNKNOWN.cutEnding }] : []
 }
 
 /** Every single character, so that a path always exists, and whatever looks like a name. */
@@ -75,16 +87,16 @@ export function unknownSpansOf(
   matchesFrom: Match[][],
 ): UnknownSpan[] {
   const spans: UnknownSpan[] = []
-  let katakanaEnd = 0
-  for (let start = 0; start < text.key.length; start++) {
-    if (!boundaries[start]) continue
+  let katakana = { start: 0, end: 0 }
+  text.scripts.forEach((script, start) => {
+    if (!boundaries[start]) return
     spans.push({ start, end: boundaries.indexOf(true, start + 1), kind: UNKNOWN.character })
-    if (text.scripts[start] === SCRIPT.kanji) spans.push(...namesFrom(text, start))
-    if (text.scripts[start] === SCRIPT.katakana && start >= katakanaEnd) {
-      katakanaEnd = katakanaRunEnd(text, start)
-      if (katakanaEnd > start + 1)
-        spans.push(...katakanaSpans({ start, end: katakanaEnd }, matchesFrom))
+    if (script === SCRIPT.kanji) spans.push(...namesFrom(text, start))
+    if (script === SCRIPT.hiragana) spans.push(...cutEndingsFrom(text, start))
+    if (script === SCRIPT.katakana && start >= katakana.end) {
+      katakana = katakanaRunFrom(text, start)
+      for (const span of katakanaSpans(katakana, matchesFrom)) spans.push(span)
     }
-  }
+  })
   return spans.filter(({ start, end }) => boundaries[start] && boundaries[end])
 }

@@ -1,44 +1,82 @@
-import { type Category, categoryOf } from "@/lib/dictionary/form-traits"
-import type { SearchText } from "@/lib/dictionary/search-text"
-import type { StoredWord } from "@/lib/dictionary/stored-word"
+import { type Category, categoryOf, ROLE, USAGE } from "@/lib/dictionary/form-traits"
+import { SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import type { StoredSense, StoredWord } from "@/lib/dictionary/stored-word"
+import { classBitsOf } from "@/lib/dictionary/word-classes"
 import { romaniseWord } from "@/lib/romaji/particles"
 import { STEPS } from "./conjugation/steps"
+import { countWith } from "./counters"
 import { narrowEntry } from "./narrow-entry"
+import { NUMERAL_AT_END } from "./numbers"
 import type { Match } from "./search"
 import type { WordMatch } from "./types"
 
-/** The text as it was given, and as it was searched. */
-export type Passage = { given: string; text: SearchText }
+/** The text as it was given and as it was searched, and the word that ends where this one starts. */
+export type Setting = { given: string; text: SearchText; previous: Match | undefined }
 
 const GRAMMATICAL: Category[] = ["particle", "auxiliary", "copula"]
+const PHRASES: Category[] = ["expression", "verbPhrase", "adjectivePhrase", "conjunction"]
+/** Phrases that lean on the word before them: について, のです, なければならない. */
+const LEANING_PHRASE = /^(に|と|の|で|だ|ん|かも|かどうか|なければ|なくて|よう|こと[がに])/
+const HONORIFIC = /^[おご]$/
+const LONGEST_NUMERAL = 20
+
+function isGrammatical({ form: { traits }, key }: Match, previous: Match | undefined): boolean {
+  const category = categoryOf(traits)
+  if (GRAMMATICAL.includes(category) || (category === "prefix" && HONORIFIC.test(key))) return true
+  const leans = previous !== undefined && traits.usage >= USAGE.usuallyKana && LEANING_PHRASE.test(key)
+  return leans && PHRASES.includes(category)
+}
+
+/** What comes before a counter, or "" if that is no number: 一 of 唯一 is part of another word. */
+function numberBefore({ text, previous }: Setting, match: Match): string {
+  const { roles } = match.form.traits
+  const isUnit = match.end - match.start === 1 || text.scripts[match.start] === SCRIPT.katakana
+  const canCount = roles & (ROLE.counter | ROLE.suffix) || (isUnit && roles & ROLE.noun)
+  if (!canCount || match.inflection || NUMERAL_AT_END.test(match.key)) return ""
+  if (previous && !/^第?[\d〇一二三四五六七八九十百千万億]+$/.test(previous.key)) return ""
+  const before = text.tidy.slice(Math.max(0, match.start - LONGEST_NUMERAL), match.start)
+  return NUMERAL_AT_END.test(before) ? before : ""
+}
+
+/** Which senses to put first: 本 counts long things after a number, and くれる helps after て. */
+function senseTest(match: Match, previous: Match | undefined, isCounting: boolean) {
+  const followsTe = previous?.inflection?.steps.slice(-1)[0] === "te"
+  return ({ pos }: StoredSense): boolean => {
+    if (isCounting) return pos.includes("ctr")
+    if (followsTe && match.form.traits.usage >= USAGE.readingOfKanjiWord) return pos.includes("aux-v")
+    return (classBitsOf(match.key, pos) & match.classes) !== 0
+  }
+}
 
 function readingAsPrinted(reading: string, { key, stemLength, inflection }: Match): string {
   if (!inflection) return reading
-  const endingLength = key.length - stemLength
-  const stem = reading.slice(0, reading.length - endingLength)
+  const stem = reading.slice(0, reading.length - (key.length - stemLength))
   // いい conjugates as よい, also where it is written 良い.
   const saysYoi = key.endsWith("良い") && reading.endsWith("いい")
   return (saysYoi ? `${stem.slice(0, -1)}よ` : stem) + inflection.said
 }
 
-export function toWordMatch({ given, text }: Passage, match: Match, word: StoredWord): WordMatch {
-  const entry = narrowEntry(word, match, () => true)
-  const start = text.starts[match.start]
-  const end = text.ends[match.end - 1]
-  const surface = given.slice(start, end).replace(/\s/g, "")
+export function toWordMatch(setting: Setting, match: Match, word: StoredWord): WordMatch {
+  const { given, text, previous } = setting
+  const number = numberBefore(setting, match)
+  const entry = narrowEntry(word, match, senseTest(match, previous, number !== ""))
   const [reading] = entry.readings
-  const surfaceReading = readingAsPrinted(reading, match)
   const { pos } = entry.senses[0]
   const romaji = romaniseWord(reading, entry.headword, pos)
+
+  const count = countWith(number, entry.headword, reading)
+  const end = text.ends[match.end - 1]
+  const surface = given.slice(text.starts[match.start - (count?.numeral.length ?? 0)], end).replace(/\s/g, "")
+  const surfaceReading = count?.said ?? readingAsPrinted(reading, match)
   return {
-    start,
+    start: text.starts[match.start],
     end,
     surface,
     entry,
     romaji,
     surfaceReading,
-    surfaceRomaji: match.inflection ? romaniseWord(surfaceReading, surface, pos) : romaji,
+    surfaceRomaji: surfaceReading === reading ? romaji : romaniseWord(surfaceReading, surface, pos),
     steps: match.inflection?.steps.map((step) => STEPS[step]) ?? [],
-    grammatical: GRAMMATICAL.includes(categoryOf(match.form.traits)),
+    grammatical: isGrammatical(match, previous),
   }
 }

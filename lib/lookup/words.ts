@@ -32,10 +32,12 @@ export async function lookUpWords(db: Database, given: string): Promise<WordRow[
     db,
     Array.from(new Set(spots.flat().map(({ form }) => form.wordId))),
   )
-  return spots.map((spot) => {
+  return spots.map((spot, at) => {
+    const last = spots[at - 1]?.[0]
+    const setting = { given, text, previous: last?.end === spot[0].start ? last : undefined }
     const [first, ...alternatives] = spot.flatMap((match) => {
       const word = words.get(match.form.wordId)
-      return word ? [toWordMatch({ given, text }, match, word)] : []
+      return word ? [toWordMatch(setting, match, word)] : []
     })
     return { ...first, alternatives }
   })

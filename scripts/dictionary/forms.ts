@@ -15,6 +15,9 @@ import type { SourceSense, SourceWord, SourceWriting } from "./jmdict"
 
 type FormRow = typeof forms.$inferInsert
 
+/** What the rest of the dictionary says about a form. The on-yomi are in hiragana. */
+export type Lexicon = { compounds: CompoundCounts; onyomi: Map<string, string[]> }
+
 /** The first pattern that fits the first sense's codes decides. */
 const CATEGORY_PATTERNS: [Category, RegExp][] = [
   ["copula", / cop /],
@@ -45,6 +48,7 @@ const ROLE_PATTERNS: [number, RegExp][] = [
   [ROLE.adverb, /adv/],
   [ROLE.helper, / (aux|prt|cop)/],
   [ROLE.suru, / vs /],
+  [ROLE.transitive, / vt /],
 ]
 const NAME_MARKS = /^(organization|company|product|work|serv|char|surname|given|person|place|ev)$/
 const OBSCURE_MARKS = /^(arch|obs|obsc|rare|dated|hist|sl|net-sl|m-sl|poet)$/
@@ -52,7 +56,7 @@ const EVERYDAY_PRIORITIES = ["ichi1", "spec1", "gai1"]
 
 /** A count's place on a trait's scale is the number of these steps that it reaches. */
 const BREADTH_STEPS = [2, 3, 5]
-const COMPOUND_STEPS = [1, 6, 40]
+const COMPOUND_STEPS = [1, 3, 10, 30, 100]
 /** JMdict ranks the newspaper's words in 48 groups of 500. */
 const NEWS_GROUP_STEPS = [48, 24, 10, 3]
 
@@ -98,7 +102,16 @@ function senseTraits(senses: SourceSense[]) {
   }
 }
 
-function formOf(word: SourceWord, writing: SourceWriting, compounds: CompoundCounts) {
+/** Judged by the first kanji, whose last sound may double: 学 (ガク) in がっこう. */
+function isReadByOnyomi(spelling: string, reading: string, { onyomi }: Lexicon): boolean {
+  const sounds = onyomi.get(spelling[0]) ?? []
+  if (spelling.length === 1) return sounds.includes(reading)
+  const startsWith = (sound: string) =>
+    reading.startsWith(sound) || reading.startsWith(`${sound.slice(0, -1)}っ`)
+  return onyomi.has(spelling[1]) && sounds.some(startsWith)
+}
+
+function formOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon) {
   const { key, scripts } = toSearchText(writing.text)
   if (key.length > LONGEST_WORD || scripts.includes(SCRIPT.none)) return undefined
 
@@ -107,12 +120,13 @@ function formOf(word: SourceWord, writing: SourceWriting, compounds: CompoundCou
     ? (word.readings.find((each) => readingFits(each, spelling)) ?? word.readings[0])
     : writing
   const senses = sensesFor(word, spelling, reading.text)
-  const { starts, ends } = compounds.of(writing.text, reading.text)
+  const { starts, ends } = lexicon.compounds.of(writing.text, reading.text)
   const traits: FormTraits = {
     ...priorityTraits(writing),
     ...senseTraits(senses),
     usage: usageOf(word, writing, senses),
     katakana: Number(scripts.includes(SCRIPT.katakana)),
+    onyomi: Number(isReadByOnyomi(writing.text, reading.text, lexicon)),
     irregular: Number(writing.irregular),
     laterReading: Number(reading !== word.readings[0]),
     commonEntry: Number(word.common),
@@ -124,10 +138,10 @@ function formOf(word: SourceWord, writing: SourceWriting, compounds: CompoundCou
 }
 
 /** The index's rows for one entry. Writings that differ only as 学 and 學 do share a row. */
-export function formRowsOf(word: SourceWord, compounds: CompoundCounts): FormRow[] {
+export function formRowsOf(word: SourceWord, lexicon: Lexicon): FormRow[] {
   const rows = new Map<string, FormRow>()
   for (const writing of [...word.spellings, ...word.readings]) {
-    const form = formOf(word, writing, compounds)
+    const form = formOf(word, writing, lexicon)
     const identity = `${form?.key} ${form?.traits.katakana}`
     if (!form || rows.has(identity)) continue
     rows.set(identity, { ...form, wordId: word.id, traits: packTraits(form.traits) })

@@ -1,9 +1,10 @@
 import { readFile } from "node:fs/promises"
 import Sqlite from "libsql"
+import { toHiragana } from "wanakana"
 import { forms, kanji, lookupWeights, words } from "@/db/dictionary-schema"
 import { report } from "../command"
 import { CompoundCounts } from "./compounds"
-import { formRowsOf } from "./forms"
+import { formRowsOf, type Lexicon } from "./forms"
 import { readJmdict } from "./jmdict"
 import { readKanjidic } from "./kanjidic"
 import { createTable } from "./tables"
@@ -12,7 +13,18 @@ export type DictionaryInputs = { jmdict: string; kanjidic: string; weights: stri
 
 const ENTRIES_PER_REPORT = 100_000
 
-async function writeWords(connection: Sqlite.Database, jmdict: string) {
+async function writeKanji(connection: Sqlite.Database, kanjidic: string) {
+  const addKanji = createTable(connection, kanji)
+  const onyomi: Lexicon["onyomi"] = new Map()
+  await readKanjidic(kanjidic, (entry) => {
+    addKanji(entry)
+    onyomi.set(entry.literal, entry.onyomi.map((sound) => toHiragana(sound)))
+  })
+  if (onyomi.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
+  return onyomi
+}
+
+async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: Lexicon["onyomi"]) {
   const addWord = createTable(connection, words)
   const addForm = createTable(connection, forms)
   const compounds = new CompoundCounts()
@@ -27,7 +39,7 @@ async function writeWords(connection: Sqlite.Database, jmdict: string) {
   // A form's traits depend on all the other entries, so the file is read a second time.
   report(`  indexing ${entries} entries`)
   compounds.count()
-  await readJmdict(jmdict, (word) => formRowsOf(word, compounds).forEach(addForm))
+  await readJmdict(jmdict, (word) => formRowsOf(word, { compounds, onyomi }).forEach(addForm))
   return date
 }
 
@@ -39,8 +51,7 @@ export async function writeDictionary(
   const connection = new Sqlite(file)
   try {
     connection.exec("pragma synchronous = off; pragma cache_size = -65536; begin")
-    const date = await writeWords(connection, jmdict)
-    await readKanjidic(kanjidic, createTable(connection, kanji))
+    const date = await writeWords(connection, jmdict, await writeKanji(connection, kanjidic))
     createTable(connection, lookupWeights)({ id: 1, slots: await readFile(weights) })
     connection.exec("commit; vacuum")
     return date

@@ -1,0 +1,26 @@
+import type { Sentence, Target } from "../../lookup/scorer"
+
+const MOST_WORDS = 5
+
+/** A few whole words of a sentence, as on a sign or in a small box: no full stop, little context. */
+export function fragmentOf(sentence: Sentence, random: () => number): Sentence {
+  const { text, words, expressions } = sentence
+  const starters = words.filter(({ content }) => content)
+  if (starters.length === 0) return sentence
+  const first = words.indexOf(starters[Math.floor(random() * starters.length)])
+  const last = Math.min(words.length - 1, first + Math.floor(random() * MOST_WORDS))
+  const from = words[first].start
+  const to = Math.max(words[last].end, words[last].maxEnd ?? 0)
+
+  const within = <Each extends Target>(targets: Each[]) =>
+    targets
+      .filter(({ start, end }) => start >= from && end <= to)
+      .map((target) => ({
+        ...target,
+        start: target.start - from,
+        end: target.end - from,
+        minEnd: (target.minEnd ?? target.end) - from,
+        maxEnd: (target.maxEnd ?? target.end) - from,
+      }))
+  return { text: text.slice(from, to), words: within(words), expressions: within(expressions) }
+}
