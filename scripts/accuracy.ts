@@ -2,11 +2,12 @@ import { existsSync } from "node:fs"
 import path from "node:path"
 import { command } from "./command"
 import { chosenSuites } from "./measure/arguments"
+import { lookupAccuracy } from "./measure/lookup/accuracy"
 import { ocrAccuracy } from "./measure/ocr/accuracy"
 import type { AccuracySuite, GuardedFigure } from "./measure/suite"
 
 /** Each is named after its folder of cases. */
-const SUITES: Record<string, AccuracySuite> = { ocr: ocrAccuracy }
+const SUITES: Record<string, AccuracySuite> = { ocr: ocrAccuracy, lookup: lookupAccuracy }
 
 function holds(figure: GuardedFigure): boolean {
   return "atLeast" in figure ? figure.value >= figure.atLeast : figure.value <= figure.atMost

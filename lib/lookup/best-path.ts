@@ -2,6 +2,7 @@ import type { SearchText } from "@/lib/dictionary/search-text"
 import { featuresOf, TEXT_EDGE } from "./features"
 import { buildLattice, type Candidate, type SeenLevel } from "./lattice"
 import type { Match } from "./search"
+import { suffixBonus } from "./suffix-reading"
 import { surroundingsOf } from "./surroundings"
 import { mix, seenFeature, weightOf } from "./weights"
 
@@ -19,11 +20,11 @@ function sumOf(weights: Int32Array, features: number[]): number {
   return sum
 }
 
-function bestLeadingTo(head: number[], paths: Path[], weights: Int32Array) {
+function bestLeadingTo(head: number[], paths: Path[], weights: Int32Array, next?: Candidate) {
   let previous = paths[0]
   let best = Number.NEGATIVE_INFINITY
   for (const path of paths) {
-    let score = path.score
+    let score = path.score + suffixBonus(path.last, next)
     for (let at = 0; at < head.length; at++)
       score += weightOf(weights, mix(head[at], path.tail[at]))
     if (score > best) [best, previous] = [score, path]
@@ -41,7 +42,7 @@ export function chooseWords(text: SearchText, matches: Match[], weights: Int32Ar
   const scored = lattice.map((candidates, at) =>
     candidates.map((candidate) => {
       const { general, lexical, head, tail } = featuresOf(around, candidate)
-      const { previous, score: before } = bestLeadingTo(head, pathsTo[at], weights)
+      const { previous, score: before } = bestLeadingTo(head, pathsTo[at], weights, candidate)
       const score = before + candidate.prior + sumOf(weights, general) + sumOf(weights, lexical)
       pathsTo[candidate.end].push({ score, tail, last: candidate, previous })
       return { candidate, score }

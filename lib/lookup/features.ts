@@ -27,6 +27,8 @@ const EDGE: Side = { identity: -1, kind: -1, shape: -1, sound: -1 }
 const STEP_HASHES = Object.fromEntries(Object.keys(STEPS).map((step) => [step, hashOf(step)]))
 const LONGEST_LENGTH = 6
 const SHORT = 3
+const SCRIPT_SETS = 64
+const NO_ROLE = 0xff
 /** From this seen level on, a word's neighbours know it by name. */
 const FAMILIAR = 2
 
@@ -36,98 +38,160 @@ function feature(template: number, a: number, b = 0, c = 0, d = 0): number {
 }
 
 function headOf({ identity, kind, shape, sound }: Side): number[] {
-  return [mix(1, kind), mix(2, identity), mix(3, kind), mix(4, identity), mix(5, shape), mix(6, kind), mix(7, sound), mix(8, identity)]
+  return [
+    mix(1, kind),
+    mix(2, identity),
+    mix(3, kind),
+    mix(4, identity),
+    mix(5, shape),
+    mix(6, kind),
+    mix(7, sound),
+    mix(8, identity),
+  ]
 }
 
 function tailOf({ identity, kind, shape, sound }: Side): number[] {
   return [kind, kind, identity, identity, kind, shape, sound, sound]
 }
 
-function wordFeatures(around: Surroundings, candidate: WordCandidate): Features {
-  const { start, end, match, bond, seen, seenOtherwise, rank } = candidate
-  const scripts = candidate.scripts + 64 * bond
-  const { kinds, codes } = around
-  const { wordId: id, traits } = match.form
-  const { category, roles, usage, endsCompounds, startsCompounds } = traits
+/** The few values that the templates below combine. */
+function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
+  const { start, end, match, bond } = candidate
+  const { wordId, traits } = match.form
   const steps = match.inflection?.steps ?? []
   const lastStep = STEP_HASHES[steps[steps.length - 1]] ?? 0
   const inKanji = Number(hasScript(candidate.scripts, SCRIPT.kanji))
+  const print = candidate.scripts + SCRIPT_SETS * bond
   const length = Math.min(match.key.length, LONGEST_LENGTH)
-  const common = isCommon(traits) ? 2 : traits.commonEntry
-  const shape = scripts * 8 + length
-  const inflected = Number(steps.length > 0)
-  const kindBefore = kinds[start - 1] ?? OUTSIDE
-  const kindAfter = kinds[end] ?? OUTSIDE
-  const before = codes[start - 1] ?? 0
-  const after = codes[end] ?? 0
-  const form = lastStep || category + 1
-  const word = mix(id, inKanji + bond)
-  const asSuffix = roles & (ROLE.suffix | ROLE.counter | ROLE.noun)
-  const asPrefix = roles & (ROLE.prefix | ROLE.noun)
+  return {
+    candidate,
+    traits,
+    steps,
+    lastStep,
+    inKanji,
+    print,
+    shape: print * 8 + length,
+    shortLength: Math.min(length, SHORT),
+    common: isCommon(traits) ? 2 : traits.commonEntry,
+    inflected: Number(steps.length > 0),
+    form: lastStep || traits.category + 1,
+    word: mix(wordId, inKanji + bond),
+    asSuffix: traits.roles & (ROLE.suffix | ROLE.counter | ROLE.noun),
+    kindBefore: kinds[start - 1] ?? OUTSIDE,
+    kindAfter: kinds[end] ?? OUTSIDE,
+    before: codes[start - 1] ?? 0,
+    after: codes[end] ?? 0,
+  }
+}
 
-  const general = [
-    feature(1, shape, category, inflected),
-    feature(2, scripts, usage, Number(isInOtherScript(match, candidate.scripts)), common),
-    feature(3, scripts, traits.newsBand, traits.everyday, traits.commonEntry),
-    feature(4, shape, common, usage),
-    feature(5, scripts, traits.irregular, traits.obscure, traits.laterReading),
-    feature(6, scripts, traits.breadth, Math.min(length, SHORT)),
+type Description = ReturnType<typeof describe>
+
+/** What the dictionary and the conjugation say, wherever the word stands. */
+function ownFeatures(description: Description): number[] {
+  const { candidate, traits, steps, lastStep, print, shape, shortLength, common } = description
+  const { match, seen } = candidate
+  return [
+    feature(1, shape, traits.category, description.inflected),
+    feature(2, print, traits.usage, Number(isInOtherScript(match, candidate.scripts)), common),
+    feature(3, print, traits.newsBand, traits.everyday, traits.commonEntry),
+    feature(4, shape, common, traits.usage),
+    feature(5, print, traits.irregular, traits.obscure, traits.laterReading),
+    feature(6, print, traits.breadth, shortLength),
     feature(7, shape, seen),
-    feature(8, usage, seenOtherwise, Number(seen > 0)),
+    feature(8, traits.usage, candidate.seenOtherwise, Number(seen > 0)),
+    feature(16, print, candidate.rank, shortLength),
+    feature(21, lastStep, print, Math.min(match.stemLength, SHORT), common),
+    feature(31, hashOf(match.inflection?.said ?? ""), description.inKanji),
+    feature(32, lastStep, traits.roles, traits.category),
+    ...steps.map((step, at) =>
+      feature(23, mix(STEP_HASHES[step], STEP_HASHES[steps[at - 1]] ?? 0)),
+    ),
+  ]
+}
+
+/** How a word of this kind fits the characters around it. */
+function contextFeatures(around: Surroundings, description: Description): number[] {
+  const { traits, inKanji, shape, common, inflected, form } = description
+  const { kindBefore, kindAfter, before, after } = description
+  const { start, end, match, bond, seen } = description.candidate
+  const { category, roles } = traits
+  const { kinds, codes } = around
+  const lastKana = kinds[end - 1] === SCRIPT.hiragana ? codes[end - 1] : 0
+  const runsOn = Number(kindAfter === kinds[end - 1])
+  return [
     feature(9, shape, category, kindBefore),
     feature(10, shape, category, kindAfter, inflected),
     feature(11, shape, kindBefore, kindAfter, common),
-    feature(12, shape, asSuffix, kindBefore),
-    feature(13, shape, asPrefix, kindAfter),
-    feature(14, shape, endsCompounds, kindBefore),
-    feature(15, shape, startsCompounds, kindAfter),
-    feature(16, scripts, rank, Math.min(length, SHORT)),
+    feature(12, shape, description.asSuffix, kindBefore),
+    feature(13, shape, roles & (ROLE.prefix | ROLE.noun), kindAfter),
+    feature(14, shape, traits.endsCompounds, kindBefore),
+    feature(15, shape, traits.startsCompounds, kindAfter),
     feature(17, form, after),
     feature(18, category, before, inKanji, inflected),
     feature(19, category, inKanji ? 0 : codes[start], kindBefore, common),
-    feature(20, category, kinds[end - 1] === SCRIPT.hiragana ? codes[end - 1] : 0, inflected, inKanji),
-    feature(21, lastStep, scripts, Math.min(match.stemLength, SHORT), common),
+    feature(20, category, lastKana, inflected, inKanji),
     feature(22, kinds[start], kindBefore, Number(match.respelt)),
     feature(24, shape, around.intoRun[start], around.leftInRun[end - 1]),
     feature(25, category, around.particles[start], roles & ROLE.transitive, inflected),
     feature(26, mix(form, codes[end + 1] ?? 0), after),
-    feature(27, shape, seen, Number(kindBefore === kinds[start]), Number(kindAfter === kinds[end - 1])),
+    feature(27, shape, seen, Number(kindBefore === kinds[start]), runsOn),
     feature(28, inKanji + bond, traits.newsBand, traits.everyday, around.formality[start]),
     feature(29, shape, traits.onyomi, kindBefore, kindAfter),
     feature(30, form, inKanji, around.formality[start], traits.onyomi),
-    feature(31, hashOf(match.inflection?.said ?? ""), inKanji),
-    feature(32, lastStep, roles, category),
-    ...steps.map((step, at) => feature(23, mix(STEP_HASHES[step], STEP_HASHES[steps[at - 1]] ?? 0))),
   ]
-  const lexical = [
-    feature(40, id, bond),
-    feature(41, mix(id, hashOf(match.key)), scripts),
-    feature(42, mix(word, lastStep)),
+}
+
+function lexicalFeatures(around: Surroundings, description: Description): number[] {
+  const { word, before, after } = description
+  const { start, end, match, bond } = description.candidate
+  const { codes } = around
+  const kindTwoBack = around.kinds[start - 2] ?? OUTSIDE
+  return [
+    feature(40, match.form.wordId, bond),
+    feature(41, mix(match.form.wordId, hashOf(match.key)), description.print),
+    feature(42, mix(word, description.lastStep)),
     feature(43, word, before),
     feature(44, word, after),
-    feature(45, word, kindBefore),
-    feature(46, word, kindAfter),
+    feature(45, word, description.kindBefore),
+    feature(46, word, description.kindAfter),
     feature(47, mix(word, codes[start - 2] ?? 0), before),
     feature(48, mix(word, codes[end + 1] ?? 0), after),
     feature(49, before, codes[start]),
     feature(50, word, around.particles[start]),
-    feature(52, word, before, kinds[start - 2] ?? OUTSIDE),
-    feature(53, word, around.intoRun[start - 2] ?? 0, kinds[start - 2] ?? OUTSIDE),
     feature(51, word, around.formality[start]),
+    feature(52, word, before, kindTwoBack),
+    feature(53, word, around.intoRun[start - 2] ?? 0, kindTwoBack),
   ]
-  const identity = seen >= FAMILIAR ? word : mix(category, inKanji)
-  const sound = feature(0, shape, traits.onyomi, inflected)
-  const head = headOf({ identity, sound, kind: category + 1, shape: feature(0, shape, endsCompounds, asSuffix) })
-  const tail = tailOf({
-    identity: mix(identity, lastStep),
-    kind: form,
-    sound,
-    shape: feature(0, shape, startsCompounds, inflected ? 0xff : roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)),
-  })
-  return { general, lexical, head, tail }
 }
 
-function unknownFeatures({ kinds, codes }: Surroundings, { start, end, kind }: UnknownCandidate): Features {
+function wordFeatures(around: Surroundings, candidate: WordCandidate): Features {
+  const description = describe(around, candidate)
+  const { traits, shape, inflected, word, inKanji } = description
+  const identity = candidate.seen >= FAMILIAR ? word : mix(traits.category, inKanji)
+  const sound = feature(0, shape, traits.onyomi, inflected)
+  const leads = inflected ? NO_ROLE : traits.roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)
+  return {
+    general: ownFeatures(description).concat(contextFeatures(around, description)),
+    lexical: lexicalFeatures(around, description),
+    head: headOf({
+      identity,
+      kind: traits.category + 1,
+      shape: feature(0, shape, traits.endsCompounds, description.asSuffix),
+      sound,
+    }),
+    tail: tailOf({
+      identity: mix(identity, description.lastStep),
+      kind: description.form,
+      shape: feature(0, shape, traits.startsCompounds, leads),
+      sound,
+    }),
+  }
+}
+
+function unknownFeatures(
+  { kinds, codes }: Surroundings,
+  { start, end, kind }: UnknownCandidate,
+): Features {
   const type = feature(60, kind, kinds[start])
   const general = [
     type,

@@ -86,7 +86,17 @@ function wordCandidate(text: SearchText, match: Match, seenLevel: SeenLevel): Wo
   const { endsCompounds, startsCompounds } = match.form.traits
   const familiarity = [seen, endsCompounds, startsCompounds][bond]
   const prior = priorOf(match, scripts) + PRIOR.perFamiliarity * familiarity + gapCost(text, match)
-  return { start: match.start, end: match.end, match, prior, rank: 0, scripts, bond, seen, seenOtherwise }
+  return {
+    start: match.start,
+    end: match.end,
+    match,
+    prior,
+    rank: 0,
+    scripts,
+    bond,
+    seen,
+    seenOtherwise,
+  }
 }
 
 /** Longest first, and for each length the likeliest few entries, each once. */

@@ -5,7 +5,12 @@ const DIGITS = ["ぜろ", "いち", "に", "さん", "よん", "ご", "ろく", 
 const UNITS: { kanji: string; value: number; said: string; irregular: Record<number, string> }[] = [
   { kanji: "億", value: 1e8, said: "おく", irregular: {} },
   { kanji: "万", value: 1e4, said: "まん", irregular: {} },
-  { kanji: "千", value: 1000, said: "せん", irregular: { 1: "せん", 3: "さんぜん", 8: "はっせん" } },
+  {
+    kanji: "千",
+    value: 1000,
+    said: "せん",
+    irregular: { 1: "せん", 3: "さんぜん", 8: "はっせん" },
+  },
   {
     kanji: "百",
     value: 100,
@@ -17,7 +22,8 @@ const UNITS: { kanji: string; value: number; said: string; irregular: Record<num
 const MOST_DIGITS = 8
 
 /** Matches the numeral that a text ends with: 25, 1,200, 二十五, 3万. */
-export const NUMERAL_AT_END = /[\d〇一二三四五六七八九十百千万億](?:[\d.,〇一二三四五六七八九十百千万億]*[\d〇一二三四五六七八九十百千万億])?$/
+export const NUMERAL_AT_END =
+  /[\d〇一二三四五六七八九十百千万億](?:[\d.,〇一二三四五六七八九十百千万億]*[\d〇一二三四五六七八九十百千万億])?$/
 
 /** NaN for what is not one whole number, such as 3.5 or 二三 ("two or three"). */
 export function valueOfNumeral(numeral: string): number {

@@ -35,3 +35,6 @@ export const PRIOR = {
 
 /** A homograph that scores this far below the best, in natural-log units, is not worth a tap. */
 export const HOMOGRAPH_MARGIN = 12
+
+/** For an on-yomi suffix after a noun, if it ends compounds at this level of its trait or more. */
+export const SUFFIX_READING = { leastCompounds: 2, bonus: 2 }

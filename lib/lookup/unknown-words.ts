@@ -1,5 +1,11 @@
 import { isCommon } from "@/lib/dictionary/form-traits"
-import { GAP, HARD_BREAK, LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import {
+  GAP,
+  HARD_BREAK,
+  LONGEST_WORD,
+  SCRIPT,
+  type SearchText,
+} from "@/lib/dictionary/search-text"
 import type { Match } from "./search"
 import type { Span } from "./types"
 
@@ -24,7 +30,8 @@ const TITLE =
   /^(さん|さま|くん|ちゃん|せんせい|氏|君|様|殿|先生|先輩|教授|博士|選手|監督|社長|部長|課長|首相|議員|容疑者|被告|夫人|夫妻)/
 const SURNAME_STARTS =
   "佐鈴高田伊渡山中小加吉松井木林斎斉清池橋阿石森前藤後岡長村近坂遠青福太西金三原竹上柴酒工横宮内安谷大丸今河武杉千久岩桜野菊新古市平川島水北浜黒秋永矢飯関荒星堀早篠須片荻浅"
-const SURNAME_ENDS = "藤木橋田中辺本村林口上水崎川下島野井岡谷原山沢浦尾部内塚森瀬倉宮坂松沼久戸江屋嶺垣"
+const SURNAME_ENDS =
+  "藤木橋田中辺本村林口上水崎川下島野井岡谷原山沢浦尾部内塚森瀬倉宮坂松沼久戸江屋嶺垣"
 const GIVEN_NAME_ENDS = "子郎夫雄男美恵代江介助之也哉彦樹太平司治二一香奈菜里紀織"
 
 /** What is left of a verb whose stem lies outside the box. Alone, ました would be 増す. */
@@ -56,7 +63,9 @@ function katakanaRunFrom({ scripts, gaps }: SearchText, start: number): Span {
 }
 
 export function isTrusted({ start, end, form: { traits } }: Match): boolean {
-  return traits.katakana === 1 && end - start >= TRUSTED_LENGTH[isCommon(traits) ? "common" : "other"]
+  return (
+    traits.katakana === 1 && end - start >= TRUSTED_LENGTH[isCommon(traits) ? "common" : "other"]
+  )
 }
 
 /** The whole run, and whatever lies between the known words in it: ミュンヘン + オリンピック. */

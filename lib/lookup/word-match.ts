@@ -23,7 +23,8 @@ const LONGEST_NUMERAL = 20
 function isGrammatical({ form: { traits }, key }: Match, previous: Match | undefined): boolean {
   const category = categoryOf(traits)
   if (GRAMMATICAL.includes(category) || (category === "prefix" && HONORIFIC.test(key))) return true
-  const leans = previous !== undefined && traits.usage >= USAGE.usuallyKana && LEANING_PHRASE.test(key)
+  const leans =
+    previous !== undefined && traits.usage >= USAGE.usuallyKana && LEANING_PHRASE.test(key)
   return leans && PHRASES.includes(category)
 }
 
@@ -43,7 +44,8 @@ function senseTest(match: Match, previous: Match | undefined, isCounting: boolea
   const followsTe = previous?.inflection?.steps.slice(-1)[0] === "te"
   return ({ pos }: StoredSense): boolean => {
     if (isCounting) return pos.includes("ctr")
-    if (followsTe && match.form.traits.usage >= USAGE.readingOfKanjiWord) return pos.includes("aux-v")
+    if (followsTe && match.form.traits.usage >= USAGE.readingOfKanjiWord)
+      return pos.includes("aux-v")
     return (classBitsOf(match.key, pos) & match.classes) !== 0
   }
 }
@@ -66,7 +68,9 @@ export function toWordMatch(setting: Setting, match: Match, word: StoredWord): W
 
   const count = countWith(number, entry.headword, reading)
   const end = text.ends[match.end - 1]
-  const surface = given.slice(text.starts[match.start - (count?.numeral.length ?? 0)], end).replace(/\s/g, "")
+  const surface = given
+    .slice(text.starts[match.start - (count?.numeral.length ?? 0)], end)
+    .replace(/\s/g, "")
   const surfaceReading = count?.said ?? readingAsPrinted(reading, match)
   return {
     start: text.starts[match.start],

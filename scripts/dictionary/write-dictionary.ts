@@ -18,7 +18,10 @@ async function writeKanji(connection: Sqlite.Database, kanjidic: string) {
   const onyomi: Lexicon["onyomi"] = new Map()
   await readKanjidic(kanjidic, (entry) => {
     addKanji(entry)
-    onyomi.set(entry.literal, entry.onyomi.map((sound) => toHiragana(sound)))
+    onyomi.set(
+      entry.literal,
+      entry.onyomi.map((sound) => toHiragana(sound)),
+    )
   })
   if (onyomi.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
   return onyomi

@@ -14,7 +14,9 @@ const target = z.looseObject({
 })
 const sentence = z.looseObject({
   text: z.string(),
-  words: z.array(target.extend({ reading: z.string(), content: z.boolean() })),
+  words: z.array(
+    target.extend({ headword: z.string(), reading: z.string(), content: z.boolean() }),
+  ),
   /** Longer entries that several of the words spell. They are as right as the words. */
   expressions: z.array(target),
 })
@@ -24,10 +26,13 @@ export type Sentence = z.infer<typeof sentence>
 
 type Figures = { first: number; firstContent: number; reading: number; errorRate: number }
 export type Scores = Figures & {
-  genres: Record<string, Figures>
   conjugation: { accuracy: number; first: number }
 }
-type Scorer = (run: { predictions: object[]; sentences: Sentence[]; conjugations?: object[] }) => Scores
+type Scorer = (run: {
+  predictions: object[]
+  sentences: Sentence[]
+  conjugations?: object[]
+}) => Scores
 
 export function readSentences(file: string): Promise<Sentence[]> {
   return readJsonLines(file, sentence, "a text and its words")

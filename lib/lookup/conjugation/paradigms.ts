@@ -178,7 +178,11 @@ export const PARADIGMS: Paradigm[] = [
     ending: "いい",
     rules: ADJECTIVE_ENDINGS.map((ending) => withLead("よ", ending)),
   },
-  { classes: ["adj-na"], ending: "", rules: [...COPULA_ENDINGS, rule("に", ["adverbial"]), rule("そう", ["appearance"])] },
+  {
+    classes: ["adj-na"],
+    ending: "",
+    rules: [...COPULA_ENDINGS, rule("に", ["adverbial"]), rule("そう", ["appearance"])],
+  },
   {
     classes: ["ends-da"],
     ending: "だ",

@@ -40,7 +40,11 @@ export function toExample(ingredients: Ingredients, index: FeatureIndex): Exampl
     const own = forgotten ? general : general.concat(lexical)
     return { head, tail, own, start: candidate.start, end: candidate.end }
   })
-  const nodes = [{ ...edge, start: -1, end: 0 }, ...inner, { ...edge, start: length, end: length + 1 }]
+  const nodes = [
+    { ...edge, start: -1, end: 0 },
+    ...inner,
+    { ...edge, start: length, end: length + 1 },
+  ]
 
   const endingAt = Array.from({ length: length + 2 }, (): number[] => [])
   const featureStarts = [0]

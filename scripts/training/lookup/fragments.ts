@@ -2,6 +2,17 @@ import type { Sentence, Target } from "../../lookup/scorer"
 
 const MOST_WORDS = 5
 
+export function movedBy<Each extends Target>(target: Each, move: (index: number) => number): Each {
+  const { start, end, minEnd = end, maxEnd = end } = target
+  return {
+    ...target,
+    start: move(start),
+    end: move(end),
+    minEnd: move(minEnd),
+    maxEnd: move(maxEnd),
+  }
+}
+
 /** A few whole words of a sentence, as on a sign or in a small box: no full stop, little context. */
 export function fragmentOf(sentence: Sentence, random: () => number): Sentence {
   const { text, words, expressions } = sentence
@@ -15,12 +26,6 @@ export function fragmentOf(sentence: Sentence, random: () => number): Sentence {
   const within = <Each extends Target>(targets: Each[]) =>
     targets
       .filter(({ start, end }) => start >= from && end <= to)
-      .map((target) => ({
-        ...target,
-        start: target.start - from,
-        end: target.end - from,
-        minEnd: (target.minEnd ?? target.end) - from,
-        maxEnd: (target.maxEnd ?? target.end) - from,
-      }))
+      .map((target) => movedBy(target, (index) => index - from))
   return { text: text.slice(from, to), words: within(words), expressions: within(expressions) }
 }

@@ -3,18 +3,25 @@ import { toSearchText } from "@/lib/dictionary/search-text"
 import { type Match, searchDictionary } from "@/lib/lookup/search"
 import type { Sentence } from "../../lookup/scorer"
 import { fragmentOf } from "./fragments"
+import { withNounInKana } from "./kana-spellings"
 import { type Lesson, withCompoundsSplit, withKatakanaUnknown } from "./split-compounds"
 import { TRAINING } from "./tuning"
 
 const KANJI_COMPOUNDS = /[一-鿿]{2,}/g
 
 /** The sentence, and the variations on it that make it more like what a camera is pointed at. */
-export async function lessonsFrom(db: Database, sentence: Sentence, random: () => number): Promise<Lesson[]> {
+export async function lessonsFrom(
+  db: Database,
+  sentence: Sentence,
+  random: () => number,
+): Promise<Lesson[]> {
   const split = await withCompoundsSplit(db, sentence)
-  const isFormal = (sentence.text.match(KANJI_COMPOUNDS) ?? []).join("").length >= TRAINING.formalKanji
+  const isFormal =
+    (sentence.text.match(KANJI_COMPOUNDS) ?? []).join("").length >= TRAINING.formalKanji
   return [
     sentence,
     random() < TRAINING.fragmentShare ? fragmentOf(sentence, random) : undefined,
+    random() < TRAINING.kanaShare ? withNounInKana(sentence, random) : undefined,
     split,
     withKatakanaUnknown(split ?? sentence, random),
     ...(isFormal ? [sentence, split] : []),
@@ -24,6 +31,8 @@ export async function lessonsFrom(db: Database, sentence: Sentence, random: () =
 export async function searchLesson(db: Database, { text: given, hidden = [] }: Lesson) {
   const text = toSearchText(given)
   const isHidden = (match: Match) =>
-    hidden.some(({ start, end }) => text.starts[match.start] <= start && text.ends[match.end - 1] >= end)
+    hidden.some(
+      ({ start, end }) => text.starts[match.start] <= start && text.ends[match.end - 1] >= end,
+    )
   return { text, matches: (await searchDictionary(db, text)).filter((match) => !isHidden(match)) }
 }

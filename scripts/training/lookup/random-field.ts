@@ -8,11 +8,14 @@ function linkChances({ linkFrom, linkTo, priors }: Example, gains: Float64Array)
   const onFrom = new Float64Array(last + 1)
   upTo[0] = 1
   onFrom[last] = 1
-  for (let link = 0; link < gains.length; link++) upTo[linkTo[link]] += upTo[linkFrom[link]] * gains[link]
+  for (let link = 0; link < gains.length; link++)
+    upTo[linkTo[link]] += upTo[linkFrom[link]] * gains[link]
   for (let link = gains.length - 1; link >= 0; link--) {
     onFrom[linkFrom[link]] += onFrom[linkTo[link]] * gains[link]
   }
-  return gains.map((gain, link) => (upTo[linkFrom[link]] * gain * onFrom[linkTo[link]]) / upTo[last])
+  return gains.map(
+    (gain, link) => (upTo[linkFrom[link]] * gain * onFrom[linkTo[link]]) / upTo[last],
+  )
 }
 
 /**
@@ -38,9 +41,15 @@ export class RandomField {
   learnFrom(example: Example): void {
     const { linkTo, isRight, featureStarts, nodeFeatures, linkFeatures } = example
     const gains = this.gainsOf(example)
-    const wanted = linkChances(example, gains.map((gain, link) => gain * isRight[linkTo[link]]))
+    const wanted = linkChances(
+      example,
+      gains.map((gain, link) => gain * isRight[linkTo[link]]),
+    )
     const lead = Math.exp(TRAINING.margin)
-    const given = linkChances(example, gains.map((gain, link) => (isRight[linkTo[link]] ? gain : gain * lead)))
+    const given = linkChances(
+      example,
+      gains.map((gain, link) => (isRight[linkTo[link]] ? gain : gain * lead)),
+    )
 
     const nodeSlopes = new Float64Array(isRight.length)
     for (let link = 0; link < gains.length; link++) {
@@ -66,10 +75,13 @@ export class RandomField {
 
   private gainsOf({ priors, featureStarts, nodeFeatures, linkTo, linkFeatures }: Example) {
     const nodeScores = priors.map(
-      (prior, node) => prior + this.sumOf(nodeFeatures, featureStarts[node], featureStarts[node + 1]),
+      (prior, node) =>
+        prior + this.sumOf(nodeFeatures, featureStarts[node], featureStarts[node + 1]),
     )
     return new Float64Array(linkTo).map((to, link) =>
-      Math.exp(nodeScores[to] + this.sumOf(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES)),
+      Math.exp(
+        nodeScores[to] + this.sumOf(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES),
+      ),
     )
   }
 

@@ -50,7 +50,8 @@ export function onRightPaths(labelled: Labelled, candidates: Candidate[]): boole
   const words = sentence.words.filter((word) => reach(word) >= 0)
   // One that covers a single word, such as 行ける for the potential of 行く, explains less.
   const expressions = sentence.expressions.filter(
-    (expression) => !words.some((word) => word.start === expression.start && word.end >= expression.end),
+    (expression) =>
+      !words.some((word) => word.start === expression.start && word.end >= expression.end),
   )
   const targets = [...words, ...expressions].map((target) => ({ ...target, reach: reach(target) }))
 
@@ -60,9 +61,15 @@ export function onRightPaths(labelled: Labelled, candidates: Candidate[]): boole
     if (target) return span.end < target.reach ? ENDING_SPLIT : 0
     if (!words.some((word) => overlap(word, span))) {
       const isUnreachable = sentence.words.some((word) => overlap(word, span))
-      return isUnreachable ? (candidate.match ? 0 : NAME_SPLIT) : faultOutsideWords(labelled, candidate)
+      return isUnreachable
+        ? candidate.match
+          ? 0
+          : NAME_SPLIT
+        : faultOutsideWords(labelled, candidate)
     }
-    const isEnding = targets.some(({ end, minEnd = end }) => span.start >= minEnd && span.end <= end)
+    const isEnding = targets.some(
+      ({ end, minEnd = end }) => span.start >= minEnd && span.end <= end,
+    )
     return isEnding && helperIds.has(ids[at] ?? 0) ? ENDING_SPLIT : WRONG
   })
   return onCheapestPaths(candidates, faults, text.key.length)

@@ -22,15 +22,26 @@ function soundOf(kana: string): string {
 /** The two words that a compound is made of, if only one cut gives its reading. */
 async function halvesOf(db: Database, spelling: string, word: Word): Promise<Word[] | undefined> {
   const matches = (await searchDictionary(db, toSearchText(spelling))).filter(
-    (match) => !match.inflection && (!KATAKANA.test(spelling.slice(match.start, match.end)) || isTrusted(match)),
+    (match) =>
+      !match.inflection &&
+      (!KATAKANA.test(spelling.slice(match.start, match.end)) || isTrusted(match)),
   )
-  const entries = await findWords(db, matches.map(({ form }) => form.wordId))
-  const soundsOf = ({ form }: Match) => entries.get(form.wordId)?.readings.map(({ text }) => soundOf(text)) ?? []
+  const entries = await findWords(
+    db,
+    matches.map(({ form }) => form.wordId),
+  )
+  const soundsOf = ({ form }: Match) =>
+    entries.get(form.wordId)?.readings.map(({ text }) => soundOf(text)) ?? []
   const pairs = matches
     .flatMap((first) => matches.map((second) => [first, second]))
-    .filter(([first, second]) => first.start === 0 && first.end === second.start && second.end === spelling.length)
+    .filter(
+      ([first, second]) =>
+        first.start === 0 && first.end === second.start && second.end === spelling.length,
+    )
     .filter(([first, second]) =>
-      soundsOf(first).some((lead) => soundsOf(second).some((rest) => lead + rest === soundOf(word.reading))),
+      soundsOf(first).some((lead) =>
+        soundsOf(second).some((rest) => lead + rest === soundOf(word.reading)),
+      ),
     )
   if (new Set(pairs.map(([first]) => first.end)).size !== 1) return undefined
 
@@ -40,6 +51,7 @@ async function halvesOf(db: Database, spelling: string, word: Word): Promise<Wor
     maxEnd: half === 1 ? word.maxEnd : undefined,
     entryId: form.wordId,
     otherIds: pairs.map((pair) => pair[half].form.wordId),
+    headword: spelling.slice(start, end),
     reading: "",
     content: true,
   }))
@@ -49,7 +61,10 @@ async function halvesOf(db: Database, spelling: string, word: Word): Promise<Wor
  * The sentence as if the dictionary lacked its compounds: 加盟国 becomes 加盟 and 国 (こく). The
  * training sentences have few compounds that JMdict lacks, and newspapers have many.
  */
-export async function withCompoundsSplit(db: Database, sentence: Sentence): Promise<Lesson | undefined> {
+export async function withCompoundsSplit(
+  db: Database,
+  sentence: Sentence,
+): Promise<Lesson | undefined> {
   const hidden: Span[] = []
   const words: Word[] = []
   for (const word of sentence.words) {
@@ -57,7 +72,9 @@ export async function withCompoundsSplit(db: Database, sentence: Sentence): Prom
     const spelling = sentence.text.slice(span.start, span.end)
     const halves = COMPOUND.test(spelling) ? await halvesOf(db, spelling, word) : undefined
     if (halves) hidden.push(span)
-    words.push(...(halves ? [halves[0], { ...halves[1], minEnd: span.end, end: word.end }] : [word]))
+    words.push(
+      ...(halves ? [halves[0], { ...halves[1], minEnd: span.end, end: word.end }] : [word]),
+    )
   }
   return hidden.length > 0 ? { ...sentence, words, hidden } : undefined
 }
@@ -68,12 +85,19 @@ export async function withCompoundsSplit(db: Database, sentence: Sentence): Prom
  */
 export function withKatakanaUnknown(lesson: Lesson, random: () => number): Lesson | undefined {
   const { text, words, hidden = [] } = lesson
-  const loanwords = words.filter(({ start, end, minEnd = end }) => KATAKANA.test(text.slice(start, minEnd)))
+  const loanwords = words.filter(({ start, end, minEnd = end }) =>
+    KATAKANA.test(text.slice(start, minEnd)),
+  )
   const touching = loanwords.filter((word) =>
     loanwords.some((other) => other.start === word.end || other.end === word.start),
   )
   if (touching.length === 0) return undefined
   const lost = touching[Math.floor(random() * touching.length)]
   const span = { start: lost.start, end: lost.minEnd ?? lost.end }
-  return { text, words: words.filter((word) => word !== lost), expressions: [], hidden: [...hidden, span] }
+  return {
+    text,
+    words: words.filter((word) => word !== lost),
+    expressions: [],
+    hidden: [...hidden, span],
+  }
 }

@@ -19,7 +19,8 @@ function memoryFor(sentence: Sentence, counts: Map<number, number>, forgottenCou
     const feature = seenFeature(wordId, inKanji)
     return (counts.get(feature) ?? 0) - (own.get(feature) ?? 0)
   }
-  const isForgotten = (wordId: number) => countOf(wordId, true) + countOf(wordId, false) < forgottenCount
+  const isForgotten = (wordId: number) =>
+    countOf(wordId, true) + countOf(wordId, false) < forgottenCount
   const seenLevel: SeenLevel = (wordId, inKanji) =>
     isForgotten(wordId) ? 0 : seenLevelOf(countOf(wordId, inKanji))
   return { isForgotten, seenLevel }
@@ -68,6 +69,9 @@ export async function trainWeights(db: Database, sentences: Sentence[]): Promise
     report(`Pass ${pass} of ${TRAINING.passes}`)
     for (const example of shuffled(examples, random)) field.learnFrom(example)
   }
-  const seen = [...counts].map(([feature, count]): [number, number] => [feature, seenLevelOf(count)])
+  const seen = [...counts].map(([feature, count]): [number, number] => [
+    feature,
+    seenLevelOf(count),
+  ])
   return toWeightSlots([...seen, ...heaviest(index, field.averagedWeights())], TRAINING.weightSlots)
 }

@@ -15,7 +15,10 @@ const HELD_OUT_EVERY = 10
 /** Trains without every tenth sentence, scores those, and writes nothing. */
 async function tryOut(db: Database, all: Sentence[], folder: string): Promise<void> {
   const sentences = all.filter((_, at) => at % HELD_OUT_EVERY === 0)
-  const weights = await trainWeights(db, all.filter((_, at) => at % HELD_OUT_EVERY !== 0))
+  const weights = await trainWeights(
+    db,
+    all.filter((_, at) => at % HELD_OUT_EVERY !== 0),
+  )
   const predictions = []
   for (const sentence of sentences) {
     const { text, matches } = await searchLesson(db, sentence)

@@ -17,6 +17,8 @@ export const TRAINING = {
   forgottenCounts: [0, 0, 0, 20, 200],
   /** The share of sentences that are also shown cut short, as a camera's box cuts them. */
   fragmentShare: 0.3,
+  /** The share of sentences that are also shown with a noun in kana. */
+  kanaShare: 0.2,
   /** A sentence with this many kanji in compounds is formal prose, which is shown twice. */
   formalKanji: 6,
   /** An ending may be a row of its own if it is a function word at least this often. */

@@ -1,0 +1,45 @@
+import path from "node:path"
+import { z } from "zod"
+import { readJsonLines } from "../../json-lines"
+import { openDictionary } from "../../lookup/entries"
+import { predictWords } from "../../lookup/predictions"
+import { loadScorer, readSentences } from "../../lookup/scorer"
+import type { AccuracySuite } from "../suite"
+
+const conjugation = z.looseObject({ surface: z.string() })
+const pitfall = z.object({ text: z.string(), start: z.number(), entryIds: z.array(z.number()) })
+
+export const lookupAccuracy: AccuracySuite = async (cases) => {
+  const file = (name: string) => path.join(cases, "lookup", name)
+  const sentences = await readSentences(file("sentences.jsonl"))
+  const conjugations = await readJsonLines(file("conjugations.jsonl"), conjugation, "a surface")
+  const pitfalls = await readJsonLines(
+    file("pitfalls.jsonl"),
+    pitfall,
+    "a text, a start and entryIds",
+  )
+  const db = await openDictionary()
+
+  const predictions = []
+  for (const text of [
+    ...sentences.map(({ text }) => text),
+    ...conjugations.map(({ surface }) => surface),
+  ]) {
+    predictions.push(await predictWords(db, text))
+  }
+  const scores = (await loadScorer(file("")))({ predictions, sentences, conjugations })
+
+  let missed = 0
+  for (const { text, start, entryIds } of pitfalls) {
+    const word = (await predictWords(db, text)).words.find((each) => each.start === start)
+    if (!word || !entryIds.includes(word.entries[0].id)) missed++
+  }
+  return [
+    { name: "lookup: first entry right %", value: scores.first, atLeast: 98 },
+    { name: "lookup: content words right %", value: scores.firstContent, atLeast: 97.3 },
+    { name: "lookup: wrong rows %", value: scores.errorRate, atMost: 2 },
+    { name: "lookup: reading right %", value: scores.reading, atLeast: 97.3 },
+    { name: "lookup: conjugated forms right %", value: scores.conjugation.accuracy, atLeast: 99 },
+    { name: "lookup: pitfalls missed", value: missed, atMost: 0 },
+  ]
+}

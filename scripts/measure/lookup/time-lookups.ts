@@ -1,0 +1,55 @@
+import path from "node:path"
+import Sqlite from "libsql"
+import { databaseOver } from "@/db/database"
+import { lookUpWords } from "@/lib/lookup/words"
+import { median, percentile } from "@/lib/numbers"
+import { command } from "../../command"
+import { readSentences } from "../../lookup/scorer"
+import { statementRunner } from "../../node/database"
+import { millisecondsOf } from "../suite"
+
+const SENTENCE_LENGTH = { least: 28, most: 32 }
+const LENGTHS = [100, 1000, 10_000]
+const ODD_CHARACTERS = "'\"%_😀\ud800"
+
+/** Run by `bench.ts` in a process of its own, so that it can be without a JIT. */
+command(async () => {
+  const [dictionary, cases] = process.argv.slice(2)
+  const run = statementRunner(new Sqlite(dictionary))
+  let queries = 0
+  const db = databaseOver((sql, params) => {
+    queries++
+    return run(sql, params)
+  })
+  const timeOf = (text: string) => millisecondsOf(() => lookUpWords(db, text))
+  const print = (label: string, figure: string) => console.log(`  ${label.padEnd(36)}${figure}`)
+
+  const texts = (await readSentences(path.join(cases, "lookup", "sentences.jsonl"))).map(
+    ({ text }) => text,
+  )
+  const sentences = texts.filter(
+    ({ length }) => length >= SENTENCE_LENGTH.least && length <= SENTENCE_LENGTH.most,
+  )
+  print("first lookup", `${(await timeOf(sentences[0])).toFixed(1)} ms`)
+  for (const text of texts.slice(0, sentences.length)) await timeOf(text)
+
+  queries = 0
+  const times = []
+  for (const text of sentences) times.push(await timeOf(text))
+  print(
+    "30 characters, median and p95",
+    `${median(times).toFixed(1)} ms, ${percentile(times, 0.95).toFixed(1)} ms`,
+  )
+  print("queries a sentence", (queries / sentences.length).toFixed(1))
+
+  const material = { prose: texts.join(""), "one kana": "し", "odd characters": ODD_CHARACTERS }
+  for (const [name, filler] of Object.entries(material)) {
+    const perCharacter = []
+    for (const length of LENGTHS)
+      perCharacter.push((await timeOf("".padEnd(length, filler))) / length)
+    print(
+      `${name}, ms a character`,
+      perCharacter.map((ms, at) => `${ms.toFixed(3)} at ${LENGTHS[at]}`).join(", "),
+    )
+  }
+})
