@@ -1,8 +1,8 @@
 import type { SearchText } from "@/lib/dictionary/search-text"
+import { phrasePenalty, suffixBonus } from "./corrections"
 import { featuresOf, TEXT_EDGE } from "./features"
 import { buildLattice, type Candidate, type SeenLevel } from "./lattice"
 import type { Match } from "./search"
-import { suffixBonus } from "./suffix-reading"
 import { surroundingsOf } from "./surroundings"
 import { mix, seenFeature, weightOf } from "./weights"
 
@@ -43,7 +43,8 @@ export function chooseWords(text: SearchText, matches: Match[], weights: Int32Ar
     candidates.map((candidate) => {
       const { general, lexical, head, tail } = featuresOf(around, candidate)
       const { previous, score: before } = bestLeadingTo(head, pathsTo[at], weights, candidate)
-      const score = before + candidate.prior + sumOf(weights, general) + sumOf(weights, lexical)
+      const trained = sumOf(weights, general) + sumOf(weights, lexical)
+      const score = before + candidate.prior + trained + phrasePenalty(candidate)
       pathsTo[candidate.end].push({ score, tail, last: candidate, previous })
       return { candidate, score }
     }),

@@ -36,5 +36,5 @@ export const PRIOR = {
 /** A homograph that scores this far below the best, in natural-log units, is not worth a tap. */
 export const HOMOGRAPH_MARGIN = 12
 
-/** For an on-yomi suffix after a noun, if it ends compounds at this level of its trait or more. */
-export const SUFFIX_READING = { leastCompounds: 2, bonus: 2 }
+/** For `corrections.ts`. A suffix must end compounds at `leastCompounds` of its trait or more. */
+export const CORRECTIONS = { suffixReading: 2, leastCompounds: 2, buriedNoun: -12 }
