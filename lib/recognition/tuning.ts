@@ -29,8 +29,6 @@ export const SEARCH = {
   /** Print under this many points is seen badly, and is looked at again at the best size. */
   clearSize: 10,
   bestSize: 17,
-  /** No glyph is longer than about this many of its strokes' pitches. */
-  strokesAGlyph: 4,
   /** What a closer look takes in around a line, and in points around a patch of detail. */
   lineMargin: 1.5,
   lineReach: 3,
@@ -39,6 +37,10 @@ export const SEARCH = {
   leastDetail: 6,
   detailOverUsual: 2.5,
   leastDetailCells: 3,
+  /** In cells: a thicker line does not account for the detail under it. */
+  thickestExplaining: 25,
+  /** A line seen again is of like size, and overhangs the known one by no more than this. */
+  repeatLikeness: 0.15,
   repeatSlack: 1.5,
 }
 

@@ -12,7 +12,9 @@ export type View = { area: Rect; scale: number }
 export function unexplainedAreas(detail: Grid, lines: Line[]): Rect[] {
   const threshold = Math.max(SEARCH.leastDetail, SEARCH.detailOverUsual * median(detail.values))
   const left = { ...detail, values: detail.values.slice() }
-  for (const line of lines) wipe(left, line)
+  // A page of print far too small to see can come back as one enormous line.
+  const thickest = SEARCH.thickestExplaining / detail.scale
+  for (const line of lines) if (line.thickness < thickest) wipe(left, line)
   return findBlobs(left, threshold)
     .filter((blob) => areaOf(blob) >= SEARCH.leastDetailCells)
     .map((blob) => grown(rectAround(blob, detail), 1 / detail.scale))

@@ -1,15 +1,13 @@
 import { clamp, grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
 import { sumOf } from "@/lib/numbers"
-import type { Pixels } from "@/lib/pictures/pixels"
 import { standsOver } from "../layout/furigana"
 import { touchesEdge } from "../layout/slivers"
-import { boundsOf, type Line, sharedLength, spanIn } from "../line"
+import { boundsOf, type Line, likenessOf, sharedLength, spanIn } from "../line"
 import { neighboursAmong } from "../neighbours"
 import { FURIGANA, MAP, RETRY, SEARCH } from "../tuning"
 import { areaOf, findBlobs } from "./blobs"
 import { gather, unexplainedAreas, type View } from "./closer-look"
 import { fitLine } from "./fit-line"
-import { strokePitch } from "./strokes"
 import { type Grid, type MapJob, mapText } from "./text-map"
 
 /** Finds lines of any size: a first look at the whole crop, then closer ones where they are needed. */
@@ -76,32 +74,25 @@ function linesIn(chances: Grid): Line[] {
  * Keeps the lines whose print was large enough to see well, and asks for a view of each other,
  * unless it looks like furigana or a sliver beside one of those.
  */
-function sortByClearness(pixels: Pixels, lines: Line[], scale: number) {
-  const sized = lines.map((line) => ({ line, size: printSize(pixels, line, scale) }))
-  const found = sized.filter(({ size }) => size * scale >= SEARCH.clearSize).map(({ line }) => line)
-  const nearClear = neighboursAmong(found)
-  const views: View[] = []
-  for (const { line, size } of sized.filter(({ size }) => size * scale < SEARCH.clearSize)) {
-    const bases = nearClear(line, FURIGANA.reach)
-    const isAside =
-      bases.some((base) => standsOver(line, base, FURIGANA.size.hiragana)) ||
-      (bases.length > 0 && touchesEdge(line, pixels))
-    if (isAside) found.push(line)
-    else {
-      // What was seen so badly may be only a part of its line.
-      const longer = { ...line, length: line.length + 2 * SEARCH.lineReach * size }
-      views.push({
-        area: grown(boundsOf(longer), SEARCH.lineMargin * size),
-        scale: clamp(SEARCH.bestSize / size, scale * SEARCH.leastZoom, SEARCH.largestScale),
-      })
-    }
-  }
-  return { found, views }
+function sortByClearness(crop: Size, lines: Line[], scale: number) {
+  const isClear = (line: Line) => line.thickness * scale >= SEARCH.clearSize
+  const nearClear = neighboursAmong(lines.filter(isClear))
+  const willDo = (line: Line) =>
+    isClear(line) ||
+    nearClear(line, FURIGANA.reach).some(
+      (base) => standsOver(line, base, FURIGANA.size.hiragana) || touchesEdge(line, crop),
+    )
+  const views = lines.filter((line) => !willDo(line)).map((line) => closerViewOf(line, scale))
+  return { found: lines.filter(willDo), views }
 }
 
-function printSize(pixels: Pixels, line: Line, scale: number): number {
-  if (scale >= SEARCH.finestScale) return line.thickness
-  return Math.min(line.thickness, SEARCH.strokesAGlyph * strokePitch(pixels, line, 0.5 / scale))
+function closerViewOf(line: Line, scale: number): View {
+  // What was seen so badly may be only a part of its line.
+  const longer = { ...line, length: line.length + 2 * SEARCH.lineReach * line.thickness }
+  return {
+    area: grown(boundsOf(longer), SEARCH.lineMargin * line.thickness),
+    scale: clamp(SEARCH.bestSize / line.thickness, scale * SEARCH.leastZoom, SEARCH.largestScale),
+  }
 }
 
 function withoutRepeats(lines: Line[], known: Line[]): Line[] {
@@ -113,5 +104,9 @@ function withoutRepeats(lines: Line[], known: Line[]): Line[] {
 function repeats(line: Line, known: Line): boolean {
   const { start, end, top, bottom } = spanIn(known, line)
   const leastShared = Math.max(0, end - start - SEARCH.repeatSlack * known.thickness)
-  return Math.abs(top + bottom) < known.thickness && sharedLength(known, line) > leastShared
+  return (
+    likenessOf(line, known) > SEARCH.repeatLikeness &&
+    Math.abs(top + bottom) < known.thickness &&
+    sharedLength(known, line) > leastShared
+  )
 }
