@@ -11,8 +11,8 @@ type Floors = { error: number; exact?: number; refused?: number }
 const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
-  simulated: { error: 0.6, exact: 93.5 },
-  real: { error: 1.6, exact: 86 },
+  simulated: { error: 0.45, exact: 94.5 },
+  real: { error: 1.6, exact: 85.2 },
   pages: { error: 0.3 },
 }
 

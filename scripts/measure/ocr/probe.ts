@@ -10,7 +10,7 @@ import { casesFile } from "./sets"
 import { timedPipeline } from "./stages"
 
 const MEGABYTE = 1024 * 1024
-const CROPS_IN_A_ROW = 1000
+const CROPS_IN_A_ROW = 3000
 /** One crop in this many is enough for a median. */
 const SAMPLE_EVERY = 3
 
