@@ -124,6 +124,10 @@ function patchStarts(length: number, slide: number, side: number): number[] {
   return Array.from({ length: count }, (_, index) => Math.min(first + index * side, last))
 }
 
+export function hasBlurred(before: Glimpse, after: Glimpse): boolean {
+  return after.sharpness < (1 - BLURRED) * before.sharpness
+}
+
 /**
  * Whether reading `after` would only repeat `before`. Shake, noise and exposure are no change;
  * other print is, and so is a picture that has come into focus.
@@ -139,8 +143,7 @@ export function showsTheSame(before: Glimpse, after: Glimpse): boolean {
   const overlap = Math.min(width - Math.abs(slide.x), height - Math.abs(slide.y))
   const side = Math.min(PATCH_CELLS * CELL_SAMPLES, overlap - 2 * PLAY)
   if (side < CELL_SAMPLES) return false
-  const blurred = after.sharpness < (1 - BLURRED) * before.sharpness
-  const mostChange = blurred ? BLURRED_PATCH_CHANGE : PATCH_CHANGE
+  const mostChange = hasBlurred(before, after) ? BLURRED_PATCH_CHANGE : PATCH_CHANGE
   const slides = NUDGES.map(({ x, y }) => ({ x: slide.x + x, y: slide.y + y }))
   const matches = (corner: Point) =>
     slides.some((nudged) => patchChange(before, after, corner, nudged, side) <= mostChange)

@@ -2,7 +2,7 @@ import { oneAtATime } from "@/lib/async/one-at-a-time"
 import { pause } from "@/lib/async/time"
 import type { Pixels } from "@/lib/pictures/pixels"
 import type { RecognisedText } from "@/lib/recognition/types"
-import { type Glimpse, glimpseOf, showsTheSame } from "./glimpse"
+import { type Glimpse, glimpseOf, hasBlurred, showsTheSame } from "./glimpse"
 import { createSteadier, type Verdict } from "./steadier"
 import { LEAST_REST_MS, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
@@ -42,7 +42,8 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
     if (maySkip && showsTheSame(last.glimpse, glimpse)) return last
     try {
       const recognised = await run.recognise(pixels)
-      if (!run.signal.aborted) run.onRead(recognised, steadier.judge(recognised.text))
+      const blurred = last !== null && hasBlurred(last.glimpse, glimpse)
+      if (!run.signal.aborted) run.onRead(recognised, steadier.judge(recognised.text, { blurred }))
       return { glimpse, takenAt, finishedAt: performance.now() }
     } catch (error) {
       if (!run.signal.aborted) run.onFailure(error)

@@ -45,6 +45,20 @@ test("a misread character is mended once two frames agree", () => {
   expect(shownFor([misread(first, 3), first, first])).toEqual([misread(first, 3), first])
 })
 
+test("a frame that has just blurred does not help to replace the passage with a misreading", () => {
+  const steadier = createSteadier()
+  steadier.judge(first)
+  expect(steadier.judge(misread(first, 3), { blurred: true })).toBe("same")
+  expect(steadier.judge(misread(first, 3))).toBe("same")
+})
+
+test("another text counts though its frame is blurred", () => {
+  const steadier = createSteadier()
+  steadier.judge(first)
+  steadier.judge(second, { blurred: true })
+  expect(steadier.judge(second)).toBe("new")
+})
+
 test("frames on either side of a break are not in a row", () => {
   const steadier = createSteadier()
   steadier.judge("東京")

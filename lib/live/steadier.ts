@@ -26,8 +26,19 @@ export function createSteadier() {
     return bothFar && gapBetween(text, candidate) <= NEAR
   }
 
+  /** The next frame does not follow on from the last. */
+  function breakRun(): void {
+    candidate = null
+    awaiting = false
+  }
+
   return {
-    judge(text: string): Verdict {
+    judge(text: string, { blurred = false } = {}): Verdict {
+      // Two blurred frames can agree on the same misreading of what is shown.
+      if (blurred && shown && gapBetween(text, shown) <= NEAR) {
+        breakRun()
+        return "same"
+      }
       const confirmed = text !== shown && isConfirmed(text)
       if (confirmed) shown = text
       const near = gapBetween(text, shown ?? "") <= NEAR
@@ -38,10 +49,6 @@ export function createSteadier() {
       return near ? "same" : "other"
     },
     awaitsSecondFrame: () => awaiting,
-    /** The next frame does not follow on from the last. */
-    breakRun(): void {
-      candidate = null
-      awaiting = false
-    },
+    breakRun,
   }
 }

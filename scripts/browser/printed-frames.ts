@@ -90,14 +90,15 @@ const CLIP_FPS = 30
 /** A prime, so that a reader that takes every fifteenth frame still meets them all. */
 const HAND_HELD_FRAMES = 37
 const SHAKE = 5
-const BLURRED_EVERY = 9
+/** Unevenly spaced, or a reader at a steady pace could meet nothing but these. */
+const BLURRED_FRAMES = [4, 9, 19, 31]
 
 /** A loop of JPEG frames with 5 pixels of shake each way, and one frame in nine blurred. */
 export async function handHeldClip(page: Grey): Promise<Buffer[]> {
   const frames = []
   for (let frame = 1; frame <= HAND_HELD_FRAMES; frame++) {
     const shift = { x: SHAKE * Math.sin(frame * 2.4), y: SHAKE * Math.cos(frame * 1.7) }
-    const blur = frame % BLURRED_EVERY === 0 ? 4 : undefined
+    const blur = BLURRED_FRAMES.includes(frame) ? 4 : undefined
     frames.push(await toJpeg(await photograph(page, { shift, blur, seed: frame })))
   }
   return frames
