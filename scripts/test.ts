@@ -1,4 +1,3 @@
-import { exportSite } from "./browser/export-site"
 import { installChromium } from "./browser/install-chromium"
 import { command, report } from "./command"
 import { runProgram } from "./run-program"
@@ -25,6 +24,5 @@ command(async () => {
   runProgram("npm run -s types")
   runProgram("npm run -s test:unit")
   runProgram("npm run -s test:phone")
-  await exportSite("dist")
   runProgram("npm run -s test:browser")
 })

@@ -16,8 +16,8 @@ export const recognisedText = (page: Page) =>
 
 export async function pickFile(page: Page, file: PictureFile, button = "Gallery"): Promise<void> {
   const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser", { timeout: 0 }),
-    buttonNamed(page, button).tap({ timeout: 0 }),
+    page.waitForEvent("filechooser"),
+    buttonNamed(page, button).tap(),
   ])
   await chooser.setFiles(file)
 }

@@ -5,6 +5,8 @@ import { moveFingers } from "./touch"
 export const detectionBox = (page: Page) => page.getByLabel("Detection box")
 export const liveResults = (page: Page) => page.getByTestId("live-results")
 export const liveText = (page: Page) => liveResults(page).getByTestId("recognised-text")
+/** Without a camera, this takes the Live screen's place a moment after launch. */
+export const noCameraNotice = (page: Page) => page.getByText("No camera found")
 
 /** Where an element stands in the window, in points. */
 export async function placeOf(element: Locator): Promise<Rect> {

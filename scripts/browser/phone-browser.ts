@@ -10,6 +10,9 @@ const PHONE: BrowserContextOptions = {
   isMobile: true,
 }
 
+/** For one step, of which the longest is a first launch on a slow machine. */
+const PATIENCE_MS = 60_000
+
 export type PhoneOptions = BrowserContextOptions & {
   /** JPEG frames of one size, which the camera plays in a loop. Without them there is no camera. */
   cameraFrames?: Uint8Array[]
@@ -36,8 +39,12 @@ export async function launchPhoneBrowser({
     ...PHONE,
     ...options,
   })
+  context.setDefaultTimeout(PATIENCE_MS)
+  const [page] = context.pages()
+  // Playwright catches file dialogues only some time after a listener is added, which a tap can beat.
+  page.on("filechooser", () => {})
   return {
-    page: context.pages()[0],
+    page,
     async close() {
       await context.close()
       await rm(folder, { recursive: true, force: true })

@@ -4,9 +4,8 @@ import type { getDatabase } from "@/db/connection"
 import type { lookUpWords } from "@/lib/lookup/words"
 import { median, percentile } from "@/lib/numbers"
 import { exposeAppExports } from "../browser/app-exports"
-import { launchPhoneBrowser } from "../browser/phone-browser"
-import { serveSite } from "../browser/site"
 import { readJsonLines } from "../json-lines"
+import { inBrowser } from "./in-browser"
 import type { Benchmark } from "./suite"
 
 const JOBS = [
@@ -32,11 +31,9 @@ export const browserLookup: Benchmark = async (cases) => {
   const file = path.join(cases, "lookup", "sentences.jsonl")
   const sentences = await readJsonLines(file, z.object({ text: z.string() }), "a text")
   const prose = sentences.flatMap(({ text }) => [...text])
-  const site = await serveSite()
-  const { page, close } = await launchPhoneBrowser()
-  try {
+  await inBrowser({}, async (page, address) => {
     await exposeAppExports(page)
-    await page.goto(site.address)
+    await page.goto(address)
     const table = []
     for (const { characters, runs, target } of JOBS) {
       // No text is looked up twice, so that no run is served by the one before it.
@@ -51,8 +48,5 @@ export const browserLookup: Benchmark = async (cases) => {
       })
     }
     console.table(table)
-  } finally {
-    await close()
-    site.close()
-  }
+  })
 }

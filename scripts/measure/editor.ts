@@ -2,9 +2,9 @@ import type { Page } from "@playwright/test"
 import type { Rect, Size } from "@/lib/geometry/rect"
 import { median } from "@/lib/numbers"
 import { buttonNamed, cropTo, importPicture, recognisedText } from "../browser/editor"
-import { launchPhoneBrowser } from "../browser/phone-browser"
+import { noCameraNotice } from "../browser/live-screen"
 import { HD, photograph, printPage, toJpeg } from "../browser/printed-frames"
-import { serveSite } from "../browser/site"
+import { inBrowser } from "./in-browser"
 import { type Benchmark, millisecondsOf } from "./suite"
 
 const RUNS = 5
@@ -67,17 +67,12 @@ async function measure(page: Page, { name, frame, lines, size, crop }: Scene) {
   }
 }
 
-export const editorBenchmark: Benchmark = async () => {
-  const site = await serveSite()
-  const browser = await launchPhoneBrowser()
-  try {
-    await browser.page.goto(site.address)
+export const editorBenchmark: Benchmark = () =>
+  inBrowser({}, async (page, address) => {
+    await page.goto(address)
+    await noCameraNotice(page).waitFor()
     const rows = []
-    for (const scene of SCENES) rows.push(await measure(browser.page, scene))
+    for (const scene of SCENES) rows.push(await measure(page, scene))
     console.log(`Chromium, medians of ${RUNS}. The target for one line is 500 ms to results.`)
     console.table(rows)
-  } finally {
-    await browser.close()
-    site.close()
-  }
-}
+  })

@@ -2,9 +2,8 @@ import { execFileSync } from "node:child_process"
 import type { Page } from "@playwright/test"
 import { median } from "@/lib/numbers"
 import { liveResults, liveText, placeOf, slideBoxTo } from "../browser/live-screen"
-import { launchPhoneBrowser } from "../browser/phone-browser"
 import { handHeldClip, lasting, printPage } from "../browser/printed-frames"
-import { serveSite } from "../browser/site"
+import { inBrowser } from "./in-browser"
 import { type Benchmark, millisecondsOf } from "./suite"
 
 const WORDS = ["日本語", "図書館", "電車", "新聞"]
@@ -27,16 +26,11 @@ async function wordClip(): Promise<Buffer[]> {
 }
 
 async function onLiveScreen(measure: (page: Page) => Promise<void>): Promise<void> {
-  const site = await serveSite()
-  const { page, close } = await launchPhoneBrowser({ cameraFrames: await wordClip() })
-  try {
-    await page.goto(site.address)
-    await liveText(page).waitFor({ timeout: 120_000 })
+  await inBrowser({ cameraFrames: await wordClip() }, async (page, address) => {
+    await page.goto(address)
+    await liveText(page).waitFor()
     await measure(page)
-  } finally {
-    await close()
-    site.close()
-  }
+  })
 }
 
 /**

@@ -1,5 +1,4 @@
-import { copyFile, mkdtemp, rm } from "node:fs/promises"
-import { tmpdir } from "node:os"
+import { copyFile } from "node:fs/promises"
 import path from "node:path"
 import type { Page } from "@playwright/test"
 import { sql } from "drizzle-orm"
@@ -7,12 +6,14 @@ import { savedItems } from "@/db/user-schema"
 import { median } from "@/lib/numbers"
 import { buttonNamed } from "../browser/editor"
 import { FIRST_FORMAT_DATABASE, relaunchWithDatabase } from "../browser/installed-database"
-import { launchPhoneBrowser } from "../browser/phone-browser"
-import { serveSite } from "../browser/site"
+import { noCameraNotice } from "../browser/live-screen"
 import { openNodeDatabase } from "../node/database"
+import { PROJECT } from "../paths"
+import { inBrowser } from "./in-browser"
 import { type Benchmark, millisecondsOf } from "./suite"
 
 const ITEMS = 10_000
+const ITEMS_FILE = path.join(PROJECT, ".cache", "saved-items.db")
 const TARGET_MS = 200
 const ROUNDS = 7
 const ALL_SAVED = "10,000 saved"
@@ -65,7 +66,10 @@ async function timeList(page: Page): Promise<Map<string, number[]>> {
   const note = (name: string, ms: number) => times.set(name, [...(times.get(name) ?? []), ms])
   const field = page.getByRole("searchbox")
   for (let round = 0; round < ROUNDS; round++) {
-    note("open the list", await timeToShow(page, ALL_SAVED, () => savedButton(page).click()))
+    note(
+      "open the list",
+      await timeToShow(page, ALL_SAVED, () => buttonNamed(page, "Saved").click()),
+    )
     for (const [search, line] of Object.entries(SEARCHES)) {
       note(`search ${search}`, await timeToShow(page, line, () => field.fill(search)))
       await field.clear()
@@ -76,22 +80,18 @@ async function timeList(page: Page): Promise<Map<string, number[]>> {
   return times
 }
 
-const savedButton = (page: Page) => buttonNamed(page, "Saved")
-
 async function timeLaunch(page: Page, name: string, launch: () => Promise<unknown>) {
-  const ms = await millisecondsOf(() => launch().then(() => savedButton(page).waitFor()))
+  const ms = await millisecondsOf(() => launch().then(() => noCameraNotice(page).waitFor()))
   console.log(`${name}: ${Math.round(ms)} ms`)
 }
 
-export const benchmarkSaved: Benchmark = async () => {
-  const folder = await mkdtemp(path.join(tmpdir(), "kanji-camera-"))
-  const site = await serveSite()
-  const { page, close } = await launchPhoneBrowser()
-  try {
-    const file = path.join(folder, "saved.db")
-    await writeItems(file)
-    await timeLaunch(page, "First launch", () => page.goto(site.address))
-    await timeLaunch(page, `Update with ${ITEMS} items`, () => relaunchWithDatabase(page, file))
+export const benchmarkSaved: Benchmark = () =>
+  inBrowser({}, async (page, address) => {
+    await writeItems(ITEMS_FILE)
+    await timeLaunch(page, "First launch", () => page.goto(address))
+    await timeLaunch(page, `Update with ${ITEMS} items`, () =>
+      relaunchWithDatabase(page, ITEMS_FILE),
+    )
     await timeLaunch(page, "Later launch", () => page.reload())
 
     const rows = [...(await timeList(page))].map(([step, times]) => ({
@@ -101,9 +101,4 @@ export const benchmarkSaved: Benchmark = async () => {
       [`within ${TARGET_MS} ms`]: median(times) <= TARGET_MS,
     }))
     console.table(rows)
-  } finally {
-    await close()
-    site.close()
-    await rm(folder, { recursive: true })
-  }
-}
+  })

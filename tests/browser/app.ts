@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs"
 import path from "node:path"
 import { test as base, expect } from "@playwright/test"
+import { noCameraNotice } from "@/scripts/browser/live-screen"
 import { launchPhoneBrowser } from "@/scripts/browser/phone-browser"
 import { serveSite } from "@/scripts/browser/site"
 import { FIXTURES } from "@/scripts/paths"
@@ -11,12 +12,12 @@ export const acceptancePath = (id) => path.join(FIXTURES, "acceptance", "images"
 export const acceptanceFrame = (id) => readFileSync(acceptancePath(id))
 
 /**
- * `openApp(options)` gives the page of a fresh install of `dist/`. Every test also fails on an
- * uncaught error, and on any request that goes elsewhere than the site.
+ * `openApp(options)` gives the page of a fresh install, and `launchApp` the same while it is still
+ * starting. Every test also fails on an uncaught error, and on any request that leaves the site.
  */
 export const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
-  openApp: async ({}, use) => {
+  launchApp: async ({}, use) => {
     const site = await serveSite()
     const browsers = []
     const faults = []
@@ -37,4 +38,11 @@ export const test = base.extend({
     site.close()
     expect(faults).toEqual([])
   },
+  openApp: ({ launchApp }, use) =>
+    use(async (options) => {
+      const page = await launchApp(options)
+      // A tap is lost if the screen is replaced under the finger.
+      if (!options?.cameraFrames) await noCameraNotice(page).waitFor()
+      return page
+    }),
 })

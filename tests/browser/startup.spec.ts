@@ -18,9 +18,9 @@ async function reinstall(page, prepare) {
 }
 
 test("only the first launch shows progress, however hastily it is reloaded", async ({
-  openApp,
+  launchApp,
 }) => {
-  const page = await openApp()
+  const page = await launchApp()
   await expect(page.getByRole("progressbar", { name: "Setting up the dictionary" })).toBeVisible()
   for (let reloads = 0; reloads < 3; reloads++) await page.reload()
   await expect(camera(page)).toBeVisible()
@@ -36,9 +36,9 @@ test("only the first launch shows progress, however hastily it is reloaded", asy
 })
 
 test("a second tab gets a clear message, and takes over once the first closes", async ({
-  openApp,
+  launchApp,
 }) => {
-  const first = await openApp()
+  const first = await launchApp()
   await expect(camera(first)).toBeVisible()
   const second = await first.context().newPage()
   await second.goto(first.url())
@@ -48,8 +48,8 @@ test("a second tab gets a clear message, and takes over once the first closes", 
   await expect(camera(second)).toBeVisible()
 })
 
-test("each way that installing can fail is named, and Retry recovers", async ({ openApp }) => {
-  const page = await openApp()
+test("each way that installing can fail is named, and Retry recovers", async ({ launchApp }) => {
+  const page = await launchApp()
   const failure = page.getByRole("alert")
   const limitStorage = await storageLimiter(page)
   await reinstall(page, async () => {
