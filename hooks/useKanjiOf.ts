@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react"
-import { showToast } from "@/components/ui/toast"
 import type { KanjiRow } from "@/lib/lookup/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
+import { showToast } from "@/lib/toast"
 import { findKanji } from "@/stores/lookup"
 
 /** The distinct kanji of a text; none until the dictionary has answered. */

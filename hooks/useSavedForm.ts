@@ -1,6 +1,6 @@
 import { useState } from "react"
-import { showToast } from "@/components/ui/toast"
 import { type Annotations, withinLimits } from "@/lib/saved/annotations"
+import { showToast } from "@/lib/toast"
 import {
   annotateSaved,
   deleteSaved,

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react"
-import { showToast } from "@/components/ui/toast"
 import type { FrameSource } from "@/lib/camera/frame-source"
 import type { Framing } from "@/lib/geometry/preview"
 import { tapFeedback } from "@/lib/haptics"
 import { discardFile } from "@/lib/pictures/files"
+import { showToast } from "@/lib/toast"
 import { openInEditor } from "@/stores/capture"
 
 export function useShutter(source: FrameSource | null, framing: Framing | null) {

@@ -1,10 +1,10 @@
 import { router } from "expo-router"
 import { create } from "zustand"
-import { showToast } from "@/components/ui/toast"
 import { newId } from "@/lib/ids"
 import type { Span } from "@/lib/lookup/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
 import type { Subject } from "@/lib/saved/draft"
+import { showToast } from "@/lib/toast"
 import { findKanji } from "./lookup"
 
 /** Far more than anyone goes back through. */

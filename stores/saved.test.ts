@@ -1,6 +1,6 @@
-import { showToast } from "@/components/ui/toast"
 import { getDatabase } from "@/db/connection"
 import { listItems } from "@/db/saved-queries"
+import { showToast } from "@/lib/toast"
 import { savedDatabase } from "@/tests/support/database-files"
 import { wordMatch } from "@/tests/support/saved-items"
 import { annotateSaved, clearSaved, deleteSaved, saveEntry } from "./saved"
@@ -9,7 +9,7 @@ jest.mock("expo-router", () => ({}))
 jest.mock("@paralleldrive/cuid2", () => ({}))
 jest.mock("@/lib/haptics", () => ({ tapFeedback() {} }))
 jest.mock("@/db/connection", () => ({ getDatabase: jest.fn() }))
-jest.mock("@/components/ui/toast", () => ({ SHOWN_WITH_ACTION_MS: 8000, showToast: jest.fn() }))
+jest.mock("@/lib/toast", () => ({ SHOWN_WITH_ACTION_MS: 8000, showToast: jest.fn() }))
 
 const CAT = wordMatch("猫", "ねこ", "cat")
 let diskIsFull = false

@@ -1,6 +1,5 @@
 import { router } from "expo-router"
 import { create } from "zustand"
-import { SHOWN_WITH_ACTION_MS, showToast } from "@/components/ui/toast"
 import { getDatabase } from "@/db/connection"
 import type { Database } from "@/db/database"
 import { isFullDisk } from "@/db/failure"
@@ -11,6 +10,7 @@ import { newId } from "@/lib/ids"
 import type { Annotations } from "@/lib/saved/annotations"
 import { type Subject, sourceAround, summaryOf } from "@/lib/saved/draft"
 import { LIMITS } from "@/lib/saved/limits"
+import { SHOWN_WITH_ACTION_MS, showToast } from "@/lib/toast"
 
 export type Editing = { item: SavedItem; start: Annotations }
 

@@ -11,7 +11,6 @@ import { DatabaseGate } from "./database-gate"
 
 jest.mock("@/db/device-files", () => ({ deviceFiles: {} }))
 jest.mock("@/db/bundled-dictionary", () => ({ EDITION: {} }))
-jest.mock("@/lib/recognition/recogniser", () => ({ loadModels: async () => {} }))
 
 const device = temporaryFolder()
 afterAll(() => rmSync(device, { recursive: true }))

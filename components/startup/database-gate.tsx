@@ -6,7 +6,6 @@ import { Notice } from "@/components/ui/notice"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { useDatabaseStatus } from "@/db/connection"
 import { usePalette } from "@/hooks/usePalette"
-import { loadModels } from "@/lib/recognition/recogniser"
 import { DatabaseFailureNotice } from "./database-failure-notice"
 
 /** An ordinary launch opens the database sooner than this, and so shows nothing in between. */
@@ -46,10 +45,6 @@ function LateSpinner() {
 }
 
 function Installing({ fraction }: { fraction: number }) {
-  useEffect(() => {
-    // A head start. Should it fail, the screen that needs the models tries again and says so.
-    loadModels().catch(() => {})
-  }, [])
   return (
     <Notice
       glyph={BookOpen}

@@ -1,24 +1,11 @@
 import { Pressable, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
+import type { ToastAction } from "@/lib/toast"
 import { Text } from "./text"
 
-const SHOWN_MS = 2500
-/** Long enough to read the message and reach for its action. */
-export const SHOWN_WITH_ACTION_MS = 8000
 /** Clears the main buttons along a screen's bottom edge. */
 const BOTTOM_GAP = 96
-
-type ToastAction = { label: string; onPress: () => void }
-
-export function showToast(message: string, action?: ToastAction): void {
-  Toast.show({
-    type: "message",
-    text1: message,
-    props: { action },
-    visibilityTime: action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
-  })
-}
 
 function ToastBody({ message, action }: { message?: string; action?: ToastAction }) {
   return (

@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard"
-import { showToast } from "@/components/ui/toast"
 import { tapFeedback } from "@/lib/haptics"
+import { showToast } from "@/lib/toast"
 
 export async function copyText(text: string, confirmation = "Copied"): Promise<void> {
   // A browser that refuses may reject, or answer false.

@@ -1,4 +1,4 @@
-import { showToast } from "@/components/ui/toast"
+import { showToast } from "@/lib/toast"
 import { copyText } from "./copy"
 import { hasShareSheet, openShareSheet } from "./share-sheet"
 

@@ -1,12 +1,12 @@
 import { setStringAsync } from "expo-clipboard"
 import { startActivityAsync } from "expo-intent-launcher"
 import { Platform, Share } from "react-native"
-import { showToast } from "@/components/ui/toast"
+import { showToast } from "@/lib/toast"
 import { copyText } from "./copy"
 import { sendText } from "./send"
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }))
-jest.mock("@/components/ui/toast", () => ({ showToast: jest.fn() }))
+jest.mock("@/lib/toast", () => ({ showToast: jest.fn() }))
 
 const TEXT = '「東京」へ\n100% <b>"𠮟"'
 const SHEETS = {
