@@ -6,7 +6,7 @@ import {
   recognisedText,
 } from "@/scripts/browser/editor"
 import { FILE_CASES, pngClaiming } from "../support/picture-files"
-import { expect, test } from "./app"
+import { acceptanceFrame, expect, test } from "./app"
 
 const REFUSAL = "This image could not be opened."
 /** Chromium has no HEIC decoder. */
@@ -22,6 +22,13 @@ test("every kind of picture file gives its text", async ({ openApp }) => {
       await buttonNamed(page, "Back").tap()
     })
   }
+
+  await test.step("a file's name and stated type do not matter", async () => {
+    const buffer = acceptanceFrame("nihongo")
+    await importPicture(page, { name: "写真 #1", mimeType: "application/octet-stream", buffer })
+    await buttonNamed(page, "Recognise").tap()
+    await expect(recognisedText(page)).toHaveAccessibleName("日本語")
+  })
 })
 
 test("a broken or oversized file is refused, and another can be chosen", async ({ openApp }) => {
@@ -44,7 +51,7 @@ test("a broken or oversized file is refused, and another can be chosen", async (
 
   await test.step("cancelling the picker changes nothing", async () => {
     await pickFile(page, [])
-    await expect(page.getByTestId("file-input")).toHaveCount(0)
+    await expect(page.locator("input[type=file]")).toHaveCount(0)
     expect(new URL(page.url()).pathname).toBe("/")
   })
 })
