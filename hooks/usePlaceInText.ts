@@ -3,13 +3,12 @@ import type { Row } from "@/lib/results/findings"
 
 /**
  * The place in the text that the reader has got to, which the recognised string keeps in view:
- * the picked row while the list shows it, and otherwise the first row that the list shows.
+ * the picked row, or else the first row that the list shows.
  */
 export function usePlaceInText(passage: number, picked: Row | null) {
-  const [inView, setInView] = useState({ passage, starts: [0] })
-  const starts = inView.passage === passage ? inView.starts : []
+  const [top, setTop] = useState({ passage, start: 0 })
   return {
-    place: picked && starts.includes(picked.start) ? picked.start : (starts[0] ?? 0),
-    onRowsInView: (rows: Row[]) => setInView({ passage, starts: rows.map((row) => row.start) }),
+    place: picked?.start ?? (top.passage === passage ? top.start : 0),
+    onTopRow: ({ start }: Row) => setTop({ passage, start }),
   }
 }

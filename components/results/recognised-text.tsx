@@ -16,7 +16,7 @@ type Props = PieceActions & {
   /** A place in the text to keep in view. */
   focus: number
   width: number
-  /** About how tall it may grow. It scrolls to the rest. */
+  /** How tall its whole lines may be. It scrolls to the rest. */
   room: number
 }
 
@@ -30,7 +30,7 @@ export function RecognisedText({ findings, picked, focus, width, room, ...action
   )
   const list = useItemInView<TextLine>(lines.findIndex((line) => covers(line, focus)))
   const lineHeight = Math.ceil(TYPE.line * fontScale)
-  const linesShown = Math.min(lines.length, Math.max(1, Math.round(room / lineHeight)))
+  const linesShown = Math.min(lines.length, Math.max(1, Math.floor(room / lineHeight)))
   const peek = linesShown < lines.length ? Math.round(PEEK * lineHeight) : 0
 
   return (

@@ -23,7 +23,7 @@ type Props = {
   panelHeight: number
   header: ReactElement | null
   onPress(row: Row): void
-  onRowsInView(rows: Row[]): void
+  onTopRow(row: Row): void
 }
 
 function linesPerMeaning(rowCount: number, panelHeight: number): number {
@@ -60,9 +60,7 @@ export function ResultList({ findings, picked, panelHeight, ...props }: Props) {
       ListHeaderComponent={props.header}
       maintainVisibleContentPosition={START_AT_THE_TOP}
       viewabilityConfig={HALF_IN_VIEW}
-      onViewableItemsChanged={({ viewableItems }) =>
-        props.onRowsInView(viewableItems.map(({ item }) => item))
-      }
+      onViewableItemsChanged={({ viewableItems: [top] }) => top && props.onTopRow(top.item)}
     />
   )
 }

@@ -62,7 +62,7 @@ export function ResultsPanel(props: Props) {
   const failed = lookup((state) => state.failure !== null)
   const help = findings ? undefined : idleHelp
   const size = usePanelSize()
-  const { place, onRowsInView } = usePlaceInText(passage, picked)
+  const { place, onTopRow } = usePlaceInText(passage, picked)
 
   const choose = useCallback(
     (row: Row) => {
@@ -105,7 +105,7 @@ export function ResultsPanel(props: Props) {
           panelHeight={size.height}
           header={mayTranslate ? <TranslationRow {...translation} /> : null}
           onPress={choose}
-          onRowsInView={onRowsInView}
+          onTopRow={onTopRow}
         />
       ) : (
         !failed && (help ?? <NoRows message={findings ? NO_TEXT : idleMessage} />)
