@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
 import { ResultsPanel } from "@/components/results/results-panel"
 import { PullUpPanel } from "@/components/ui/pull-up-panel"
+import { useBackButton } from "@/hooks/useBackButton"
 import { useViewport } from "@/hooks/useViewport"
 import { doubtfulOffsets } from "@/lib/editor/corrections"
 import { clamp, type Rect } from "@/lib/geometry/rect"
@@ -14,6 +15,7 @@ import type { StillCapture } from "@/stores/capture"
 import { useEditorLookup } from "@/stores/lookup"
 import {
   beginCorrection,
+  endCorrection,
   forgetReading,
   readAgain,
   readCrop,
@@ -31,7 +33,7 @@ const RISE_SHARE = 0.8
 
 /** A third of the screen, but at least the controls and one result, which grow with the text. */
 function panelHeight({ height, fontScale }: ScaledSize): number {
-  return Math.max(height / 3, 120 + 100 * clamp(fontScale, 1, 1.6))
+  return Math.max(height / 3, 128 + 100 * clamp(fontScale, 1, 1.6))
 }
 
 type Props = { capture: StillCapture; picture: Picture }
@@ -48,6 +50,7 @@ export function StillEditor({ capture, picture }: Props) {
   const busy = useStillReading((state) => state.progress !== null)
   const doubtful = useMemo(() => (reading ? doubtfulOffsets(reading.result) : undefined), [reading])
   useEffect(() => forgetReading, [])
+  useBackButton(correction !== null, endCorrection)
 
   function moveCrop(moved: Rect) {
     setCrop(moved)

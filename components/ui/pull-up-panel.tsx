@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
+import { useBackButton } from "@/hooks/useBackButton"
 import { clamp } from "@/lib/geometry/rect"
 
 /** The panel's rounded top, which lies over whatever is above it. */
@@ -26,6 +27,7 @@ type Props = {
 export function PullUpPanel({ height, rise, raised, onRaised, children }: Props) {
   const lift = useSharedValue(0)
   useEffect(() => lift.set(withTiming(raised ? rise : 0)), [lift, raised, rise])
+  useBackButton(raised, () => onRaised(false))
 
   const pull = Gesture.Pan()
     .activeOffsetY([-6, 6])
