@@ -9,6 +9,7 @@ import { DatabaseGate } from "@/components/startup/database-gate"
 import { ToastHost } from "@/components/ui/toast"
 import { openDatabase } from "@/db/connection"
 import { usePalette } from "@/hooks/usePalette"
+import { discardLeftovers } from "@/lib/pictures/files"
 import { loadModels } from "@/lib/recognition/recogniser"
 import { JAPANESE_FONTS } from "@/lib/theme/fonts"
 
@@ -17,6 +18,8 @@ export { CrashNotice as ErrorBoundary } from "@/components/ui/crash-notice"
 export const unstable_settings = { anchor: "index" }
 
 SplashScreen.preventAutoHideAsync()
+// Before any screen can open a picture. What cannot be deleted now is tried at the next launch.
+discardLeftovers().catch(() => {})
 
 export default function RootLayout() {
   const backgroundColor = usePalette().page

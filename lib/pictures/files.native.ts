@@ -1,4 +1,7 @@
-import { File, FileMode } from "expo-file-system"
+import { File, FileMode, Paths } from "expo-file-system"
+
+/** Where in the cache the picker, the manipulator and an inbound share put their copies. */
+const TEMPORARY = /^(ImagePicker$|ImageManipulator$|shared-)/
 
 export async function readFileStart(uri: string, mostBytes: number): Promise<Uint8Array> {
   const handle = new File(uri).open(FileMode.ReadOnly)
@@ -14,4 +17,9 @@ export function discardFile(uri: string): void {
   if (!uri.startsWith("file:")) return
   const file = new File(uri)
   if (file.exists) file.delete()
+}
+
+/** Deletes the copies that were in use when the system last ended the app. */
+export async function discardLeftovers(): Promise<void> {
+  for (const place of Paths.cache.list()) if (TEMPORARY.test(place.name)) place.delete()
 }

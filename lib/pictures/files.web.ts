@@ -10,3 +10,6 @@ export async function readFileStart(uri: string, mostBytes: number): Promise<Uin
 export function discardFile(uri: string): void {
   URL.revokeObjectURL(uri)
 }
+
+/** A page's copies go when it closes. */
+export async function discardLeftovers(): Promise<void> {}

@@ -1,4 +1,4 @@
-import { readdirSync } from "node:fs"
+import { cpSync, readdirSync } from "node:fs"
 import path from "node:path"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { NativeModules, Platform } from "react-native"
@@ -7,7 +7,7 @@ import { useLiveLookup } from "@/stores/lookup"
 import { holdPhone, phoneCamera, resetPhoneCamera } from "@/tests/support/native/expo-camera"
 import { SHARE_LINK, share } from "@/tests/support/native/expo-sharing"
 import { phoneRuntime } from "@/tests/support/native/onnxruntime"
-import { DOCUMENTS } from "@/tests/support/native/phone"
+import { CACHE, DOCUMENTS } from "@/tests/support/native/phone"
 import {
   acceptancePicture,
   expectNothingLeftBehind,
@@ -43,6 +43,8 @@ afterEach(async () => {
 
 // The models and the dictionary stay loaded for the tests after it, so this one comes first.
 test("the first launch installs the dictionary, and shows the preview before the models load", async () => {
+  // A picture from when the system last ended the app, which must not be left behind.
+  cpSync(acceptancePicture("sei"), path.join(CACHE, "ImagePicker", "old.jpg"))
   const linked = jest.spyOn(NativeModules.Onnxruntime, "install").mockReturnValue(false)
   await openCamera()
   await screen.findByText("The text reader could not be loaded.")
@@ -134,9 +136,14 @@ test("a word is photographed sideways, read in the editor, saved and given a not
 
 test("a live result opens its detail, and Settings opens over the camera", async () => {
   await openCamera()
+  await expectText("日本語")
+  await press("Raise the results")
   await press(/にほんご/)
   await screen.findByRole("button", { name: /^Save/ })
   await goBack()
+  await screen.findByRole("button", { name: "Lower the results" })
+  await (Platform.OS === "android" ? goBack() : press("Lower the results"))
+  await screen.findByRole("button", { name: "Raise the results" })
   await press("Settings")
   expect(await screen.findByText("Default mode")).toBeOnTheScreen()
   expect(screen.queryByTestId("camera-view", { includeHiddenElements: true })).toBeNull()

@@ -13,6 +13,9 @@ class Place {
   get path() {
     return fileURLToPath(this.uri)
   }
+  get name() {
+    return path.basename(this.path)
+  }
   get exists() {
     return fs.existsSync(this.path)
   }
@@ -22,7 +25,11 @@ class Place {
   }
 }
 
-export class Directory extends Place {}
+export class Directory extends Place {
+  list() {
+    return fs.readdirSync(this.path).map((name) => new Place(this.uri, name))
+  }
+}
 
 export class File extends Place {
   open() {
