@@ -19,6 +19,8 @@ const colors = Object.fromEntries(
 export default {
   content: ["./app/**/*.tsx", "./components/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
+  // No class depends on this. With "media", NativeWind throws as the development page loads.
+  darkMode: "class",
   theme: { extend: { colors } },
   plugins: [
     plugin(({ addBase }) =>
