@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process"
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import path from "node:path"
@@ -40,4 +41,12 @@ test("a build that stops halfway leaves the last one whole, and is tried again",
 
   await buildIfChanged(output, [input], copyInput)
   expect(built()).toBe("second")
+})
+
+test("a killed run's draft is cleared, and a running one's is left alone", async () => {
+  const killed = spawnSync(process.execPath, ["--version"]).pid
+  for (const pid of [killed, process.ppid]) writeFileSync(`${output}.${pid}.partial`, "")
+  writeFileSync(input, "second")
+  await buildIfChanged(output, [input], copyInput)
+  expect(readdirSync(folder).sort()).toEqual(["input", "output", `output.${process.ppid}.partial`])
 })

@@ -19,24 +19,42 @@ export async function filesIn(place: string): Promise<string[]> {
   return (await Promise.all(names.map((name) => filesIn(path.join(place, name))))).flat()
 }
 
-/** Lets `write` make a file or folder under another name, and gives it its own only when whole. */
+function isRunning(pid: number): boolean {
+  try {
+    return process.kill(pid, 0)
+  } catch {
+    return false
+  }
+}
+
+/** Removes the drafts of `target` that are this process's own, or a killed one's. */
+async function clearDrafts(target: string): Promise<void> {
+  const folder = path.dirname(target)
+  for (const name of await readdir(folder)) {
+    const [, of, pid] = name.match(/^(.*)\.(\d+)\.(partial|replaced)$/) ?? []
+    if (of !== path.basename(target) || (+pid !== process.pid && isRunning(+pid))) continue
+    await rm(path.join(folder, name), { recursive: true, force: true })
+  }
+}
+
+/**
+ * Lets `write` make a file or folder under another name, and gives it its own only when whole.
+ * Each process has its own draft, since two commands may set up at once.
+ */
 export async function writeWhole(
   target: string,
   write: (partial: string) => Promise<void>,
 ): Promise<void> {
-  const partial = `${target}.partial`
-  const replaced = `${target}.replaced`
-  const clearAway = () =>
-    Promise.all([partial, replaced].map((left) => rm(left, { recursive: true, force: true })))
-
+  const partial = `${target}.${process.pid}.partial`
+  const replaced = `${target}.${process.pid}.replaced`
   await mkdir(path.dirname(target), { recursive: true })
-  await clearAway()
+  await clearDrafts(target)
   try {
     await write(partial)
     if (existsSync(target)) await rename(target, replaced)
     await rename(partial, target)
   } finally {
-    await clearAway()
+    await clearDrafts(target)
   }
 }
 
