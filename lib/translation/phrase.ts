@@ -1,4 +1,5 @@
 import { countGraphemes } from "unicode-segmenter/grapheme"
+import { TimedOut, within } from "@/lib/async/time"
 import { type Translate, TranslationRefusal } from "./translate"
 
 const CHARACTER_LIMIT = 500
@@ -11,14 +12,10 @@ type Services = { translate: Translate; isOffline(): Promise<boolean> }
 /** Gives up on time even if the provider ignores the signal. */
 function translateInTime(text: string, translate: Translate): Promise<string> {
   const request = new AbortController()
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      reject(new TranslationRefusal("Translation timed out — try again."))
-      request.abort()
-    }, TIMEOUT_MS)
-    translate(text, request.signal)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer))
+  return within(TIMEOUT_MS, translate(text, request.signal)).catch((error: unknown) => {
+    if (!(error instanceof TimedOut)) throw error
+    request.abort()
+    throw new TranslationRefusal("Translation timed out — try again.")
   })
 }
 
