@@ -16,8 +16,8 @@ export function useSwipeAway(id: string, remove: () => Promise<boolean>) {
   const { width } = useWindowDimensions()
   const offset = useSharedValue(0)
 
-  // The list reuses a row that was swiped away for another item.
-  useLayoutEffect(() => offset.set(0), [id])
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the list reuses a row that was swiped away for another item
+  useLayoutEffect(() => offset.set(0), [offset, id])
 
   async function leave() {
     offset.set(withTiming(-width, SLIDE))
