@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os")
 const { transformIgnorePatterns } = require("jest-expo/jest-preset")
 
 const ONLY_ES_MODULES = [
@@ -35,6 +36,8 @@ function phoneProject(platform) {
 module.exports = {
   // On a fresh clone, the first test of a screen also waits while React Native is compiled.
   testTimeout: 180_000,
+  // Left to itself, Jest takes only one of two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: "logic",

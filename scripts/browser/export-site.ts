@@ -2,10 +2,11 @@ import { copyFile, mkdir, readdir } from "node:fs/promises"
 import path from "node:path"
 import { PROJECT } from "../paths"
 import { runProgram } from "../run-program"
+import { METRO_WORKERS } from "../workers"
 
 /** Exports the web build to `folder`, given from the project's root. */
 export async function exportSite(folder: string): Promise<void> {
-  runProgram(`npx expo export --platform web --output-dir ${folder}`)
+  runProgram(`npx expo export --platform web ${METRO_WORKERS} --output-dir ${folder}`)
 
   // A plain file server has no fallback page, so reloading /saved needs a file of its own.
   const site = path.join(PROJECT, folder)

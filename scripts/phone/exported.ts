@@ -1,12 +1,11 @@
 import { readFile } from "node:fs/promises"
 import type { SourceMapPayload } from "node:module"
-import { availableParallelism } from "node:os"
 import path from "node:path"
 import { PROJECT } from "../paths"
 import { runProgram } from "../run-program"
+import { METRO_WORKERS } from "../workers"
 
 const FOLDER = ".cache/phone"
-const MOST_WORKERS = 4
 
 /** `source` is the file that it was copied from, given from the project's root. */
 export type BundledAsset = { source: string; file: string }
@@ -27,10 +26,8 @@ const readJson = async (name: string) => JSON.parse(await readFile(exported(name
 
 /** Exports what a release build holds for each phone, as JavaScript so that it can be scanned. */
 export async function exportBundles(): Promise<Bundle[]> {
-  // Left to itself, Metro takes only one of two cores.
-  const workers = `--max-workers ${Math.min(availableParallelism(), MOST_WORKERS)}`
   const output = `--no-bytecode --source-maps --dump-assetmap --output-dir ${FOLDER}`
-  runProgram(`npx expo export -p android -p ios ${workers} ${output}`)
+  runProgram(`npx expo export -p android -p ios ${METRO_WORKERS} ${output}`)
   const { fileMetadata }: Metadata = await readJson("metadata.json")
   const assetMap: AssetMap = await readJson("assetmap.json")
   const sourceByHash = new Map(
