@@ -1,11 +1,14 @@
 import { messageOf } from "@/lib/errors"
 
-/** Runs a script's body. A failure ends it with its message alone and exit status 1. */
+/** Prints an error's message alone, and makes the exit status 1. */
+export function fail(error: unknown): void {
+  console.error(messageOf(error))
+  process.exitCode = 1
+}
+
+/** Runs a script's body. */
 export function command(body: () => Promise<void>): void {
-  body().catch((error: unknown) => {
-    console.error(messageOf(error))
-    process.exitCode = 1
-  })
+  body().catch(fail)
 }
 
 /** Progress goes to standard error, so that a command's own output can be piped. */

@@ -1,6 +1,6 @@
 import { clamp } from "./rect"
 
-export const MOST_ZOOM = 8
+const MOST_ZOOM = 8
 
 export function clampZoom(zoom: number): number {
   "worklet"
