@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useRef } from "react"
 
 /** Items that were never drawn have guessed heights, so a far jump lands near and is corrected. */
-const MOST_JUMPS = 3
+const MOST_JUMPS = 4
 /** Scroll positions are rounded to whole pixels. */
 const SLACK = 0.5
 
@@ -25,7 +25,7 @@ export function useItemInView<Item>(index: number) {
         // A row grows when it is picked, and is measured a frame later.
         await new Promise(requestAnimationFrame)
         if (!wanted || !list.current || isInView(list.current, index)) return
-        await list.current.scrollToIndex({ index })
+        await list.current.scrollToIndex({ index, animated: false })
       }
     }
     reveal()

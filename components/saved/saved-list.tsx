@@ -20,7 +20,7 @@ export function SavedList({ page, failed, retry, showMore }: SavedListState) {
   const search = page?.search
   useEffect(() => {
     // A new search starts at its top.
-    if (search !== undefined) list.current?.scrollToOffset({ offset: 0 })
+    if (search !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false })
   }, [search])
 
   if (failed) {
