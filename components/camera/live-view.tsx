@@ -1,5 +1,5 @@
 import { useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { type ScaledSize, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
 import { ResultsPanel } from "@/components/results/results-panel"
@@ -8,6 +8,7 @@ import type { Camera } from "@/hooks/useCamera"
 import { useFingerDown } from "@/hooks/useFingerDown"
 import { useLiveReading } from "@/hooks/useLiveReading"
 import { useModels } from "@/hooks/useModels"
+import { SIDE_PANEL_WIDTH, usePanelBeside } from "@/hooks/usePanelBeside"
 import { useShutter } from "@/hooks/useShutter"
 import type { Framing } from "@/lib/geometry/preview"
 import { clamp, type Size } from "@/lib/geometry/rect"
@@ -18,26 +19,21 @@ import { PausedCover } from "./paused-cover"
 import { TOP_BAR_HEIGHT } from "./top-bar"
 import { Viewfinder } from "./viewfinder"
 
-/** In a landscape window at least this wide, the panel stands beside the preview. */
-const WIDE_WINDOW = 640
-
 const IDLE_MESSAGES = {
   loading: "Getting ready to read…",
   ready: "Put the box on some Japanese text.",
   failed: "Nothing has been read yet.",
 }
 
-function usePanelLayout() {
-  const { width, height, fontScale } = useWindowDimensions()
-  return {
-    beside: width >= WIDE_WINDOW && width > height,
-    restingHeight: clamp(0.28 * height, 172, 320) * clamp(fontScale, 1, 1.2),
-  }
+/** Room for the text and two rows, and more on a tall screen or under large text. */
+function panelHeight({ height, fontScale }: ScaledSize): number {
+  return clamp(0.28 * height, 172, 320) * clamp(fontScale, 1, 1.2)
 }
 
 /** The preview, the results and the controls. */
 export function LiveView({ camera }: { camera: Camera }) {
-  const { beside, restingHeight } = usePanelLayout()
+  const screen = useWindowDimensions()
+  const beside = usePanelBeside()
   const aboveRaisedPanel = useSafeAreaInsets().top + TOP_BAR_HEIGHT + 8 + PANEL_LIP
   const [preview, setPreview] = useState<Size | null>(null)
   const [framing, setFraming] = useState<Framing | null>(null)
@@ -49,15 +45,6 @@ export function LiveView({ camera }: { camera: Camera }) {
   const reading = models.state === "ready" && !paused && !finger.down && !shutter.busy
   const lines = useLiveReading(reading ? camera.source : null, framing)
 
-  const results = (
-    <View testID="live-results" className="flex-1" {...finger.handlers}>
-      <ResultsPanel
-        lookup={useLiveLookup}
-        idleMessage={IDLE_MESSAGES[models.state]}
-        onRetry={models.state === "failed" ? models.load : undefined}
-      />
-    </View>
-  )
   return (
     <View className={classes("flex-1 bg-page", beside && "flex-row")}>
       <Viewfinder
@@ -70,19 +57,22 @@ export function LiveView({ camera }: { camera: Camera }) {
       >
         {paused && <PausedCover onResume={() => setRaised(false)} />}
       </Viewfinder>
-      <View className={beside ? "w-[380px] pt-3" : undefined}>
-        {beside ? (
-          results
-        ) : (
-          <PullUpPanel
-            height={restingHeight}
-            rise={Math.max(0, (preview?.height ?? 0) - aboveRaisedPanel)}
-            raised={raised}
-            onRaised={setRaised}
-          >
-            {results}
-          </PullUpPanel>
-        )}
+      <View style={beside && { width: SIDE_PANEL_WIDTH }}>
+        <PullUpPanel
+          beside={beside}
+          height={panelHeight(screen)}
+          rise={Math.max(0, (preview?.height ?? 0) - aboveRaisedPanel)}
+          raised={raised}
+          onRaised={setRaised}
+        >
+          <View testID="live-results" className="flex-1" {...finger.handlers}>
+            <ResultsPanel
+              lookup={useLiveLookup}
+              idleMessage={IDLE_MESSAGES[models.state]}
+              onRetry={models.state === "failed" ? models.load : undefined}
+            />
+          </View>
+        </PullUpPanel>
         <View className="border-rule border-t pt-1">
           <ReadingControls />
           <ActionRow shutter={shutter} />

@@ -7,10 +7,12 @@ import { ReadingControls } from "@/components/reading/reading-controls"
 import { ResultsPanel } from "@/components/results/results-panel"
 import { PullUpPanel } from "@/components/ui/pull-up-panel"
 import { useBackButton } from "@/hooks/useBackButton"
+import { SIDE_PANEL_WIDTH, usePanelBeside } from "@/hooks/usePanelBeside"
 import { useViewport } from "@/hooks/useViewport"
 import { doubtfulOffsets } from "@/lib/editor/corrections"
 import { clamp, type Rect } from "@/lib/geometry/rect"
 import type { Picture } from "@/lib/pictures/picture"
+import { classes } from "@/lib/theme/classes"
 import type { StillCapture } from "@/stores/capture"
 import { useEditorLookup } from "@/stores/lookup"
 import {
@@ -41,6 +43,7 @@ type Props = { capture: StillCapture; picture: Picture }
 export function StillEditor({ capture, picture }: Props) {
   const { bottom } = useSafeAreaInsets()
   const screen = useWindowDimensions()
+  const beside = usePanelBeside()
   const focused = useIsFocused()
   const [crop, setCrop] = useState(capture.cropRect)
   const [raised, setRaised] = useState(false)
@@ -65,7 +68,10 @@ export function StillEditor({ capture, picture }: Props) {
   }
 
   return (
-    <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
+    <View
+      className={classes("flex-1 bg-page", beside && "flex-row")}
+      style={{ paddingBottom: bottom }}
+    >
       {focused && <StatusBar style="light" />}
       <View className="flex-1 bg-zinc-700">
         <PictureStage picture={picture} control={control} crop={crop} onCrop={moveCrop} />
@@ -75,24 +81,27 @@ export function StillEditor({ capture, picture }: Props) {
           <CorrectionChoices picture={picture} reading={reading} correction={correction} />
         )}
       </View>
-      <PullUpPanel
-        height={panelHeight(screen)}
-        rise={control.stage.area.h * RISE_SHARE}
-        raised={raised && !correction}
-        onRaised={setRaised}
-      >
-        <ReadingControls />
-        <ResultsPanel
-          lookup={useEditorLookup}
-          idleMessage={busy ? "Recognising…" : "Crop to the text, then tap Recognise."}
-          idleHelp={<EditorTips />}
-          onRetry={recogniseWhatIsInView}
-          pickable
-          doubtful={doubtful}
-          onCorrect={beginCorrection}
-        />
-      </PullUpPanel>
-      <EditorActions busy={busy} onRecognise={recogniseWhatIsInView} />
+      <View style={beside && { width: SIDE_PANEL_WIDTH }}>
+        <PullUpPanel
+          beside={beside}
+          height={panelHeight(screen)}
+          rise={control.stage.area.h * RISE_SHARE}
+          raised={raised && !correction}
+          onRaised={setRaised}
+        >
+          <ReadingControls />
+          <ResultsPanel
+            lookup={useEditorLookup}
+            idleMessage={busy ? "Recognising…" : "Crop to the text, then tap Recognise."}
+            idleHelp={<EditorTips />}
+            onRetry={recogniseWhatIsInView}
+            pickable
+            doubtful={doubtful}
+            onCorrect={beginCorrection}
+          />
+        </PullUpPanel>
+        <EditorActions busy={busy} onRecognise={recogniseWhatIsInView} />
+      </View>
     </View>
   )
 }

@@ -14,6 +14,8 @@ export const PANEL_REACH = PANEL_LIP + 20
 const FLICK_SECONDS = 0.2
 
 type Props = {
+  /** Beside its picture it fills its column, and has nowhere to rise. */
+  beside: boolean
   /** The room that its content takes in the layout. */
   height: number
   /** How much further it rises, over whatever is above it. */
@@ -24,10 +26,10 @@ type Props = {
 }
 
 /** A results panel whose handle is dragged or tapped to raise it. */
-export function PullUpPanel({ height, rise, raised, onRaised, children }: Props) {
+export function PullUpPanel({ beside, height, rise, raised, onRaised, children }: Props) {
   const lift = useSharedValue(0)
   useEffect(() => lift.set(withTiming(raised ? rise : 0)), [lift, raised, rise])
-  useBackButton(raised, () => onRaised(false))
+  useBackButton(raised && !beside, () => onRaised(false))
 
   const pull = Gesture.Pan()
     .activeOffsetY([-6, 6])
@@ -39,6 +41,7 @@ export function PullUpPanel({ height, rise, raised, onRaised, children }: Props)
     })
   const place = useAnimatedStyle(() => ({ height: height + lift.get(), marginTop: -lift.get() }))
 
+  if (beside) return <View className="flex-1 pt-3">{children}</View>
   return (
     <Animated.View style={place}>
       <View className="flex-1 bg-page">{children}</View>
