@@ -108,3 +108,8 @@ export function categoryOf(traits: FormTraits): Category {
 export function isCommon(traits: FormTraits): boolean {
   return traits.everyday === 1 || traits.newsBand > 1
 }
+
+/** A form with kanji, as opposed to a reading. */
+export function isSpelling(traits: FormTraits): boolean {
+  return traits.usage < USAGE.readingOfKanjiWord
+}

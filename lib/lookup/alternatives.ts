@@ -1,3 +1,4 @@
+import { isSpelling } from "@/lib/dictionary/form-traits"
 import type { Choice } from "./best-path"
 import type { Match } from "./search"
 import { HOMOGRAPH_MARGIN, MOST_ALTERNATIVES } from "./tuning"
@@ -7,15 +8,19 @@ import { HOMOGRAPH_MARGIN, MOST_ALTERNATIVES } from "./tuning"
  * entries for the same characters, then the best entry of each other length.
  */
 export function alternativesTo(chosen: Match, rivals: Choice["rivals"]): Match[] {
+  // Two rivals that were never weighed differ by NaN, which leaves them to their priors.
   const ranked = rivals
-    .flatMap(({ candidate: { match }, score }) => (match ? [{ match, score }] : []))
-    .sort((a, b) => b.match.end - a.match.end || b.score - a.score)
+    .flatMap(({ candidate, score }) =>
+      candidate.match ? [{ match: candidate.match, prior: candidate.prior, score }] : [],
+    )
+    .sort((a, b) => b.match.end - a.match.end || b.score - a.score || b.prior - a.prior)
   const bestOfEachLength = ranked.filter(
     ({ match }, at) => match.end !== chosen.end && match.end !== ranked[at - 1]?.match.end,
   )
   const sameLength = ranked.filter(({ match }) => match.end === chosen.end)
   const homographs = sameLength.filter(
-    ({ score }) => score > sameLength[0].score - HOMOGRAPH_MARGIN,
+    ({ match, score }) =>
+      isSpelling(match.form.traits) || score > sameLength[0].score - HOMOGRAPH_MARGIN,
   )
   const longest = ranked[0].match.end > chosen.end ? [ranked[0]] : []
 

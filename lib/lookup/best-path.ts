@@ -1,13 +1,12 @@
 import type { SearchText } from "@/lib/dictionary/search-text"
-import { phrasePenalty, suffixBonus } from "./corrections"
 import { featuresOf, TEXT_EDGE } from "./features"
-import { buildLattice, type Candidate, type SeenLevel } from "./lattice"
+import { buildLattice, type Candidate, contendersIn, type SeenLevel } from "./lattice"
 import type { Match } from "./search"
 import { surroundingsOf } from "./surroundings"
 import { mix, seenFeature, weightOf } from "./weights"
 
-/** A candidate, with the score of the best path from the text's start through it. */
-export type Scored = { candidate: Candidate; score: number }
+/** A candidate, with the score of the best path from the text's start through it, if it was weighed. */
+type Scored = { candidate: Candidate; score: number }
 
 /** One piece of the best path, and everything that starts where it does. */
 export type Choice = { chosen: Candidate; rivals: Scored[] }
@@ -20,14 +19,18 @@ function sumOf(weights: Int32Array, features: number[]): number {
   return sum
 }
 
-function bestLeadingTo(head: number[], paths: Path[], weights: Int32Array, next?: Candidate) {
+function bestLeadingTo(head: number[], paths: Path[], weights: Int32Array) {
   let previous = paths[0]
   let best = Number.NEGATIVE_INFINITY
   for (const path of paths) {
-    let score = path.score + suffixBonus(path.last, next)
-    for (let at = 0; at < head.length; at++)
+    let { score } = path
+    for (let at = 0; at < head.length; at++) {
       score += weightOf(weights, mix(head[at], path.tail[at]))
-    if (score > best) [best, previous] = [score, path]
+    }
+    if (score > best) {
+      best = score
+      previous = path
+    }
   }
   return { previous, score: best }
 }
@@ -39,25 +42,23 @@ export function chooseWords(text: SearchText, matches: Match[], weights: Int32Ar
   const around = surroundingsOf(text)
   const pathsTo: Path[][] = [[{ score: 0, tail: TEXT_EDGE.tail }], ...lattice.map(() => [])]
 
-  const scored = lattice.map((candidates, at) =>
-    candidates.map((candidate) => {
-      const { general, lexical, head, tail } = featuresOf(around, candidate)
-      const { previous, score: before } = bestLeadingTo(head, pathsTo[at], weights, candidate)
-      const trained = sumOf(weights, general) + sumOf(weights, lexical)
-      const score = before + candidate.prior + trained + phrasePenalty(candidate)
-      pathsTo[candidate.end].push({ score, tail, last: candidate, previous })
-      return { candidate, score }
-    }),
-  )
+  const scores = new Map<Candidate, number>()
+  for (const candidate of contendersIn(lattice)) {
+    const { general, lexical, head, tail } = featuresOf(around, candidate)
+    const { previous, score: before } = bestLeadingTo(head, pathsTo[candidate.start], weights)
+    const score = before + candidate.prior + sumOf(weights, general) + sumOf(weights, lexical)
+    pathsTo[candidate.end].push({ score, tail, last: candidate, previous })
+    scores.set(candidate, score)
+  }
 
   const choices: Choice[] = []
-  let path: Path | undefined = bestLeadingTo(
-    TEXT_EDGE.head,
-    pathsTo[lattice.length],
-    weights,
-  ).previous
-  for (; path?.last; path = path.previous) {
-    choices.push({ chosen: path.last, rivals: scored[path.last.start] })
+  const whole = bestLeadingTo(TEXT_EDGE.head, pathsTo[lattice.length], weights).previous
+  for (let path: Path | undefined = whole; path?.last; path = path.previous) {
+    const rivals = lattice[path.last.start].map((candidate) => ({
+      candidate,
+      score: scores.get(candidate) ?? Number.NEGATIVE_INFINITY,
+    }))
+    choices.push({ chosen: path.last, rivals })
   }
   return choices.reverse()
 }

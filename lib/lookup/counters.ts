@@ -24,6 +24,10 @@ const NATIVE: [counter: RegExp, reading: string, counts: Record<number, string>]
   [/^[歳才]$/, "さい", { 20: "はたち" }],
 ]
 
+/** Native words for portions take the native 1 and 2: 一袋 is ひとふくろ. */
+const PORTION = /^(ふくろ|はこ|さら|つぶ|くみ|たば|たま|くち|くし|きれ|しな|さじ|つまみ|けた|へや)$/
+const NATIVE_PORTIONS: Record<number, string> = { 1: "ひと", 2: "ふた" }
+
 /** Counters before which 4, 7 or 9 has its other name. */
 const OTHER_NAMES: [counter: RegExp, usual: RegExp, other: string][] = [
   [/^月$/, /よん$/, "し"],
@@ -54,7 +58,7 @@ function joined(number: string, counter: string, reading: string): string {
   if (DOUBLING.some(([first, last]) => first.test(reading) && last.test(number))) {
     return `${number.slice(0, -1)}っ${startsWithH ? withMark(reading, HALF_VOICED) : reading}`
   }
-  if (!number.endsWith("ん")) return number + reading
+  if (!number.endsWith("ん") || PORTION.test(reading)) return number + reading
   if (VOICED_AFTER_N.test(counter)) {
     return number + (number.endsWith("よん") ? reading : withMark(reading, VOICED))
   }
@@ -64,6 +68,7 @@ function joined(number: string, counter: string, reading: string): string {
 function sayCount(value: number, counter: string, reading: string): string {
   const native = NATIVE.find(([pattern, own]) => pattern.test(counter) && reading.startsWith(own))
   if (native?.[2][value]) return native[2][value] + reading.slice(native[1].length)
+  if (PORTION.test(reading) && NATIVE_PORTIONS[value]) return NATIVE_PORTIONS[value] + reading
 
   const number = OTHER_NAMES.reduce(
     (said, [pattern, usual, other]) => (pattern.test(counter) ? said.replace(usual, other) : said),

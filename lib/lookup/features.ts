@@ -1,13 +1,8 @@
 import { isCommon, ROLE } from "@/lib/dictionary/form-traits"
 import { SCRIPT } from "@/lib/dictionary/search-text"
 import { STEPS } from "./conjugation/steps"
-import {
-  type Candidate,
-  hasScript,
-  isInOtherScript,
-  type UnknownCandidate,
-  type WordCandidate,
-} from "./lattice"
+import type { Candidate, UnknownCandidate, WordCandidate } from "./lattice"
+import { hasScript, isInOtherScript } from "./priors"
 import { OUTSIDE, type Surroundings } from "./surroundings"
 import { hashOf, mix } from "./weights"
 
@@ -161,6 +156,7 @@ function lexicalFeatures(around: Surroundings, description: Description): number
     feature(51, word, around.formality[start]),
     feature(52, word, before, kindTwoBack),
     feature(53, word, around.intoRun[start - 2] ?? 0, kindTwoBack),
+    feature(54, word, around.governed[start]),
   ]
 }
 

@@ -1,15 +1,15 @@
-import { isCommon, ROLE, USAGE } from "@/lib/dictionary/form-traits"
-import { GAP, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import { SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import { bondOf } from "./bonds"
 import { boundariesOf } from "./boundaries"
+import { hasScript, priorOf } from "./priors"
 import type { Match } from "./search"
-import { PRIOR, RIVALS_KEPT } from "./tuning"
+import { shortfallsOf } from "./shortfalls"
+import { CONTENDER_MARGIN, PRIOR, RIVALS_KEPT } from "./tuning"
 import type { Span } from "./types"
 import { type UnknownSpan, unknownSpansOf } from "./unknown-words"
 
 /** How often training met a word, written in kanji or in kana, from 0 to 4. */
 export type SeenLevel = (wordId: number, inKanji: boolean) => number
-
-export const BOND = { free: 0, toWordBefore: 1, toWordAfter: 2 } as const
 
 export type WordCandidate = Span & {
   match: Match
@@ -18,7 +18,7 @@ export type WordCandidate = Span & {
   rank: number
   /** One bit for each SCRIPT that its stem is printed in. */
   scripts: number
-  /** A BOND. A kanji reads differently against another: 後 is あと, but 試合後 ends in ご. */
+  /** A BOND. */
   bond: number
   /** Its seen levels as it is printed here, and in the other of kanji and kana. */
   seen: number
@@ -30,51 +30,10 @@ export type Candidate = WordCandidate | UnknownCandidate
 /** The candidates that start at each index of the search text. */
 export type Lattice = Candidate[][]
 
-export function hasScript(scripts: number, script: number): boolean {
-  return (scripts & (1 << script)) !== 0
-}
-
-/** Printed in katakana but listed in hiragana, or the other way about. */
-export function isInOtherScript({ form }: Match, scripts: number): boolean {
-  return hasScript(scripts, SCRIPT.katakana) !== (form.traits.katakana === 1)
-}
-
 function stemScripts({ scripts }: SearchText, { start, stemLength }: Match): number {
   let bits = 1 << scripts[start]
   for (let at = start + 1; at < start + stemLength; at++) bits |= 1 << scripts[at]
   return bits
-}
-
-function bondOf({ scripts, gaps }: SearchText, { start, end }: Match): number {
-  if (end - start > 1 || scripts[start] !== SCRIPT.kanji) return BOND.free
-  const binds = (script = 0) => script !== SCRIPT.none && script !== SCRIPT.hiragana
-  if (binds(scripts[start - 1]) && gaps[start] !== GAP.space) return BOND.toWordBefore
-  return binds(scripts[end]) && gaps[end] !== GAP.space ? BOND.toWordAfter : BOND.free
-}
-
-function gapCost({ gaps }: SearchText, { start, end }: Span): number {
-  let cost = 0
-  for (let at = start + 1; at < end; at++) cost += PRIOR.acrossGap[gaps[at]]
-  return cost
-}
-
-function priorOf(match: Match, scripts: number): number {
-  const { traits } = match.form
-  const isFunctionWord = traits.roles & ROLE.helper && traits.usage >= USAGE.usuallyKana
-  return (
-    PRIOR.word +
-    PRIOR.perCharacter * (match.end - match.start) +
-    PRIOR.usage[traits.usage] +
-    PRIOR.commonEntry * traits.commonEntry +
-    PRIOR.perNewsBand * traits.newsBand +
-    PRIOR.irregular * traits.irregular +
-    PRIOR.obscure * traits.obscure +
-    (isCommon(traits) ? PRIOR.commonForm : 0) +
-    (isFunctionWord ? PRIOR.functionWordInKana : 0) +
-    (isInOtherScript(match, scripts) ? PRIOR.otherScript : 0) +
-    (match.inflection ? PRIOR.perStep : 0) +
-    (match.respelt ? PRIOR.respelt : 0)
-  )
 }
 
 function wordCandidate(text: SearchText, match: Match, seenLevel: SeenLevel): WordCandidate {
@@ -83,9 +42,7 @@ function wordCandidate(text: SearchText, match: Match, seenLevel: SeenLevel): Wo
   const seen = seenLevel(match.form.wordId, inKanji)
   const seenOtherwise = seenLevel(match.form.wordId, !inKanji)
   const bond = bondOf(text, match)
-  const { endsCompounds, startsCompounds } = match.form.traits
-  const familiarity = [seen, endsCompounds, startsCompounds][bond]
-  const prior = priorOf(match, scripts) + PRIOR.perFamiliarity * familiarity + gapCost(text, match)
+  const prior = priorOf(text, match, scripts, bond, seen)
   return {
     start: match.start,
     end: match.end,
@@ -133,4 +90,13 @@ export function buildLattice(text: SearchText, matches: Match[], seenLevel: Seen
     lattice[span.start].push(unknownCandidate(span))
   }
   return lattice
+}
+
+/** The candidates that their priors leave a chance, in order. Only these are worth weighing. */
+export function contendersIn(lattice: Lattice): Candidate[] {
+  const candidates: Candidate[] = []
+  for (const here of lattice) candidates.push(...here)
+  const priors = candidates.map(({ prior }) => prior)
+  const shortfalls = shortfallsOf(candidates, priors, lattice.length)
+  return candidates.filter((_, at) => shortfalls[at] < CONTENDER_MARGIN)
 }

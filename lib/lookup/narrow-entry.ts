@@ -1,14 +1,9 @@
-import { USAGE } from "@/lib/dictionary/form-traits"
+import { isSpelling, USAGE } from "@/lib/dictionary/form-traits"
 import { toSearchText } from "@/lib/dictionary/search-text"
-import {
-  readingFits,
-  type StoredSense,
-  type StoredWord,
-  sensesFor,
-  type Writing,
-} from "@/lib/dictionary/stored-word"
+import { readingFits, type StoredWord, sensesFor, type Writing } from "@/lib/dictionary/stored-word"
 import type { WordEntry } from "@/lib/dictionary/types"
 import type { Match } from "./search"
+import type { SenseTest } from "./senses"
 
 const KATAKANA = /[ァ-ヺ]/
 
@@ -50,16 +45,9 @@ function fromReading(word: StoredWord, match: Match) {
 }
 
 /** The entry as it applies to the printed word, with the senses that `fits` approves of first. */
-export function narrowEntry(
-  word: StoredWord,
-  match: Match,
-  fits: (sense: StoredSense) => boolean,
-): WordEntry {
-  const inKanji = match.form.traits.usage < USAGE.readingOfKanjiWord
-  const { headword, reading, readings, senses } = (inKanji ? fromSpelling : fromReading)(
-    word,
-    match,
-  )
+export function narrowEntry(word: StoredWord, match: Match, fits: SenseTest): WordEntry {
+  const narrow = isSpelling(match.form.traits) ? fromSpelling : fromReading
+  const { headword, reading, readings, senses } = narrow(word, match)
   const otherReadings = readings.filter((other) => other !== reading && !other.irregular)
   const ordered = [...senses.filter(fits), ...senses.filter((sense) => !fits(sense))]
   return {

@@ -1,4 +1,6 @@
 const KANJI_DIGITS = "〇一二三四五六七八九"
+/** The kanji that a counter may follow. */
+export const NUMERALS = `${KANJI_DIGITS}十百千万億兆何数`
 const DIGITS = ["ぜろ", "いち", "に", "さん", "よん", "ご", "ろく", "なな", "はち", "きゅう"]
 
 /** Largest first. `irregular` has the multiples that change their sound: 300 is さんびゃく. */

@@ -100,16 +100,7 @@ function addMatches(run: ProbedRun, probe: Probe, forms: Form[], matches: Match[
   }
 }
 
-/**
- * The spec's search, in one query: from each position, every substring of up to 12 characters and
- * every dictionary form that the rules lead to, against spellings and readings.
- */
-export async function searchDictionary(db: Database, text: SearchText): Promise<Match[]> {
-  const runs = runsOf(text).flatMap((run) => probeRun(text, run))
-  const keys = new Set<string>()
-  for (const { probes } of runs) for (const { key } of probes) keys.add(key)
-  const found = await findForms(db, Array.from(keys))
-
+function matchesIn(text: SearchText, runs: ProbedRun[], found: Map<string, Form[]>): Match[] {
   const matches: Match[] = []
   for (const run of runs) {
     for (const probe of run.probes) {
@@ -120,4 +111,20 @@ export async function searchDictionary(db: Database, text: SearchText): Promise<
   return matches.filter(
     (match) => match.end > match.start && (!match.respelt || hasDrawnOutSound(text, match)),
   )
+}
+
+/**
+ * The spec's search, in one query: from each position of each text, every substring of up to 12
+ * characters and every dictionary form that the rules lead to, against spellings and readings.
+ */
+export async function searchEach(db: Database, texts: SearchText[]): Promise<Match[][]> {
+  const runs = texts.map((text) => runsOf(text).flatMap((run) => probeRun(text, run)))
+  const keys = new Set<string>()
+  for (const { probes } of runs.flat()) for (const { key } of probes) keys.add(key)
+  const found = await findForms(db, Array.from(keys))
+  return texts.map((text, at) => matchesIn(text, runs[at], found))
+}
+
+export async function searchDictionary(db: Database, text: SearchText): Promise<Match[]> {
+  return (await searchEach(db, [text]))[0]
 }

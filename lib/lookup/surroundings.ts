@@ -1,4 +1,5 @@
 import { HARD_BREAK, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import { NUMERALS } from "./numbers"
 
 /** What the features ask about each place in the text, worked out once. */
 export type Surroundings = {
@@ -11,6 +12,8 @@ export type Surroundings = {
   leftInRun: number[]
   /** The nearest case particle before this character: を tells 行う from 行く. */
   particles: number[]
+  /** The character in front of that particle: 食 tells which とる is meant in 昼食をとる. */
+  governed: number[]
   /** How thick the kanji are around here, from 0 to 2. Formal prose has readings of its own. */
   formality: number[]
 }
@@ -18,7 +21,6 @@ export type Surroundings = {
 const NUMERAL = 6
 /** The kind of what lies beyond the ends of the text, or of a line that stands alone. */
 export const OUTSIDE = 7
-const NUMERALS = "〇一二三四五六七八九十百千万億兆何数"
 const CASE_PARTICLES = "をにへが"
 const PARTICLE_REACH = 8
 const LONGEST_RUN = 4
@@ -43,11 +45,12 @@ function runLengths(scripts: number[]): number[] {
   })
 }
 
-function nearestParticles({ tidy, scripts }: SearchText): number[] {
+/** The code of the character that lies `back` places before the nearest case particle. */
+function nearParticles({ tidy, scripts }: SearchText, back: number): number[] {
   let place = Number.NEGATIVE_INFINITY
   return scripts.map((_, at) => {
     if (CASE_PARTICLES.includes(tidy[at - 1])) place = at - 1
-    return at - place <= PARTICLE_REACH ? tidy.charCodeAt(place) : 0
+    return at - place <= PARTICLE_REACH ? tidy.charCodeAt(place - back) || 0 : 0
   })
 }
 
@@ -70,7 +73,8 @@ export function surroundingsOf(text: SearchText): Surroundings {
     codes: scripts.map((script, at) => codeOf(tidy[at], script)),
     intoRun: runLengths(scripts),
     leftInRun: runLengths([...scripts].reverse()).reverse(),
-    particles: nearestParticles(text),
+    particles: nearParticles(text, 0),
+    governed: nearParticles(text, 1),
     formality: formalityOf(text),
   }
 }

@@ -1,8 +1,14 @@
 /** Ten times a dense page. Longer text is refused. */
 export const LONGEST_TEXT = 20_000
 
+/** A page is looked up about this many characters at a time. */
+export const BATCH_LENGTH = 120
+
 /** Of the entries that match the same characters, this many go on to be scored in context. */
 export const RIVALS_KEPT = { inKana: 6, inKanji: 10 }
+
+/** A candidate is weighed if, by the priors, a path through it is within this of the best. */
+export const CONTENDER_MARGIN = 5.95
 
 /** Other readings offered for one word. */
 export const MOST_ALTERNATIVES = 6
@@ -27,14 +33,12 @@ export const PRIOR = {
   otherScript: -2,
   perStep: -0.2,
   respelt: -0.5,
+  buriedNoun: -12,
   /** By GAP: a word may wrap over a line's end, and signs space their letters out. */
   acrossGap: [0, -1, -2.5],
-  /** By UNKNOWN, from a single character to the ending of a word that was cut off. */
-  unknown: [-10, -8, -8, -8, -8, -2],
+  /** By UNKNOWN, in its order. */
+  unknown: [-10, -8, -8, -8, -8, -2, -8, -6],
 } as const
 
-/** A homograph that scores this far below the best, in natural-log units, is not worth a tap. */
+/** A homograph in kana that scores this far below the best, in natural-log units, is not worth a tap. */
 export const HOMOGRAPH_MARGIN = 12
-
-/** For `corrections.ts`. A suffix must end compounds at `leastCompounds` of its trait or more. */
-export const CORRECTIONS = { suffixReading: 2, leastCompounds: 2, buriedNoun: -12 }

@@ -16,6 +16,8 @@ export const UNKNOWN = {
   name: 3,
   titledName: 4,
   cutEnding: 5,
+  place: 6,
+  number: 7,
 } as const
 
 /** Characters that may be left without an entry, and which UNKNOWN kind they are. */
@@ -24,10 +26,16 @@ export type UnknownSpan = Span & { kind: number }
 /** Shorter katakana words than these fit inside names by chance: ジョン + ソン. */
 const TRUSTED_LENGTH = { common: 3, other: 5 }
 const LONGEST_NAME = 5
-const LONGEST_TITLE = 3
+const LONGEST_CUE = 4
 
 const TITLE =
   /^(さん|さま|くん|ちゃん|せんせい|氏|君|様|殿|先生|先輩|教授|博士|選手|監督|社長|部長|課長|首相|議員|容疑者|被告|夫人|夫妻)/
+/** What follows a place's name, by the name's length. Three kanji need a surer sign than two. */
+const AFTER_PLACE: Record<number, RegExp | undefined> = {
+  2: /^([市区町村郡駅港線行発着店]|方面|支店|公園|\d+(丁目|-))/,
+  3: /^([市区町村郡駅]|方面|\d+(丁目|-))/,
+}
+const PLACE_ENDS = "田川宿袋橋谷野原山島崎沢浜坂寺丘塚黒草座羽"
 const SURNAME_STARTS =
   "佐鈴高田伊渡山中小加吉松井木林斎斉清池橋阿石森前藤後岡長村近坂遠青福太西金三原竹上柴酒工横宮内安谷大丸今河武杉千久岩桜野菊新古市平川島水北浜黒秋永矢飯関荒星堀早篠須片荻浅"
 const SURNAME_ENDS =
@@ -39,18 +47,25 @@ const CUT_ENDING = /^(ました|ませんでした|ません|ましょう|ます
 const LONGEST_CUT_ENDING = 7
 
 function nameKind({ key }: SearchText, { start, end }: Span): number | undefined {
-  if (TITLE.test(key.slice(end, end + LONGEST_TITLE))) return UNKNOWN.titledName
+  const after = key.slice(end, end + LONGEST_CUE)
+  if (TITLE.test(after)) return UNKNOWN.titledName
+  if (AFTER_PLACE[end - start]?.test(after)) return UNKNOWN.place
   const hasSurname = SURNAME_STARTS.includes(key[start]) && SURNAME_ENDS.includes(key[start + 1])
   const hasGivenName = GIVEN_NAME_ENDS.includes(key[end - 1])
-  const isName = end - start === 2 ? hasSurname || hasGivenName : hasSurname && hasGivenName
+  const isName =
+    end - start === 2
+      ? hasSurname || hasGivenName || PLACE_ENDS.includes(key[end - 1])
+      : hasSurname && hasGivenName
   return isName ? UNKNOWN.name : undefined
 }
 
-function namesFrom(text: SearchText, start: number): UnknownSpan[] {
+function namesFrom(text: SearchText, start: number, matches: Match[]): UnknownSpan[] {
   const names: UnknownSpan[] = []
   for (let end = start + 2; end <= start + LONGEST_NAME; end++) {
     if (text.scripts[end - 1] !== SCRIPT.kanji) break
     const kind = nameKind(text, { start, end })
+    // The dictionary has the larger places, and any noun may stand before 発 or 店.
+    if (kind === UNKNOWN.place && matches.some((match) => match.end === end)) continue
     if (kind !== undefined) names.push({ start, end, kind })
   }
   return names
@@ -99,8 +114,10 @@ export function unknownSpansOf(
   let katakana = { start: 0, end: 0 }
   text.scripts.forEach((script, start) => {
     if (!boundaries[start]) return
-    spans.push({ start, end: boundaries.indexOf(true, start + 1), kind: UNKNOWN.character })
-    if (script === SCRIPT.kanji) spans.push(...namesFrom(text, start))
+    const kind = script === SCRIPT.digit ? UNKNOWN.number : UNKNOWN.character
+    spans.push({ start, end: boundaries.indexOf(true, start + 1), kind })
+    if (script === SCRIPT.kanji && text.scripts[start - 1] !== SCRIPT.digit)
+      spans.push(...namesFrom(text, start, matchesFrom[start]))
     if (script === SCRIPT.hiragana) spans.push(...cutEndingsFrom(text, start))
     if (script === SCRIPT.katakana && start >= katakana.end) {
       katakana = katakanaRunFrom(text, start)

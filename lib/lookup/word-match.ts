@@ -1,23 +1,25 @@
 import { type Category, categoryOf, ROLE, USAGE } from "@/lib/dictionary/form-traits"
-import { SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
-import type { StoredSense, StoredWord } from "@/lib/dictionary/stored-word"
-import { classBitsOf } from "@/lib/dictionary/word-classes"
+import { GAP, SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
+import type { StoredWord } from "@/lib/dictionary/stored-word"
 import { romaniseWord } from "@/lib/romaji/particles"
 import { STEPS } from "./conjugation/steps"
 import { countWith } from "./counters"
 import { narrowEntry } from "./narrow-entry"
 import { NUMERAL_AT_END } from "./numbers"
 import type { Match } from "./search"
+import { senseTestFor } from "./senses"
 import type { WordMatch } from "./types"
 
 /** The text as it was given and as it was searched, and the word that ends where this one starts. */
-export type Setting = { given: string; text: SearchText; previous: Match | undefined }
+type Setting = { given: string; text: SearchText; previous: Match | undefined }
 
 const GRAMMATICAL: Category[] = ["particle", "auxiliary", "copula"]
 const PHRASES: Category[] = ["expression", "verbPhrase", "adjectivePhrase", "conjunction"]
 /** Phrases that lean on the word before them: について, のです, なければならない. */
 const LEANING_PHRASE = /^(に|と|の|で|だ|ん|かも|かどうか|なければ|なくて|よう|こと[がに])/
 const HONORIFIC = /^[おご]$/
+/** Counters that JMdict marks only as nouns. */
+const UNMARKED_COUNTER = /^(丁目|番地|番線|種類|世帯|段階)$/
 const LONGEST_NUMERAL = 20
 
 function isGrammatical({ form: { traits }, key }: Match, previous: Match | undefined): boolean {
@@ -28,26 +30,25 @@ function isGrammatical({ form: { traits }, key }: Match, previous: Match | undef
   return leans && PHRASES.includes(category)
 }
 
-/** What comes before a counter, or "" if that is no number: 一 of 唯一 is part of another word. */
-function numberBefore({ text, previous }: Setting, match: Match): string {
-  const { roles } = match.form.traits
-  const isUnit = match.end - match.start === 1 || text.scripts[match.start] === SCRIPT.katakana
-  const canCount = roles & (ROLE.counter | ROLE.suffix) || (isUnit && roles & ROLE.noun)
-  if (!canCount || match.inflection || NUMERAL_AT_END.test(match.key)) return ""
-  if (previous && !/^第?[\d〇一二三四五六七八九十百千万億]+$/.test(previous.key)) return ""
-  const before = text.tidy.slice(Math.max(0, match.start - LONGEST_NUMERAL), match.start)
-  return NUMERAL_AT_END.test(before) ? before : ""
+function canCount({ scripts }: SearchText, { start, end, key, form, inflection }: Match): boolean {
+  // The g of 100g is found as a letter of the alphabet, and is not said as one.
+  if (inflection || scripts[start] === SCRIPT.latin || NUMERAL_AT_END.test(key)) return false
+  const isUnit =
+    end - start === 1 || scripts[start] === SCRIPT.katakana || UNMARKED_COUNTER.test(key)
+  return (form.traits.roles & (ROLE.counter | ROLE.suffix | (isUnit ? ROLE.noun : 0))) !== 0
 }
 
-/** Which senses to put first: 本 counts long things after a number, and くれる helps after て. */
-function senseTest(match: Match, previous: Match | undefined, isCounting: boolean) {
-  const followsTe = previous?.inflection?.steps.slice(-1)[0] === "te"
-  return ({ pos }: StoredSense): boolean => {
-    if (isCounting) return pos.includes("ctr")
-    if (followsTe && match.form.traits.usage >= USAGE.readingOfKanjiWord)
-      return pos.includes("aux-v")
-    return (classBitsOf(match.key, pos) & match.classes) !== 0
-  }
+/** What comes before a counter, or "" if that is no number: 一 of 唯一 is part of another word. */
+function numberBefore({ text, previous }: Setting, match: Match): string {
+  const last = text.tidy.charAt(match.start - 1)
+  if (!NUMERAL_AT_END.test(last) || !canCount(text, match)) return ""
+  if (previous && !/^第?[\d〇一二三四五六七八九十百千万億]+$/.test(previous.key)) return ""
+  // A space parts two numbers: No.3 500円.
+  const limit = Math.max(0, match.start - LONGEST_NUMERAL)
+  let from = match.start - 1
+  while (from > limit && text.gaps[from] === GAP.none) from--
+  const before = text.tidy.slice(from, match.start)
+  return before
 }
 
 function readingAsPrinted(reading: string, { key, stemLength, inflection }: Match): string {
@@ -61,7 +62,7 @@ function readingAsPrinted(reading: string, { key, stemLength, inflection }: Matc
 export function toWordMatch(setting: Setting, match: Match, word: StoredWord): WordMatch {
   const { given, text, previous } = setting
   const number = numberBefore(setting, match)
-  const entry = narrowEntry(word, match, senseTest(match, previous, number !== ""))
+  const entry = narrowEntry(word, match, senseTestFor(text, match, previous, number !== ""))
   const [reading] = entry.readings
   const { pos } = entry.senses[0]
   const romaji = romaniseWord(reading, entry.headword, pos)

@@ -1,9 +1,11 @@
 import type { Database } from "@/db/database"
 import { findWords, readWeightSlots } from "@/db/dictionary-queries"
-import { toSearchText } from "@/lib/dictionary/search-text"
+import { type SearchText, toSearchText } from "@/lib/dictionary/search-text"
+import type { StoredWord } from "@/lib/dictionary/stored-word"
 import { alternativesTo } from "./alternatives"
 import { chooseWords } from "./best-path"
-import { searchDictionary } from "./search"
+import { type Match, searchEach } from "./search"
+import { sentenceBatchesOf } from "./sentences"
 import { LONGEST_TEXT } from "./tuning"
 import type { WordRow } from "./types"
 import { toWordMatch } from "./word-match"
@@ -16,23 +18,15 @@ async function weightsOf(db: Database): Promise<Int32Array> {
   return weights
 }
 
-/** Word mode: a row for each word of the text, in order. Unmatched characters get none. */
-export async function lookUpWords(db: Database, given: string): Promise<WordRow[]> {
-  if (given.length > LONGEST_TEXT) {
-    throw new Error(`The text is too long to look up: the limit is ${LONGEST_TEXT} characters.`)
-  }
-  const text = toSearchText(given)
-  const matches = await searchDictionary(db, text)
-  if (matches.length === 0) return []
-
-  const spots = chooseWords(text, matches, await weightsOf(db)).flatMap(({ chosen, rivals }) =>
+/** For each word of a sentence, its match and then the alternatives. */
+function spotsIn(text: SearchText, matches: Match[], weights: Int32Array): Match[][] {
+  return chooseWords(text, matches, weights).flatMap(({ chosen, rivals }) =>
     chosen.match ? [[chosen.match, ...alternativesTo(chosen.match, rivals)]] : [],
   )
-  const words = await findWords(
-    db,
-    Array.from(new Set(spots.flat().map(({ form }) => form.wordId))),
-  )
-  return spots.map((spot, at) => {
+}
+
+function rowsOf(given: string, text: SearchText, spots: Match[][], words: Map<number, StoredWord>) {
+  return spots.map((spot, at): WordRow => {
     const last = spots[at - 1]?.[0]
     const setting = { given, text, previous: last?.end === spot[0].start ? last : undefined }
     const [first, ...alternatives] = spot.flatMap((match) => {
@@ -41,4 +35,27 @@ export async function lookUpWords(db: Database, given: string): Promise<WordRow[
     })
     return { ...first, alternatives }
   })
+}
+
+async function lookUpBatch(db: Database, given: string, texts: SearchText[]): Promise<WordRow[]> {
+  const matches = await searchEach(db, texts)
+  if (matches.every(({ length }) => length === 0)) return []
+
+  const weights = await weightsOf(db)
+  const spots = texts.map((text, at) => spotsIn(text, matches[at], weights))
+  const ids = new Set(spots.flat(2).map(({ form }) => form.wordId))
+  const words = await findWords(db, Array.from(ids))
+  return texts.flatMap((text, at) => rowsOf(given, text, spots[at], words))
+}
+
+/** Word mode: a row for each word of the text, in order. Unmatched characters get none. */
+export async function lookUpWords(db: Database, given: string): Promise<WordRow[]> {
+  if (given.length > LONGEST_TEXT) {
+    throw new Error(`The text is too long to look up: the limit is ${LONGEST_TEXT} characters.`)
+  }
+  const rows: WordRow[][] = []
+  for (const batch of sentenceBatchesOf(toSearchText(given))) {
+    rows.push(await lookUpBatch(db, given, batch))
+  }
+  return rows.flat()
 }

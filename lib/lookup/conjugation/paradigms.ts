@@ -139,7 +139,13 @@ function politeNegatives(lead: string): Rule[] {
   return [rule(`${lead}ません`, ["polite"]), rule(`${lead}ませんでした`, ["polite", "past"])]
 }
 
-const ICHIDAN_RULES = [...verb(ICHIDAN), rule("まい", ["mai"]), rule("りゃ", ["ba"])]
+/** Speech slurs られない: 信じらんない, やってらんねえ. */
+const CANNOT = [
+  rule("らんな", ["potential", "negative"], "nai"),
+  rule("らんねえ", ["potential", "negative"]),
+]
+
+const ICHIDAN_RULES = [...verb(ICHIDAN), ...CANNOT, rule("まい", ["mai"]), rule("りゃ", ["ba"])]
 const NOUN_WITH_SURU = [...SURU_RULES, ...verb({ potential: "でき" })].map(asVerb)
 
 export const PARADIGMS: Paradigm[] = [
@@ -206,7 +212,7 @@ export const SEQUELS: Record<Sequel, Rule[]> = {
   causative: verb(CAUSATIVE),
   passive: verb(PASSIVE),
   potential: verb(POTENTIAL),
-  contracted: verb({ ...POTENTIAL, bare: undefined, imperative: "ろ" }),
+  contracted: [...verb({ ...POTENTIAL, bare: undefined, imperative: "ろ" }), ...CANNOT],
   godanRu: verb(GODAN_RU),
   godanU: verb(GODAN_U),
   godanKu: verb(GODAN_KU),

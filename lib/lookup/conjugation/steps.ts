@@ -37,6 +37,7 @@ export const STEPS = {
   adverbial: { name: "adverbial", meaning: "-ly, or before a verb" },
   attributive: { name: "attributive", meaning: "describes the next noun" },
   noun: { name: "noun form", meaning: "-ness" },
+  exclamation: { name: "exclamation", meaning: "how …!" },
   suru: { name: "with する", meaning: "used as a verb" },
   classicalPast: { name: "classical past", meaning: "did, it turns out" },
 } satisfies Record<string, ConjugationStep>

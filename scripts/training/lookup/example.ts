@@ -1,9 +1,11 @@
-import type { SearchText } from "@/lib/dictionary/search-text"
 import { featuresOf, TEXT_EDGE } from "@/lib/lookup/features"
-import type { Candidate } from "@/lib/lookup/lattice"
+import { buildLattice, contendersIn } from "@/lib/lookup/lattice"
+import { shortfallsOf } from "@/lib/lookup/shortfalls"
 import { surroundingsOf } from "@/lib/lookup/surroundings"
 import { mix } from "@/lib/lookup/weights"
+import type { Exercise } from "./exercise"
 import type { FeatureIndex } from "./feature-index"
+import type { Memory } from "./vocabulary"
 
 export const LINK_FEATURES = TEXT_EDGE.head.length
 
@@ -22,21 +24,17 @@ export type Example = {
   linkFeatures: Int32Array
 }
 
-type Ingredients = {
-  text: SearchText
-  candidates: Candidate[]
-  isRight: boolean[]
-  isForgotten: (wordId: number) => boolean
-}
-
-export function toExample(ingredients: Ingredients, index: FeatureIndex): Example {
-  const { text, candidates, isRight, isForgotten } = ingredients
+export function toExample(exercise: Exercise, memory: Memory, index: FeatureIndex): Example {
+  const { text, matches, faultsOf } = exercise
   const { length } = text.key
+  const candidates = contendersIn(buildLattice(text, matches, memory.seenLevel))
+  const merits = faultsOf(candidates).map((fault) => -fault)
+  const isRight = shortfallsOf(candidates, merits, length).map((shortfall) => shortfall === 0)
   const around = surroundingsOf(text)
   const edge = { ...TEXT_EDGE, own: [] }
   const inner = candidates.map((candidate) => {
     const { general, lexical, head, tail } = featuresOf(around, candidate)
-    const forgotten = candidate.match && isForgotten(candidate.match.form.wordId)
+    const forgotten = candidate.match && memory.isForgotten(candidate.match.form.wordId)
     const own = forgotten ? general : general.concat(lexical)
     return { head, tail, own, start: candidate.start, end: candidate.end }
   })

@@ -1,4 +1,5 @@
 import type { Sentence, Target } from "../../lookup/scorer"
+import type { Random } from "../recognition/random"
 
 const MOST_WORDS = 5
 
@@ -14,12 +15,12 @@ export function movedBy<Each extends Target>(target: Each, move: (index: number)
 }
 
 /** A few whole words of a sentence, as on a sign or in a small box: no full stop, little context. */
-export function fragmentOf(sentence: Sentence, random: () => number): Sentence {
+export function fragmentOf(sentence: Sentence, random: Random): Sentence {
   const { text, words, expressions } = sentence
   const starters = words.filter(({ content }) => content)
   if (starters.length === 0) return sentence
-  const first = words.indexOf(starters[Math.floor(random() * starters.length)])
-  const last = Math.min(words.length - 1, first + Math.floor(random() * MOST_WORDS))
+  const first = words.indexOf(random.pick(starters))
+  const last = Math.min(words.length - 1, first + random.whole(0, MOST_WORDS - 1))
   const from = words[first].start
   const to = Math.max(words[last].end, words[last].maxEnd ?? 0)
 

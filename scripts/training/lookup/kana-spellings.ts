@@ -1,4 +1,5 @@
 import type { Sentence } from "../../lookup/scorer"
+import type { Random } from "../recognition/random"
 import { movedBy } from "./fragments"
 
 const ALL_KANJI = /^[一-鿿]+$/
@@ -6,7 +7,7 @@ const ALL_KANJI = /^[一-鿿]+$/
 const SHORTEST_READING = 3
 
 /** The sentence with one noun spelt in kana, as menus and children's books do: 噂 as うわさ. */
-export function withNounInKana(sentence: Sentence, random: () => number): Sentence | undefined {
+export function withNounInKana(sentence: Sentence, random: Random): Sentence | undefined {
   const { text, words, expressions } = sentence
   const nouns = words.filter(
     ({ start, end, minEnd = end, reading, headword }) =>
@@ -15,7 +16,7 @@ export function withNounInKana(sentence: Sentence, random: () => number): Senten
       reading.length >= SHORTEST_READING,
   )
   if (nouns.length === 0) return undefined
-  const { start: from, headword, reading } = nouns[Math.floor(random() * nouns.length)]
+  const { start: from, headword, reading } = random.pick(nouns)
   const moved = (index: number) => (index > from ? index + reading.length - headword.length : index)
   return {
     text: text.slice(0, from) + reading + text.slice(from + headword.length),

@@ -2,6 +2,8 @@ import type { Database } from "@/db/database"
 import { toSearchText } from "@/lib/dictionary/search-text"
 import { type Match, searchDictionary } from "@/lib/lookup/search"
 import type { Sentence } from "../../lookup/scorer"
+import type { Random } from "../recognition/random"
+import { covers, spanIn } from "./exercise"
 import { fragmentOf } from "./fragments"
 import { withNounInKana } from "./kana-spellings"
 import { type Lesson, withCompoundsSplit, withKatakanaUnknown } from "./split-compounds"
@@ -13,15 +15,15 @@ const KANJI_COMPOUNDS = /[一-鿿]{2,}/g
 export async function lessonsFrom(
   db: Database,
   sentence: Sentence,
-  random: () => number,
+  random: Random,
 ): Promise<Lesson[]> {
   const split = await withCompoundsSplit(db, sentence)
   const isFormal =
     (sentence.text.match(KANJI_COMPOUNDS) ?? []).join("").length >= TRAINING.formalKanji
   return [
     sentence,
-    random() < TRAINING.fragmentShare ? fragmentOf(sentence, random) : undefined,
-    random() < TRAINING.kanaShare ? withNounInKana(sentence, random) : undefined,
+    random.chance(TRAINING.fragmentShare) ? fragmentOf(sentence, random) : undefined,
+    random.chance(TRAINING.kanaShare) ? withNounInKana(sentence, random) : undefined,
     split,
     withKatakanaUnknown(split ?? sentence, random),
     ...(isFormal ? [sentence, split] : []),
@@ -30,9 +32,6 @@ export async function lessonsFrom(
 
 export async function searchLesson(db: Database, { text: given, hidden = [] }: Lesson) {
   const text = toSearchText(given)
-  const isHidden = (match: Match) =>
-    hidden.some(
-      ({ start, end }) => text.starts[match.start] <= start && text.ends[match.end - 1] >= end,
-    )
+  const isHidden = (match: Match) => hidden.some((span) => covers(spanIn(text, match), span))
   return { text, matches: (await searchDictionary(db, text)).filter((match) => !isHidden(match)) }
 }

@@ -6,6 +6,7 @@ import { type Match, searchDictionary } from "@/lib/lookup/search"
 import type { Span } from "@/lib/lookup/types"
 import { isTrusted } from "@/lib/lookup/unknown-words"
 import type { Sentence } from "../../lookup/scorer"
+import type { Random } from "../recognition/random"
 
 type Word = Sentence["words"][number]
 
@@ -83,7 +84,7 @@ export async function withCompoundsSplit(
  * The sentence as if the dictionary lacked one of two katakana words that touch, so that the other
  * is still found beside a name.
  */
-export function withKatakanaUnknown(lesson: Lesson, random: () => number): Lesson | undefined {
+export function withKatakanaUnknown(lesson: Lesson, random: Random): Lesson | undefined {
   const { text, words, hidden = [] } = lesson
   const loanwords = words.filter(({ start, end, minEnd = end }) =>
     KATAKANA.test(text.slice(start, minEnd)),
@@ -92,7 +93,7 @@ export function withKatakanaUnknown(lesson: Lesson, random: () => number): Lesso
     loanwords.some((other) => other.start === word.end || other.end === word.start),
   )
   if (touching.length === 0) return undefined
-  const lost = touching[Math.floor(random() * touching.length)]
+  const lost = random.pick(touching)
   const span = { start: lost.start, end: lost.minEnd ?? lost.end }
   return {
     text,

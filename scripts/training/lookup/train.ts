@@ -7,28 +7,29 @@ import { command, report } from "../../command"
 import { openDictionary } from "../../lookup/entries"
 import { loadScorer, readSentences, type Sentence } from "../../lookup/scorer"
 import { DEFAULT_CASES, LOOKUP_WEIGHTS, userPath } from "../../paths"
+import { spanIn } from "./exercise"
 import { searchLesson } from "./lessons"
 import { trainWeights } from "./train-weights"
 
 const HELD_OUT_EVERY = 10
+const isHeldOut = (_: unknown, at: number) => at % HELD_OUT_EVERY === 0
+const isKept = (_: unknown, at: number) => at % HELD_OUT_EVERY !== 0
+
+async function predictionFor(db: Database, weights: Int32Array, sentence: Sentence) {
+  const { text, matches } = await searchLesson(db, sentence)
+  const words = chooseWords(text, matches, weights).map(({ chosen }) => ({
+    ...spanIn(text, chosen),
+    entries: chosen.match ? [{ id: chosen.match.form.wordId }] : [],
+  }))
+  return { text: sentence.text, words }
+}
 
 /** Trains without every tenth sentence, scores those, and writes nothing. */
 async function tryOut(db: Database, all: Sentence[], folder: string): Promise<void> {
-  const sentences = all.filter((_, at) => at % HELD_OUT_EVERY === 0)
-  const weights = await trainWeights(
-    db,
-    all.filter((_, at) => at % HELD_OUT_EVERY !== 0),
-  )
+  const weights = await trainWeights(db, all.filter(isKept))
+  const sentences = all.filter(isHeldOut)
   const predictions = []
-  for (const sentence of sentences) {
-    const { text, matches } = await searchLesson(db, sentence)
-    const words = chooseWords(text, matches, weights).map(({ chosen: { start, end, match } }) => ({
-      start: text.starts[start],
-      end: text.ends[end - 1],
-      entries: match ? [{ id: match.form.wordId }] : [],
-    }))
-    predictions.push({ text: sentence.text, words })
-  }
+  for (const sentence of sentences) predictions.push(await predictionFor(db, weights, sentence))
   const { first, firstContent, errorRate } = (await loadScorer(folder))({ predictions, sentences })
   console.log(`Held out: first ${first}, content words ${firstContent}, wrong rows ${errorRate}`)
 }

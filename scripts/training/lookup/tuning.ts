@@ -21,8 +21,12 @@ export const TRAINING = {
   kanaShare: 0.2,
   /** A sentence with this many kanji in compounds is formal prose, which is shown twice. */
   formalKanji: 6,
-  /** An ending may be a row of its own if it is a function word at least this often. */
-  helperCount: 50,
+  /** A word is frequent if the sentences have it this often. */
+  frequentCount: 50,
+  /** How many phrases are drawn from a template: at least, for each variant, and if it is fixed. */
+  drawsPerTemplate: 30,
+  drawsPerVariant: 6,
+  drawsWithoutSlots: 2,
   mostWeights: 160_000,
   weightSlots: 360_007,
 }
