@@ -1,6 +1,6 @@
 import { inArray, type SQL, sql } from "drizzle-orm"
 import { type FormTraits, unpackTraits } from "@/lib/dictionary/form-traits"
-import type { StoredWord } from "@/lib/dictionary/stored-word"
+import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
 import type { Database } from "./database"
 import { forms, kanji, lookupWeights, words } from "./dictionary-schema"
@@ -12,18 +12,22 @@ function jsonRows(values: (string | number)[]): SQL {
   return sql`json_each(${JSON.stringify(values)})`
 }
 
-function listOf(values: (string | number)[]): SQL {
-  return sql`(select value from ${jsonRows(values)})`
+/** The rows come as one value, since every row that crosses from SQLite has a price. */
+async function selectAsOne<Row>(db: Database, columns: SQL, source: SQL): Promise<Row[]> {
+  const query = sql`select json_group_array(json_array(${columns})) from ${source}`
+  const [[json]] = await db.values<[string]>(query)
+  return JSON.parse(json)
 }
 
-/** The forms under each key that has any. They come as one value, since every row has a price. */
+/** The forms under each key that has any. */
 export async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
-  const [[json]] = await db.values<[string]>(sql`
-    select json_group_array(json_array(wanted.key, ${forms.wordId}, ${forms.traits}, ${forms.classes}))
-    from ${jsonRows(keys)} as wanted cross join ${forms} on ${forms.key} = wanted.value`)
-
+  const rows = await selectAsOne<number[]>(
+    db,
+    sql`wanted.key, ${forms.wordId}, ${forms.traits}, ${forms.classes}`,
+    sql`${jsonRows(keys)} as wanted cross join ${forms} on ${forms.key} = wanted.value`,
+  )
   const found = new Map<string, Form[]>()
-  for (const row of JSON.parse(json) as number[][]) {
+  for (const row of rows) {
     const form = { wordId: row[1], traits: unpackTraits(row[2]), classes: row[3] }
     const others = found.get(keys[row[0]])
     if (others) others.push(form)
@@ -33,11 +37,22 @@ export async function findForms(db: Database, keys: string[]): Promise<Map<strin
 }
 
 export async function findWords(db: Database, ids: number[]): Promise<Map<number, StoredWord>> {
-  const rows = await db
-    .select()
-    .from(words)
-    .where(inArray(words.id, listOf(ids)))
-  return new Map(rows.map((word) => [word.id, word]))
+  const rows = await selectAsOne<[number, number, string, string, string]>(
+    db,
+    sql`${words.id}, ${words.common}, ${words.spellings}, ${words.readings}, ${words.senses}`,
+    sql`${jsonRows(ids)} as wanted cross join ${words} on ${words.id} = wanted.value`,
+  )
+  const found = new Map<number, StoredWord>()
+  for (const [id, common, spellings, readings, senses] of rows) {
+    found.set(id, {
+      id,
+      common: common === 1,
+      spellings: unpackWritings(spellings),
+      readings: unpackWritings(readings),
+      senses: unpackSenses(senses),
+    })
+  }
+  return found
 }
 
 export async function findKanji(
@@ -47,7 +62,7 @@ export async function findKanji(
   const rows = await db
     .select()
     .from(kanji)
-    .where(inArray(kanji.literal, listOf(literals)))
+    .where(inArray(kanji.literal, sql`(select value from ${jsonRows(literals)})`))
   return new Map(rows.map((entry) => [entry.literal, entry]))
 }
 

@@ -1,24 +1,4 @@
 import { customType, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
-import {
-  packSenses,
-  packWritings,
-  type StoredSense,
-  unpackSenses,
-  unpackWritings,
-  type Writing,
-} from "@/lib/dictionary/stored-word"
-
-const writings = customType<{ data: Writing[]; driverData: string }>({
-  dataType: () => "text",
-  toDriver: packWritings,
-  fromDriver: unpackWritings,
-})
-
-const senses = customType<{ data: StoredSense[]; driverData: string }>({
-  dataType: () => "text",
-  toDriver: packSenses,
-  fromDriver: unpackSenses,
-})
 
 /** Drizzle's own blob needs Node's Buffer. The copy also aligns the bytes for wider views. */
 const bytes = customType<{ data: Uint8Array; driverData: Uint8Array }>({
@@ -26,13 +6,13 @@ const bytes = customType<{ data: Uint8Array; driverData: Uint8Array }>({
   fromDriver: (value) => new Uint8Array(value),
 })
 
-/** Every JMdict entry, by its sequence number. */
+/** Every JMdict entry, by its sequence number. `stored-word.ts` packs and unpacks the lists. */
 export const words = sqliteTable("words", {
   id: integer("id").primaryKey(),
   common: integer("common", { mode: "boolean" }).notNull(),
-  spellings: writings("spellings").notNull(),
-  readings: writings("readings").notNull(),
-  senses: senses("senses").notNull(),
+  spellings: text("spellings").notNull(),
+  readings: text("readings").notNull(),
+  senses: text("senses").notNull(),
 })
 
 /** The index: each spelling and reading, with all that choosing between matches needs. */

@@ -94,8 +94,7 @@ export function buildLattice(text: SearchText, matches: Match[], seenLevel: Seen
 
 /** The candidates that their priors leave a chance, in order. Only these are worth weighing. */
 export function contendersIn(lattice: Lattice): Candidate[] {
-  const candidates: Candidate[] = []
-  for (const here of lattice) candidates.push(...here)
+  const candidates = lattice.flat()
   const priors = candidates.map(({ prior }) => prior)
   const shortfalls = shortfallsOf(candidates, priors, lattice.length)
   return candidates.filter((_, at) => shortfalls[at] < CONTENDER_MARGIN)

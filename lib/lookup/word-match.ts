@@ -19,7 +19,7 @@ const PHRASES: Category[] = ["expression", "verbPhrase", "adjectivePhrase", "con
 const LEANING_PHRASE = /^(に|と|の|で|だ|ん|かも|かどうか|なければ|なくて|よう|こと[がに])/
 const HONORIFIC = /^[おご]$/
 /** Counters that JMdict marks only as nouns. */
-const UNMARKED_COUNTER = /^(丁目|番地|番線|種類|世帯|段階)$/
+const UNMARKED_COUNTER = /^(丁目|番地|番線|種類|世帯|段階|[年日][後前])$/
 const LONGEST_NUMERAL = 20
 
 function isGrammatical({ form: { traits }, key }: Match, previous: Match | undefined): boolean {

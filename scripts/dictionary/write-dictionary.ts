@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises"
 import Sqlite from "libsql"
 import { toHiragana } from "wanakana"
 import { forms, kanji, lookupWeights, words } from "@/db/dictionary-schema"
+import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "../command"
 import { CompoundCounts } from "./compounds"
 import { formRowsOf, type Lexicon } from "./forms"
@@ -33,7 +34,12 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
   const compounds = new CompoundCounts()
   let entries = 0
   const date = await readJmdict(jmdict, (word) => {
-    addWord(word)
+    addWord({
+      ...word,
+      spellings: packWritings(word.spellings),
+      readings: packWritings(word.readings),
+      senses: packSenses(word.senses),
+    })
     compounds.add(word)
     if (++entries % ENTRIES_PER_REPORT === 0) report(`  ${entries} entries`)
   })
