@@ -13,7 +13,7 @@ import { hashOf, mix } from "./weights"
  * training never met, and `lexical` ones name the entry. Two neighbours have one feature for each
  * index: the first one's `tail` mixed with the second one's `head`.
  */
-export type Features = { general: number[]; lexical: number[]; head: number[]; tail: number[] }
+type Features = { general: number[]; lexical: number[]; head: number[]; tail: number[] }
 
 /** One side of a candidate, as its neighbour sees it. */
 type Side = { identity: number; kind: number; shape: number; sound: number }

@@ -28,7 +28,7 @@ export type UnknownCandidate = UnknownSpan & { match: undefined; prior: number }
 export type Candidate = WordCandidate | UnknownCandidate
 
 /** The candidates that start at each index of the search text. */
-export type Lattice = Candidate[][]
+type Lattice = Candidate[][]
 
 function stemScripts({ scripts }: SearchText, { start, stemLength }: Match): number {
   let bits = 1 << scripts[start]

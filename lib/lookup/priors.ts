@@ -5,6 +5,9 @@ import type { Match } from "./search"
 import { PRIOR } from "./tuning"
 import type { Span } from "./types"
 
+const OBJECT_IN_KANA = /^[ぁ-ゖ]{3,}を/
+const MOST_FAMILIAR = 5
+
 export function hasScript(scripts: number, script: number): boolean {
   return (scripts & (1 << script)) !== 0
 }
@@ -20,15 +23,11 @@ function gapCost({ gaps }: SearchText, { start, end }: Span): number {
   return cost
 }
 
-const OBJECT_IN_KANA = /^[ぁ-ゖ]{3,}を/
-
-/** An uncommon spelling of an uncommon phrase would hide the one word that is hard to spot. */
+/** An uncommon phrase should not hide a noun in kana, which is hard to spot. */
 function buriesNoun({ key, form: { traits } }: Match): boolean {
   const isVariant = traits.usage === USAGE.otherSpelling && !traits.commonEntry && !traits.katakana
   return isVariant && categoryOf(traits) === "verbPhrase" && OBJECT_IN_KANA.test(key)
 }
-
-const MOST_FAMILIAR = 5
 
 /** How used the word is to this position, from 0 to 5: on its own, or against a neighbour. */
 function familiarityOf({ form: { traits } }: Match, bond: number, seen: number): number {

@@ -3,7 +3,7 @@ import { SCRIPT, type SearchText } from "@/lib/dictionary/search-text"
 import type { Span } from "./types"
 
 /** A way to spell a run of the text. `places` has the text's index for each of its indices. */
-export type Respelling = { key: string; places: number[] }
+type Respelling = { key: string; places: number[] }
 
 const MARKS = "ーぁぃぅぇぉ"
 /** How each vowel is lengthened in ordinary spelling: おはよー is おはよう. */

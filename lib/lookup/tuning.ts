@@ -7,7 +7,10 @@ export const BATCH_LENGTH = 120
 /** Of the entries that match the same characters, this many go on to be scored in context. */
 export const RIVALS_KEPT = { inKana: 6, inKanji: 10 }
 
-/** A candidate is weighed if, by the priors, a path through it is within this of the best. */
+/**
+ * A candidate is weighed if, by the priors, a path through it is within this of the best. Priors
+ * come in tenths, so this lies between two of them, where rounding decides nothing.
+ */
 export const CONTENDER_MARGIN = 5.95
 
 /** Other readings offered for one word. */
@@ -40,5 +43,5 @@ export const PRIOR = {
   unknown: [-10, -8, -8, -8, -8, -2, -8, -6],
 } as const
 
-/** A homograph in kana that scores this far below the best, in natural-log units, is not worth a tap. */
+/** A homograph in kana that scores this far below the best is not worth a tap. */
 export const HOMOGRAPH_MARGIN = 12

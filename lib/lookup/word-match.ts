@@ -47,8 +47,7 @@ function numberBefore({ text, previous }: Setting, match: Match): string {
   const limit = Math.max(0, match.start - LONGEST_NUMERAL)
   let from = match.start - 1
   while (from > limit && text.gaps[from] === GAP.none) from--
-  const before = text.tidy.slice(from, match.start)
-  return before
+  return text.tidy.slice(from, match.start)
 }
 
 function readingAsPrinted(reading: string, { key, stemLength, inflection }: Match): string {

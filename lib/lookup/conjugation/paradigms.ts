@@ -13,7 +13,7 @@ import {
 } from "./endings"
 
 /** Words of these classes swap their dictionary ending for the text of one of the rules. */
-export type Paradigm = { classes: WordClass[]; ending: string; rules: Rule[] }
+type Paradigm = { classes: WordClass[]; ending: string; rules: Rule[] }
 
 /** How each stem of a verb ends. Variants are parted by "/", and a missing stem does not exist. */
 type Stems = Partial<Record<Stem, string>>

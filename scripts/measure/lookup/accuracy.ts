@@ -35,11 +35,11 @@ export const lookupAccuracy: AccuracySuite = async (cases) => {
     if (!word || !entryIds.includes(word.entries[0].id)) missed++
   }
   return [
-    { name: "lookup: first entry right %", value: scores.first, atLeast: 98 },
-    { name: "lookup: content words right %", value: scores.firstContent, atLeast: 97.3 },
-    { name: "lookup: wrong rows %", value: scores.errorRate, atMost: 2 },
-    { name: "lookup: reading right %", value: scores.reading, atLeast: 97.3 },
-    { name: "lookup: conjugated forms right %", value: scores.conjugation.accuracy, atLeast: 99 },
+    { name: "lookup: first entry right %", value: scores.first, atLeast: 98.1 },
+    { name: "lookup: content words right %", value: scores.firstContent, atLeast: 97.5 },
+    { name: "lookup: wrong rows %", value: scores.errorRate, atMost: 1.95 },
+    { name: "lookup: reading right %", value: scores.reading, atLeast: 97.7 },
+    { name: "lookup: conjugated forms right %", value: scores.conjugation.accuracy, atLeast: 99.4 },
     { name: "lookup: pitfalls missed", value: missed, atMost: 0 },
   ]
 }

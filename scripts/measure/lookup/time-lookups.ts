@@ -9,6 +9,8 @@ import { statementRunner } from "../../node/database"
 import { millisecondsOf } from "../suite"
 
 const SENTENCE_LENGTH = { least: 28, most: 32 }
+/** How many other sentences are looked up before each timing. */
+const WARM_UPS = { "soon after launch": 100, "once warm": 900 }
 const LENGTHS = [100, 1000, 10_000]
 const ODD_CHARACTERS = "'\"%_😀\ud800"
 
@@ -31,15 +33,19 @@ command(async () => {
     ({ length }) => length >= SENTENCE_LENGTH.least && length <= SENTENCE_LENGTH.most,
   )
   print("first lookup", `${(await timeOf(sentences[0])).toFixed(1)} ms`)
-  for (const text of texts.slice(0, sentences.length)) await timeOf(text)
 
-  queries = 0
-  const times = []
-  for (const text of sentences) times.push(await timeOf(text))
-  print(
-    "30 characters, median and p95",
-    `${median(times).toFixed(1)} ms, ${percentile(times, 0.95).toFixed(1)} ms`,
-  )
+  // Compiling goes on for a few hundred lookups, and on a single core it takes its time from them.
+  const others = texts.filter((text) => !sentences.includes(text))
+  for (const [when, count] of Object.entries(WARM_UPS)) {
+    for (const text of others.splice(0, count)) await timeOf(text)
+    queries = 0
+    const times = []
+    for (const text of sentences) times.push(await timeOf(text))
+    print(
+      `30 characters, ${when}`,
+      `median ${median(times).toFixed(1)} ms, p95 ${percentile(times, 0.95).toFixed(1)} ms`,
+    )
+  }
   print("queries a sentence", (queries / sentences.length).toFixed(1))
 
   const material = { prose: texts.join(""), "one kana": "し", "odd characters": ODD_CHARACTERS }

@@ -1,4 +1,4 @@
-/** Chosen on the held-out tenth of the training sentences. */
+/** Try a change on the held-out tenth of the training sentences: `--held-out`. */
 export const TRAINING = {
   passes: 4,
   learningRate: 0.17,
