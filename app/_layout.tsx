@@ -12,6 +12,7 @@ import { usePalette } from "@/hooks/usePalette"
 import { discardLeftovers } from "@/lib/pictures/files"
 import { loadModels } from "@/lib/recognition/recogniser"
 import { JAPANESE_FONTS } from "@/lib/theme/fonts"
+import { warmUpLookup } from "@/stores/lookup"
 
 export { CrashNotice as ErrorBoundary } from "@/components/ui/crash-notice"
 
@@ -29,8 +30,9 @@ export default function RootLayout() {
 
   useEffect(openDatabase, [])
   useEffect(() => {
-    // A head start while the fonts and the database load. The camera screen reports a failure.
+    // A head start. The screen that needs either tries again, and reports a failure.
     loadModels().catch(() => {})
+    warmUpLookup().catch(() => {})
   }, [])
 
   useEffect(() => {

@@ -17,6 +17,11 @@ async function find(text: string, mode: Mode): Promise<Findings> {
     : { text, mode, rows: await findKanji(text) }
 }
 
+/** The first lookup also reads the weights, which can be done while the models load. */
+export async function warmUpLookup(): Promise<void> {
+  await find("本を読む", "word")
+}
+
 function createLookupStore() {
   const store = create(lookupState({ find, currentMode: () => useReadingChoices.getState().mode }))
   useReadingChoices.subscribe(({ mode }, before) => {
