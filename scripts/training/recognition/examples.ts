@@ -11,9 +11,9 @@ import { type Classes, givenForm, loadClasses } from "../../models/classes"
 import { FLOAT, Graph } from "../../models/graph"
 import { exposeBackbone } from "../../models/recogniser-graph"
 import { cropPicture, decodePicture } from "../../node/pictures"
+import type { Random } from "../../random"
 import type { ModelSources } from "../../setup/model-sources"
 import { lineAround, type MadeCell, type MadeSheet, SHEETS_INDEX } from "./made-sheets"
-import type { Random } from "./random"
 
 /** A line as the recogniser saw it. The recogniser is not trained, so it has to run only once. */
 export type Example = {

@@ -1,11 +1,11 @@
 import { report } from "../../command"
 import { type Adapter, type Layer, WINDOW } from "../../models/adapter"
 import type { Weights as Matrix } from "../../models/graph"
+import type { Random } from "../../random"
 import { lossFor } from "./adapter-loss"
 import type { Example, FrozenModel } from "./examples"
 import { applyLayer, learningLayer } from "./learning-layer"
 import { openMultiplier, rowOf, zeros } from "./matrices"
-import type { Random } from "./random"
 
 const NARROW = 128
 const WIDE = 192

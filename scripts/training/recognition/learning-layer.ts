@@ -1,7 +1,7 @@
 import type { Layer } from "../../models/adapter"
 import type { Weights as Matrix } from "../../models/graph"
+import type { Random } from "../../random"
 import { type Multiply, zeros } from "./matrices"
-import type { Random } from "./random"
 
 const MOMENTUM = 0.9
 const SQUARES_MOMENTUM = 0.99

@@ -1,6 +1,7 @@
+import { toKatakana } from "wanakana"
 import { ADDED_CHARACTERS } from "../../models/classes"
+import type { Random } from "../../random"
 import type { Corpus } from "./corpus"
-import type { Random } from "./random"
 
 /** The cells of a line: one character each, or two that share a cell in a column, as 12 does. */
 export type Cells = string[]
@@ -20,8 +21,6 @@ const LATIN = "NHK JR OK AI DVD Tシャツ kg ml cm Wi-Fi ATM SALE No.1 PC iPhon
 )
 const PAIRED_MARKS: Record<string, string> = { "‼": "!!", "⁉": "!?" }
 
-const toKatakana = (kana: string) =>
-  kana.replace(/[ぁ-ゖ]/g, (each) => String.fromCharCode(each.charCodeAt(0) + 0x60))
 const toFullWidth = (ascii: string) =>
   ascii.replace(/[!-~]/g, (each) => String.fromCharCode(each.charCodeAt(0) + 0xfee0))
 

@@ -1,4 +1,4 @@
-import type { Rect } from "@/lib/geometry/rect"
+import { around, type Rect } from "@/lib/geometry/rect"
 import type { Line } from "@/lib/recognition/line"
 
 /** The file, beside the pictures, that holds one `MadeSheet` a line. */
@@ -13,14 +13,11 @@ const THINNEST = 0.6
 
 /** The line that a faultless detector would find. */
 export function lineAround(cells: MadeCell[], { vertical, em }: MadeSheet): Line {
-  const inks = cells.flatMap(({ ink }) => ink ?? [])
-  const [left, top] = [Math.min(...inks.map(({ x }) => x)), Math.min(...inks.map(({ y }) => y))]
-  const width = Math.max(...inks.map(({ x, w }) => x + w)) - left
-  const height = Math.max(...inks.map(({ y, h }) => y + h)) - top
+  const { x, y, w, h } = around(cells.flatMap(({ ink }) => ink ?? []))
   return {
-    centre: { x: left + width / 2, y: top + height / 2 },
-    length: vertical ? height : width,
-    thickness: Math.max(vertical ? width : height, THINNEST * em),
+    centre: { x: x + w / 2, y: y + h / 2 },
+    length: vertical ? h : w,
+    thickness: Math.max(vertical ? w : h, THINNEST * em),
     angle: 0,
     vertical,
   }

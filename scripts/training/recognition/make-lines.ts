@@ -6,12 +6,12 @@ import { chromium } from "@playwright/test"
 import { findChromium } from "../../browser/chromium"
 import { command, report } from "../../command"
 import { userPath } from "../../paths"
+import { Random } from "../../random"
 import { filesIn } from "../../setup/files"
 import { loadCorpus } from "./corpus"
 import { lineWriter } from "./line-texts"
 import { type MadeSheet, SHEETS_INDEX } from "./made-sheets"
 import { photograph } from "./photograph"
-import { Random } from "./random"
 import { pageWithFonts, typeset } from "./typeset"
 
 const LINES_A_SHEET = 10

@@ -1,7 +1,6 @@
 import { onnx } from "onnx-proto"
 import { InferenceSession, Tensor } from "onnxruntime-node"
-import type { Weights as Matrix } from "../../models/graph"
-import { FLOAT } from "../../models/graph"
+import { FLOAT, type Weights as Matrix } from "../../models/graph"
 
 export type Multiply = (
   left: Matrix,

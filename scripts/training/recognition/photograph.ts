@@ -1,6 +1,6 @@
 import sharp from "sharp"
 import { clamp, type Rect, type Size } from "@/lib/geometry/rect"
-import type { Random } from "./random"
+import type { Random } from "../../random"
 import { EM, type Sheet } from "./typeset"
 
 type Plane = Size & { data: Buffer }

@@ -1,8 +1,8 @@
 import { pathToFileURL } from "node:url"
 import type { Page } from "@playwright/test"
 import type { Rect } from "@/lib/geometry/rect"
+import type { Random } from "../../random"
 import type { Cells } from "./line-texts"
-import type { Random } from "./random"
 
 /** Black print on white, and for each line where its cells lie. */
 export type Sheet = { png: Buffer; boxes: Rect[][] }
