@@ -3,19 +3,21 @@ import { stopIfCancelled } from "./cancellation"
 import { detectAgain } from "./detection/detector"
 import type { MapJob } from "./detection/text-map"
 import { orient } from "./layout/direction"
-import { isFurigana, standsOver } from "./layout/furigana"
+import { isFurigana } from "./layout/furigana"
 import { withoutOverlaps } from "./layout/overlaps"
 import { settleLines } from "./layout/settle"
 import { mainThickness } from "./layout/slivers"
 import { evidenceOf, isCredible, readsBadly } from "./layout/trust"
 import { elongationOf, type Line } from "./line"
 import { neighboursAmong } from "./neighbours"
-import type { ReadLine } from "./reading/line-reader"
+import { standsOver } from "./position"
+import { readLine } from "./reading/line-reader"
+import type { ReadJob } from "./reading/read-once"
 import { glyphsOf, type TextLine } from "./text-line"
 import { FURIGANA, RETRY } from "./tuning"
 import type { RecogniseOptions } from "./types"
 
-export type Job = MapJob & RecogniseOptions & { readLine: ReadLine }
+export type Job = MapJob & ReadJob & RecogniseOptions
 
 /** Reads the lines, and leaves out furigana, emphasis dots and whatever is not print. */
 export async function readMainText(lines: Line[], job: Job): Promise<TextLine[]> {
@@ -51,14 +53,17 @@ async function readCredible(lines: Line[], job: Job): Promise<TextLine[]> {
       ? readsBadly(first) || (glyphsOf(first).length === 1 && lines.length > RETRY.fewGlyphs)
       : readsBadly(first) && lines.length === 1
     const best = isDoubtful ? await readAgain(first, near(line, 1), job) : [first]
-    readings.set(line, best.filter(isCredible))
+    readings.set(
+      line,
+      best.filter((each) => isCredible(each, main)),
+    )
   }
   return [...readings.values()].flat()
 }
 
-async function read(line: Line, { readLine, pixels, signal }: Job): Promise<TextLine> {
-  stopIfCancelled(signal)
-  return { ...line, characters: await readLine(pixels, line) }
+async function read(line: Line, job: Job): Promise<TextLine> {
+  stopIfCancelled(job.signal)
+  return { ...line, characters: await readLine(job, line) }
 }
 
 /** A thick line that reads badly is often a speech bubble's columns, detected as one. */

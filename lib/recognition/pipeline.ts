@@ -7,7 +7,9 @@ import { settleLines } from "./layout/settle"
 import { holdsJapanese, readsBadly } from "./layout/trust"
 import type { Line } from "./line"
 import { type Job, readMainText } from "./main-text"
-import { createLineReader } from "./reading/line-reader"
+import { readInContext } from "./reading/in-context"
+import { openLanguageModel } from "./reading/language-model"
+import { openLineModel } from "./reading/line-model"
 import type { ModelRuntime } from "./runtime/model-runtime"
 import { glyphsOf, type TextLine } from "./text-line"
 import { RETRY } from "./tuning"
@@ -15,13 +17,14 @@ import type { Direction, Pipeline } from "./types"
 
 /** The stages are described in docs/recognition.md. */
 export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
-  const [detector, readLine] = await Promise.all([
+  const [detector, lineModel, language] = await Promise.all([
     runtime.openSession("detector.onnx"),
-    createLineReader(runtime),
+    openLineModel(runtime),
+    runtime.readBytes("language.bin").then(openLanguageModel),
   ])
 
   return async (pixels, direction, { signal, onProgress } = {}) => {
-    const job = { detector, readLine, pixels, signal }
+    const job = { detector, lineModel, language, pixels, signal }
     const found = await detectLines(job)
     let lines = await readPieces(orient(found, direction), { ...job, onProgress })
 
@@ -34,7 +37,11 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
       lines = await readPieces(recut(lines, vertical), job)
     }
     onProgress?.(1)
-    return assemble(holdsJapanese(lines) ? orderGroups(groupLines(lines)) : [], pixels)
+    const groups = holdsJapanese(lines) ? orderGroups(groupLines(lines)) : []
+    return assemble(
+      groups.map((group) => readInContext(group, language)),
+      pixels,
+    )
   }
 }
 

@@ -1,12 +1,17 @@
 import type { Point } from "@/lib/geometry/rect"
 import { type Line, placeIn } from "./line"
-import type { ReadCharacter } from "./reading/line-reader"
+import type { ReadCharacter } from "./reading/read-once"
 
 /** A line that has been read. */
 export type TextLine = Line & { characters: ReadCharacter[] }
 
 export function textOf({ characters }: TextLine): string {
   return characters.map(({ text }) => text).join("")
+}
+
+/** The text with one UTF-16 unit for each character, so that its indices are theirs. */
+export function unitsOf(characters: ReadCharacter[]): string {
+  return characters.map(({ text }) => text[0]).join("")
 }
 
 /** Its characters without the spaces. */

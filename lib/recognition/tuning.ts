@@ -11,7 +11,7 @@ export const MAP = {
   tileSide: 640,
   tileOverlap: 64,
   /** Chances run 0–255. A core is what reaches the threshold, and must reach the mean overall. */
-  threshold: 110,
+  threshold: 100,
   leastMean: 150,
   leastArea: 6,
 }
@@ -92,9 +92,9 @@ export const BAND = {
 
 export const ENDS = {
   /** The share of the last glyphs' contrast that a mark needs. */
-  faintest: 0.35,
-  /** A 、 or 。 fills only a corner of its square, so more paper follows it. */
-  widestGap: { afterGlyph: 0.6, afterMark: 0.95 },
+  faintest: 0.28,
+  /** A 、 or 。 fills only a corner of its square, so more paper lies beside it. */
+  widestGap: { betweenGlyphs: 0.6, besideMark: 0.95 },
   longestMark: 0.4,
   /** Ink that the box's edge has cut shorter than this is a neighbour's. */
   sliver: 0.42,
@@ -163,8 +163,9 @@ export const TRUST = {
   short: 0.65,
   shortLength: 2,
   longestGlyph: 3.5,
-  /** For a line with no Japanese in it, and for at least one line of the box. */
+  /** For at least one line of the box, for a line with no Japanese, and for tiny print. */
   sure: 0.78,
+  tinyPrint: 0.25,
   leastJapanese: 0.75,
   plainStrokePower: 8,
   /** The share of a line that a better one may cover. */

@@ -1,8 +1,8 @@
 import { onnx } from "onnx-proto"
 import { InferenceSession, Tensor } from "onnxruntime-node"
-import { FLOAT, Graph } from "./graph"
+import { FLOAT, Graph, INT8 } from "./graph"
 import { storeWeightsAsHalves } from "./half-weights"
-import { speedUpConvolutions } from "./whole-numbers"
+import { multiplyInBytes, speedUpConvolutions } from "./whole-numbers"
 
 const CHANNELS = 128
 const { TENSOR } = onnx.AttributeProto.AttributeType
@@ -75,3 +75,12 @@ describe.each(["constant nodes and a separate bias", "initialisers and its own b
     })
   },
 )
+
+test("no two eight-bit products can overflow the 16 bits in which AVX2 adds them", () => {
+  const graph = conversion("initialisers and its own bias")
+  multiplyInBytes(graph, "x", { values: Float32Array.of(9, -9, 9, -9), dims: [2, 2] })
+  const { rawData } = [...graph.constants.values()].find(({ dataType }) => dataType === INT8)
+  const largest = Math.max(...Int8Array.from(rawData).map(Math.abs))
+  expect(2 * 255 * largest).toBeLessThan(2 ** 15)
+  expect(largest).toBeGreaterThan(60)
+})

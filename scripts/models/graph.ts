@@ -13,6 +13,7 @@ const { INT, INTS } = onnx.AttributeProto.AttributeType
 
 /** The operators that the edits add have kept their form since this version of ONNX. */
 const OLDEST_OPSET = 11
+const AXES_AS_INPUT_FROM = 18
 
 /**
  * An ONNX model under edit. Conversions of one model name their nodes differently, so edits find
@@ -41,8 +42,7 @@ export class Graph {
 
   static async load(file: string): Promise<Graph> {
     const model = onnx.ModelProto.decode(await readFile(file))
-    const opset = Number(model.opsetImport.find(({ domain }) => !domain)?.version)
-    if (opset >= OLDEST_OPSET) return new Graph(model)
+    if (opsetOf(model) >= OLDEST_OPSET) return new Graph(model)
     throw new Error(`${file} must be an ONNX model of opset ${OLDEST_OPSET} or later.`)
   }
 
@@ -62,6 +62,13 @@ export class Graph {
     )
     this.nodes.push(onnx.NodeProto.create({ opType, input, output, attribute }))
     return output
+  }
+
+  /** The mean along one axis, which stays with a size of 1. */
+  mean(input: string, axis: number): string {
+    return opsetOf(this.model) < AXES_AS_INPUT_FROM
+      ? this.add("ReduceMean", [input], { axes: [axis] })
+      : this.add("ReduceMean", [input, this.integers(axis)])
   }
 
   constant(values: Values, dims = [values.length], dataType = typeOf(values)): string {
@@ -145,6 +152,10 @@ export class Graph {
     for (const node of this.nodes.filter(isSpare)) this.redirect(node.output[0], node.input[0])
     this.nodes = this.nodes.filter((node) => !isSpare(node))
   }
+}
+
+function opsetOf({ opsetImport }: onnx.IModelProto): number {
+  return Number(opsetImport?.find(({ domain }) => !domain)?.version)
 }
 
 function describe({ name, type, dims }: Port): onnx.IValueInfoProto {

@@ -1,4 +1,5 @@
 import { clustersOf } from "@/lib/clusters"
+import { sumOf } from "@/lib/numbers"
 import type { Grid } from "./text-map"
 
 /** Touching points of one row of a grid, from `start` up to but not including `end`. */
@@ -29,5 +30,5 @@ export function findBlobs({ values, width, height }: Grid, threshold: number): R
 }
 
 export function areaOf(blob: Run[]): number {
-  return blob.reduce((area, { start, end }) => area + end - start, 0)
+  return sumOf(blob, ({ start, end }) => end - start)
 }

@@ -1,9 +1,8 @@
 import { clamp, grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
 import { sumOf } from "@/lib/numbers"
-import { standsOver } from "../layout/furigana"
-import { touchesEdge } from "../layout/slivers"
 import { boundsOf, type Line, likenessOf, sharedLength, spanIn } from "../line"
 import { neighboursAmong } from "../neighbours"
+import { cutSidesOf, standsOver } from "../position"
 import { FURIGANA, MAP, RETRY, SEARCH } from "../tuning"
 import { areaOf, findBlobs } from "./blobs"
 import { gather, unexplainedAreas, type View } from "./closer-look"
@@ -80,7 +79,7 @@ function sortByClearness(crop: Size, lines: Line[], scale: number) {
   const willDo = (line: Line) =>
     isClear(line) ||
     nearClear(line, FURIGANA.reach).some(
-      (base) => standsOver(line, base, FURIGANA.size.hiragana) || touchesEdge(line, crop),
+      (base) => standsOver(line, base, FURIGANA.size.hiragana) || cutSidesOf(line, crop).length > 0,
     )
   const views = lines.filter((line) => !willDo(line)).map((line) => closerViewOf(line, scale))
   return { found: lines.filter(willDo), views }

@@ -1,16 +1,8 @@
 import type { Size } from "@/lib/geometry/rect"
-import {
-  elongationOf,
-  facing,
-  isElongated,
-  type Line,
-  refitted,
-  sharedLength,
-  spanIn,
-} from "../line"
+import { elongationOf, isElongated, type Line, refitted, spanIn } from "../line"
+import { runsOutside, standsOver } from "../position"
 import { glyphsOf, type TextLine, textOf } from "../text-line"
 import { FURIGANA } from "../tuning"
-import { shareOutside } from "./slivers"
 
 const KANJI = /\p{Unified_Ideograph}/u
 /** Small ー and ニ are often read as 一 and 二, so those prove nothing. */
@@ -18,24 +10,6 @@ const SURE_SIGN_OF_TEXT = /[\p{Unified_Ideograph}\d]/u
 const LIKE_KANA = /[一二力口工夕卜]/
 const ALL_HIRAGANA = /^[\u3041-\u3096ー\s]+$/
 const ANY_KANA = /[\u3041-\u30fa]/
-
-/** Furigana stands close above a row or right of a column, and is under `size` times as thick. */
-export function standsOver(line: Line, base: Line, size: number): boolean {
-  // A lone character has no direction, so its furigana may be on either side.
-  const ways = isElongated(base) ? [base] : [facing(base, false), facing(base, true)]
-  return ways.some((way) => liesAlongTop(line, way, size))
-}
-
-function liesAlongTop(line: Line, base: Line, size: number): boolean {
-  const { top, bottom } = spanIn(base, line)
-  const [upper, lower] = [top, bottom].map((edge) => -edge / base.thickness - 0.5)
-  return (
-    upper - lower < size &&
-    lower < FURIGANA.gap &&
-    upper > FURIGANA.leastRise &&
-    sharedLength(base, line) > -FURIGANA.overhang * base.thickness
-  )
-}
 
 /** A lone kanji and the furigana beside it are often detected as one short line across both. */
 export function withoutFuriganaEnd(line: Line, other: Line): Line {
@@ -63,9 +37,7 @@ export function isFurigana(line: TextLine, bases: TextLine[], main: number, crop
   if (bases.some((base) => standsOver(line, base, size) && couldGloss(base))) return true
 
   const baseWouldLie = line.thickness / 2 + FURIGANA.baseDepth * main
-  return (
-    line.thickness < FURIGANA.size.unread * main && shareOutside(line, baseWouldLie, crop) > 0.5
-  )
+  return line.thickness < FURIGANA.size.unread * main && runsOutside(line, baseWouldLie, crop)
 }
 
 function isText(line: TextLine): boolean {

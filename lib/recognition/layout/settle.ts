@@ -1,5 +1,5 @@
 import type { Pixels } from "@/lib/pictures/pixels"
-import { fitInk } from "../detection/fit-ink"
+import { fitInk } from "../ink/fit-ink"
 import type { Line } from "../line"
 import { neighboursAmong } from "../neighbours"
 import { refuseIfTooMuchText } from "../too-much-text"

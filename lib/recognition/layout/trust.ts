@@ -5,8 +5,8 @@ import { RETRY, TRUST } from "../tuning"
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
 const JAPANESE = /[ぁ-ゖァ-ヺ\p{Unified_Ideograph}]/u
-/** What joints, grain and railings are read as. */
-const PLAIN_STROKES = /[一二三十口ロ川卜トノニへヘ人入ハ八厂工エ]/
+/** What joints, grain, leaves and railings are read as: kana, and kanji of a few plain strokes. */
+const PLAIN_STROKES = /[ぁ-ゖァ-ヺ一二三十口川卜人入八厂工七丁上下土士大小山女千干木中井日田王比]/
 
 function confidenceOf(line: TextLine): number {
   const glyphs = glyphsOf(line)
@@ -24,12 +24,15 @@ export function readsBadly(line: TextLine): boolean {
   return isCrowded || confidenceOf(line) < RETRY.confidence
 }
 
-export function isCredible(line: TextLine): boolean {
+/** `main` is the thickness of the box's main print. */
+export function isCredible(line: TextLine, main: number): boolean {
   // A lock of hair or a crack can be read, quite surely, as one character. 一 alone is that long.
   const isStreak = glyphsOf(line).length === 1 && elongationOf(line) > TRUST.longestGlyph
   if (isStreak && textOf(line) !== "一") return false
   const isShort = glyphsOf(line).length <= TRUST.shortLength
-  const needed = JAPANESE.test(textOf(line)) ? (isShort ? TRUST.short : TRUST.line) : TRUST.sure
+  // A menu's dotted line is found as very small print, and read as かかさか.
+  const isSuspect = !JAPANESE.test(textOf(line)) || line.thickness < TRUST.tinyPrint * main
+  const needed = isSuspect ? TRUST.sure : isShort ? TRUST.short : TRUST.line
   return LETTER_OR_DIGIT.test(textOf(line)) && confidenceOf(line) >= needed
 }
 

@@ -3,12 +3,13 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import type { ModelRuntime } from "../runtime/model-runtime"
 import { runModel } from "../runtime/run-model"
 import { type Cut, cutStrip } from "./strip"
-import { CANDIDATES, STRIP_HEIGHT } from "./strip-shape"
+import { CANDIDATES } from "./strip-shape"
 
 /** The class of a step in which no character begins. */
 export const BLANK = ""
 /** The class of a column's cell that holds two upright characters, such as 12 or !!. */
 export const UPRIGHT_PAIR = "\ufffc"
+export const VOICING_MARKS = ["\u3099", "\u309a"]
 
 /** The likeliest texts for one place, with their chances. */
 export type Candidates = Map<string, number>
@@ -49,7 +50,7 @@ export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
 
 export function inputsFor(pixels: Pixels, cut: Cut): Record<string, Tensor> {
   return {
-    strip: new Tensor("uint8", cutStrip(pixels, cut), [1, cut.width, STRIP_HEIGHT, 4]),
+    strip: new Tensor("uint8", cutStrip(pixels, cut), [1, cut.width, cut.height, 4]),
     vertical: new Tensor("float32", Float32Array.of(cut.line.vertical ? 1 : 0)),
   }
 }

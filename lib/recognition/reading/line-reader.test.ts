@@ -2,7 +2,9 @@ import path from "node:path"
 import { nodeRuntime } from "@/scripts/node/model-runtime"
 import { decodePicture } from "@/scripts/node/pictures"
 import { FIXTURES } from "@/scripts/paths"
-import { createLineReader } from "./line-reader"
+import { openLanguageModel } from "./language-model"
+import { openLineModel } from "./line-model"
+import { readLine } from "./line-reader"
 
 // The picture has sixteen cells of 32 pixels, in a typeface that the adapter was not trained on.
 const CELL = 32
@@ -11,9 +13,11 @@ const COLUMN = { centre: { x: 32, y: 272 }, length: 480, thickness: 30, angle: 0
 
 let read
 beforeAll(async () => {
-  const readLine = await createLineReader(nodeRuntime())
+  const runtime = nodeRuntime()
+  const lineModel = await openLineModel(runtime)
+  const language = openLanguageModel(await runtime.readBytes("language.bin"))
   const pixels = await decodePicture(path.join(FIXTURES, "lines", "column.png"))
-  read = (line) => readLine(pixels, line)
+  read = (line) => readLine({ lineModel, language, pixels }, line)
 })
 
 test("a column keeps its marks, small kana and upright pairs, and a kanji that was added", async () => {

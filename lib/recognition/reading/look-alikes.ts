@@ -1,20 +1,21 @@
 import type { Candidates } from "./line-model"
 import { LENT } from "./tuning"
 
-/** Many typefaces draw these alike, however sure the recogniser is of one of them. */
-const TWINS = "力カ 口ロ 二ニ 夕タ 工エ 卜ト 八ハ 一ー へヘ べベ ぺペ 〇○".split(" ")
-/** These differ in size alone. */
-const SIZES =
-  "つっ やゃ ゆゅ よょ あぁ いぃ うぅ えぇ おぉ ツッ ヤャ ユュ ヨョ アァ イィ ウゥ エェ オォ カヵ ケヶ".split(
-    " ",
-  )
+type Kind = keyof typeof LENT
 
-const LOANS = new Map<string, { to: string; kind: keyof typeof LENT }[]>()
-for (const [kind, groups] of [
-  ["twins", TWINS],
-  ["sizes", SIZES],
-] as const) {
-  for (const group of groups) {
+const GROUPS: Record<Kind, string> = {
+  /** Many typefaces draw these alike, however sure the recogniser is of one of them. */
+  twins: "力カ 口ロ 二ニ 夕タ 工エ 卜ト 八ハ 一ー― へヘ べベ ぺペ 〇○",
+  /** These differ in size alone. */
+  sizes:
+    "つっ やゃ ゆゅ よょ あぁ いぃ うぅ えぇ おぉ ツッ ヤャ ユュ ヨョ アァ イィ ウゥ エェ オォ カヵ ケヶ",
+  /** A few pixels tell ゛ from ゜. */
+  voicing: "ばぱ びぴ ぶぷ べぺ ぼぽ バパ ビピ ブプ ベペ ボポ",
+}
+
+const LOANS = new Map<string, { to: string; kind: Kind }[]>()
+for (const [kind, groups] of Object.entries(GROUPS) as [Kind, string][]) {
+  for (const group of groups.split(" ")) {
     for (const from of group) {
       const loans = [...group].filter((to) => to !== from).map((to) => ({ to, kind }))
       LOANS.set(from, [...(LOANS.get(from) ?? []), ...loans])
@@ -31,4 +32,8 @@ export function withLookAlikes(candidates: Candidates): Candidates {
     }
   })
   return lifted
+}
+
+export function hasTwin(text: string): boolean {
+  return LOANS.get(text)?.some(({ kind }) => kind === "twins") ?? false
 }

@@ -26,6 +26,7 @@ test.each([
   ["努カする", "努力する"],
   ["入りロ", "入り口"],
   ["コ一ヒ一", "コーヒー"],
+  ["コンビューター", "コンピューター"],
   ["学校ヘ行く", "学校へ行く"],
 ])("context settles the look-alikes in %s", (seen, meant) => {
   expect(textOf(stepsOf([...seen]))).toBe(meant)
@@ -38,6 +39,10 @@ test("context settles a small kana that the picture leaves in doubt", () => {
 test("context does not overrule clear print", () => {
   expect(textOf(stepsOf(["日", "本", { 悟: 0.999, 語: 0.001 }]))).toBe("日本悟")
   expect(textOf(stepsOf(["1", "9", { 8: 0.55, 9: 0.45 }, "5", "年"]))).toBe("1985年")
+})
+
+test("context does not drop a rare character that the picture shows", () => {
+  expect(textOf(stepsOf(["と", { 呟: 0.98, [BLANK]: 0.02 }, "い", "た"]))).toBe("と呟いた")
 })
 
 test("a character counts twice only with a blank between", () => {

@@ -60,7 +60,7 @@ function advance(
     same.afterCharacter += reading.afterCharacter
   }
   candidates.forEach((chance, text) => {
-    if (chance < SEARCH.leastChance && text !== BLANK) return
+    if (chance < (text === BLANK ? SEARCH.leastBlank : SEARCH.leastChance)) return
     for (const reading of readings) {
       const { trail, context } = reading
       if (text === BLANK) {

@@ -1,8 +1,8 @@
 import fc from "fast-check"
 import { cutStrip, planCut } from "./strip"
-import { STEP, STRIP_HEIGHT } from "./strip-shape"
+import { HIGH, LOW, STEP } from "./strip-shape"
 
-const SHAPE = { fill: 1, margin: 0, squeeze: 1 }
+const SHAPE = { height: HIGH, fill: 1, margin: 0, pitch: HIGH }
 
 function picture(width, height, colourAt) {
   const data = new Uint8Array(width * height * 4)
@@ -13,7 +13,7 @@ function picture(width, height, colourAt) {
 }
 
 function colourIn(strip, column, row) {
-  const at = (column * STRIP_HEIGHT + row) * 4
+  const at = (column * HIGH + row) * 4
   return [...strip.subarray(at, at + 3)]
 }
 
@@ -27,7 +27,7 @@ test("a column is turned so that its top comes first and its right side is up", 
 })
 
 test.each([2, 3, 4])("hairlines survive being shrunk %i times", (scale) => {
-  const side = STRIP_HEIGHT * scale
+  const side = HIGH * scale
   const pixels = picture(side, side, (x) => Array(3).fill(x % scale === 0 ? 0 : 240))
   const centre = { x: side / 2, y: side / 2 }
   const line = { centre, length: side, thickness: side, angle: 0, vertical: false }
@@ -45,8 +45,8 @@ test("any line, also one that leaves the crop, takes its colours from the crop a
     vertical: fc.boolean(),
   })
   const colour = [250, 120, 30]
-  const holds = (line, width, height) => {
-    const cut = planCut(line, SHAPE)
+  const holds = (line, width, height, rows) => {
+    const cut = planCut(line, { ...SHAPE, height: rows })
     const strip = cutStrip(
       picture(width, height, () => colour),
       cut,
@@ -55,5 +55,8 @@ test("any line, also one that leaves the crop, takes its colours from the crop a
     return cut.width % STEP === 0 && strip.every(isFaithful)
   }
   const side = fc.integer({ min: 1, max: 40 })
-  fc.assert(fc.property(lines, side, side, holds), { seed: 1, numRuns: 40 })
+  fc.assert(fc.property(lines, side, side, fc.constantFrom(LOW, HIGH), holds), {
+    seed: 1,
+    numRuns: 40,
+  })
 })

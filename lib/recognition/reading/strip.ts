@@ -1,6 +1,6 @@
-import type { Pixels } from "@/lib/pictures/pixels"
+import { coloursOf, type Pixels } from "@/lib/pictures/pixels"
 import { type Line, pointIn } from "../line"
-import { STEP, STRIP_HEIGHT } from "./strip-shape"
+import { HIGH, STEP } from "./strip-shape"
 import type { CutShape } from "./tuning"
 
 /** A stretch of a line, and how it is laid onto the recogniser's strip. */
@@ -12,6 +12,7 @@ export type Cut = {
   alongScale: number
   acrossScale: number
   width: number
+  height: number
 }
 
 const NARROWEST = 4 * STEP
@@ -31,26 +32,22 @@ const GREEN = 0xff00
 type Walk = { x: number; y: number; stepX: number; stepY: number }
 type Source = { colours: Int32Array; width: number; height: number }
 
-export function planCut(line: Line, { fill, margin, squeeze }: CutShape): Cut {
-  const acrossScale = line.thickness / fill / STRIP_HEIGHT
-  const alongScale = acrossScale / squeeze
+export function planCut(line: Line, { height, fill, margin, pitch }: CutShape): Cut {
+  const acrossScale = line.thickness / fill / height
+  const alongScale = line.thickness / pitch
   const wanted = (line.length + 2 * margin * line.thickness) / alongScale
   const width = Math.max(NARROWEST, Math.round(wanted / STEP) * STEP)
-  return { line, start: (-width * alongScale) / 2, alongScale, acrossScale, width }
+  return { line, start: (-width * alongScale) / 2, alongScale, acrossScale, width, height }
 }
 
 /** RGBA bytes, column after column. Beyond the crop, its edge is repeated. */
-export function cutStrip({ data, width, height }: Pixels, cut: Cut): Uint8Array {
-  const source = {
-    colours: new Int32Array(data.buffer, data.byteOffset, width * height),
-    width,
-    height,
-  }
-  const strip = new Int32Array(cut.width * STRIP_HEIGHT)
+export function cutStrip(pixels: Pixels, cut: Cut): Uint8Array {
+  const source = { colours: coloursOf(pixels), width: pixels.width, height: pixels.height }
+  const strip = new Int32Array(cut.width * cut.height)
   const scale = Math.max(cut.alongScale, cut.acrossScale)
   const samples = scale < AVERAGE_FROM ? 1 : Math.min(MOST_SAMPLES_A_SIDE, Math.round(scale))
   for (let column = 0; column < cut.width; column++) {
-    const target = strip.subarray(column * STRIP_HEIGHT, (column + 1) * STRIP_HEIGHT)
+    const target = strip.subarray(column * cut.height, (column + 1) * cut.height)
     const walks: Walk[] = []
     for (let sample = 0; sample < samples; sample++) {
       walks.push(walkAcross(cut, column + (sample + 0.5) / samples, samples))
@@ -64,7 +61,7 @@ export function cutStrip({ data, width, height }: Pixels, cut: Cut): Uint8Array 
 function walkAcross(cut: Cut, column: number, samplesARow: number): Walk {
   const along = cut.start + column * cut.alongScale
   const spacing = cut.acrossScale / samplesARow
-  const across = (spacing - STRIP_HEIGHT * cut.acrossScale) / 2
+  const across = (spacing - cut.height * cut.acrossScale) / 2
   const first = pointIn(cut.line, along, across)
   const second = pointIn(cut.line, along, across + spacing)
   return {
@@ -83,7 +80,8 @@ function blendColumn({ colours, width, height }: Source, walk: Walk, target: Int
   const whole = 1 << WEIGHT_BITS
   let x = walk.x - ONE / 2
   let y = walk.y - ONE / 2
-  for (let row = 0; row < STRIP_HEIGHT; row++, x += stepX, y += stepY) {
+  const rows = target.length
+  for (let row = 0; row < rows; row++, x += stepX, y += stepY) {
     // biome-ignore-start lint/complexity/useMathMinMax: a call for each pixel is slow without a JIT
     const insideX = x < 0 ? 0 : x > lastX ? lastX : x
     const insideY = y < 0 ? 0 : y > lastY ? lastY : y
@@ -115,16 +113,17 @@ function blendColumn({ colours, width, height }: Source, walk: Walk, target: Int
   }
 }
 
-const redBlueSums = new Int32Array(STRIP_HEIGHT)
-const greenSums = new Int32Array(STRIP_HEIGHT)
+const redBlueSums = new Int32Array(HIGH)
+const greenSums = new Int32Array(HIGH)
 
 /** The mean of a square of samples, for print that is shrunk. */
 function averageColumn({ colours, width, height }: Source, walks: Walk[], target: Int32Array) {
   const samples = walks.length
+  const rows = target.length
   redBlueSums.fill(0)
   greenSums.fill(0)
   for (let { x, y, stepX, stepY } of walks) {
-    for (let row = 0; row < STRIP_HEIGHT; row++) {
+    for (let row = 0; row < rows; row++) {
       let redBlue = 0
       let green = 0
       for (let sample = 0; sample < samples; sample++, x += stepX, y += stepY) {
@@ -143,7 +142,7 @@ function averageColumn({ colours, width, height }: Source, walks: Walk[], target
     }
   }
   const share = Math.floor((1 << WEIGHT_BITS) / samples ** 2)
-  for (let row = 0; row < STRIP_HEIGHT; row++) {
+  for (let row = 0; row < rows; row++) {
     target[row] =
       (((redBlueSums[row] * share) >> WEIGHT_BITS) & RED_BLUE) |
       (((greenSums[row] * share) >> WEIGHT_BITS) & GREEN)

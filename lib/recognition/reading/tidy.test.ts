@@ -1,4 +1,4 @@
-import { withoutSpareSpaces, withVoicingJoined } from "./tidy"
+import { withoutSpareSpaces, withoutStrayStrokes, withVoicingJoined } from "./tidy"
 
 const seenAt = (text, steps) =>
   [...text].map((each, index) => ({ text: each, firstStep: steps[index], lastStep: steps[index] }))
@@ -12,7 +12,20 @@ test.each([
   expect(textOf(withoutSpareSpaces(seenAt(text, steps)))).toBe(kept)
 })
 
+test.each([
+  ["/なんだ|", "なんだ"],
+  ["1/2個", "1/2個"],
+  ["||", ""],
+])("strokes are dropped from the ends of '%s' alone", (text, kept) => {
+  expect(textOf(withoutStrayStrokes(seenAt(text, [])))).toBe(kept)
+})
+
 test("a voicing mark joins its kana, and a stray one is dropped", () => {
-  const seen = [..."\u3099ハ\u309aン\u3099カ\u3099𠮟"].map((text) => ({ text }))
-  expect(textOf(withVoicingJoined(seen))).toBe("パンガ𠮟")
+  const seen = [..."\u3099ハ\u309aン\u3099カ\u3099𠮟"].map((text) => ({
+    text,
+    seen: new Map([[text, 1]]),
+  }))
+  const joined = withVoicingJoined(seen)
+  expect(textOf(joined)).toBe("パンガ𠮟")
+  expect([...joined[0].seen.keys()]).toEqual(["パ"])
 })

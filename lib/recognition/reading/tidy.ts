@@ -1,4 +1,5 @@
 import { median } from "@/lib/numbers"
+import { type Candidates, VOICING_MARKS } from "./line-model"
 import type { Found } from "./search"
 import { WORD_GAP } from "./tuning"
 
@@ -27,15 +28,25 @@ export function withoutSpareSpaces(found: Found[]): Found[] {
   })
 }
 
+/** A bubble's outline or a table's rule beside a line's end is read as a stroke that no text ends with. */
+export function withoutStrayStrokes(found: Found[]): Found[] {
+  const isText = found.map(({ text }) => !"/\\|_".includes(text))
+  return found.slice(isText.indexOf(true), isText.lastIndexOf(true) + 1)
+}
+
 /** Half-width katakana, as on receipts, have their voicing marks apart: ｶﾞ is read as two, and is ガ. */
-export function withVoicingJoined<Character extends { text: string }>(
+export function withVoicingJoined<Character extends { text: string; seen: Candidates }>(
   found: Character[],
 ): Character[] {
-  const isVoicing = (text = "") => text === "\u3099" || text === "\u309a"
   return found.flatMap((each, index) => {
-    if (isVoicing(each.text)) return []
+    if (VOICING_MARKS.includes(each.text)) return []
     const mark = found[index + 1]?.text
-    const voiced = isVoicing(mark) ? (each.text + mark).normalize("NFC") : each.text
-    return voiced.length === 1 ? { ...each, text: voiced } : each
+    if (!VOICING_MARKS.includes(mark)) return each
+    const voiced = (text: string) => {
+      const joined = (text + mark).normalize("NFC")
+      return text && joined.length === 1 ? joined : text
+    }
+    const seen = new Map([...each.seen].reverse().map(([text, chance]) => [voiced(text), chance]))
+    return { ...each, text: voiced(each.text), seen }
   })
 }

@@ -1,20 +1,32 @@
+import { HIGH, LOW } from "./strip-shape"
+
 export type CutShape = {
+  height: number
   /** The share of the strip's height that the glyphs fill. */
   fill: number
   /** Paper kept before and after the line, in thicknesses. */
   margin: number
-  /** Glyphs are narrowed to this share of their width, which reads as well and costs less. */
-  squeeze: number
+  /** The strip's columns for a square glyph. Narrowed glyphs read as well and cost less. */
+  pitch: number
 }
 
 export const CUTS = {
-  row: { fill: 0.8, margin: 0.25, squeeze: 0.48 },
-  column: { fill: 0.8, margin: 0.25, squeeze: 0.55 },
-  uprightPair: { fill: 0.85, margin: 0.1, squeeze: 1.2 },
+  row: { height: LOW, fill: 0.85, margin: 0.25, pitch: 22 },
+  column: { height: LOW, fill: 0.85, margin: 0.25, pitch: 23 },
+  short: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 25 },
+  second: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 32 },
+  uprightPair: { height: HIGH, fill: 0.85, margin: 0.1, pitch: 49 },
 } satisfies Record<string, CutShape>
 
-/** A line with a character less sure than this is read again, this much less narrowed. */
-export const SECOND_READING = { below: 0.75, widening: 1.7 }
+export const SECOND_READING = {
+  /** It is for a line with a character less sure than this, or shorter than this many squares. */
+  below: 0.8,
+  shortLine: 2.6,
+  /** Two readings mean the same character when its boxes share this much. */
+  leastShared: 0.4,
+  /** Its say against the first reading's, which has the rest. */
+  weight: 0.6,
+}
 
 export const SEARCH = {
   beams: 6,
@@ -22,6 +34,8 @@ export const SEARCH = {
   margin: 7,
   /** Context chooses only among characters that the picture gives at least this chance. */
   leastChance: 0.002,
+  /** Nor may it drop a rare kanji to make a common phrase: と呟いた is not といた. */
+  leastBlank: 0.04,
   /** How much context counts beside the picture. */
   contextWeight: 0.4,
   /** No character costs more than this in nats, so that a rare name is not read as a common word. */
@@ -31,7 +45,10 @@ export const SEARCH = {
 }
 
 /** The share of its chance that a character lends to its look-alikes. */
-export const LENT = { twins: 0.3, sizes: 0.03 }
+export const LENT = { twins: 0.3, sizes: 0.03, voicing: 0.1 }
+
+/** The share of its chance that a katakana keeps against its twin, with no other beside it. */
+export const LONE_KATAKANA = 0.15
 
 export const MOST_RUNNERS_UP = 5
 

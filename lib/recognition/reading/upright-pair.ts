@@ -1,3 +1,4 @@
+import { sumOf } from "@/lib/numbers"
 import { type Line, pointIn } from "../line"
 import type { Extent } from "./boxes"
 import { BLANK, type Candidates } from "./line-model"
@@ -19,6 +20,6 @@ export function rowInCell(column: Line, { start, end }: Extent): Line {
 /** Leaves only what is set in pairs, since two narrow digits can look like one kanji: 11 like 川. */
 export function onlyPairable(candidates: Candidates): Candidates {
   const kept = [...candidates].filter(([text]) => text === BLANK || IN_PAIRS.test(text))
-  const total = kept.reduce((sum, [, chance]) => sum + chance, 0)
+  const total = sumOf(kept, ([, chance]) => chance)
   return new Map(kept.map(([text, chance]) => [text, chance / total]))
 }

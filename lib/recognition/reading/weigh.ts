@@ -1,9 +1,15 @@
+import { sumOf } from "@/lib/numbers"
 import { type LanguageModel, ORDER } from "./language-model"
-import { BLANK, type Candidates, UPRIGHT_PAIR } from "./line-model"
+import { BLANK, type Candidates, UPRIGHT_PAIR, VOICING_MARKS } from "./line-model"
 import { contextFactor, extendContext, type Found } from "./search"
-import { MOST_RUNNERS_UP } from "./tuning"
+import { MOST_RUNNERS_UP, SEARCH } from "./tuning"
 
-export type Verdict = { confidence: number; runnersUp: string[] }
+/** What the picture allows at one place, and the text that was chosen there. */
+type Choice = { text: string; seen: Candidates }
+type Verdict = { confidence: number; runnersUp: string[] }
+type Rival = { text: string; share: number }
+
+const NOT_GLYPHS = [BLANK, " ", UPRIGHT_PAIR, ...VOICING_MARKS]
 
 /** The candidates at the step where the character was clearest. */
 export function candidatesFor(
@@ -19,9 +25,34 @@ export function candidatesFor(
 export function weigh(
   texts: string[],
   index: number,
-  candidates: Candidates,
+  seen: Candidates,
   language: LanguageModel,
 ): Verdict {
+  return verdictOn(texts[index], rivalsAt(texts, index, seen, language))
+}
+
+/** The character at `index` of the texts, with whichever of its candidates fits best there. */
+export function reconsidered<Character extends Choice>(
+  character: Character,
+  texts: string[],
+  index: number,
+  language: LanguageModel,
+): Character {
+  const { text, seen } = character
+  if (!isGlyph(text)) return character
+  const rivals = rivalsAt(texts, index, seen, language)
+  const best = rivals.find(
+    (rival) => isGlyph(rival.text) && (seen.get(rival.text) ?? 0) >= SEARCH.leastChance,
+  )
+  return best ? { ...character, text: best.text, ...verdictOn(best.text, rivals) } : character
+}
+
+function isGlyph(text: string): boolean {
+  return !NOT_GLYPHS.includes(text)
+}
+
+/** Likeliest first. */
+function rivalsAt(texts: string[], index: number, seen: Candidates, language: LanguageModel) {
   const before = texts.slice(Math.max(0, index + 1 - ORDER), index).reduce(extendContext, "")
   const after = texts.slice(index + 1, index + ORDER)
   const fitOf = (text: string) => {
@@ -33,13 +64,17 @@ export function weigh(
     }
     return fit
   }
-  const scored = [...candidates]
-    .map(([text, chance]) => ({ text, score: chance * fitOf(text) }))
-    .sort((a, b) => b.score - a.score)
-  const total = scored.reduce((sum, { score }) => sum + score, 0)
-  const own = scored.find(({ text }) => text === texts[index])?.score ?? 0
-  const runnersUp = scored
-    .map(({ text }) => text)
-    .filter((text) => ![texts[index], BLANK, " ", UPRIGHT_PAIR].includes(text))
-  return { confidence: own / total, runnersUp: runnersUp.slice(0, MOST_RUNNERS_UP) }
+  const scored = [...seen].map(([text, chance]) => ({ text, score: chance * fitOf(text) }))
+  const total = sumOf(scored, ({ score }) => score)
+  return scored
+    .map(({ text, score }): Rival => ({ text, share: score / total }))
+    .sort((a, b) => b.share - a.share)
+}
+
+function verdictOn(chosen: string, rivals: Rival[]): Verdict {
+  const others = rivals.map(({ text }) => text).filter((text) => text !== chosen && isGlyph(text))
+  return {
+    confidence: rivals.find(({ text }) => text === chosen)?.share ?? 0,
+    runnersUp: others.slice(0, MOST_RUNNERS_UP),
+  }
 }

@@ -5,7 +5,7 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import { boundsOf, type Line, refitted } from "@/lib/recognition/line"
 import { inputsFor, UPRIGHT_PAIR } from "@/lib/recognition/reading/line-model"
 import { planCut } from "@/lib/recognition/reading/strip"
-import { CUTS } from "@/lib/recognition/reading/tuning"
+import { CUTS, type CutShape } from "@/lib/recognition/reading/tuning"
 import type { Layer } from "../../models/adapter"
 import { type Classes, givenForm, loadClasses } from "../../models/classes"
 import { FLOAT, Graph } from "../../models/graph"
@@ -51,8 +51,8 @@ export async function* examplesIn(
     for (const cells of sheet.lines.filter((line) => line.some(({ ink }) => ink))) {
       const whole = { pixels: picture, line: lineAround(cells, sheet) }
       const { pixels, line } = random.chance(0.25) ? await boxedTightly(whole, random) : whole
-      const shape = { ...CUTS.column, squeeze: random.between(0.65, 1) }
-      const outputs = await session.run(inputsFor(pixels, planCut(misjudged(line, random), shape)))
+      const cut = planCut(misjudged(line, random), someShape(random))
+      const outputs = await session.run(inputsFor(pixels, cut))
       const bits = new Uint32Array(new Float32Array(outputs.features.data as Float32Array).buffer)
       yield {
         label: cells.flatMap((cell) => labelOf(cell, sheet.vertical)),
@@ -61,6 +61,12 @@ export async function* examplesIn(
       }
     }
   }
+}
+
+/** One of the app's cuts, varied so that they can be tuned without training again. */
+function someShape(random: Random): CutShape {
+  const shape = random.pick([CUTS.row, CUTS.column, CUTS.column, CUTS.second])
+  return { ...shape, pitch: shape.pitch * random.between(0.85, 1.2) }
 }
 
 function labelOf({ text }: MadeCell, vertical: boolean): string[] {

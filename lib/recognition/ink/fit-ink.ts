@@ -1,9 +1,9 @@
 import type { Pixels } from "@/lib/pictures/pixels"
 import { type Line, refitted, spanIn } from "../line"
 import { FOLLOW } from "../tuning"
-import { followInk } from "./follow-ink"
-import { bandOf } from "./ink-band"
-import { endsOf } from "./ink-ends"
+import { bandOf } from "./band"
+import { endsOf } from "./ends"
+import { followInk } from "./follow"
 import { cutPatch } from "./patch"
 
 /**

@@ -29,16 +29,19 @@ function reachOf(patch: Patch, [top, bottom]: Range, middle: number, way: -1 | 1
   }
 
   let reach = 0
-  let widestGap = ENDS.widestGap.afterGlyph
+  let followsMark = false
   for (const mark of marksIn(contrasts, threshold)) {
     const [from, to] = mark
     const isSliver = edge >= 0 && to >= edge - 1 && edge - from < ENDS.sliver * glyph
     if (isSliver && reach > 0) break
     if (to === available) return from > detected ? reach || detected : detected
+    const isMark = to - from < ENDS.longestMark * glyph
+    const widestGap =
+      ENDS.widestGap[followsMark || (isMark && way > 0) ? "besideMark" : "betweenGlyphs"]
     if (from > detected && from - reach > widestGap * glyph) break
     if (from > detected - ENDS.frameZone * glyph && reach > 0 && isFrame(mark)) break
     reach = to
-    widestGap = ENDS.widestGap[to - from < ENDS.longestMark * glyph ? "afterMark" : "afterGlyph"]
+    followsMark = isMark
   }
   return reach || detected
 }
