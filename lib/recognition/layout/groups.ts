@@ -3,7 +3,8 @@ import { likenessOf, sharedLength, spanIn } from "../line"
 import { neighboursAmong } from "../neighbours"
 import type { TextLine } from "../text-line"
 import { GROUP } from "../tuning"
-import { isPrice, type Row, rowsOf } from "./rows"
+import { isPrice } from "./prices"
+import { type Row, rowsOf } from "./rows"
 
 /**
  * Gathers lines into paragraphs, tiers, bubbles and menu entries, each in reading order. A row runs

@@ -1,11 +1,15 @@
 import { median, stepsOf } from "@/lib/numbers"
 import { elongationOf, likenessOf, placeIn, refitted } from "../line"
-import { centreOf, glyphsOf, placesOf, type TextLine } from "../text-line"
+import { centreOf, glyphsOf, type TextLine } from "../text-line"
 import { GROUP, GUTTER } from "../tuning"
 import { offsetBetween } from "./join"
 
 /** A rule in the gutter is sometimes read as one of these. */
 const LIKE_A_RULE = /[一ー\-—―_|]/
+
+function withoutRules(line: TextLine) {
+  return glyphsOf(line).filter(({ text }) => !LIKE_A_RULE.test(text))
+}
 
 /**
  * Whether the paper between two places along a line runs on through the lines beside it, as it does
@@ -22,8 +26,7 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
   const reach = GUTTER.reach * line.thickness
   const isWithin = (along: number, margin: number) => along > from - margin && along < to + margin
   const placesIn = (other: TextLine) =>
-    glyphsOf(other)
-      .filter(({ text }) => !LIKE_A_RULE.test(text))
+    withoutRules(other)
       .map((glyph) => placeIn(line, centreOf(glyph)))
       .filter(({ along, across }) => isWithin(along, reach) && Math.abs(across) < reach)
   const prose = beside.filter(
@@ -42,8 +45,8 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
 
 /** The detector runs a column on into the next tier when the gutter is narrow. */
 export function splitAtGutters(line: TextLine, near: TextLine[]): TextLine[] {
-  const glyphs = glyphsOf(line)
-  const places = placesOf(line)
+  const glyphs = withoutRules(line)
+  const places = glyphs.map((glyph) => placeIn(line, centreOf(glyph)).along)
   const steps = stepsOf(places)
   const wide = GUTTER.leastStep * median(steps)
   const cut = steps.findIndex(

@@ -45,8 +45,11 @@ test("a headline on the right comes first, even beside the lower tier", () => {
   expectText([lineOf("枕草子", 240, 190, { ...DOWN, size: 50 }), ...tiers], `枕草子\n${BOTH}`)
 })
 
-test("columns that were detected across a gutter are parted there", () => {
-  const throughBoth = FIRST.map((text, index) => `${text}\u3000${SECOND[index]}`)
+test.each([
+  ["a gutter", "\u3000"],
+  ["a rule", "一"],
+])("columns that were detected across %s are parted there", (_, between) => {
+  const throughBoth = FIRST.map((text, index) => text + between + SECOND[index])
   expectText(paragraphOf(throughBoth, 200, 0, DOWN), BOTH)
 })
 
@@ -71,7 +74,15 @@ test("each dish keeps its own price, without the dots between them", () => {
   expectText([...dishes, ...prices], "親子丼850円\nざるそば¥600\n天ぷら定食1,200円（税込）")
 })
 
-test("so does a vertical menu, with small print beside a dish", () => {
+test.each([
+  ["冷奴……300円", "冷奴300円"],
+  ["大盛・100円", "大盛・100円"],
+  ["500-800円", "500-800円"],
+])("within one line, only leaders are dropped from %s", (read, text) => {
+  expectText([lineOf(read, 0, 0)], text)
+})
+
+test("a vertical menu keeps each price with its dish, and small print apart", () => {
   const lines = [
     lineOf("冷奴", 200, 0, DOWN),
     lineOf("三〇〇円", 200, 250, DOWN),

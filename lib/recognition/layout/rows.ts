@@ -2,28 +2,16 @@ import { clustersOf } from "@/lib/clusters"
 import { leastBy } from "@/lib/numbers"
 import { likenessOf, placeIn, sharedLength, spanIn } from "../line"
 import { neighboursAmong } from "../neighbours"
-import { type TextLine, textOf } from "../text-line"
+import type { TextLine } from "../text-line"
 import { GUTTER, JOIN, ROW } from "../tuning"
 import { commonTilt } from "./direction"
 import { isGutter, splitAtGutters } from "./gutters"
 import { offsetBetween } from "./join"
+import { isPrice, withoutLeaders } from "./prices"
 
 /** The pieces of one printed line, in reading order: 親子丼 and its price, say. */
 export type Row = TextLine[]
 type Link = [TextLine, TextLine]
-
-const FIGURES = "\\d０-９,.，、・〇○Oo一二三四五六七八九十百千\\s"
-/** The dots that lead the eye from a dish to its price. */
-const DOTS = "\\s.．・·…‥_\\-—―"
-const LEADER = new RegExp(`[${DOTS}]`)
-const PRICE = new RegExp(
-  `^[${DOTS}(（]*(税込|各)?([¥￥][${FIGURES}]+|[${FIGURES}]+円|[\\d０-９,.，]{3,}$)`,
-  "u",
-)
-
-export function isPrice(line: TextLine): boolean {
-  return line.characters.length <= ROW.longestPrice && PRICE.test(textOf(line))
-}
 
 /** Parts lines at gutters, and puts together what only a space parts. */
 export function rowsOf(readLines: TextLine[]): Row[] {
@@ -70,14 +58,4 @@ function dishOf(price: TextLine, near: TextLine[]): TextLine | undefined {
     return fits ? [{ dish, cost: offset + ROW.gapCost * gap }] : []
   })
   return leastBy(candidates, ({ cost }) => cost)?.dish
-}
-
-function withoutLeaders(row: Row): Row {
-  return row.map((line, index) => {
-    const isText = line.characters.map(({ text }) => !LEADER.test(text))
-    const leadsToPrice = index + 1 < row.length && isPrice(row[index + 1])
-    const start = isPrice(line) ? isText.indexOf(true) : 0
-    const end = leadsToPrice ? isText.lastIndexOf(true) + 1 : undefined
-    return { ...line, characters: line.characters.slice(start, end) }
-  })
 }
