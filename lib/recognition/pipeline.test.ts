@@ -86,6 +86,12 @@ describe("scale and light", () => {
     expect(await textIn(await picture(prints, 1600, 1200))).toBe(`本日休業\n${PARAGRAPH.join("")}`)
   })
 
+  test("columns in dim light", async () => {
+    const dim = (image) => image.linear(0.1, 12)
+    const pixels = await picture([{ lines: PARAGRAPH, size: 28, vertical: true }], 180, 300, dim)
+    expect(await textIn(pixels)).toBe(PARAGRAPH.join(""))
+  })
+
   test.each([-15, 15])("light columns on dark, tilted %d°", async (degrees) => {
     const alter = (image) => image.rotate(degrees, { background: "#d7d7d7" }).negate()
     const pixels = await picture([{ lines: PARAGRAPH, size: 28, vertical: true }], 180, 300, alter)

@@ -18,6 +18,9 @@ const DIFFERENCES = [
   [0, 1, -1, 0],
 ]
 
+/** More would turn the noise on a bare wall into strokes. */
+const MOST_GAIN = 4
+
 const WINDOW = [SAMPLES_PER_POINT, SAMPLES_PER_POINT]
 
 /** Makes the detector take RGBA bytes and give maps of bytes, so that no script loops over floats. */
@@ -32,7 +35,7 @@ export function editDetector(graph: Graph): void {
   })
 
   graph.replaceInput([{ name: "pixels", type: UINT8, dims: [1, "rows", "columns", 4] }], () =>
-    normalised(graph, samples),
+    stretched(graph, normalised(graph, samples)),
   )
   graph.replaceOutputs([
     asBytes("chances", graph.add("Mul", [graph.output, graph.floats(255)])),
@@ -46,6 +49,18 @@ function normalised(graph: Graph, samples: string): string {
   const filters = BLUE_GREEN_RED.map((colour) => filter(colour, weights))
   const bias = graph.floats(-1, -1, -1)
   return graph.add("Conv", [samples, kernel(graph, filters), bias], { strides: WINDOW })
+}
+
+/** The detector overlooks whole lines in dim light, so a dull picture is given its full contrast. */
+function stretched(graph: Graph, colours: string): string {
+  const grey = graph.mean(colours, 1)
+  const lightest = graph.add("GlobalMaxPool", [grey])
+  const darkest = graph.add("Neg", [graph.add("GlobalMaxPool", [graph.add("Neg", [grey])])])
+  const half = (value: string) => graph.add("Mul", [value, graph.floats(0.5)])
+  const middle = half(graph.add("Add", [lightest, darkest]))
+  const range = half(graph.add("Sub", [lightest, darkest]))
+  const bounded = graph.add("Max", [range, graph.floats(1 / MOST_GAIN)])
+  return graph.add("Div", [graph.add("Sub", [colours, middle]), bounded])
 }
 
 /** Contrast in the direction that has least, so that print counts and a page's edge does not. */
