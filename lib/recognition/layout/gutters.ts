@@ -5,7 +5,9 @@ import { GROUP, GUTTER } from "../tuning"
 import { offsetBetween } from "./join"
 
 /** A rule in the gutter is sometimes read as one of these. */
-const LIKE_A_RULE = /[一ー\-—―_|]/
+const LIKE_A_RULE = /[一\-―_|]/
+/** Beside the line, nor do these close a gutter: punctuation hangs into it, or is a misread rule. */
+const SLIGHT_MARK = /[ー、。,.]/
 
 function withoutRules(line: TextLine) {
   return glyphsOf(line).filter(({ text }) => !LIKE_A_RULE.test(text))
@@ -27,6 +29,7 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
   const isWithin = (along: number, margin: number) => along > from - margin && along < to + margin
   const placesIn = (other: TextLine) =>
     withoutRules(other)
+      .filter(({ text }) => !SLIGHT_MARK.test(text))
       .map((glyph) => placeIn(line, centreOf(glyph)))
       .filter(({ along, across }) => isWithin(along, reach) && Math.abs(across) < reach)
   const prose = beside.filter(

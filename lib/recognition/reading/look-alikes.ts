@@ -9,8 +9,6 @@ const GROUPS: Record<Kind, string> = {
   /** These differ in size alone. */
   sizes:
     "つっ やゃ ゆゅ よょ あぁ いぃ うぅ えぇ おぉ ツッ ヤャ ユュ ヨョ アァ イィ ウゥ エェ オォ カヵ ケヶ",
-  /** A few pixels tell ゛ from ゜. */
-  voicing: "ばぱ びぴ ぶぷ べぺ ぼぽ バパ ビピ ブプ ベペ ボポ",
 }
 
 const LOANS = new Map<string, { to: string; kind: Kind }[]>()

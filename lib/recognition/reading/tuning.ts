@@ -45,7 +45,7 @@ export const SEARCH = {
 }
 
 /** The share of its chance that a character lends to its look-alikes. */
-export const LENT = { twins: 0.3, sizes: 0.03, voicing: 0.1 }
+export const LENT = { twins: 0.3, sizes: 0.03 }
 
 /** The share of its chance that a katakana keeps against its twin, with no other beside it. */
 export const LONE_KATAKANA = 0.15
