@@ -7,7 +7,11 @@ import { MODELS } from "../paths"
 export function nodeRuntime({ threads = 1, folder = MODELS } = {}): ModelRuntime {
   return {
     openSession: (file) =>
-      InferenceSession.create(path.join(folder, file), { intraOpNumThreads: threads }),
+      InferenceSession.create(path.join(folder, file), {
+        intraOpNumThreads: threads,
+        // Nearly every input has a new size, so a plan of memory for each would not be used again.
+        enableMemPattern: false,
+      }),
     readBytes: (file) => readFile(path.join(folder, file)),
   }
 }

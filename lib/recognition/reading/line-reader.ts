@@ -11,7 +11,7 @@ export async function readLine(job: ReadJob, line: Line): Promise<ReadCharacter[
   const isShort = elongationOf(line) < SECOND_READING.shortLine
   const shape = isShort ? CUTS.short : line.vertical ? CUTS.column : CUTS.row
   const characters = await readOnce(job, line, shape)
-  const isSure = characters.every(({ confidence }) => confidence >= SECOND_READING.below)
-  if (isSure && !isShort) return characters
+  const needed = SECOND_READING.below[isShort ? "short" : "long"]
+  if (characters.every(({ confidence }) => confidence >= needed)) return characters
   return combined(characters, await readOnce(job, line, CUTS.second), job.language)
 }

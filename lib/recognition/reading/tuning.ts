@@ -11,16 +11,17 @@ export type CutShape = {
 }
 
 export const CUTS = {
-  row: { height: LOW, fill: 0.85, margin: 0.25, pitch: 22 },
-  column: { height: LOW, fill: 0.85, margin: 0.25, pitch: 23 },
+  row: { height: LOW, fill: 0.85, margin: 0.25, pitch: 20 },
+  column: { height: LOW, fill: 0.85, margin: 0.25, pitch: 21 },
   short: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 25 },
   second: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 32 },
   uprightPair: { height: HIGH, fill: 0.85, margin: 0.1, pitch: 49 },
 } satisfies Record<string, CutShape>
 
 export const SECOND_READING = {
-  /** It is for a line with a character less sure than this, or shorter than this many squares. */
-  below: 0.8,
+  /** It is for a line with a character less sure than this. Scratches pass for short lines. */
+  below: { long: 0.7, short: 0.99 },
+  /** In squares. */
   shortLine: 2.6,
   /** Two readings mean the same character when its boxes share this much. */
   leastShared: 0.4,

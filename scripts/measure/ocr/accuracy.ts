@@ -7,12 +7,15 @@ import { casesFile, scoreSet } from "./sets"
 
 type Floors = { error: number; exact?: number; refused?: number }
 
-/** In per cent, just short of what is reached. The one miss in `files` is HEIC, which sharp lacks. */
+/**
+ * In per cent, a few cases short of what is reached, since other processors round differently.
+ * The one miss in `files` is HEIC, which sharp lacks.
+ */
 const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
-  simulated: { error: 0.45, exact: 94.5 },
-  real: { error: 1.6, exact: 85.2 },
+  simulated: { error: 0.45, exact: 95 },
+  real: { error: 1.7, exact: 85.2 },
   pages: { error: 0.3 },
 }
 
