@@ -3,6 +3,8 @@ import { FLOAT, type Graph, type Weights } from "./graph"
 
 /** Seven bits: with eight, x86 processors without VNNI overflow when they add two products. */
 const LARGEST_WEIGHT = 63
+/** With 0, ONNX Runtime picks another kernel on Arm processors with SME, which gave only blanks. */
+const WEIGHT_ZERO = 1
 /** Smaller layers gain nothing from whole numbers. */
 const FEWEST_WEIGHTS = 16_000
 
@@ -45,7 +47,10 @@ function roundKeepingSum(values: number[]): number[] {
 export function multiplyInBytes(graph: Graph, input: string, matrix: Weights): string {
   const { rounded, scales } = quantise(matrix, LARGEST_WEIGHT)
   const [bytes, scale, zero] = graph.addWithOutputs(3, "DynamicQuantizeLinear", [input])
-  const product = graph.add("MatMulInteger", [bytes, graph.constant(rounded, matrix.dims), zero])
+  const shifted = rounded.map((whole) => whole + WEIGHT_ZERO)
+  const weights = graph.constant(shifted, matrix.dims)
+  const weightZero = graph.constant(Int8Array.of(WEIGHT_ZERO), [])
+  const product = graph.add("MatMulInteger", [bytes, weights, zero, weightZero])
   const productScale = graph.add("Mul", [scale, graph.constant(scales)])
   return graph.add("Mul", [graph.add("Cast", [product], { to: FLOAT }), productScale])
 }
