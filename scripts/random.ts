@@ -1,20 +1,16 @@
-/** Numbers from 0 up to 1 that are the same on every run: Park and Miller's generator. */
-export function seededRandom(seed: number): () => number {
-  if (!Number.isInteger(seed) || seed < 1) throw new Error("A seed is a whole number from 1 up.")
-  const modulus = 2 ** 31 - 1
-  let state = seed
-  return () => {
-    state = (state * 48_271) % modulus
-    return state / modulus
-  }
-}
+const MODULUS = 2 ** 31 - 1
 
-/** Choices made from `seededRandom`, so that a training run can be repeated. */
+/** Choices that are the same on every run, from Park and Miller's generator. */
 export class Random {
-  readonly next: () => number
+  constructor(private state: number) {
+    if (!Number.isInteger(state) || state < 1)
+      throw new Error("A seed is a whole number from 1 up.")
+  }
 
-  constructor(seed: number) {
-    this.next = seededRandom(seed)
+  /** From 0 up to 1. */
+  next(): number {
+    this.state = (this.state * 48_271) % MODULUS
+    return this.state / MODULUS
   }
 
   between(lowest: number, highest: number): number {

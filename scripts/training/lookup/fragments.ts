@@ -1,5 +1,5 @@
 import type { Sentence, Target } from "../../lookup/scorer"
-import { oneOf, type Random } from "./chance"
+import type { Random } from "../../random"
 
 const MOST_WORDS = 5
 
@@ -19,8 +19,8 @@ export function fragmentOf(sentence: Sentence, random: Random): Sentence {
   const { text, words, expressions } = sentence
   const starters = words.filter(({ content }) => content)
   if (starters.length === 0) return sentence
-  const first = words.indexOf(oneOf(starters, random))
-  const last = Math.min(words.length - 1, first + Math.floor(random() * MOST_WORDS))
+  const first = words.indexOf(random.pick(starters))
+  const last = Math.min(words.length - 1, first + random.whole(0, MOST_WORDS - 1))
   const from = words[first].start
   const to = Math.max(words[last].end, words[last].maxEnd ?? 0)
 

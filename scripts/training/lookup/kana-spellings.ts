@@ -1,5 +1,5 @@
 import type { Sentence } from "../../lookup/scorer"
-import { oneOf, type Random } from "./chance"
+import type { Random } from "../../random"
 import { movedBy } from "./fragments"
 
 const ALL_KANJI = /^[一-鿿]+$/
@@ -16,7 +16,7 @@ export function withNounInKana(sentence: Sentence, random: Random): Sentence | u
       reading.length >= SHORTEST_READING,
   )
   if (nouns.length === 0) return undefined
-  const { start: from, headword, reading } = oneOf(nouns, random)
+  const { start: from, headword, reading } = random.pick(nouns)
   const moved = (index: number) => (index > from ? index + reading.length - headword.length : index)
   return {
     text: text.slice(0, from) + reading + text.slice(from + headword.length),

@@ -2,7 +2,7 @@ import type { Database } from "@/db/database"
 import { toSearchText } from "@/lib/dictionary/search-text"
 import { type Match, searchDictionary } from "@/lib/lookup/search"
 import type { Sentence } from "../../lookup/scorer"
-import type { Random } from "./chance"
+import type { Random } from "../../random"
 import { covers, spanIn } from "./exercise"
 import { fragmentOf } from "./fragments"
 import { withNounInKana } from "./kana-spellings"
@@ -22,8 +22,8 @@ export async function lessonsFrom(
     (sentence.text.match(KANJI_COMPOUNDS) ?? []).join("").length >= TRAINING.formalKanji
   return [
     sentence,
-    random() < TRAINING.fragmentShare ? fragmentOf(sentence, random) : undefined,
-    random() < TRAINING.kanaShare ? withNounInKana(sentence, random) : undefined,
+    random.chance(TRAINING.fragmentShare) ? fragmentOf(sentence, random) : undefined,
+    random.chance(TRAINING.kanaShare) ? withNounInKana(sentence, random) : undefined,
     split,
     withKatakanaUnknown(split ?? sentence, random),
     ...(isFormal ? [sentence, split] : []),

@@ -3,7 +3,7 @@ import path from "node:path"
 import type { Span } from "@/lib/lookup/types"
 import type { Sentence } from "../../lookup/scorer"
 import { PROJECT } from "../../paths"
-import { oneOf, type Random } from "./chance"
+import type { Random } from "../../random"
 import { TRAINING } from "./tuning"
 
 /** A word with another of its writings, which tells its entry. A name has none. */
@@ -72,7 +72,7 @@ export function drawPhrases(sentences: Sentence[], random: Random): Phrase[] {
           : Math.max(share, TRAINING.drawsPerVariant)
       return variants.flatMap((variant) =>
         Array.from({ length: draws }, () =>
-          parsed(variant.replace(SLOT, (_, name) => oneOf(slots[name], random))),
+          parsed(variant.replace(SLOT, (_, name) => random.pick(slots[name]))),
         ),
       )
     })

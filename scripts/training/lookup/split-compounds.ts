@@ -6,7 +6,7 @@ import { type Match, searchDictionary } from "@/lib/lookup/search"
 import type { Span } from "@/lib/lookup/types"
 import { isTrusted } from "@/lib/lookup/unknown-words"
 import type { Sentence } from "../../lookup/scorer"
-import { oneOf, type Random } from "./chance"
+import type { Random } from "../../random"
 
 type Word = Sentence["words"][number]
 
@@ -93,7 +93,7 @@ export function withKatakanaUnknown(lesson: Lesson, random: Random): Lesson | un
     loanwords.some((other) => other.start === word.end || other.end === word.start),
   )
   if (touching.length === 0) return undefined
-  const lost = oneOf(touching, random)
+  const lost = random.pick(touching)
   const span = { start: lost.start, end: lost.minEnd ?? lost.end }
   return {
     text,

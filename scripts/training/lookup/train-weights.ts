@@ -3,8 +3,7 @@ import type { Candidate } from "@/lib/lookup/lattice"
 import { toWeightSlots } from "@/lib/lookup/weights"
 import { report } from "../../command"
 import type { Sentence } from "../../lookup/scorer"
-import { seededRandom } from "../../random"
-import { oneOf, shuffled } from "./chance"
+import { Random } from "../../random"
 import { type Example, toExample } from "./example"
 import { FeatureIndex } from "./feature-index"
 import { lessonsFrom, searchLesson } from "./lessons"
@@ -24,7 +23,7 @@ function heaviest(index: FeatureIndex, weights: Float32Array): [number, number][
 }
 
 async function examplesFrom(db: Database, sentences: Sentence[], vocabulary: Vocabulary) {
-  const random = seededRandom(1)
+  const random = new Random(1)
   const index = new FeatureIndex()
   const examples: Example[] = []
   for (const whole of sentences) {
@@ -32,12 +31,12 @@ async function examplesFrom(db: Database, sentences: Sentence[], vocabulary: Voc
       const { text, matches } = await searchLesson(db, sentence)
       const faultsOf = (candidates: Candidate[]) =>
         sentenceFaults({ sentence, text, vocabulary }, candidates)
-      const memory = memoryOf(vocabulary, [whole], oneOf(TRAINING.forgottenCounts, random))
+      const memory = memoryOf(vocabulary, [whole], random.pick(TRAINING.forgottenCounts))
       examples.push(toExample({ text, matches, faultsOf }, memory, index))
     }
   }
   const memory = memoryOf(vocabulary, [], 0)
-  for (const phrase of drawPhrases(sentences, seededRandom(3))) {
+  for (const phrase of drawPhrases(sentences, new Random(3))) {
     examples.push(toExample(await phraseExercise(db, phrase), memory, index))
   }
   return { examples, index }
@@ -49,11 +48,11 @@ export async function trainWeights(db: Database, sentences: Sentence[]): Promise
   const { examples, index } = await examplesFrom(db, sentences, vocabulary)
   report(`${examples.length} examples, ${index.count} features`)
 
-  const random = seededRandom(2)
+  const random = new Random(2)
   const field = new RandomField(index.count)
   for (let pass = 1; pass <= TRAINING.passes; pass++) {
     report(`Pass ${pass} of ${TRAINING.passes}`)
-    for (const example of shuffled(examples, random)) field.learnFrom(example)
+    for (const example of random.shuffled(examples)) field.learnFrom(example)
   }
   const seen = [...vocabulary.counts].map(([feature, count]): [number, number] => [
     feature,
