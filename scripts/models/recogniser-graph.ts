@@ -79,7 +79,9 @@ export function exposeBackbone(graph: Graph): Backbone {
 
 function findLandmarks(graph: Graph) {
   const producerOf = (name = "") => graph.nodes.find(({ output }) => output.includes(name))
-  const adder = producerOf(producerOf(graph.output)?.input[0])
+  // Conversions end in Softmax, some with an Identity after it.
+  let adder = producerOf(graph.output)
+  while (adder && adder.opType !== "Add") adder = producerOf(adder.input[0])
   const product = producerOf(adder?.input[0])
   const narrowing = graph.nodes.find(
     ({ input }) => `${graph.dimsOf(input[1])}` === `${[HEAD_CHANNELS, SHAPE_CHANNELS, 1, 1]}`,
