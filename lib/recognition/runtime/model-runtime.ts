@@ -8,3 +8,6 @@ export type ModelRuntime = {
   openSession(file: ModelFile): Promise<InferenceSession>
   readBytes(file: ModelFile): Promise<Uint8Array>
 }
+
+/** Nearly every input has a new size, so a plan of memory for each would not be used again. */
+export const SESSION_OPTIONS: InferenceSession.SessionOptions = { enableMemPattern: false }

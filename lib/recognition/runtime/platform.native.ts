@@ -1,7 +1,7 @@
 import { File } from "expo-file-system"
 import { NativeModules } from "react-native"
 import { modelAsset } from "./model-assets"
-import type { ModelFile, ModelRuntime } from "./model-runtime"
+import { type ModelFile, type ModelRuntime, SESSION_OPTIONS } from "./model-runtime"
 
 async function localUriOf(file: ModelFile): Promise<string> {
   const { localUri } = await modelAsset(file).downloadAsync()
@@ -24,7 +24,7 @@ export const platformRuntime: ModelRuntime = {
     const ort = loadOnnxRuntime()
     // By path, since loading from bytes drops the options. The library leaves %20 undecoded.
     const path = decodeURI(await localUriOf(file))
-    return ort.InferenceSession.create(path, { executionProviders: ["cpu"] })
+    return ort.InferenceSession.create(path, { ...SESSION_OPTIONS, executionProviders: ["cpu"] })
   },
   readBytes: async (file) => new File(await localUriOf(file)).bytes(),
 }
