@@ -1,3 +1,8 @@
+export function clamp(value: number, lowest: number, highest: number): number {
+  "worklet"
+  return Math.min(Math.max(value, lowest), highest)
+}
+
 export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => number): number {
   return items.reduce((total, item) => total + amount(item), 0)
 }

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import { useBackButton } from "@/hooks/useBackButton"
-import { clamp } from "@/lib/geometry/rect"
+import { clamp } from "@/lib/numbers"
 
 /** The panel's rounded top, which lies over whatever is above it. */
 export const PANEL_LIP = 20

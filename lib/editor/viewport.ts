@@ -1,14 +1,7 @@
 import type { BoxLimits } from "@/lib/geometry/box"
-import {
-  clamp,
-  fractionOf,
-  overlapOf,
-  type Point,
-  type Rect,
-  type Size,
-  WHOLE,
-} from "@/lib/geometry/rect"
+import { fractionOf, overlapOf, type Point, type Rect, type Size, WHOLE } from "@/lib/geometry/rect"
 import { clampZoom } from "@/lib/geometry/zoom"
+import { clamp } from "@/lib/numbers"
 import { FRAMED_SHARE, SMALLEST_CROP } from "./tuning"
 
 const ROUNDING = 1e-6

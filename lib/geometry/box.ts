@@ -1,4 +1,5 @@
-import { clamp, type Point, type Rect } from "./rect"
+import { clamp } from "@/lib/numbers"
+import type { Point, Rect } from "./rect"
 
 /** The width of a handle's target, in points. */
 const TARGET = 44

@@ -1,3 +1,5 @@
+import { clamp } from "@/lib/numbers"
+
 export type Point = { x: number; y: number }
 export type Size = { width: number; height: number }
 
@@ -5,11 +7,6 @@ export type Size = { width: number; height: number }
 export type Rect = { x: number; y: number; w: number; h: number }
 
 export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 }
-
-export function clamp(value: number, lowest: number, highest: number): number {
-  "worklet"
-  return Math.min(Math.max(value, lowest), highest)
-}
 
 /** Takes `inner`, in fractions of `outer`, into the units that `outer` is in. */
 export function placeInside(outer: Rect, inner: Rect): Rect {

@@ -1,4 +1,4 @@
-import { clamp } from "./rect"
+import { clamp } from "@/lib/numbers"
 
 const MOST_ZOOM = 8
 

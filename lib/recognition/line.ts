@@ -1,4 +1,5 @@
-import { clamp, type Point, type Rect } from "@/lib/geometry/rect"
+import type { Point, Rect } from "@/lib/geometry/rect"
+import { clamp } from "@/lib/numbers"
 import { DIRECTION } from "./tuning"
 
 /**

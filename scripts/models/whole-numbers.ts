@@ -1,4 +1,4 @@
-import { clamp } from "@/lib/geometry/rect"
+import { clamp } from "@/lib/numbers"
 import { FLOAT, type Graph, type Weights } from "./graph"
 
 /** Seven bits: with eight, x86 processors without VNNI overflow when they add two products. */

@@ -1,5 +1,5 @@
-import { clamp, grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
-import { sumOf } from "@/lib/numbers"
+import { grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
+import { clamp, sumOf } from "@/lib/numbers"
 import { boundsOf, type Line, likenessOf, sharedLength, spanIn } from "../line"
 import { neighboursAmong } from "../neighbours"
 import { cutSidesOf, standsOver } from "../position"

@@ -1,4 +1,5 @@
-import { clamp, type Rect, type Size } from "@/lib/geometry/rect"
+import type { Rect, Size } from "@/lib/geometry/rect"
+import { clamp } from "@/lib/numbers"
 import { boundsOf } from "../line"
 import type { TextLine } from "../text-line"
 import type { OcrBlock, RecognisedText } from "../types"

@@ -1,5 +1,6 @@
 import sharp from "sharp"
-import { clamp, type Rect, type Size } from "@/lib/geometry/rect"
+import type { Rect, Size } from "@/lib/geometry/rect"
+import { clamp } from "@/lib/numbers"
 import type { Random } from "../../random"
 import { EM, type Sheet } from "./typeset"
 
