@@ -26,7 +26,8 @@ const readJson = async (name: string) => JSON.parse(await readFile(exported(name
 
 /** Exports what a release build holds for each phone, as JavaScript so that it can be scanned. */
 export async function exportBundles(): Promise<Bundle[]> {
-  const output = `--no-bytecode --source-maps --dump-assetmap --output-dir ${FOLDER}`
+  // Like a release build, which leaves shrinking to Hermes.
+  const output = `--no-minify --no-bytecode --source-maps --dump-assetmap --output-dir ${FOLDER}`
   runProgram(`npx expo export -p android -p ios ${METRO_WORKERS} ${output}`)
   const { fileMetadata }: Metadata = await readJson("metadata.json")
   const assetMap: AssetMap = await readJson("assetmap.json")
