@@ -15,7 +15,7 @@ const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
   simulated: { error: 0.45, exact: 95 },
-  real: { error: 1.7, exact: 85.2 },
+  real: { error: 1.6, exact: 85.2 },
   pages: { error: 0.3 },
 }
 
