@@ -20,8 +20,8 @@ export function glyphsOf({ characters }: TextLine): ReadCharacter[] {
 }
 
 /** How far along the line the middle of each glyph lies. */
-export function placesOf(line: TextLine): number[] {
-  return glyphsOf(line).map((glyph) => placeIn(line, centreOf(glyph)).along)
+export function placesOf(line: TextLine, glyphs = glyphsOf(line)): number[] {
+  return glyphs.map((glyph) => placeIn(line, centreOf(glyph)).along)
 }
 
 export function centreOf({ box }: ReadCharacter): Point {

@@ -1,6 +1,6 @@
 import { median, stepsOf } from "@/lib/numbers"
 import { elongationOf, likenessOf, placeIn, refitted } from "../line"
-import { centreOf, glyphsOf, type TextLine } from "../text-line"
+import { centreOf, glyphsOf, placesOf, type TextLine } from "../text-line"
 import { GROUP, GUTTER } from "../tuning"
 import { offsetBetween } from "./join"
 
@@ -49,7 +49,7 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
 /** The detector runs a column on into the next tier when the gutter is narrow. */
 export function splitAtGutters(line: TextLine, near: TextLine[]): TextLine[] {
   const glyphs = withoutRules(line)
-  const places = glyphs.map((glyph) => placeIn(line, centreOf(glyph)).along)
+  const places = placesOf(line, glyphs)
   const steps = stepsOf(places)
   const wide = GUTTER.leastStep * median(steps)
   const cut = steps.findIndex(
