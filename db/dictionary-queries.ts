@@ -1,5 +1,5 @@
 import { inArray, type SQL, sql } from "drizzle-orm"
-import { type FormTraits, unpackTraits } from "@/lib/dictionary/form-traits"
+import { type FormTraits, unpackTraits } from "@/lib/dictionary/form-features"
 import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
 import type { Database } from "./database"

@@ -1,5 +1,5 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core"
-import { MODES } from "@/lib/lookup/types"
+import { MODES } from "@/lib/lookup/core/types"
 
 /** Goes up when `savedItems` changes shape; docs/storage.md says what else must be done. */
 export const SAVED_FORMAT = 1

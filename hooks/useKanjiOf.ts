@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react"
-import type { KanjiRow } from "@/lib/lookup/types"
+import type { KanjiRow } from "@/lib/lookup/core/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
 import { showToast } from "@/lib/toast"
 import { findKanji } from "@/stores/lookup"

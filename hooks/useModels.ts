@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react"
 import { messageOf } from "@/lib/errors"
-import { loadModels } from "@/lib/recognition/recogniser"
+import { loadModels } from "@/lib/ocr/recogniser"
 import { useLiveLookup } from "@/stores/lookup"
 
 /** Loads the models behind the preview. A failure is shown in the Live panel until `load` succeeds. */

@@ -3,20 +3,6 @@ export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(Math.max(value, lowest), highest)
 }
 
-export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => number): number {
-  return items.reduce((total, item) => total + amount(item), 0)
-}
-
-/** The first of the items that measure least. */
-export function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | undefined {
-  let best: { item: Item; value: number } | undefined
-  for (const item of items) {
-    const value = measure(item)
-    if (!best || value < best.value) best = { item, value }
-  }
-  return best?.item
-}
-
 /** From each value to the next. */
 export function stepsOf(values: number[]): number[] {
   return values.slice(1).map((value, index) => value - values[index])

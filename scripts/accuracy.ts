@@ -1,10 +1,10 @@
 import { existsSync } from "node:fs"
 import path from "node:path"
-import { command } from "./command"
-import { chosenSuites } from "./measure/arguments"
-import { lookupAccuracy } from "./measure/lookup/accuracy"
-import { ocrAccuracy } from "./measure/ocr/accuracy"
-import type { AccuracySuite, GuardedFigure } from "./measure/suite"
+import { chosenSuites } from "@/tools/eval/arguments"
+import { lookupAccuracy } from "@/tools/eval/lookup/accuracy"
+import { ocrAccuracy } from "@/tools/eval/ocr/accuracy"
+import type { AccuracySuite, GuardedFigure } from "@/tools/eval/suite"
+import { command } from "@/tools/node/command"
 
 /** Each is named after its folder of cases. */
 const SUITES: Record<string, AccuracySuite> = { ocr: ocrAccuracy, lookup: lookupAccuracy }

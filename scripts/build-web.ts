@@ -1,4 +1,4 @@
-import { exportSite } from "./browser/export-site"
-import { command } from "./command"
+import { exportSite } from "@/tools/browser/export-site"
+import { command } from "@/tools/node/command"
 
 command(() => exportSite("dist"))

@@ -1,11 +1,11 @@
 import { parseArgs } from "node:util"
 import { z } from "zod"
-import { MODES } from "@/lib/lookup/types"
-import { command } from "./command"
-import { readJsonLines } from "./json-lines"
-import { describeEntries, findEntries, openDictionary } from "./lookup/entries"
-import { predictWords } from "./lookup/predictions"
-import { userPath } from "./paths"
+import { MODES } from "@/lib/lookup/core/types"
+import { describeEntries, findEntries, openDictionary } from "@/tools/cli/entries"
+import { predictWords } from "@/tools/cli/predictions"
+import { command } from "@/tools/node/command"
+import { readJsonLines } from "@/tools/node/json-lines"
+import { userPath } from "@/tools/node/paths"
 
 const USAGE = `Usage:
   npm run -s lookup -- TEXT [--mode word|kanji] [--json]

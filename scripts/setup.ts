@@ -1,11 +1,11 @@
 import { parseArgs } from "node:util"
-import { createPipeline } from "@/lib/recognition/pipeline"
-import { command, report } from "./command"
-import { nodeRuntime } from "./node/model-runtime"
-import { checkModels } from "./setup/check-models"
-import { prepareDictionary } from "./setup/dictionary"
-import { prepareModels } from "./setup/models"
-import { prepareWebRuntime } from "./setup/web-runtime"
+import { createPipeline } from "@/lib/ocr/pipeline"
+import { prepareDictionary } from "@/tools/build/dictionary/prepare"
+import { checkModels } from "@/tools/build/models/check"
+import { prepareModels } from "@/tools/build/models/prepare"
+import { prepareWebRuntime } from "@/tools/build/web-runtime"
+import { command, report } from "@/tools/node/command"
+import { nodeRuntime } from "@/tools/node/model-runtime"
 
 command(async () => {
   const { values } = parseArgs({ options: { "for-phone": { type: "boolean" } } })

@@ -1,7 +1,7 @@
-import { installChromium } from "./browser/install-chromium"
-import { command, report } from "./command"
-import { runProgram } from "./run-program"
-import { findModelSources, HubOutOfReach } from "./setup/model-sources"
+import { installChromium } from "@/tools/browser/install-chromium"
+import { findModelSources, HubOutOfReach } from "@/tools/build/downloads/model-sources"
+import { command, report } from "@/tools/node/command"
+import { runProgram } from "@/tools/node/run-program"
 
 /** The tests alone may take the third party's copy of the models without being asked to. */
 async function chooseModels(): Promise<void> {

@@ -14,7 +14,7 @@ import { leftBehind } from "@/tests/support/native/phone"
 import { pictureFile } from "@/tests/support/picture-files"
 import { importFromGallery, useCapture } from "./capture"
 
-jest.mock("@/lib/recognition/recogniser", () => require("@/tests/support/canned-recogniser"))
+jest.mock("@/lib/ocr/recogniser", () => require("@/tests/support/canned-recogniser"))
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   getLinkingURL: jest.fn(),

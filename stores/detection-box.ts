@@ -2,7 +2,7 @@ import { z } from "zod/mini"
 import { create } from "zustand"
 import { createJSONStorage, persist } from "zustand/middleware"
 import { FIRST_BOX } from "@/lib/camera/detection-box"
-import { DIRECTIONS } from "@/lib/recognition/types"
+import { DIRECTIONS } from "@/lib/ocr/core/types"
 import { preferenceStorage } from "@/lib/storage"
 
 const fraction = z.number().check(z.gte(0), z.lte(1))

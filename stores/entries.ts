@@ -1,7 +1,7 @@
 import { router } from "expo-router"
 import { create } from "zustand"
 import { newId } from "@/lib/ids"
-import type { Span } from "@/lib/lookup/types"
+import type { Span } from "@/lib/lookup/core/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
 import type { Subject } from "@/lib/saved/draft"
 import { showToast } from "@/lib/toast"

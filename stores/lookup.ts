@@ -1,7 +1,7 @@
 import { create } from "zustand"
 import { getDatabase } from "@/db/connection"
+import type { KanjiRow, Mode } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
-import type { KanjiRow, Mode } from "@/lib/lookup/types"
 import { lookUpWords } from "@/lib/lookup/words"
 import type { Findings } from "@/lib/results/findings"
 import { lookupState } from "@/lib/results/lookup-state"

@@ -1,6 +1,6 @@
 import { create } from "zustand"
-import type { Mode } from "@/lib/lookup/types"
-import type { Direction } from "@/lib/recognition/types"
+import type { Mode } from "@/lib/lookup/core/types"
+import type { Direction } from "@/lib/ocr/core/types"
 import { useSettings } from "./settings"
 
 type ReadingChoices = { mode: Mode; direction: Direction }

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs"
 import path from "node:path"
-import { FIXTURES } from "@/scripts/paths"
+import { FIXTURES } from "@/tools/node/paths"
 
 let mockStored = null
 jest.mock("@/lib/storage", () => ({

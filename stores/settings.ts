@@ -1,8 +1,8 @@
 import { z } from "zod/mini"
 import { create } from "zustand"
 import { createJSONStorage, persist } from "zustand/middleware"
-import { MODES } from "@/lib/lookup/types"
-import { DIRECTIONS } from "@/lib/recognition/types"
+import { MODES } from "@/lib/lookup/core/types"
+import { DIRECTIONS } from "@/lib/ocr/core/types"
 import { preferenceStorage } from "@/lib/storage"
 
 /** A damaged value falls back to its default, and the others are kept. */

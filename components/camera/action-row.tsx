@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { type Glyph, Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { usePalette } from "@/hooks/usePalette"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { importFromGallery } from "@/stores/capture"
 
 type Shutter = { ready: boolean; busy: boolean; press(): void }

@@ -1,9 +1,9 @@
+import { delay } from "es-toolkit/promise"
 import { CameraView } from "expo-camera"
 import { hasPlatformFeatureAsync } from "expo-device"
 import { useRef, useState } from "react"
 import { Platform, StyleSheet } from "react-native"
 import { usePhotoTurn } from "@/hooks/usePhotoTurn"
-import { pause } from "@/lib/async/time"
 import type { CameraFeedProps, Resolution } from "@/lib/camera/camera-device"
 import { phoneCapture } from "@/lib/camera/phone-capture"
 import { REFOCUS_MS } from "@/lib/camera/tuning"
@@ -38,7 +38,7 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
       setResolution(wanted) {
         setResolution(wanted)
         onRestart()
-        return pause(REFOCUS_MS)
+        return delay(REFOCUS_MS)
       },
     })
   }

@@ -22,7 +22,7 @@ import { PREVIEW, phoneCamera, resetPhoneCamera } from "@/tests/support/native/e
 jest.mock("expo-router", () => ({ router: {}, useIsFocused: jest.fn() }))
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }))
 jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
-jest.mock("@/lib/recognition/recogniser", () => require("@/tests/support/canned-recogniser"))
+jest.mock("@/lib/ocr/recogniser", () => require("@/tests/support/canned-recogniser"))
 jest.mock("@/lib/sharing/send", () => ({}))
 jest.mock("@/lib/translation/connection", () => ({}))
 jest.mock("@/stores/capture", () => ({ importFromGallery: jest.fn(), openInEditor: jest.fn() }))

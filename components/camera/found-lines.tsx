@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import { placeInside, type Rect } from "@/lib/geometry/rect"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { useReadingChoices } from "@/stores/reading-choices"
 
 /** Lines are found tight on their ink; in points. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { WHOLE } from "@/lib/geometry/rect"
-import { TooMuchText } from "@/lib/recognition/too-much-text"
+import { TooMuchText } from "@/lib/ocr/core/too-much-text"
 import { useReadingChoices } from "@/stores/reading-choices"
 import { saveEntry } from "@/stores/saved"
 import {
@@ -15,7 +15,7 @@ import {
 } from "@/tests/support/canned-recogniser"
 import { StillEditor } from "./still-editor"
 
-jest.mock("@/lib/recognition/recogniser", () => require("@/tests/support/canned-recogniser"))
+jest.mock("@/lib/ocr/recogniser", () => require("@/tests/support/canned-recogniser"))
 jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
 jest.mock("@/stores/saved", () => ({ saveEntry: jest.fn() }))
 jest.mock("expo-router", () => ({ useIsFocused: () => true }))

@@ -13,7 +13,7 @@ import { doubtfulOffsets } from "@/lib/editor/corrections"
 import type { Rect } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
 import type { Picture } from "@/lib/pictures/picture"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import type { StillCapture } from "@/stores/capture"
 import { useEditorLookup } from "@/stores/lookup"
 import {

@@ -5,7 +5,7 @@ import { usePalette } from "@/hooks/usePalette"
 import type { Outline } from "@/lib/editor/outlines"
 import { placeInside, type Rect } from "@/lib/geometry/rect"
 import { roundedPath } from "@/lib/geometry/svg-path"
-import type { Mode } from "@/lib/lookup/types"
+import type { Mode } from "@/lib/lookup/core/types"
 
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 

@@ -16,7 +16,7 @@ import { isKanjiRow } from "@/lib/results/findings"
 import { emsOf } from "@/lib/results/text-lines"
 import type { Subject } from "@/lib/saved/draft"
 import { copyText } from "@/lib/sharing/copy"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { saveEntry } from "@/stores/saved"
 
 /** A long headword shrinks to stay on one line, and wraps once it is this small. */

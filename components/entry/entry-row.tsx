@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { Pressable, type PressableProps, useWindowDimensions, View } from "react-native"
 import { Text } from "@/components/ui/text"
 import { emsOf } from "@/lib/results/text-lines"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 
 /** `quiet` is for particles and endings, and for a kanji that has no entry. */
 const TILES = {

@@ -1,9 +1,9 @@
 import { View } from "react-native"
 import { Card } from "@/components/ui/card"
 import { Text } from "@/components/ui/text"
-import type { KanjiRow } from "@/lib/lookup/types"
+import { toHepburn } from "@/lib/japanese/hepburn"
+import type { KanjiRow } from "@/lib/lookup/core/types"
 import { kanjiTagsOf, NO_KANJI_ENTRY } from "@/lib/results/wording"
-import { toHepburn } from "@/lib/romaji/hepburn"
 import { useSettings } from "@/stores/settings"
 import { DetailPage } from "./detail-page"
 

@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import { Text } from "@/components/ui/text"
-import type { KanjiRow } from "@/lib/lookup/types"
+import type { KanjiRow } from "@/lib/lookup/core/types"
 import { NO_KANJI_ENTRY } from "@/lib/results/wording"
 import { EntryFrame, type RowButton } from "./entry-row"
 

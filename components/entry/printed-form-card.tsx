@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { Card } from "@/components/ui/card"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
-import type { WordMatch } from "@/lib/lookup/types"
+import type { WordMatch } from "@/lib/lookup/core/types"
 import { printedFormOf } from "@/lib/results/wording"
 import { useSettings } from "@/stores/settings"
 

@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import { Text } from "@/components/ui/text"
-import type { WordMatch } from "@/lib/lookup/types"
+import type { WordMatch } from "@/lib/lookup/core/types"
 import { meaningsOf, printedFormOf, readingOf } from "@/lib/results/wording"
 import { useSettings } from "@/stores/settings"
 import { EntryFrame, type RowButton } from "./entry-row"

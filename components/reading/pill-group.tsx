@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native"
 import { Text } from "@/components/ui/text"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 
 /** A row of pills has no room for more; it wraps before that. */
 const LARGEST_TEXT_SCALE = 1.6

@@ -1,6 +1,6 @@
 import { View } from "react-native"
-import type { Mode } from "@/lib/lookup/types"
-import type { Direction } from "@/lib/recognition/types"
+import type { Mode } from "@/lib/lookup/core/types"
+import type { Direction } from "@/lib/ocr/core/types"
 import { useReadingChoices } from "@/stores/reading-choices"
 import { type Pill, PillGroup } from "./pill-group"
 

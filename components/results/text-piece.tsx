@@ -1,9 +1,9 @@
 import { Pressable, View } from "react-native"
 import { Text } from "@/components/ui/text"
-import { isKanji } from "@/lib/lookup/kanji"
+import { isKanji } from "@/lib/japanese/characters"
 import { isKanjiRow } from "@/lib/results/findings"
 import { emsOf, type Piece } from "@/lib/results/text-lines"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 
 /** In points. Lines are wrapped before they are drawn, so drawing and wrapping share these. */
 export const TYPE = {

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, View } from "react-native"
 import { type Glyph, Icon } from "@/components/ui/icon"
 import { SwitchMark } from "@/components/ui/switch-mark"
 import { Text } from "@/components/ui/text"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 
 export function SettingGroup({ title, children }: { title: string; children: ReactNode }) {
   return (

@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native"
 import { usePalette } from "@/hooks/usePalette"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { type Glyph, Icon } from "./icon"
 import { Text } from "./text"
 

@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps } from "react-native"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { type Glyph, Icon } from "./icon"
 
 const KINDS = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { type Glyph, Icon } from "./icon"
 import { Text } from "./text"
 

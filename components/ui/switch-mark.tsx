@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 
 const TRAVEL = 20
 

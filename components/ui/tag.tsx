@@ -1,5 +1,5 @@
 import { View } from "react-native"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { Text } from "./text"
 
 type Props = { label: string; onAccent?: boolean }

@@ -1,5 +1,5 @@
 import { type TextInputProps, View } from "react-native"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import { Text } from "./text"
 import { TextInput } from "./text-input"
 

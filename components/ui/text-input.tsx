@@ -1,6 +1,6 @@
 import { TextInput as PlainTextInput, type TextInputProps } from "react-native"
 import { usePalette } from "@/hooks/usePalette"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import type { JapaneseFont } from "@/lib/theme/fonts"
 
 /** Japanese may be typed at any moment, and a face that changed under the cursor would jump. */

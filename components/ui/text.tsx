@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from "react"
 import { Text as PlainText, type TextProps } from "react-native"
-import { classes } from "@/lib/theme/classes"
+import { classes } from "@/lib/theme/cn"
 import type { JapaneseFont } from "@/lib/theme/fonts"
 
 const JAPANESE = /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef]/

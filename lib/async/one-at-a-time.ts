@@ -1,9 +1,8 @@
-/** A queue: each task starts when the one before it has settled, well or badly. */
-export function oneAtATime(): <T>(task: () => Promise<T>) => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve()
-  return (task) => {
-    const result = last.then(task)
-    last = result.catch(() => {})
-    return result
-  }
+import { limitAsync } from "es-toolkit/promise"
+
+type Queue = <T>(task: () => Promise<T>) => Promise<T>
+
+/** Each task starts when the one before it has settled, well or badly. */
+export function oneAtATime(): Queue {
+  return limitAsync((task) => task(), 1)
 }

@@ -1,6 +1,6 @@
 import type { BoxLimits } from "@/lib/geometry/box"
 import type { Rect, Size } from "@/lib/geometry/rect"
-import type { Direction } from "@/lib/recognition/types"
+import type { Direction } from "@/lib/ocr/core/types"
 
 const SMALLEST_BOX = { w: 0.08, h: 0.05 }
 /** In points: keeps the handles whole at the preview's edges. */

@@ -1,4 +1,5 @@
-import { pause, TimedOut } from "@/lib/async/time"
+import { TimeoutError } from "es-toolkit/error"
+import { delay } from "es-toolkit/promise"
 import { createFrameSource } from "./frame-source"
 import { CAMERA_PATIENCE_MS, FAILURES_BEFORE_FAULT } from "./tuning"
 
@@ -29,7 +30,7 @@ test("the resolution rises with the zoom, and is only set when it changes", asyn
 })
 
 test("the shutter waits for a live frame, then takes the full resolution", async () => {
-  const { source, calls } = sourceOver(() => pause(100))
+  const { source, calls } = sourceOver(() => delay(100))
   source.grabBox({ zoom: 1 })
   source.takePhoto({ zoom: 1 })
   await jest.advanceTimersByTimeAsync(200)
@@ -40,7 +41,7 @@ test("a capture that never settles is reported", async () => {
   const { source, onSilent } = sourceOver(() => new Promise(() => {}))
   const outcome = source.grabBox({ zoom: 1 }).catch((error) => error)
   await jest.advanceTimersByTimeAsync(CAMERA_PATIENCE_MS)
-  expect(await outcome).toBeInstanceOf(TimedOut)
+  expect(await outcome).toBeInstanceOf(TimeoutError)
   expect(onSilent).toHaveBeenCalledTimes(1)
 })
 

@@ -1,5 +1,6 @@
+import { TimeoutError } from "es-toolkit/error"
+import { withTimeout } from "es-toolkit/promise"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
-import { TimedOut, within } from "@/lib/async/time"
 import type { CameraDevice, Resolution } from "./camera-device"
 import {
   CAMERA_PATIENCE_MS,
@@ -34,12 +35,12 @@ export function createFrameSource(device: CameraDevice, onSilent: () => void): F
   function queue<T>(wanted: Resolution, capture: () => Promise<T>): Promise<T> {
     return inTurn(async () => {
       try {
-        const captured = await within(CAMERA_PATIENCE_MS, captureAt(wanted, capture))
+        const captured = await withTimeout(() => captureAt(wanted, capture), CAMERA_PATIENCE_MS)
         failures = 0
         return captured
       } catch (error) {
         failures++
-        if (error instanceof TimedOut || failures >= FAILURES_BEFORE_FAULT) onSilent()
+        if (error instanceof TimeoutError || failures >= FAILURES_BEFORE_FAULT) onSilent()
         throw error
       }
     })

@@ -1,5 +1,5 @@
 import { toKatakana } from "wanakana"
-import type { OcrCharacter, OcrResult } from "@/lib/recognition/types"
+import type { OcrCharacter, OcrResult } from "@/lib/ocr/core/types"
 import { DOUBTFUL_BELOW } from "./tuning"
 
 /** Kana that differ only by a voicing mark or by size, which are the first things that blur hides. */

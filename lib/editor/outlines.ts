@@ -1,7 +1,7 @@
+import { minBy } from "es-toolkit/array"
 import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
-import type { Span } from "@/lib/lookup/types"
-import { leastBy } from "@/lib/numbers"
-import type { OcrResult } from "@/lib/recognition/types"
+import type { Span } from "@/lib/lookup/core/types"
+import type { OcrResult } from "@/lib/ocr/core/types"
 import { TAP_REACH } from "./tuning"
 
 /** A result, and the part of the picture that it was read from. */
@@ -54,6 +54,6 @@ function distanceFrom(touch: Point, { x, y, w, h }: Rect): number {
 /** The outline under a touch, or else the nearest within reach. `frame` is the picture on screen. */
 export function outlineAt(outlines: Outline[], frame: Rect, touch: Point): Outline | null {
   const distanceTo = ({ box }: Outline) => distanceFrom(touch, placeInside(frame, box))
-  const nearest = leastBy(outlines, distanceTo)
+  const nearest = minBy(outlines, distanceTo)
   return nearest && distanceTo(nearest) <= TAP_REACH ? nearest : null
 }

@@ -1,4 +1,4 @@
-import { pause } from "@/lib/async/time"
+import { delay } from "es-toolkit/promise"
 import { createLiveReader } from "./live-reader"
 
 /** Stripes, so that two scenes are different pictures unless they have the same `look`. */
@@ -24,7 +24,7 @@ function startReading({ read = createLiveReader(), intervalMs = 500, ...start } 
     async recognise() {
       log.reads.push(performance.now() - began)
       const { text } = scene
-      await pause(scene.takesMs)
+      await delay(scene.takesMs)
       if (text instanceof Error) throw text
       return { text, blocks: [] }
     },

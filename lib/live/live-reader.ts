@@ -1,9 +1,9 @@
+import { delay } from "es-toolkit/promise"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
-import { pause } from "@/lib/async/time"
+import type { RecognisedText } from "@/lib/ocr/core/types"
 import type { Pixels } from "@/lib/pictures/pixels"
-import type { RecognisedText } from "@/lib/recognition/types"
-import { type Glimpse, glimpseOf, hasBlurred, showsTheSame } from "./glimpse"
-import { createSteadier, type Verdict } from "./steadier"
+import { createSteadier, type Verdict } from "./stabiliser"
+import { type Glimpse, glimpseOf, hasBlurred, showsTheSame } from "./thumbnail"
 import { LEAST_REST_MS, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
 /** One spell of reading, with the same box, zoom, mode and direction throughout. */
@@ -55,7 +55,7 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
     steadier.breakRun()
     let last: LastRead | null = null
     while (!run.signal.aborted) {
-      const nextFrame = pause(run.intervalMs)
+      const nextFrame = delay(run.intervalMs)
       await inTurn(async () => {
         if (!run.signal.aborted) last = await readFrame(run, last)
       })

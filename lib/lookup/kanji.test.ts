@@ -1,4 +1,4 @@
-import { openNodeDatabase } from "@/scripts/node/database"
+import { openNodeDatabase } from "@/tools/node/database"
 import { lookUpKanji } from "./kanji"
 
 const db = openNodeDatabase()

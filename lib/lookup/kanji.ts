@@ -1,19 +1,15 @@
 import type { Database } from "@/db/database"
 import { findKanji } from "@/db/dictionary-queries"
-import { MODERN_KANJI } from "@/lib/dictionary/old-kanji"
-import type { KanjiRow } from "./types"
+import { KANJI } from "@/lib/japanese/characters"
+import { MODERN_KANJI } from "@/lib/japanese/old-kanji"
+import type { KanjiRow } from "./core/types"
 
-/** The spec's range, with the rarer blocks that print also draws on: 𠮟 and 﨑 are kanji too. */
-const KANJI = /[\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufaff\u{20000}-\u{323af}]/gu
-
-export function isKanji(character: string): boolean {
-  return character.search(KANJI) === 0
-}
+const EVERY_KANJI = new RegExp(`[${KANJI}]`, "gu")
 
 /** Kanji mode: a row for each distinct kanji, in the order in which they first appear. */
 export async function lookUpKanji(db: Database, text: string): Promise<KanjiRow[]> {
   const firstPlaces = new Map<string, number>()
-  for (const { 0: literal, index } of text.matchAll(KANJI)) {
+  for (const { 0: literal, index } of text.matchAll(EVERY_KANJI)) {
     if (!firstPlaces.has(literal)) firstPlaces.set(literal, index)
   }
   if (firstPlaces.size === 0) return []

@@ -1,5 +1,5 @@
-import type { SearchText } from "@/lib/dictionary/search-text"
-import { BATCH_LENGTH } from "./tuning"
+import type { SearchText } from "@/lib/japanese/search-text"
+import { BATCH_LENGTH } from "./core/tuning"
 
 /** Up to a full stop or a hard break, unless a quotation or a bracket closes there. */
 const SENTENCE = /[\s\S]+?(?:[。!?\n](?![。!?\n」』)])|$)/g

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs"
 import path from "node:path"
 import fc from "fast-check"
-import { toSearchText } from "@/lib/dictionary/search-text"
-import { openNodeDatabase } from "@/scripts/node/database"
-import { FIXTURES } from "@/scripts/paths"
-import { BATCH_LENGTH, LONGEST_TEXT } from "./tuning"
+import { toSearchText } from "@/lib/japanese/search-text"
+import { openNodeDatabase } from "@/tools/node/database"
+import { FIXTURES } from "@/tools/node/paths"
+import { BATCH_LENGTH, LONGEST_TEXT } from "./core/tuning"
 import { lookUpWords } from "./words"
 
 const db = openNodeDatabase()

@@ -1,14 +1,14 @@
 import type { Database } from "@/db/database"
 import { findWords, readWeightSlots } from "@/db/dictionary-queries"
-import { type SearchText, toSearchText } from "@/lib/dictionary/search-text"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
-import { alternativesTo } from "./alternatives"
-import { chooseWords } from "./best-path"
-import { type Match, searchEach } from "./search"
+import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
+import { type Match, searchEach } from "./candidates/search"
+import { LONGEST_TEXT } from "./core/tuning"
+import type { WordRow } from "./core/types"
+import { chooseWords } from "./lattice/viterbi"
+import { alternativesTo } from "./present/alternatives"
+import { toWordMatch } from "./present/word-match"
 import { sentenceBatchesOf } from "./sentences"
-import { LONGEST_TEXT } from "./tuning"
-import type { WordRow } from "./types"
-import { toWordMatch } from "./word-match"
 
 const weightsIn = new WeakMap<Database, Int32Array>()
 

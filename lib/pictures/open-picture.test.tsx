@@ -1,11 +1,11 @@
 import { rmSync, writeFileSync } from "node:fs"
 import sharp from "sharp"
 import { WHOLE } from "@/lib/geometry/rect"
-import { cropPicture, decodePicture } from "@/scripts/node/pictures"
 import * as imageManipulator from "@/tests/support/native/expo-image-manipulator"
 import { leftBehind, newCacheFile, uriOf } from "@/tests/support/native/phone"
 import * as nitroImage from "@/tests/support/native/react-native-nitro-image"
 import { FILE_CASES, pictureFile, pngClaiming } from "@/tests/support/picture-files"
+import { cropPicture, decodePicture } from "@/tools/node/pictures"
 import { openPicture } from "./open-picture"
 
 const { manipulate } = imageManipulator.ImageManipulator

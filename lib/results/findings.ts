@@ -1,4 +1,4 @@
-import type { KanjiRow, Span, WordMatch, WordRow } from "@/lib/lookup/types"
+import type { KanjiRow, Span, WordMatch, WordRow } from "@/lib/lookup/core/types"
 
 export type Row = WordRow | KanjiRow
 

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein"
 import type { StateCreator } from "zustand"
-import type { Mode } from "@/lib/lookup/types"
+import type { Mode } from "@/lib/lookup/core/types"
 import { type Findings, type Row, rowAt } from "./findings"
 
 const RECOGNITION_FAILED = "The text could not be recognised."

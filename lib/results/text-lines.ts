@@ -1,4 +1,4 @@
-import type { Span } from "@/lib/lookup/types"
+import type { Span } from "@/lib/lookup/core/types"
 import { type Findings, placesOf, type Row } from "./findings"
 
 /** A row's extent in the text, or one character that has no row. */

@@ -1,5 +1,5 @@
 import type { KanjiEntry, WordEntry } from "@/lib/dictionary/types"
-import type { WordMatch } from "@/lib/lookup/types"
+import type { WordMatch } from "@/lib/lookup/core/types"
 
 const SUMMARY_SENSES = 3
 const SUMMARY_GLOSSES = 3

@@ -1,5 +1,5 @@
 import type { SavedItem } from "@/db/user-schema"
-import type { KanjiRow, Span, WordMatch } from "@/lib/lookup/types"
+import type { KanjiRow, Span, WordMatch } from "@/lib/lookup/core/types"
 import { meaningsOf } from "@/lib/results/wording"
 import { charactersOf, LIMITS, trimTo } from "./limits"
 

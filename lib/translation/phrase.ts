@@ -1,5 +1,6 @@
+import { TimeoutError } from "es-toolkit/error"
+import { withTimeout } from "es-toolkit/promise"
 import { countGraphemes } from "unicode-segmenter/grapheme"
-import { TimedOut, within } from "@/lib/async/time"
 import { type Translate, TranslationRefusal } from "./translate"
 
 const CHARACTER_LIMIT = 500
@@ -12,8 +13,8 @@ type Services = { translate: Translate; isOffline(): Promise<boolean> }
 /** Gives up on time even if the provider ignores the signal. */
 function translateInTime(text: string, translate: Translate): Promise<string> {
   const request = new AbortController()
-  return within(TIMEOUT_MS, translate(text, request.signal)).catch((error: unknown) => {
-    if (!(error instanceof TimedOut)) throw error
+  return withTimeout(() => translate(text, request.signal), TIMEOUT_MS).catch((error: unknown) => {
+    if (!(error instanceof TimeoutError)) throw error
     request.abort()
     throw new TranslationRefusal("Translation timed out — try again.")
   })

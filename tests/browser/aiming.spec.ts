@@ -1,4 +1,4 @@
-import { buttonNamed, pinch, recognisedText } from "@/scripts/browser/editor"
+import { buttonNamed, pinch, recognisedText } from "@/tests/browser/pages/editor"
 import {
   centreOf,
   detectionBox,
@@ -8,9 +8,9 @@ import {
   placeOf,
   slideBoxTo,
   whereShown,
-} from "@/scripts/browser/live-screen"
-import { HD, photograph, printPage, toJpeg } from "@/scripts/browser/printed-frames"
-import { moveFingers } from "@/scripts/browser/touch"
+} from "@/tests/browser/pages/live-screen"
+import { HD, photograph, printPage, toJpeg } from "@/tests/browser/pages/printed-frames"
+import { moveFingers } from "@/tests/browser/pages/touch"
 import { expect, test } from "./app"
 
 const UHD = { width: 3840, height: 2160 }

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs"
 import path from "node:path"
 import { test as base, expect } from "@playwright/test"
-import { noCameraNotice } from "@/scripts/browser/live-screen"
-import { launchPhoneBrowser } from "@/scripts/browser/phone-browser"
-import { serveSite } from "@/scripts/browser/site"
-import { FIXTURES } from "@/scripts/paths"
+import { noCameraNotice } from "@/tests/browser/pages/live-screen"
+import { launchPhoneBrowser } from "@/tests/browser/pages/phone-browser"
+import { serveSite } from "@/tools/browser/site"
+import { FIXTURES } from "@/tools/node/paths"
 
 export { expect }
 

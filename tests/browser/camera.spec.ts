@@ -1,5 +1,5 @@
-import { buttonNamed, importPicture } from "@/scripts/browser/editor"
-import { detectionBox, liveResults, liveText, placeOf } from "@/scripts/browser/live-screen"
+import { buttonNamed, importPicture } from "@/tests/browser/pages/editor"
+import { detectionBox, liveResults, liveText, placeOf } from "@/tests/browser/pages/live-screen"
 import { acceptanceFrame, acceptancePath, expect, test } from "./app"
 
 const NO_TEXT = "No Japanese text detected — try enlarging the box or zooming in."

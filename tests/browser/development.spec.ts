@@ -1,10 +1,10 @@
 import { spawn } from "node:child_process"
-import { buttonNamed } from "@/scripts/browser/editor"
-import { liveText } from "@/scripts/browser/live-screen"
-import { launchPhoneBrowser } from "@/scripts/browser/phone-browser"
-import { serveSite } from "@/scripts/browser/site"
-import { PROJECT } from "@/scripts/paths"
-import { METRO_WORKERS } from "@/scripts/workers"
+import { buttonNamed } from "@/tests/browser/pages/editor"
+import { liveText } from "@/tests/browser/pages/live-screen"
+import { launchPhoneBrowser } from "@/tests/browser/pages/phone-browser"
+import { serveSite } from "@/tools/browser/site"
+import { PROJECT } from "@/tools/node/paths"
+import { METRO_WORKERS } from "@/tools/node/workers"
 import { acceptanceFrame, expect, test } from "./app"
 
 const FIRST_BUNDLE_MS = 420_000

@@ -8,10 +8,10 @@ import {
   pinch,
   recognisedText,
   restingPlaceOf,
-} from "@/scripts/browser/editor"
-import { centreOf } from "@/scripts/browser/live-screen"
-import { photograph, printPage, toJpeg } from "@/scripts/browser/printed-frames"
-import { moveFingers } from "@/scripts/browser/touch"
+} from "@/tests/browser/pages/editor"
+import { centreOf } from "@/tests/browser/pages/live-screen"
+import { photograph, printPage, toJpeg } from "@/tests/browser/pages/printed-frames"
+import { moveFingers } from "@/tests/browser/pages/touch"
 import { acceptancePath, expect, test } from "./app"
 
 /** Places on the acceptance pictures, in fractions. */

@@ -1,4 +1,4 @@
-import { exportSite } from "@/scripts/browser/export-site"
-import { TEST_SITE } from "@/scripts/browser/site"
+import { exportSite } from "@/tools/browser/export-site"
+import { TEST_SITE } from "@/tools/browser/site"
 
 export default () => exportSite(TEST_SITE)

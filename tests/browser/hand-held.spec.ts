@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein"
-import { buttonNamed } from "@/scripts/browser/editor"
+import { buttonNamed } from "@/tests/browser/pages/editor"
 import {
   centreOf,
   fitBoxTo,
@@ -8,9 +8,9 @@ import {
   placeOf,
   watchActivity,
   whereShown,
-} from "@/scripts/browser/live-screen"
-import { HD, handHeldClip, lasting, printPage } from "@/scripts/browser/printed-frames"
-import { moveFingers } from "@/scripts/browser/touch"
+} from "@/tests/browser/pages/live-screen"
+import { HD, handHeldClip, lasting, printPage } from "@/tests/browser/pages/printed-frames"
+import { moveFingers } from "@/tests/browser/pages/touch"
 import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
 import { acceptanceFrame, expect, test } from "./app"
 

@@ -4,7 +4,7 @@ import {
   importPicture,
   pickFile,
   recognisedText,
-} from "@/scripts/browser/editor"
+} from "@/tests/browser/pages/editor"
 import { FILE_CASES, pngClaiming } from "../support/picture-files"
 import { acceptanceFrame, expect, test } from "./app"
 

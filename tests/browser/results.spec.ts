@@ -1,5 +1,5 @@
-import { buttonNamed, importPicture, recognisedText } from "@/scripts/browser/editor"
-import { printPage, toJpeg } from "@/scripts/browser/printed-frames"
+import { buttonNamed, importPicture, recognisedText } from "@/tests/browser/pages/editor"
+import { printPage, toJpeg } from "@/tests/browser/pages/printed-frames"
 import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
 import { acceptanceFrame, acceptancePath, expect, test } from "./app"
 

@@ -1,6 +1,9 @@
-import { buttonNamed as button } from "@/scripts/browser/editor"
-import { FIRST_FORMAT_DATABASE, relaunchWithDatabase } from "@/scripts/browser/installed-database"
-import { moveFingers } from "@/scripts/browser/touch"
+import { buttonNamed as button } from "@/tests/browser/pages/editor"
+import {
+  FIRST_FORMAT_DATABASE,
+  relaunchWithDatabase,
+} from "@/tests/browser/pages/installed-database"
+import { moveFingers } from "@/tests/browser/pages/touch"
 import { acceptanceFrame, expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 

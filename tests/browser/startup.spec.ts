@@ -1,4 +1,4 @@
-import { buttonNamed } from "@/scripts/browser/editor"
+import { buttonNamed } from "@/tests/browser/pages/editor"
 import { expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 

@@ -2,9 +2,9 @@ import { mkdtempSync, rmSync, statSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import path from "node:path"
 import { transformSync } from "esbuild"
-import { assetFaults, missingApiFaults, strayCodeFaults } from "@/scripts/phone/bundle-faults"
-import { compileWith, HERMESC } from "@/scripts/phone/hermes"
-import { MISSING_APIS } from "@/scripts/phone/missing-apis"
+import { assetFaults, missingApiFaults, strayCodeFaults } from "@/tests/phone/bundles/bundle-faults"
+import { compileWith, HERMESC } from "@/tests/phone/bundles/hermes"
+import { MISSING_APIS } from "@/tests/phone/bundles/missing-apis"
 
 /** Minifies one file, with a source map, as the bundler would. */
 function faultsIn(source, sourcefile = "/lib/planted.ts") {
@@ -78,7 +78,7 @@ whereItRuns("the Hermes compiler", () => {
 
 test("code for Node, a browser or tests is caught", () => {
   const strays = [
-    "/scripts/node/database.ts",
+    "/tools/node/database.ts",
     "/tests/support/canned-recogniser.ts",
     "/app/index.test.tsx",
     "/lib/pictures/bitmap.web.ts",

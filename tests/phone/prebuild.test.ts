@@ -5,7 +5,7 @@ import path from "node:path"
 import { AndroidConfig } from "expo/config-plugins"
 import { expo as app } from "@/app.json"
 import { dependencies } from "@/package.json"
-import { PROJECT } from "@/scripts/paths"
+import { PROJECT } from "@/tools/node/paths"
 
 /** A copy, so that a developer's own `android` and `ios` folders are left alone. */
 const copy = fs.mkdtempSync(path.join(tmpdir(), "kanji-camera-"))
@@ -19,7 +19,7 @@ beforeAll(() => {
   for (const file of ["app.json", "package.json"]) {
     fs.copyFileSync(path.join(PROJECT, file), path.join(copy, file))
   }
-  for (const folder of ["node_modules", "assets", "scripts"]) {
+  for (const folder of ["node_modules", "assets", "tools"]) {
     fs.symlinkSync(path.join(PROJECT, folder), path.join(copy, folder), "junction")
   }
   run("expo prebuild --no-install")

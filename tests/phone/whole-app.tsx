@@ -5,9 +5,9 @@ import { ExpoRoot } from "expo-router"
 import requireContext from "expo-router/build/testing-library/require-context-ponyfill"
 import { AppState, DeviceEventEmitter, Linking, Platform } from "react-native"
 import sharp from "sharp"
-import { FIXTURES, PROJECT } from "@/scripts/paths"
 import { PREVIEW } from "@/tests/support/native/expo-camera"
 import { leftBehind } from "@/tests/support/native/phone"
+import { FIXTURES, PROJECT } from "@/tools/node/paths"
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),

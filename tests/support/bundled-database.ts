@@ -1,4 +1,4 @@
-import { openNodeDatabase } from "@/scripts/node/database"
+import { openNodeDatabase } from "@/tools/node/database"
 
 /**
  * The real dictionary for component tests:

@@ -1,7 +1,7 @@
 /**
- * The test version of `lib/recognition/recogniser`:
+ * The test version of `lib/ocr/recogniser`:
  *
- *     jest.mock("@/lib/recognition/recogniser", () => require("@/tests/support/canned-recogniser"))
+ *     jest.mock("@/lib/ocr/recogniser", () => require("@/tests/support/canned-recogniser"))
  *     answerWith(VERTICAL_TOKYO) // or EMPTY, FAILURE, lineOf("日本語"), or a promise of one
  */
 

@@ -5,7 +5,7 @@ import Sqlite from "libsql"
 import { createStatements } from "@/db/create-table"
 import { databaseOver } from "@/db/database"
 import { savedItems } from "@/db/user-schema"
-import { statementRunner } from "@/scripts/node/database"
+import { statementRunner } from "@/tools/node/database"
 
 export function temporaryFolder() {
   return mkdtempSync(path.join(tmpdir(), "kanji-camera-"))

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs"
 import path from "node:path"
 import { crc32 } from "node:zlib"
-import { FIXTURES } from "@/scripts/paths"
+import { FIXTURES } from "@/tools/node/paths"
 
 export const pictureFile = (name) => path.join(FIXTURES, "files", "images", name)
 

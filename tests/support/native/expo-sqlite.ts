@@ -2,7 +2,7 @@
 import fs from "node:fs"
 import path from "node:path"
 import Sqlite from "libsql"
-import { statementRunner } from "@/scripts/node/database"
+import { statementRunner } from "@/tools/node/database"
 import { DOCUMENTS, nativeObject } from "./phone"
 
 class NativeDatabase {

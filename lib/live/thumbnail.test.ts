@@ -1,0 +1,86 @@
+import fc from "fast-check"
+import sharp from "sharp"
+import { photograph, printPage } from "@/tests/browser/pages/printed-frames"
+import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
+import { glimpseOf, showsTheSame } from "./thumbnail"
+
+const BOX = { width: 520, height: 340 }
+const TALL_BOX = { width: 340, height: 520 }
+
+const page = (lines, { vertical = false, size = 34 } = {}) =>
+  printPage(lines.length ? [{ lines, size, vertical }] : [], vertical ? TALL_BOX : BOX)
+
+async function glimpse(printed, flaws) {
+  const { data, ...size } = await photograph(printed, flaws)
+  const rgba = await sharp(data, { raw: { ...size, channels: 1 } })
+    .ensureAlpha()
+    .raw()
+    .toBuffer()
+  return glimpseOf({ ...size, data: rgba })
+}
+
+const shake = fc.integer({ min: -5, max: 5 })
+const handHeld = fc.record({
+  shift: fc.record({ x: shake, y: shake }),
+  gain: fc.integer({ min: 95, max: 105 }).map((percent) => percent / 100),
+  seed: fc.nat(),
+})
+
+function expectAlways(same, before, after) {
+  return fc.assert(
+    fc.asyncProperty(handHeld, handHeld, async (first, second) => {
+      expect(showsTheSame(await glimpse(before, first), await glimpse(after, second))).toBe(same)
+    }),
+    { seed: 6, numRuns: 6 },
+  )
+}
+
+test.each([
+  ["a passage", FIRST_PAGE, {}],
+  ["columns", FIRST_PAGE, { vertical: true }],
+  ["small print", FIRST_PAGE, { size: 16 }],
+  ["one large word", ["日本語"], { size: 110 }],
+  ["a blank wall", [], {}],
+])("shake, noise and exposure do not change %s", async (_, lines, setting) => {
+  const printed = await page(lines, setting)
+  await expectAlways(true, printed, printed)
+})
+
+test.each([
+  ["another page with the same layout", FIRST_PAGE, SECOND_PAGE, {}],
+  ["other columns", FIRST_PAGE, SECOND_PAGE, { vertical: true }],
+  ["another page of small print", FIRST_PAGE, SECOND_PAGE, { size: 16 }],
+  ["one different character", ["日本語"], ["日本人"], {}],
+  ["a small word on a blank wall", [], ["生"], { size: 20 }],
+  ["the print going away", ["日本語"], [], {}],
+])("%s is a change", async (_, before, after, setting) => {
+  await expectAlways(false, await page(before, setting), await page(after, setting))
+})
+
+test("coming into focus is a change, but going a little out of it is not", async () => {
+  const printed = await page(FIRST_PAGE)
+  const [crisp, soft] = [await glimpse(printed, {}), await glimpse(printed, { blur: 2 })]
+  expect(showsTheSame(soft, crisp)).toBe(false)
+  expect(showsTheSame(crisp, soft)).toBe(true)
+})
+
+test("moving further than a hand shakes is a change", async () => {
+  const printed = await page(FIRST_PAGE)
+  const moved = await glimpse(printed, { shift: { x: 40, y: 0 } })
+  expect(showsTheSame(await glimpse(printed, {}), moved)).toBe(false)
+})
+
+test("pictures of any size can be compared", () => {
+  const side = fc.integer({ min: 1, max: 60 })
+  const blank = (width, height) =>
+    glimpseOf({ width, height, data: new Uint8Array(width * height * 4) })
+  fc.assert(
+    fc.property(side, side, (width, height) => {
+      expect(showsTheSame(blank(width, height), blank(width + 1, height))).toBe(false)
+      if (Math.min(width, height) >= 8) {
+        expect(showsTheSame(blank(width, height), blank(width, height))).toBe(true)
+      }
+    }),
+    { seed: 6 },
+  )
+})

@@ -1,0 +1,122 @@
+import { isCommon } from "@/lib/dictionary/form-features"
+import { GAP, HARD_BREAK, LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
+import type { Span } from "@/lib/lookup/core/types"
+import type { Match } from "./search"
+
+export const UNKNOWN = {
+  character: 0,
+  katakana: 1,
+  katakanaPart: 2,
+  name: 3,
+  titledName: 4,
+  cutEnding: 5,
+  place: 6,
+  number: 7,
+} as const
+
+/** Characters that may be left without an entry, and which UNKNOWN kind they are. */
+export type UnknownSpan = Span & { kind: number }
+
+/** Shorter katakana words than these fit inside names by chance: ジョン + ソン. */
+const TRUSTED_LENGTH = { common: 3, other: 5 }
+const LONGEST_NAME = 5
+const LONGEST_CUE = 4
+
+const TITLE =
+  /^(さん|さま|くん|ちゃん|せんせい|氏|君|様|殿|先生|先輩|教授|博士|選手|監督|社長|部長|課長|首相|議員|容疑者|被告|夫人|夫妻)/
+/** What follows a place's name, by the name's length. Three kanji need a surer sign than two. */
+const AFTER_PLACE: Record<number, RegExp | undefined> = {
+  2: /^([市区町村郡駅港線行発着店]|方面|支店|公園|\d+(丁目|-))/,
+  3: /^([市区町村郡駅]|方面|\d+(丁目|-))/,
+}
+const PLACE_ENDS = "田川宿袋橋谷野原山島崎沢浜坂寺丘塚黒草座羽"
+const SURNAME_STARTS =
+  "佐鈴高田伊渡山中小加吉松井木林斎斉清池橋阿石森前藤後岡長村近坂遠青福太西金三原竹上柴酒工横宮内安谷大丸今河武杉千久岩桜野菊新古市平川島水北浜黒秋永矢飯関荒星堀早篠須片荻浅"
+const SURNAME_ENDS =
+  "藤木橋田中辺本村林口上水崎川下島野井岡谷原山沢浦尾部内塚森瀬倉宮坂松沼久戸江屋嶺垣"
+const GIVEN_NAME_ENDS = "子郎夫雄男美恵代江介助之也哉彦樹太平司治二一香奈菜里紀織"
+
+/** What is left of a verb whose stem lies outside the box. Alone, ました would be 増す. */
+const CUT_ENDING = /^(ました|ませんでした|ません|ましょう|ます|かった|った)(?![ぁ-ゖ])/
+const LONGEST_CUT_ENDING = 7
+
+function nameKind({ key }: SearchText, { start, end }: Span): number | undefined {
+  const after = key.slice(end, end + LONGEST_CUE)
+  if (TITLE.test(after)) return UNKNOWN.titledName
+  if (AFTER_PLACE[end - start]?.test(after)) return UNKNOWN.place
+  const hasSurname = SURNAME_STARTS.includes(key[start]) && SURNAME_ENDS.includes(key[start + 1])
+  const hasGivenName = GIVEN_NAME_ENDS.includes(key[end - 1])
+  const isName =
+    end - start === 2
+      ? hasSurname || hasGivenName || PLACE_ENDS.includes(key[end - 1])
+      : hasSurname && hasGivenName
+  return isName ? UNKNOWN.name : undefined
+}
+
+function namesFrom(text: SearchText, start: number, matches: Match[]): UnknownSpan[] {
+  const names: UnknownSpan[] = []
+  for (let end = start + 2; end <= start + LONGEST_NAME; end++) {
+    if (text.scripts[end - 1] !== SCRIPT.kanji) break
+    const kind = nameKind(text, { start, end })
+    // The dictionary has the larger places, and any noun may stand before 発 or 店.
+    if (kind === UNKNOWN.place && matches.some((match) => match.end === end)) continue
+    if (kind !== undefined) names.push({ start, end, kind })
+  }
+  return names
+}
+
+function katakanaRunFrom({ scripts, gaps }: SearchText, start: number): Span {
+  let end = start + 1
+  while (scripts[end] === SCRIPT.katakana && gaps[end] !== GAP.space) end++
+  return { start, end }
+}
+
+export function isTrusted({ start, end, form: { traits } }: Match): boolean {
+  return (
+    traits.katakana === 1 && end - start >= TRUSTED_LENGTH[isCommon(traits) ? "common" : "other"]
+  )
+}
+
+/** The whole run, and whatever lies between the known words in it: ミュンヘン + オリンピック. */
+function katakanaSpans(run: Span, matchesFrom: Match[][]): UnknownSpan[] {
+  const trusted = matchesFrom.slice(run.start, run.end).flat().filter(isTrusted)
+  const starts = new Set([run.start, ...trusted.map(({ end }) => end)])
+  const ends = new Set([run.end, ...trusted.map(({ start }) => start)])
+  const spans: UnknownSpan[] = run.end - run.start > 1 ? [{ ...run, kind: UNKNOWN.katakana }] : []
+  for (const start of starts) {
+    for (let end = start + 2; end <= Math.min(run.end, start + LONGEST_WORD); end++) {
+      const isWholeRun = start === run.start && end === run.end
+      if (ends.has(end) && !isWholeRun) spans.push({ start, end, kind: UNKNOWN.katakanaPart })
+    }
+  }
+  return spans
+}
+
+function cutEndingsFrom({ tidy }: SearchText, start: number): UnknownSpan[] {
+  if (start > 0 && tidy[start - 1] !== HARD_BREAK) return []
+  const ending = CUT_ENDING.exec(tidy.slice(start, start + LONGEST_CUT_ENDING))
+  return ending ? [{ start, end: start + ending[0].length, kind: UNKNOWN.cutEnding }] : []
+}
+
+/** Every single character, so that a path always exists, and whatever looks like a name. */
+export function unknownSpansOf(
+  text: SearchText,
+  boundaries: boolean[],
+  matchesFrom: Match[][],
+): UnknownSpan[] {
+  const spans: UnknownSpan[] = []
+  let katakana = { start: 0, end: 0 }
+  text.scripts.forEach((script, start) => {
+    if (!boundaries[start]) return
+    const kind = script === SCRIPT.digit ? UNKNOWN.number : UNKNOWN.character
+    spans.push({ start, end: boundaries.indexOf(true, start + 1), kind })
+    if (script === SCRIPT.kanji && text.scripts[start - 1] !== SCRIPT.digit)
+      spans.push(...namesFrom(text, start, matchesFrom[start]))
+    if (script === SCRIPT.hiragana) spans.push(...cutEndingsFrom(text, start))
+    if (script === SCRIPT.katakana && start >= katakana.end) {
+      katakana = katakanaRunFrom(text, start)
+      for (const span of katakanaSpans(katakana, matchesFrom)) spans.push(span)
+    }
+  })
+  return spans.filter(({ start, end }) => boundaries[start] && boundaries[end])
+}

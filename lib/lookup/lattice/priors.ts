@@ -1,0 +1,66 @@
+import { categoryOf, isCommon, ROLE, USAGE } from "@/lib/dictionary/form-features"
+import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
+import type { Match } from "@/lib/lookup/candidates/search"
+import { BOND } from "@/lib/lookup/core/affix-position"
+import { PRIOR } from "@/lib/lookup/core/tuning"
+import type { Span } from "@/lib/lookup/core/types"
+
+const OBJECT_IN_KANA = /^[ぁ-ゖ]{3,}を/
+const MOST_FAMILIAR = 5
+
+export function hasScript(scripts: number, script: number): boolean {
+  return (scripts & (1 << script)) !== 0
+}
+
+/** Printed in katakana but listed in hiragana, or the other way about. */
+export function isInOtherScript({ form }: Match, scripts: number): boolean {
+  return hasScript(scripts, SCRIPT.katakana) !== (form.traits.katakana === 1)
+}
+
+function gapCost({ gaps }: SearchText, { start, end }: Span): number {
+  let cost = 0
+  for (let at = start + 1; at < end; at++) cost += PRIOR.acrossGap[gaps[at]]
+  return cost
+}
+
+/** An uncommon phrase should not hide a noun in kana, which is hard to spot. */
+function buriesNoun({ key, form: { traits } }: Match): boolean {
+  const isVariant = traits.usage === USAGE.otherSpelling && !traits.commonEntry && !traits.katakana
+  return isVariant && categoryOf(traits) === "verbPhrase" && OBJECT_IN_KANA.test(key)
+}
+
+/** How used the word is to this position, from 0 to 5: on its own, or against a neighbour. */
+function familiarityOf({ form: { traits } }: Match, bond: number, seen: number): number {
+  if (bond === BOND.toWordBefore) return traits.endsCompounds
+  if (bond === BOND.toWordAfter) return traits.startsCompounds
+  return bond === BOND.toNumber && traits.roles & ROLE.counter ? MOST_FAMILIAR : seen
+}
+
+/** A match's score before any trained weight. The last three are those of its candidate. */
+export function priorOf(
+  text: SearchText,
+  match: Match,
+  scripts: number,
+  bond: number,
+  seen: number,
+): number {
+  const { traits } = match.form
+  const isFunctionWord = traits.roles & ROLE.helper && traits.usage >= USAGE.usuallyKana
+  return (
+    PRIOR.word +
+    gapCost(text, match) +
+    PRIOR.perFamiliarity * familiarityOf(match, bond, seen) +
+    PRIOR.perCharacter * (match.end - match.start) +
+    PRIOR.usage[traits.usage] +
+    PRIOR.commonEntry * traits.commonEntry +
+    PRIOR.perNewsBand * traits.newsBand +
+    PRIOR.irregular * traits.irregular +
+    PRIOR.obscure * traits.obscure +
+    (isCommon(traits) ? PRIOR.commonForm : 0) +
+    (isFunctionWord ? PRIOR.functionWordInKana : 0) +
+    (isInOtherScript(match, scripts) ? PRIOR.otherScript : 0) +
+    (match.inflection ? PRIOR.perStep : 0) +
+    (buriesNoun(match) ? PRIOR.buriedNoun : 0) +
+    (match.respelt ? PRIOR.respelt : 0)
+  )
+}

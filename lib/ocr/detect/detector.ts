@@ -1,0 +1,112 @@
+import { sumBy } from "es-toolkit/math"
+import { grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
+import { clamp } from "@/lib/numbers"
+import { boundsOf, type Line, likenessOf, sharedLength, spanIn } from "@/lib/ocr/core/line"
+import { neighboursAmong } from "@/lib/ocr/core/neighbours"
+import { cutSidesOf, standsOver } from "@/lib/ocr/core/position"
+import { FURIGANA, MAP, RETRY, SEARCH } from "@/lib/ocr/core/tuning"
+import { areaOf, findBlobs } from "./components"
+import { fitLine } from "./fit-line"
+import { type Grid, type MapJob, mapText } from "./probability-map"
+import { gather, unexplainedAreas, type View } from "./scales"
+
+/** Finds lines of any size: a first look at the whole crop, then closer ones where they are needed. */
+export function detectLines(job: MapJob): Promise<Line[]> {
+  const view = { area: wholeOf(job.pixels), scale: firstScale(job.pixels) }
+  return search(job, view, [], SEARCH.closerLooks)
+}
+
+/** What the crop holds when it is shrunk to the size of a character or two. */
+export function detectFromAfar(job: MapJob): Promise<Line[]> {
+  const area = wholeOf(job.pixels)
+  return search(job, { area, scale: Math.sqrt(SEARCH.distantPoints / (area.w * area.h)) }, [], 0)
+}
+
+/** What a closer look finds in the place of a line, other than the `known` lines around it. */
+export function detectAgain(job: MapJob, line: Line, known: Line[]): Promise<Line[]> {
+  const area = grown(boundsOf(line), RETRY.margin * line.thickness)
+  const scale = Math.max(RETRY.thickness / line.thickness, RETRY.zoom * firstScale(job.pixels))
+  return search(job, { area, scale: Math.min(scale, RETRY.largestScale) }, known, 1)
+}
+
+function wholeOf({ width, height }: Size): Rect {
+  return { x: 0, y: 0, w: width, h: height }
+}
+
+function firstScale({ width, height }: Size): number {
+  const area = width * height
+  const { least, share, page, pageShare } = SEARCH.firstPoints
+  const points = Math.max(least, Math.min(area * share, page + area * pageShare))
+  return Math.min(SEARCH.largestScale, Math.sqrt(points / area))
+}
+
+/** The lines in a view, other than those already `known`. */
+async function search(job: MapJob, view: View, known: Line[], looksLeft: number): Promise<Line[]> {
+  const area = overlapOf(view.area, wholeOf(job.pixels))
+  if (!area) return []
+  const { chances, detail } = await mapText(job, area, view.scale)
+  const { scale } = chances
+  const lines = withoutRepeats(linesIn(chances), known)
+  if (looksLeft === 0 || scale * SEARCH.leastZoom > SEARCH.largestScale) return lines
+
+  const { found, views } = sortByClearness(job.pixels, lines, scale)
+  if (scale < SEARCH.finestScale) {
+    const closer = Math.max(2 * scale, SEARCH.finestScale)
+    for (const patch of unexplainedAreas(detail, [...known, ...lines])) {
+      views.push({ area: grown(patch, SEARCH.context / closer), scale: closer })
+    }
+  }
+  for (const next of gather(views)) {
+    const inView = [...known, ...found].filter((line) => overlapOf(boundsOf(line), next.area))
+    found.push(...(await search(job, next, inView, looksLeft - 1)))
+  }
+  return found
+}
+
+function linesIn(chances: Grid): Line[] {
+  return findBlobs(chances, MAP.threshold)
+    .filter((blob) => areaOf(blob) >= MAP.leastArea)
+    .filter((blob) => sumBy(blob, ({ total }) => total) >= MAP.leastMean * areaOf(blob))
+    .map((blob) => fitLine(blob, chances))
+}
+
+/**
+ * Keeps the lines whose print was large enough to see well, and asks for a view of each other,
+ * unless it looks like furigana or a sliver beside one of those.
+ */
+function sortByClearness(crop: Size, lines: Line[], scale: number) {
+  const isClear = (line: Line) => line.thickness * scale >= SEARCH.clearSize
+  const nearClear = neighboursAmong(lines.filter(isClear))
+  const willDo = (line: Line) =>
+    isClear(line) ||
+    nearClear(line, FURIGANA.reach).some(
+      (base) => standsOver(line, base, FURIGANA.size.hiragana) || cutSidesOf(line, crop).length > 0,
+    )
+  const views = lines.filter((line) => !willDo(line)).map((line) => closerViewOf(line, scale))
+  return { found: lines.filter(willDo), views }
+}
+
+function closerViewOf(line: Line, scale: number): View {
+  // What was seen so badly may be only a part of its line.
+  const longer = { ...line, length: line.length + 2 * SEARCH.lineReach * line.thickness }
+  return {
+    area: grown(boundsOf(longer), SEARCH.lineMargin * line.thickness),
+    scale: clamp(SEARCH.bestSize / line.thickness, scale * SEARCH.leastZoom, SEARCH.largestScale),
+  }
+}
+
+function withoutRepeats(lines: Line[], known: Line[]): Line[] {
+  const near = neighboursAmong(known)
+  return lines.filter((line) => !near(line, 0).some((other) => repeats(line, other)))
+}
+
+/** A line that runs on well past the known one is no repeat, and will be joined to it. */
+function repeats(line: Line, known: Line): boolean {
+  const { start, end, top, bottom } = spanIn(known, line)
+  const leastShared = Math.max(0, end - start - SEARCH.repeatSlack * known.thickness)
+  return (
+    likenessOf(line, known) > SEARCH.repeatLikeness &&
+    Math.abs(top + bottom) < known.thickness &&
+    sharedLength(known, line) > leastShared
+  )
+}

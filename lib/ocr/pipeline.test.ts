@@ -1,0 +1,169 @@
+import { readFileSync } from "node:fs"
+import path from "node:path"
+import sharp from "sharp"
+import { photograph, printPage } from "@/tests/browser/pages/printed-frames"
+import { lineOf } from "@/tests/support/text-lines"
+import { checkModels } from "@/tools/build/models/check"
+import { nodeRuntime } from "@/tools/node/model-runtime"
+import { FIXTURES } from "@/tools/node/paths"
+import { cropPicture, decodePicture } from "@/tools/node/pictures"
+import { refuseIfTooMuchText, TooMuchText } from "./core/too-much-text"
+import { createPipeline } from "./pipeline"
+
+const ACCEPTANCE = path.join(FIXTURES, "acceptance")
+const CASES = readFileSync(path.join(ACCEPTANCE, "cases.jsonl"), "utf8")
+  .trim()
+  .split("\n")
+  .map((line) => JSON.parse(line))
+const PARAGRAPH = ["図書館で本を借りて", "公園の池のそばまで", "ゆっくり歩きました"]
+
+const opening = createPipeline(nodeRuntime())
+const recognise = async (pixels, direction = "auto", options) =>
+  (await opening)(pixels, direction, options)
+const textIn = async (pixels, direction) => (await recognise(pixels, direction)).text
+
+async function picture(prints, width, height, alter = (image) => image) {
+  const page = await photograph(await printPage(prints, { width, height }))
+  const image = alter(sharp(page.data, { raw: { width, height, channels: 1 } }))
+  return decodePixels(await image.png({ compressionLevel: 0 }).toBuffer())
+}
+
+async function decodePixels(png) {
+  const { data, info } = await sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
+  return { data, width: info.width, height: info.height }
+}
+
+test.each(CASES)("reads the acceptance picture $id", async ({ image, rect, text, direction }) => {
+  const result = await recognise(
+    await cropPicture(await decodePicture(path.join(ACCEPTANCE, image)), rect),
+  )
+  expect(result.text).toBe(text)
+  for (const block of result.blocks) expect(block.vertical).toBe(direction === "vertical")
+})
+
+describe("direction", () => {
+  test("a heading across columns keeps its own, and each character knows its place", async () => {
+    const prints = [
+      { lines: ["今日の日記"], size: 44, at: { x: 160, y: 50 } },
+      { lines: PARAGRAPH, size: 26, vertical: true, at: { x: 160, y: 240 } },
+    ]
+    const { text, blocks } = await recognise(await picture(prints, 320, 400))
+    expect(text).toBe(`今日の日記\n${PARAGRAPH.join("")}`)
+    expect(blocks.map(({ vertical }) => vertical)).toEqual([false, true, true, true])
+    for (const { text: character, offset } of blocks.flatMap((block) => block.characters)) {
+      expect(text[offset]).toBe(character)
+    }
+    const { box } = blocks[0].characters[2]
+    expect(box.x + box.w / 2).toBeCloseTo(0.5, 1)
+    expect(box.y + box.h / 2).toBeCloseTo(0.125, 1)
+  })
+
+  test.each([
+    ["rows", { lines: ["東西南", "春夏秋", "朝昼夜"] }],
+    ["columns", { lines: ["南秋夜", "西夏昼", "東春朝"], vertical: true }],
+  ])("a grid set in %s is read whichever way is chosen", async (_, print) => {
+    const grid = await picture([{ ...print, size: 40 }], 220, 220)
+    expect(await textIn(grid, "horizontal")).toBe("東西南春夏秋朝昼夜")
+    expect(await textIn(grid, "vertical")).toBe("南秋夜西夏昼東春朝")
+  })
+})
+
+describe("scale and light", () => {
+  test("one kanji that fills a large box", async () => {
+    expect(await textIn(await picture([{ lines: ["森"], size: 1000 }], 1100, 1100))).toBe("森")
+  })
+
+  test("one line of 14-pixel print in a large picture", async () => {
+    const print = { lines: [PARAGRAPH[0]], size: 14, at: { x: 1500, y: 400 } }
+    expect(await textIn(await picture([print], 2000, 1500))).toBe(PARAGRAPH[0])
+  })
+
+  test("small print under a headline", async () => {
+    const prints = [
+      { lines: ["本日休業"], size: 240, at: { x: 800, y: 400 } },
+      { lines: PARAGRAPH, size: 16, at: { x: 800, y: 620 } },
+    ]
+    expect(await textIn(await picture(prints, 1600, 1200))).toBe(`本日休業\n${PARAGRAPH.join("")}`)
+  })
+
+  test("columns in dim light", async () => {
+    const dim = (image) => image.linear(0.1, 12)
+    const pixels = await picture([{ lines: PARAGRAPH, size: 28, vertical: true }], 180, 300, dim)
+    expect(await textIn(pixels)).toBe(PARAGRAPH.join(""))
+  })
+
+  test.each([-15, 15])("light columns on dark, tilted %d°", async (degrees) => {
+    const alter = (image) => image.rotate(degrees, { background: "#d7d7d7" }).negate()
+    const pixels = await picture([{ lines: PARAGRAPH, size: 28, vertical: true }], 180, 300, alter)
+    expect(await textIn(pixels)).toBe(PARAGRAPH.join(""))
+  })
+})
+
+describe("what is left out", () => {
+  test("furigana over a row, unless it is all that the box holds", async () => {
+    const prints = [
+      { lines: ["図書館"], size: 60, at: { x: 120, y: 90 } },
+      { lines: ["としょかん"], size: 30, at: { x: 120, y: 43 } },
+    ]
+    const pixels = await picture(prints, 240, 140)
+    expect(await textIn(pixels)).toBe("図書館")
+    expect(await textIn(await cropPicture(pixels, { x: 0, y: 0.15, w: 1, h: 0.28 }))).toBe(
+      "としょかん",
+    )
+  })
+
+  test("slivers of the lines and characters around the box", async () => {
+    const pixels = await picture([{ lines: PARAGRAPH, size: 40 }], 400, 200)
+    const aroundMiddle = { x: 0.025, y: 0.21, w: 0.55, h: 0.58 }
+    expect(await textIn(await cropPicture(pixels, aroundMiddle))).toBe("公園の池の")
+  })
+
+  test("print with no Japanese in it", async () => {
+    expect(await recognise(await picture([{ lines: ["OPEN24"], size: 30 }], 240, 80))).toEqual({
+      text: "",
+      blocks: [],
+    })
+  })
+
+  test.each([
+    [1, 1],
+    [1, 900],
+    [4096, 2],
+  ])("a box of %d by %d pixels", async (width, height) => {
+    const data = new Uint8Array(width * height * 4).map((_, at) => (at * 97) % 251)
+    expect(await textIn({ width, height, data })).toBe("")
+  })
+})
+
+describe("long jobs", () => {
+  const page = () => picture([{ lines: PARAGRAPH, size: 24 }], 260, 140)
+
+  test("progress rises line by line to 1", async () => {
+    const steps = []
+    await recognise(await page(), "auto", { onProgress: (share) => steps.push(share) })
+    expect(steps.map((share) => Math.round(share * 3))).toEqual([0, 1, 2, 3])
+  })
+
+  test("cancelling stops before the next line", async () => {
+    const cancel = new AbortController()
+    const onProgress = jest.fn((share) => share > 0 && cancel.abort())
+    await expect(
+      recognise(await page(), "auto", { signal: cancel.signal, onProgress }),
+    ).rejects.toThrow("cancelled")
+    expect(onProgress).toHaveBeenCalledTimes(2)
+  })
+
+  test("a newspaper page is within the limit, and three are refused with advice", () => {
+    const columns = (count) => Array(count).fill(lineOf("一行は十一字で組まれる", 0, 0))
+    expect(() => refuseIfTooMuchText(columns(900))).not.toThrow()
+    expect(() => refuseIfTooMuchText(columns(2700))).toThrow(TooMuchText)
+    expect(new TooMuchText().message).toMatch(/Crop/)
+  })
+})
+
+test("set-up's check passes these models, and names the fault of ones that misread", async () => {
+  await checkModels(await opening)
+  await expect(checkModels(async () => ({ text: "飠へ", blocks: [] }))).rejects.toThrow(
+    /do not fit.*飠へ/,
+  )
+})

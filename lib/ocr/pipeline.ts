@@ -1,0 +1,62 @@
+import type { Line } from "./core/line"
+import { glyphsOf, type TextLine } from "./core/text-line"
+import { RETRY } from "./core/tuning"
+import type { Direction, Pipeline } from "./core/types"
+import { detectFromAfar, detectLines } from "./detect/detector"
+import { holdsJapanese, readsBadly } from "./filter/confidence"
+import { assemble } from "./layout/assemble"
+import { groupLines } from "./layout/groups"
+import { orderGroups } from "./layout/xy-cut"
+import { type Job, readMainText } from "./main-text"
+import { readInContext } from "./recognise/in-context"
+import { openLanguageModel } from "./recognise/language-model"
+import { openLineModel } from "./recognise/line-model"
+import { orient, recut, runAcrossTheGrain } from "./refine/direction"
+import type { ModelRuntime } from "./runtime/model-runtime"
+import { settleLines } from "./settle"
+
+/** The stages are described in docs/recognition.md. */
+export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
+  const [detector, lineModel, language] = await Promise.all([
+    runtime.openSession("detector.onnx"),
+    openLineModel(runtime),
+    runtime.readBytes("language.bin").then(openLanguageModel),
+  ])
+
+  return async (pixels, direction, { signal, onProgress } = {}) => {
+    const job = { detector, lineModel, language, pixels, signal }
+    const found = await detectLines(job)
+    let lines = await readPieces(orient(found, direction), { ...job, onProgress })
+
+    if (mayBeOneLargeGlyph(lines)) {
+      const distant = await readPieces(orient(await detectFromAfar(job), direction), job)
+      if (holdsJapanese(distant) && !distant.some(readsBadly)) lines = distant
+    }
+    const vertical = wantedDirection(lines, direction)
+    if (vertical !== undefined && lines.some((line) => line.vertical !== vertical)) {
+      lines = await readPieces(recut(lines, vertical), job)
+    }
+    onProgress?.(1)
+    const groups = holdsJapanese(lines) ? orderGroups(groupLines(lines)) : []
+    return assemble(
+      groups.map((group) => readInContext(group, language)),
+      pixels,
+    )
+  }
+}
+
+function readPieces(pieces: Line[], job: Job): Promise<TextLine[]> {
+  return readMainText(settleLines(job.pixels, pieces), job)
+}
+
+/** Seen from too close, a glyph that fills the box is missed, or 監 is read as its parts. */
+function mayBeOneLargeGlyph(lines: TextLine[]): boolean {
+  const isLittle = lines.flatMap(glyphsOf).length <= RETRY.fewGlyphs
+  return isLittle && (lines.length === 0 || lines.some(readsBadly))
+}
+
+/** Whether every line must be a column, every line a row, or (undefined) each as it was found. */
+function wantedDirection(lines: TextLine[], direction: Direction): boolean | undefined {
+  if (direction !== "auto") return direction === "vertical"
+  return runAcrossTheGrain(lines) ? !lines[0].vertical : undefined
+}

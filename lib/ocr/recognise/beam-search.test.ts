@@ -1,0 +1,94 @@
+import { readFileSync } from "node:fs"
+import fc from "fast-check"
+import { TRAINED_FILES } from "@/tools/build/models/classes"
+import { searchSteps } from "./beam-search"
+import { withLookAlikes } from "./confusables"
+import { openLanguageModel } from "./language-model"
+import { BLANK } from "./line-model"
+import { candidatesFor, weigh } from "./rescore"
+
+const language = openLanguageModel(readFileSync(TRAINED_FILES.language))
+
+/** Each glyph is a text that is seen clearly, or rivals with their chances. A blank follows each. */
+function stepsOf(glyphs) {
+  return glyphs
+    .flatMap((glyph) => [typeof glyph === "string" ? { [glyph]: 1 } : glyph, { [BLANK]: 1 }])
+    .map((step) => withLookAlikes(new Map(Object.entries(step))))
+}
+
+const textOf = (steps) =>
+  searchSteps(steps, language)
+    .map(({ text }) => text)
+    .join("")
+
+test.each([
+  ["力メラを買う", "カメラを買う"],
+  ["努カする", "努力する"],
+  ["入りロ", "入り口"],
+  ["コ一ヒ一", "コーヒー"],
+  ["学校ヘ行く", "学校へ行く"],
+])("context settles the look-alikes in %s", (seen, meant) => {
+  expect(textOf(stepsOf([...seen]))).toBe(meant)
+})
+
+test("context settles a small kana that the picture leaves in doubt", () => {
+  expect(textOf(stepsOf(["待", { つ: 0.8, っ: 0.2 }, "て"]))).toBe("待って")
+})
+
+test("context does not overrule clear print", () => {
+  expect(textOf(stepsOf(["日", "本", { 悟: 0.999, 語: 0.001 }]))).toBe("日本悟")
+  expect(textOf(stepsOf(["1", "9", { 8: 0.55, 9: 0.45 }, "5", "年"]))).toBe("1985年")
+})
+
+test("context does not drop a rare character that the picture shows", () => {
+  expect(textOf(stepsOf(["と", { 呟: 0.98, [BLANK]: 0.02 }, "い", "た"]))).toBe("と呟いた")
+})
+
+test("a character counts twice only with a blank between", () => {
+  const steps = ["こ", "こ", BLANK, "こ"].map((text) => new Map([[text, 1]]))
+  expect(searchSteps(steps, language)).toEqual([
+    { text: "こ", firstStep: 0, lastStep: 1 },
+    { text: "こ", firstStep: 3, lastStep: 3 },
+  ])
+})
+
+test("any clear text without look-alikes comes out as printed, however long", () => {
+  const glyphs = fc.array(fc.constantFrom(..."鬱語の ん7、ザ𠮟x"), { maxLength: 400, size: "max" })
+  fc.assert(
+    fc.property(glyphs, (seen) => textOf(stepsOf(seen)) === seen.join("")),
+    { seed: 1, numRuns: 20 },
+  )
+})
+
+test("whatever the chances, characters come in order, with a confidence from 0 to 1", () => {
+  const step = fc.dictionary(
+    fc.constantFrom(BLANK, ..."力カつの語"),
+    fc.double({ min: 1e-9, max: 1, noNaN: true }),
+    { minKeys: 1 },
+  )
+  const holds = (chances) => {
+    const steps = chances.map((each) => withLookAlikes(new Map(Object.entries(each))))
+    const found = searchSteps(steps, language)
+    const texts = found.map(({ text }) => text)
+    found.forEach((each, index) => {
+      expect(each.firstStep).toBeGreaterThan(found[index - 1]?.lastStep ?? -1)
+      const { confidence, runnersUp } = weigh(texts, index, candidatesFor(each, steps), language)
+      expect(confidence).toBeGreaterThan(0)
+      expect(confidence).toBeLessThanOrEqual(1)
+      expect(runnersUp).not.toContain(each.text)
+    })
+  }
+  fc.assert(fc.property(fc.array(step), holds), { seed: 1 })
+})
+
+test("runners-up are ranked by the text around them, and a close call is marked", () => {
+  const seen = new Map([
+    ["悟", 0.9],
+    ["梧", 0.06],
+    ["語", 0.03],
+    [BLANK, 0.01],
+  ])
+  const { confidence, runnersUp } = weigh([..."日本悟を"], 2, seen, language)
+  expect(runnersUp).toEqual(["語", "梧"])
+  expect(confidence).toBeLessThan(0.8)
+})

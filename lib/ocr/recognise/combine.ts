@@ -1,0 +1,62 @@
+import { sumBy } from "es-toolkit/math"
+import { overlapOf } from "@/lib/geometry/rect"
+import type { ReadCharacter } from "./decode-line"
+import type { LanguageModel } from "./language-model"
+import { reconsidered } from "./rescore"
+import { SEARCH, SECOND_READING } from "./tuning"
+
+type Reading = ReadCharacter[]
+
+/**
+ * Makes one reading of two. Where they have as many characters, each is chosen anew from what both
+ * saw. Where they do not, the surer stretch is kept.
+ */
+export function combined(first: Reading, second: Reading, language: LanguageModel): Reading {
+  const characters = alongside(first, second).flatMap(([one, other]) => {
+    if (one.length === other.length) return one.map((each, index) => pooled(each, other[index]))
+    return surenessOf(other) >= surenessOf(one) ? other : one
+  })
+  const texts = characters.map(({ text }) => text)
+  // Alone, a rare kanji is as likely to be looked up as a common one.
+  const context = characters.length > 1 ? language : () => SEARCH.usualCost
+  return characters.map((character, index) => {
+    const chosen = reconsidered(character, texts, index, context)
+    texts[index] = chosen.text
+    return chosen
+  })
+}
+
+/** Cuts both readings at the characters on which they agree. */
+function alongside(first: Reading, second: Reading): [Reading, Reading][] {
+  const pairs: [Reading, Reading][] = []
+  let [from, otherFrom] = [0, 0]
+  first.forEach((character, at) => {
+    const otherAt = second.findIndex(
+      (other, index) => index >= otherFrom && agree(character, other),
+    )
+    if (otherAt < 0) return
+    pairs.push([first.slice(from, at), second.slice(otherFrom, otherAt)])
+    pairs.push([[character], [second[otherAt]]])
+    from = at + 1
+    otherFrom = otherAt + 1
+  })
+  return [...pairs, [first.slice(from), second.slice(otherFrom)]]
+}
+
+function agree(one: ReadCharacter, other: ReadCharacter): boolean {
+  const shared = one.text === other.text && overlapOf(one.box, other.box)
+  return !!shared && shared.w * shared.h > SECOND_READING.leastShared * one.box.w * one.box.h
+}
+
+/** Each character counts by how much likelier it is right than wrong. */
+function surenessOf(characters: Reading): number {
+  return sumBy(characters, ({ confidence }) => confidence - 0.5)
+}
+
+function pooled(first: ReadCharacter, second: ReadCharacter): ReadCharacter {
+  const { weight } = SECOND_READING
+  const texts = new Set([...first.seen.keys(), ...second.seen.keys()])
+  const chanceOf = (text: string) =>
+    (1 - weight) * (first.seen.get(text) ?? 0) + weight * (second.seen.get(text) ?? 0)
+  return { ...second, seen: new Map([...texts].map((text) => [text, chanceOf(text)])) }
+}

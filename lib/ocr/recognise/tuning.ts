@@ -1,0 +1,67 @@
+import { HIGH, LOW } from "./input-shape"
+
+export type CutShape = {
+  height: number
+  /** The share of the strip's height that the glyphs fill. */
+  fill: number
+  /** Paper kept before and after the line, in thicknesses. */
+  margin: number
+  /** The strip's columns for a square glyph. Narrowed glyphs read as well and cost less. */
+  pitch: number
+}
+
+export const CUTS = {
+  row: { height: LOW, fill: 0.85, margin: 0.25, pitch: 20 },
+  column: { height: LOW, fill: 0.85, margin: 0.25, pitch: 21 },
+  short: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 25 },
+  second: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 32 },
+  uprightPair: { height: HIGH, fill: 0.85, margin: 0.1, pitch: 49 },
+} satisfies Record<string, CutShape>
+
+export const SECOND_READING = {
+  /** It is for a line with a character less sure than this. Scratches pass for short lines. */
+  below: { long: 0.7, short: 0.99 },
+  /** In squares. */
+  shortLine: 2.6,
+  /** Two readings mean the same character when its boxes share this much. */
+  leastShared: 0.4,
+  /** Its say against the first reading's, which has the rest. */
+  weight: 0.6,
+}
+
+export const SEARCH = {
+  beams: 6,
+  /** A reading this far behind the best, in nats, is given up. */
+  margin: 7,
+  /** Context chooses only among characters that the picture gives at least this chance. */
+  leastChance: 0.002,
+  /** Nor may it drop a rare kanji to make a common phrase: と呟いた is not といた. */
+  leastBlank: 0.04,
+  /** How much context counts beside the picture. */
+  contextWeight: 0.4,
+  /** No character costs more than this in nats, so that a rare name is not read as a common word. */
+  highestCost: 13,
+  /** What an ordinary character costs. It is paid back, or leaving characters out would be a gain. */
+  usualCost: 6,
+}
+
+/** The share of its chance that a character lends to its look-alikes. */
+export const LENT = { twins: 0.3, sizes: 0.03 }
+
+/** The share of its chance that a katakana keeps against its twin, with no other beside it. */
+export const LONE_KATAKANA = 0.15
+
+export const MOST_RUNNERS_UP = 5
+
+/** Lengths are in thicknesses of the line. */
+export const BOXES = {
+  latinWidth: 0.6,
+  /** Characters further apart than this share of their widths get a gap between their boxes. */
+  widestPitch: 1.5,
+  /** How far a side may move to a gap in the ink, and how strongly it is pulled back. */
+  reach: 0.35,
+  pull: 4,
+}
+
+/** A space is kept where characters stand this many times their usual distance apart. */
+export const WORD_GAP = 1.35

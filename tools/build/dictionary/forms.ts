@@ -1,0 +1,150 @@
+import type { forms } from "@/db/dictionary-schema"
+import {
+  CATEGORIES,
+  type Category,
+  type FormTraits,
+  packTraits,
+  ROLE,
+  USAGE,
+} from "@/lib/dictionary/form-features"
+import { readingFits, sensesFor } from "@/lib/dictionary/stored-word"
+import { classBitsOf } from "@/lib/dictionary/word-classes"
+import { LONGEST_WORD, SCRIPT, toSearchText } from "@/lib/japanese/search-text"
+import type { CompoundCounts } from "./compounds"
+import type { SourceSense, SourceWord, SourceWriting } from "./jmdict"
+
+type FormRow = typeof forms.$inferInsert
+
+/** What the rest of the dictionary says about a form. The on-yomi are in hiragana. */
+export type Lexicon = { compounds: CompoundCounts; onyomi: Map<string, string[]> }
+
+/** The first pattern that fits the first sense's codes decides. */
+const CATEGORY_PATTERNS: [Category, RegExp][] = [
+  ["copula", / cop /],
+  ["particle", / prt /],
+  ["verbPhrase", / exp .*(v[1245kz]|vs-)/],
+  ["adjectivePhrase", / exp .*adj-i/],
+  ["auxiliary", /^ aux/],
+  ["verb", / (v[1245kznr]|vs-)/],
+  ["adjective", / adj-(i|ku|shiku)/],
+  ["conjunction", / conj /],
+  ["interjection", /^ int /],
+  ["expression", /^ exp /],
+  ["pronoun", / pn /],
+  ["number", / num /],
+  ["counter", /^ ctr /],
+  ["suffix", /^ (n-)?suf /],
+  ["prefix", /^ (n-)?pref /],
+  ["prenominal", /^ adj-(pn|f) /],
+  ["adverb", /^ (adv|adj-t)/],
+  ["naAdjective", / adj-na /],
+  ["suruNoun", / vs /],
+]
+const ROLE_PATTERNS: [number, RegExp][] = [
+  [ROLE.noun, / (n|pn) /],
+  [ROLE.suffix, /suf /],
+  [ROLE.prefix, /pref /],
+  [ROLE.counter, / ctr /],
+  [ROLE.adverb, /adv/],
+  [ROLE.helper, / (aux|prt|cop)/],
+  [ROLE.suru, / vs /],
+  [ROLE.transitive, / vt /],
+]
+const NAME_MARKS = /^(organization|company|product|work|serv|char|surname|given|person|place|ev)$/
+const OBSCURE_MARKS = /^(arch|obs|obsc|rare|dated|hist|sl|net-sl|m-sl|poet)$/
+const EVERYDAY_PRIORITIES = ["ichi1", "spec1", "gai1"]
+
+/** A count's place on a trait's scale is the number of these steps that it reaches. */
+const BREADTH_STEPS = [2, 3, 5]
+const COMPOUND_STEPS = [1, 3, 10, 30, 100]
+/** JMdict ranks the newspaper's words in 48 groups of 500. */
+const NEWS_GROUP_STEPS = [48, 24, 10, 3]
+
+function stepsReached(count: number, steps: number[]): number {
+  return steps.filter((step) => count >= step).length
+}
+
+function categoryFor({ pos, misc }: SourceSense): Category {
+  if (misc.some((mark) => NAME_MARKS.test(mark))) return "name"
+  const codes = ` ${pos.join(" ")} `
+  return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(codes))?.[0] ?? "noun"
+}
+
+function usageOf(word: SourceWord, writing: SourceWriting, senses: SourceSense[]): number {
+  if (word.spellings.includes(writing)) {
+    if (senses[0].usuallyKana) return USAGE.spellingOfKanaWord
+    return writing === word.spellings[0] ? USAGE.mainSpelling : USAGE.otherSpelling
+  }
+  if (word.spellings.every((spelling) => spelling.irregular)) return USAGE.onlyKana
+  if (senses[0].usuallyKana) return USAGE.usuallyKana
+  return senses.some((sense) => sense.usuallyKana) ? USAGE.sometimesKana : USAGE.readingOfKanjiWord
+}
+
+function priorityTraits({ priorities }: SourceWriting) {
+  const group = Number(priorities.find((priority) => priority.startsWith("nf"))?.slice(2))
+  const listed = priorities.length > 0 ? 1 : 0
+  return {
+    everyday: Number(priorities.some((priority) => EVERYDAY_PRIORITIES.includes(priority))),
+    newsBand: group ? NEWS_GROUP_STEPS.filter((step) => group <= step).length : listed,
+  }
+}
+
+function senseTraits(senses: SourceSense[]) {
+  const codes = ` ${senses.flatMap((sense) => sense.pos).join(" ")} `
+  return {
+    category: CATEGORIES.indexOf(categoryFor(senses[0])),
+    roles: ROLE_PATTERNS.reduce(
+      (bits, [bit, pattern]) => bits | (pattern.test(codes) ? bit : 0),
+      0,
+    ),
+    breadth: stepsReached(senses.length, BREADTH_STEPS),
+    obscure: Number(senses.every(({ misc }) => misc.some((mark) => OBSCURE_MARKS.test(mark)))),
+  }
+}
+
+/** Judged by the first kanji, whose last sound may double: 学 (ガク) in がっこう. */
+function isReadByOnyomi(spelling: string, reading: string, { onyomi }: Lexicon): boolean {
+  const sounds = onyomi.get(spelling[0]) ?? []
+  if (spelling.length === 1) return sounds.includes(reading)
+  const startsWith = (sound: string) =>
+    reading.startsWith(sound) || reading.startsWith(`${sound.slice(0, -1)}っ`)
+  return onyomi.has(spelling[1]) && sounds.some(startsWith)
+}
+
+function formOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon) {
+  const { key, scripts } = toSearchText(writing.text)
+  if (key.length > LONGEST_WORD || scripts.includes(SCRIPT.none)) return undefined
+
+  const spelling = word.spellings.includes(writing) ? writing.text : undefined
+  const reading = spelling
+    ? (word.readings.find((each) => readingFits(each, spelling)) ?? word.readings[0])
+    : writing
+  const senses = sensesFor(word, spelling, reading.text)
+  const { starts, ends } = lexicon.compounds.of(writing.text, reading.text)
+  const traits: FormTraits = {
+    ...priorityTraits(writing),
+    ...senseTraits(senses),
+    usage: usageOf(word, writing, senses),
+    katakana: Number(scripts.includes(SCRIPT.katakana)),
+    onyomi: Number(isReadByOnyomi(writing.text, reading.text, lexicon)),
+    irregular: Number(writing.irregular),
+    laterReading: Number(reading !== word.readings[0]),
+    commonEntry: Number(word.common),
+    startsCompounds: stepsReached(starts, COMPOUND_STEPS),
+    endsCompounds: stepsReached(ends, COMPOUND_STEPS),
+  }
+  const pos = senses.flatMap((sense) => sense.pos)
+  return { key, traits, classes: classBitsOf(key, pos) }
+}
+
+/** The index's rows for one entry. Writings that differ only as 学 and 學 do share a row. */
+export function formRowsOf(word: SourceWord, lexicon: Lexicon): FormRow[] {
+  const rows = new Map<string, FormRow>()
+  for (const writing of [...word.spellings, ...word.readings]) {
+    const form = formOf(word, writing, lexicon)
+    const identity = `${form?.key} ${form?.traits.katakana}`
+    if (!form || rows.has(identity)) continue
+    rows.set(identity, { ...form, wordId: word.id, traits: packTraits(form.traits) })
+  }
+  return [...rows.values()]
+}

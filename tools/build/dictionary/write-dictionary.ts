@@ -1,0 +1,70 @@
+import { readFile } from "node:fs/promises"
+import Sqlite from "libsql"
+import { toHiragana } from "wanakana"
+import { forms, kanji, lookupWeights, words } from "@/db/dictionary-schema"
+import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
+import { report } from "@/tools/node/command"
+import { CompoundCounts } from "./compounds"
+import { formRowsOf, type Lexicon } from "./forms"
+import { readJmdict } from "./jmdict"
+import { readKanjidic } from "./kanjidic"
+import { createTable } from "./tables"
+
+export type DictionaryInputs = { jmdict: string; kanjidic: string; weights: string }
+
+const ENTRIES_PER_REPORT = 100_000
+
+async function writeKanji(connection: Sqlite.Database, kanjidic: string) {
+  const addKanji = createTable(connection, kanji)
+  const onyomi: Lexicon["onyomi"] = new Map()
+  await readKanjidic(kanjidic, (entry) => {
+    addKanji(entry)
+    onyomi.set(
+      entry.literal,
+      entry.onyomi.map((sound) => toHiragana(sound)),
+    )
+  })
+  if (onyomi.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
+  return onyomi
+}
+
+async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: Lexicon["onyomi"]) {
+  const addWord = createTable(connection, words)
+  const addForm = createTable(connection, forms)
+  const compounds = new CompoundCounts()
+  let entries = 0
+  const date = await readJmdict(jmdict, (word) => {
+    addWord({
+      ...word,
+      spellings: packWritings(word.spellings),
+      readings: packWritings(word.readings),
+      senses: packSenses(word.senses),
+    })
+    compounds.add(word)
+    if (++entries % ENTRIES_PER_REPORT === 0) report(`  ${entries} entries`)
+  })
+  if (entries === 0) throw new Error(`${jmdict} holds no entries.`)
+
+  // A form's traits depend on all the other entries, so the file is read a second time.
+  report(`  indexing ${entries} entries`)
+  compounds.count()
+  await readJmdict(jmdict, (word) => formRowsOf(word, { compounds, onyomi }).forEach(addForm))
+  return date
+}
+
+/** Builds the database as `file`, and returns the date of its JMdict if that states one. */
+export async function writeDictionary(
+  { jmdict, kanjidic, weights }: DictionaryInputs,
+  file: string,
+): Promise<string | undefined> {
+  const connection = new Sqlite(file)
+  try {
+    connection.exec("pragma synchronous = off; pragma cache_size = -65536; begin")
+    const date = await writeWords(connection, jmdict, await writeKanji(connection, kanjidic))
+    createTable(connection, lookupWeights)({ id: 1, slots: await readFile(weights) })
+    connection.exec("commit; vacuum")
+    return date
+  } finally {
+    connection.close()
+  }
+}

@@ -1,0 +1,87 @@
+import { execFile } from "node:child_process"
+import { createWriteStream, existsSync } from "node:fs"
+import { copyFile, mkdtemp, readdir, rm } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import path from "node:path"
+import { pipeline } from "node:stream/promises"
+import { promisify } from "node:util"
+import { report } from "@/tools/node/command"
+import { sha256Of, writeWhole } from "./files"
+
+/** A server that sends nothing for this long counts as out of reach. */
+const SILENCE_LIMIT_MS = 30_000
+const PROGRESS_STEP_BYTES = 5e6
+
+/** Keeps what `fetchTo` writes as `target`, once, and only if it is the pinned file. */
+async function keepChecked(
+  target: string,
+  sha256: string | undefined,
+  fetchTo: (partial: string) => Promise<void>,
+): Promise<string> {
+  const isPinned = async (file: string) => !sha256 || (await sha256Of(file)) === sha256
+  if (existsSync(target) && (await isPinned(target))) return target
+
+  await writeWhole(target, async (partial) => {
+    await fetchTo(partial)
+    if (!(await isPinned(partial))) {
+      throw new Error(`${path.basename(target)} does not have its pinned SHA-256.`)
+    }
+  })
+  return target
+}
+
+/** Downloads `url` to `target` unless it is there already. */
+export function download(url: string, target: string, sha256?: string): Promise<string> {
+  return keepChecked(target, sha256, async (partial) => {
+    report(`Downloading ${url}`)
+    const silence = new AbortController()
+    const timer = setTimeout(() => silence.abort(new Error("timed out")), SILENCE_LIMIT_MS)
+    try {
+      const response = await fetch(url, { signal: silence.signal })
+      if (!response.ok || !response.body) throw new Error(`HTTP ${response.status}`)
+      await pipeline(
+        response.body as unknown as AsyncIterable<Uint8Array>,
+        (chunks) => withProgress(chunks, () => timer.refresh()),
+        createWriteStream(partial),
+      )
+    } finally {
+      clearTimeout(timer)
+    }
+  })
+}
+
+async function* withProgress(chunks: AsyncIterable<Uint8Array>, onChunk: () => void) {
+  let received = 0
+  let reported = 0
+  for await (const chunk of chunks) {
+    onChunk()
+    received += chunk.length
+    if (received - reported >= PROGRESS_STEP_BYTES) {
+      reported = received
+      report(`  ${Math.round(received / 1e6)} MB`)
+    }
+    yield chunk
+  }
+}
+
+/** Downloads one Python package's archive, without installing it. pip knows the machine's index. */
+export function downloadPythonPackage(
+  requirement: string,
+  target: string,
+  sha256: string,
+): Promise<string> {
+  return keepChecked(target, sha256, async (partial) => {
+    report(`Downloading ${requirement} with pip`)
+    const folder = await mkdtemp(path.join(tmpdir(), "kanji-camera-"))
+    try {
+      const pip = ["-m", "pip", "download", "--quiet", "--no-deps", "--dest", folder, requirement]
+      await promisify(execFile)("python3", pip).catch((error: Error) => {
+        throw new Error(`Fetching ${requirement} needs python3 with pip. ${error.message}`)
+      })
+      const [archive] = await readdir(folder)
+      await copyFile(path.join(folder, archive), partial)
+    } finally {
+      await rm(folder, { recursive: true, force: true })
+    }
+  })
+}

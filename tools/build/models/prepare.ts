@@ -1,0 +1,25 @@
+import path from "node:path"
+import { buildIfChanged } from "@/tools/build/downloads/files"
+import { findModelSources } from "@/tools/build/downloads/model-sources"
+import { report } from "@/tools/node/command"
+import { MODELS, PROJECT } from "@/tools/node/paths"
+import { TRAINED_FILES } from "./classes"
+import { writeModels } from "./write-models"
+
+/** Everything besides the published files that decides what lands in `generated/models`. */
+const BUILT_WITH = [
+  path.join(PROJECT, "tools", "build", "models"),
+  path.join(PROJECT, "lib", "ocr", "detect", "detector-shape.ts"),
+  path.join(PROJECT, "lib", "ocr", "recognise", "input-shape.ts"),
+  ...Object.values(TRAINED_FILES),
+]
+
+/** Every command that runs the models calls this first, so none runs a copy it did not ask for. */
+export async function prepareModels({ forPhone = false } = {}): Promise<void> {
+  const sources = await findModelSources({ forPhone })
+  const inputs = [...Object.values(sources).filter(Boolean), ...BUILT_WITH]
+  await buildIfChanged(MODELS, inputs, async (folder) => {
+    report(`Preparing the models from ${path.dirname(sources.recogniser)}`)
+    await writeModels(sources, folder)
+  })
+}
