@@ -4,7 +4,7 @@ import type { StoredWord } from "@/lib/dictionary/stored-word"
 import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
 import { type Match, searchEach } from "./candidates/search"
 import { LONGEST_TEXT } from "./core/tuning"
-import type { WordRow } from "./core/types"
+import type { LookupOptions, WordRow } from "./core/types"
 import { chooseWords } from "./lattice/viterbi"
 import { alternativesTo } from "./present/alternatives"
 import { toWordMatch } from "./present/word-match"
@@ -33,7 +33,7 @@ function rowsOf(given: string, text: SearchText, spots: Match[][], words: Map<nu
       const word = words.get(match.form.wordId)
       return word ? [toWordMatch(setting, match, word)] : []
     })
-    return { ...first, alternatives }
+    return { ...first, alternatives, confidence: 1, closeCall: false }
   })
 }
 
@@ -49,7 +49,11 @@ async function lookUpBatch(db: Database, given: string, texts: SearchText[]): Pr
 }
 
 /** Word mode: a row for each word of the text, in order. Unmatched characters get none. */
-export async function lookUpWords(db: Database, given: string): Promise<WordRow[]> {
+export async function lookUpWords(
+  db: Database,
+  given: string,
+  _options: LookupOptions = {},
+): Promise<WordRow[]> {
   if (given.length > LONGEST_TEXT) {
     throw new Error(`The text is too long to look up: the limit is ${LONGEST_TEXT} characters.`)
   }

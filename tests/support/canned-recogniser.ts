@@ -19,11 +19,12 @@ export function lineOf(text, { vertical = false } = {}) {
     confidence: 1,
     runnersUp: [],
   }))
-  return { text, blocks: [{ text, box: { x: 0, y: 0, w: 1, h: 1 }, vertical, characters }] }
+  const blocks = [{ text, box: { x: 0, y: 0, w: 1, h: 1 }, vertical, characters }]
+  return { text, blocks, turn: 0, furigana: [] }
 }
 
 export const VERTICAL_TOKYO = lineOf("東京", { vertical: true })
-export const EMPTY = { text: "", blocks: [] }
+export const EMPTY = { text: "", blocks: [], turn: 0, furigana: [] }
 export const FAILURE = new Error("The canned recognition failed.")
 
 let answer = EMPTY

@@ -1,4 +1,5 @@
 import type { KanjiEntry, WordEntry } from "@/lib/dictionary/types"
+import type { Furigana } from "@/lib/japanese/furigana"
 
 export const MODES = ["word", "kanji"] as const
 export type Mode = (typeof MODES)[number]
@@ -26,10 +27,23 @@ export type WordMatch = Span & {
   steps: ConjugationStep[]
   /** A particle or an ending, as opposed to a content word. */
   grammatical: boolean
+  /** For a name, what it names: "station", "surname". */
+  nameKind?: string
 }
 
 /** A word of the text, with the other ways to read the same spot, best first. */
-export type WordRow = WordMatch & { alternatives: WordMatch[] }
+export type WordRow = WordMatch & {
+  alternatives: WordMatch[]
+  /** The probability that this is the word meant, 0–1. */
+  confidence: number
+  /** The first alternative is nearly as likely: あめ is rain or a sweet. */
+  closeCall: boolean
+}
+
+export type LookupOptions = {
+  /** What the page prints beside the text, which then decides the reading. */
+  furigana?: Furigana[]
+}
 
 /** A distinct kanji of the text, at its first place. */
 export type KanjiRow = Span & { literal: string; entry: KanjiEntry | null }

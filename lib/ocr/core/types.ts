@@ -1,4 +1,5 @@
 import type { Rect } from "@/lib/geometry/rect"
+import type { Furigana } from "@/lib/japanese/furigana"
 import type { Pixels } from "@/lib/pictures/pixels"
 
 export const DIRECTIONS = ["auto", "horizontal", "vertical"] as const
@@ -20,14 +21,26 @@ export type OcrCharacter = {
 /** One line or column of print. Its box is in fractions of the recognised crop. */
 export type OcrBlock = { text: string; box: Rect; vertical: boolean; characters: OcrCharacter[] }
 
-/** Blocks are in reading order. `text` joins them, with a line break between separate groups. */
-export type RecognisedText = { text: string; blocks: OcrBlock[] }
+/** How far a picture must be turned clockwise, in degrees, for its print to stand upright. */
+export type Turn = 0 | 90 | 180 | 270
+
+export type RecognisedText = {
+  /** The blocks joined, with a line break between separate groups. */
+  text: string
+  /** In reading order. Their boxes are in the picture as it was given, whatever its turn. */
+  blocks: OcrBlock[]
+  turn: Turn
+  /** The printed furigana, which is no part of `text`. */
+  furigana: Furigana[]
+}
 
 export type OcrResult = RecognisedText & { captureId: string; recognisedAt: number }
 
 export type RecogniseOptions = {
   /** Checked between lines; once it is aborted, the recognition rejects. */
   signal?: AbortSignal
+  /** Tried first: in Live, the last frame's. */
+  likelyTurn?: Turn
   /** The share of the work done so far, 0–1. */
   onProgress?: (fraction: number) => void
 }

@@ -21,7 +21,7 @@ export function assemble(groups: TextLine[][], crop: Size): RecognisedText {
       blocks.push({ text: text.slice(start), box, vertical: line.vertical, characters })
     }
   }
-  return { text, blocks }
+  return { text, blocks, turn: 0, furigana: [] }
 }
 
 function inFractions({ x, y, w, h }: Rect, { width, height }: Size): Rect {
