@@ -1,5 +1,6 @@
 import { create } from "zustand"
 import { getDatabase } from "@/db/connection"
+import type { Furigana } from "@/lib/japanese/furigana"
 import type { KanjiRow, Mode } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
 import { lookUpWords } from "@/lib/lookup/words"
@@ -11,15 +12,15 @@ export async function findKanji(text: string): Promise<KanjiRow[]> {
   return lookUpKanji(await getDatabase(), text)
 }
 
-async function find(text: string, mode: Mode): Promise<Findings> {
+async function find(text: string, mode: Mode, furigana: Furigana[]): Promise<Findings> {
   return mode === "word"
-    ? { text, mode, rows: await lookUpWords(await getDatabase(), text) }
+    ? { text, mode, rows: await lookUpWords(await getDatabase(), text, { furigana }) }
     : { text, mode, rows: await findKanji(text) }
 }
 
 /** The first lookup also reads the weights, which can be done while the models load. */
 export async function warmUpLookup(): Promise<void> {
-  await find("本を読む", "word")
+  await find("本を読む", "word", [])
 }
 
 function createLookupStore() {

@@ -1,5 +1,6 @@
 import { distance } from "fastest-levenshtein"
 import type { StateCreator } from "zustand"
+import type { Furigana } from "@/lib/japanese/furigana"
 import type { Mode } from "@/lib/lookup/core/types"
 import { type Findings, type Row, rowAt } from "./findings"
 
@@ -23,7 +24,7 @@ export type LookupState = OnScreen & {
   /** Ends a recognition that changed nothing, or was cancelled. */
   settle(): void
   /** Looks the text up. Of several calls the last one wins, whichever answers first. */
-  show(text: string): Promise<void>
+  show(text: string, furigana?: Furigana[]): Promise<void>
   /** Looks the last text up once more, as after a change of mode. */
   lookUpAgain(): Promise<void>
   fail(message?: string): void
@@ -36,7 +37,7 @@ export type LookupState = OnScreen & {
 
 type Sources = {
   currentMode(): Mode
-  find(text: string, mode: Mode): Promise<Findings>
+  find(text: string, mode: Mode, furigana: Furigana[]): Promise<Findings>
 }
 
 const NOTHING: OnScreen = { findings: null, failure: null, picked: null, passage: 0 }
@@ -65,18 +66,20 @@ function showing(findings: Findings, before: OnScreen): OnScreen {
 
 export function lookupState({ currentMode, find }: Sources): StateCreator<LookupState> {
   return (set, get) => {
-    let latest: { text: string; answered: boolean } | null = null
+    let latest: { text: string; furigana: Furigana[]; answered: boolean } | null = null
 
     function rest(change: Partial<OnScreen> = {}) {
       const waiting = latest?.answered === false && !change.failure
       set({ ...change, status: waiting ? "lookingUp" : statusOf({ ...get(), ...change }) })
     }
 
-    async function lookUp(text: string) {
-      const request = { text, answered: false }
+    async function lookUp(text: string, furigana: Furigana[]) {
+      const request = { text, furigana, answered: false }
       latest = request
       const mode = currentMode()
-      const findings = text ? await find(text, mode).catch(() => null) : { text, mode, rows: [] }
+      const findings = text
+        ? await find(text, mode, furigana).catch(() => null)
+        : { text, mode, rows: [] }
       if (latest !== request) return
       request.answered = true
       set(findings ? showing(findings, get()) : { failure: LOOKUP_FAILED })
@@ -89,14 +92,14 @@ export function lookupState({ currentMode, find }: Sources): StateCreator<Lookup
       status: "idle",
       beginRecognising: () => set({ status: "recognising" }),
       settle: () => rest(),
-      show(text) {
+      show(text, furigana = []) {
         set({ status: "lookingUp", failure: null })
-        return lookUp(text.trim() ? text : "")
+        return lookUp(text.trim() ? text : "", furigana)
       },
       async lookUpAgain() {
         if (!latest) return
         if (get().status !== "recognising") set({ status: "lookingUp" })
-        await lookUp(latest.text)
+        await lookUp(latest.text, latest.furigana)
       },
       fail: (message = RECOGNITION_FAILED) => rest({ failure: message }),
       dismissFailure: () => rest(failedInLookup(get()) ? {} : { failure: null }),
