@@ -19,28 +19,28 @@ export default function SettingsScreen() {
       <ScrollView contentContainerClassName="pb-8">
         <SettingGroup title="Reading">
           <ChoiceRow
-            glyph={BookOpen}
+            icon={BookOpen}
             title="Default mode"
             choices={MODE_CHOICES}
             chosen={settings.defaultMode}
             onChoose={(defaultMode) => changeSettings({ defaultMode })}
           />
           <ChoiceRow
-            glyph={Move}
+            icon={Move}
             title="Default direction"
             choices={DIRECTION_CHOICES}
             chosen={settings.defaultDirection}
             onChoose={(defaultDirection) => changeSettings({ defaultDirection })}
           />
           <ChoiceRow
-            glyph={Gauge}
+            icon={Gauge}
             title="Live refresh"
             choices={LIVE_RATE_CHOICES}
             chosen={settings.liveRate}
             onChoose={(liveRate) => changeSettings({ liveRate })}
           />
           <SwitchRow
-            glyph={ALargeSmall}
+            icon={ALargeSmall}
             label="Romaji shown"
             on={settings.showRomaji}
             onChange={(showRomaji) => changeSettings({ showRomaji })}

@@ -3,10 +3,10 @@ import Bookmark from "lucide-react-native/icons/bookmark"
 import Images from "lucide-react-native/icons/images"
 import { ActivityIndicator, Pressable, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { type Glyph, Icon } from "@/components/ui/icon"
+import { Icon, type IconDrawing } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { usePalette } from "@/hooks/usePalette"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { importFromGallery } from "@/stores/capture"
 
 type Shutter = { ready: boolean; busy: boolean; press(): void }
@@ -20,7 +20,7 @@ function ShutterButton({ ready, busy, press }: Shutter) {
       aria-busy={busy}
       disabled={!ready}
       onPress={press}
-      className={classes(
+      className={cn(
         "h-[60px] w-[60px] rounded-full border-[3px] border-main p-[3px] active:opacity-60",
         !ready && "opacity-25",
       )}
@@ -32,16 +32,16 @@ function ShutterButton({ ready, busy, press }: Shutter) {
   )
 }
 
-type SideProps = { label: string; glyph: Glyph; onPress(): void }
+type SideProps = { label: string; icon: IconDrawing; onPress(): void }
 
-function SideButton({ label, glyph, onPress }: SideProps) {
+function SideButton({ label, icon, onPress }: SideProps) {
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
     >
-      <Icon glyph={glyph} size={24} />
+      <Icon icon={icon} size={24} />
       <Text maxFontSizeMultiplier={1.6} className="font-medium text-muted text-xs">
         {label}
       </Text>
@@ -59,9 +59,9 @@ export function ActionRow({ shutter = NO_SHUTTER }: { shutter?: Shutter }) {
       className="w-full max-w-md flex-row items-center gap-4 self-center px-3 pt-1.5"
       style={{ paddingBottom }}
     >
-      <SideButton label="Gallery" glyph={Images} onPress={importFromGallery} />
+      <SideButton label="Gallery" icon={Images} onPress={importFromGallery} />
       <ShutterButton {...shutter} />
-      <SideButton label="Saved" glyph={Bookmark} onPress={() => router.navigate("/saved")} />
+      <SideButton label="Saved" icon={Bookmark} onPress={() => router.navigate("/saved")} />
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import { placeInside, type Rect } from "@/lib/geometry/rect"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { useReadingChoices } from "@/stores/reading-choices"
 
 /** Lines are found tight on their ink; in points. */
@@ -22,7 +22,7 @@ export function FoundLines({ box, lines }: Props) {
       <View
         key={`${x} ${y}`}
         testID="found-line"
-        className={classes(
+        className={cn(
           "absolute rounded-md border",
           mode === "word" ? "border-word/50 bg-word/15" : "border-kanji/50 bg-kanji/15",
         )}

@@ -13,7 +13,7 @@ import { useShutter } from "@/hooks/useShutter"
 import type { Framing } from "@/lib/geometry/preview"
 import type { Size } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { useLiveLookup } from "@/stores/lookup"
 import { ActionRow } from "./action-row"
 import { PausedCover } from "./paused-cover"
@@ -47,7 +47,7 @@ export function LiveView({ camera }: { camera: Camera }) {
   const lines = useLiveReading(reading ? camera.source : null, framing)
 
   return (
-    <View className={classes("flex-1 bg-page", beside && "flex-row")}>
+    <View className={cn("flex-1 bg-page", beside && "flex-row")}>
       <Viewfinder
         camera={camera}
         preview={preview}

@@ -15,7 +15,7 @@ export function PausedCover({ onResume }: { onResume(): void }) {
       style={{ paddingTop: useSafeAreaInsets().top + 8 }}
     >
       <View className="h-11 flex-row items-center gap-1.5">
-        <Icon glyph={Pause} size={16} colour="white" />
+        <Icon icon={Pause} size={16} colour="white" />
         <Text maxFontSizeMultiplier={1.4} className="font-medium text-sm text-white">
           Paused
         </Text>

@@ -8,10 +8,10 @@ import { IconButton } from "@/components/ui/icon-button"
 /** From the safe area's top to the buttons' lower edge. */
 export const TOP_BAR_HEIGHT = 52
 
-type Props = { kind: "floating" | "quiet"; children?: ReactNode }
+type Props = { variant: "floating" | "quiet"; children?: ReactNode }
 
 /** Round buttons in the top corners: `children` on the left, and Settings on the right. */
-export function TopBar({ kind, children }: Props) {
+export function TopBar({ variant, children }: Props) {
   const top = useSafeAreaInsets().top + 8
   return (
     <>
@@ -21,8 +21,8 @@ export function TopBar({ kind, children }: Props) {
       <View className="absolute right-3" style={{ top }}>
         <IconButton
           label="Settings"
-          glyph={Settings}
-          kind={kind}
+          icon={Settings}
+          variant={variant}
           onPress={() => router.navigate("/settings")}
         />
       </View>

@@ -57,13 +57,13 @@ export function Viewfinder({ camera, preview, underPanel, onSize, children, ...a
       )}
       {preview && <AimingLayer preview={preview} covered={covered} zoom={zoom} {...aiming} />}
       {children}
-      <TopBar kind="floating">
+      <TopBar variant="floating">
         <ZoomButton zoom={shown} onZoom={zoom.zoomTo} />
         {camera.source?.hasTorch && (
           <IconButton
             label={torch ? "Turn the torch off" : "Turn the torch on"}
-            glyph={torch ? Flashlight : FlashlightOff}
-            kind="floating"
+            icon={torch ? Flashlight : FlashlightOff}
+            variant="floating"
             className={torch ? "bg-word" : undefined}
             onPress={() => setTorch(!torch)}
           />

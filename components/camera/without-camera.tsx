@@ -28,7 +28,7 @@ function WithoutCamera({ children }: { children: ReactNode }) {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop }}>
       <ScrollView contentContainerClassName="grow">{children}</ScrollView>
-      <TopBar kind="quiet" />
+      <TopBar variant="quiet" />
       <ActionRow />
     </View>
   )
@@ -38,7 +38,7 @@ export function CameraRequest({ onAllow }: { onAllow(): void }) {
   return (
     <WithoutCamera>
       <Notice
-        glyph={CameraIcon}
+        icon={CameraIcon}
         title="Read Japanese with your camera"
         message={`Point it at print to see readings and meanings. Pictures never leave this device. ${OR_GALLERY}`}
       >
@@ -53,7 +53,7 @@ export function CameraBlocked() {
   return (
     <WithoutCamera>
       <Notice
-        glyph={CameraOff}
+        icon={CameraOff}
         title="Camera access is off"
         message={`Allow the camera in settings to read Japanese as you point at it. ${OR_GALLERY}`}
       >
@@ -72,7 +72,7 @@ export function CameraFailed({ fault, onRetry }: { fault: CameraFault; onRetry()
   const { title, advice } = FAULTS[fault]
   return (
     <WithoutCamera>
-      <Notice failed glyph={CameraOff} title={title} message={`${advice} ${OR_GALLERY}`}>
+      <Notice failed icon={CameraOff} title={title} message={`${advice} ${OR_GALLERY}`}>
         <Button label="Retry" onPress={onRetry} />
       </Notice>
     </WithoutCamera>

@@ -8,7 +8,7 @@ import type { Reading } from "@/lib/editor/outlines"
 import { magnifying } from "@/lib/editor/viewport"
 import { placeInside, type Rect } from "@/lib/geometry/rect"
 import type { Picture } from "@/lib/pictures/picture"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { type Correction, correctTo, endCorrection } from "@/stores/still-reading"
 import { Tray } from "./tray"
 import { ZoomedPicture } from "./zoomed-picture"
@@ -32,7 +32,7 @@ function Choice({ character, chosen }: { character: string; chosen: boolean }) {
       role="radio"
       aria-checked={chosen}
       onPress={() => correctTo(character)}
-      className={classes(
+      className={cn(
         "min-h-12 min-w-11 items-center justify-center rounded-lg px-2 active:opacity-60",
         chosen ? "bg-main" : "bg-quiet",
       )}
@@ -40,7 +40,7 @@ function Choice({ character, chosen }: { character: string; chosen: boolean }) {
       <Text
         japanese
         maxFontSizeMultiplier={1.5}
-        className={classes("text-2xl", chosen && "text-on-main")}
+        className={cn("text-2xl", chosen && "text-on-main")}
       >
         {character}
       </Text>
@@ -68,7 +68,7 @@ export function CorrectionChoices({ picture, reading, correction }: Props) {
           <Choice key={choice} character={choice} chosen={choice === current.text} />
         ))}
       </ScrollView>
-      <IconButton label="Done" glyph={Check} onPress={endCorrection} />
+      <IconButton label="Done" icon={Check} onPress={endCorrection} />
     </Tray>
   )
 }

@@ -16,16 +16,16 @@ export function EditorActions({ busy, onRecognise }: Props) {
   return (
     <View className="flex-row flex-wrap gap-2 border-rule border-t bg-page px-3 py-2">
       <Button
-        kind="outline"
+        variant="outline"
         label="Save entry"
-        glyph={Bookmark}
+        icon={Bookmark}
         disabled={!picked}
         className={PAIRED}
         onPress={() => picked && saveEntry(picked, text)}
       />
       <Button
         label="Recognise"
-        glyph={ScanText}
+        icon={ScanText}
         busy={busy}
         className={PAIRED}
         onPress={onRecognise}

@@ -6,18 +6,18 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 
 const TIPS = [
-  { glyph: ZoomIn, tip: "Pinch to zoom, and drag to look around." },
-  { glyph: Pointer, tip: "Once it is read, tap a word on the picture." },
-  { glyph: Pencil, tip: "Hold a misread character to fix it." },
+  { icon: ZoomIn, tip: "Pinch to zoom, and drag to look around." },
+  { icon: Pointer, tip: "Once it is read, tap a word on the picture." },
+  { icon: Pencil, tip: "Hold a misread character to fix it." },
 ]
 
 /** The gestures that no button shows. */
 export function EditorTips() {
   return (
     <ScrollView contentContainerClassName="gap-3 p-4">
-      {TIPS.map(({ glyph, tip }) => (
+      {TIPS.map(({ icon, tip }) => (
         <View key={tip} className="flex-row items-center gap-3">
-          <Icon glyph={glyph} size={18} colour="muted" />
+          <Icon icon={icon} size={18} colour="muted" />
           <Text className="flex-1 text-muted text-sm">{tip}</Text>
         </View>
       ))}

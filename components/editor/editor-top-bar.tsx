@@ -26,7 +26,7 @@ export function EditorTopBar({ fromCamera, control }: Props) {
         onPress={goBack}
         className="h-11 flex-row items-center gap-0.5 rounded-full bg-black/60 pr-4 pl-2 active:opacity-60"
       >
-        <Icon glyph={ChevronLeft} colour="white" />
+        <Icon icon={ChevronLeft} colour="white" />
         <Text maxFontSizeMultiplier={1.6} className="font-medium text-white">
           {fromCamera ? "Retake" : "Back"}
         </Text>

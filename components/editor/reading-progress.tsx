@@ -25,7 +25,7 @@ export function ReadingProgress() {
         </Text>
         <ProgressBar label="Recognition" fraction={fraction} />
       </View>
-      <Button kind="borderless" label="Cancel" className="px-3" onPress={cancelReading} />
+      <Button variant="borderless" label="Cancel" className="px-3" onPress={cancelReading} />
     </Tray>
   )
 }

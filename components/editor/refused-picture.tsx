@@ -12,8 +12,8 @@ export function RefusedPicture({ message }: Props) {
   return (
     <Screen title="Picture">
       <ScrollView contentContainerClassName="grow">
-        <Notice failed glyph={ImageOff} message={message}>
-          <Button label="Choose another" glyph={Images} onPress={importFromGallery} />
+        <Notice failed icon={ImageOff} message={message}>
+          <Button label="Choose another" icon={Images} onPress={importFromGallery} />
         </Notice>
       </ScrollView>
     </Screen>

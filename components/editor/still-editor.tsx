@@ -13,7 +13,7 @@ import { doubtfulOffsets } from "@/lib/editor/corrections"
 import type { Rect } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
 import type { Picture } from "@/lib/pictures/picture"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import type { StillCapture } from "@/stores/capture"
 import { useEditorLookup } from "@/stores/lookup"
 import {
@@ -69,10 +69,7 @@ export function StillEditor({ capture, picture }: Props) {
   }
 
   return (
-    <View
-      className={classes("flex-1 bg-page", beside && "flex-row")}
-      style={{ paddingBottom: bottom }}
-    >
+    <View className={cn("flex-1 bg-page", beside && "flex-row")} style={{ paddingBottom: bottom }}>
       {focused && <StatusBar style="light" />}
       <View className="flex-1 bg-zinc-700">
         <PictureStage picture={picture} control={control} crop={crop} onCrop={moveCrop} />

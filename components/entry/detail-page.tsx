@@ -16,7 +16,7 @@ import { isKanjiRow } from "@/lib/results/findings"
 import { emsOf } from "@/lib/results/text-lines"
 import type { Subject } from "@/lib/saved/draft"
 import { copyText } from "@/lib/sharing/copy"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { saveEntry } from "@/stores/saved"
 
 /** A long headword shrinks to stay on one line, and wraps once it is this small. */
@@ -62,13 +62,13 @@ export function DetailPage({ subject, sourceText, caption, tags, children }: Pro
     <View className="flex-1 bg-page">
       <StatusBar style="light" />
       <View
-        className={classes("z-10 -mb-px flex-row items-center gap-1 px-2", accent)}
+        className={cn("z-10 -mb-px flex-row items-center gap-1 px-2", accent)}
         style={{ paddingTop: top }}
       >
         <IconButton
-          kind="floating"
+          variant="floating"
           label="Back"
-          glyph={ChevronLeft}
+          icon={ChevronLeft}
           className="my-1 bg-transparent"
           onPress={goBack}
         />
@@ -85,8 +85,8 @@ export function DetailPage({ subject, sourceText, caption, tags, children }: Pro
         }
       >
         {/* Fills the gap that opens when iOS bounces past the top. */}
-        <View className={classes("absolute inset-x-0 -top-[600px] h-[601px]", accent)} />
-        <View className={classes("items-center gap-3 px-4 pb-5", accent)}>
+        <View className={cn("absolute inset-x-0 -top-[600px] h-[601px]", accent)} />
+        <View className={cn("items-center gap-3 px-4 pb-5", accent)}>
           <View className="items-center">
             <Headword text={headword} />
             {caption}
@@ -106,15 +106,15 @@ export function DetailPage({ subject, sourceText, caption, tags, children }: Pro
         style={{ paddingBottom: bottom + 12 }}
       >
         <Button
-          kind="outline"
+          variant="outline"
           label="Copy"
-          glyph={Copy}
+          icon={Copy}
           className="flex-1"
           onPress={() => copyText(headword)}
         />
         <Button
           label="Save"
-          glyph={saved ? BookmarkCheck : Bookmark}
+          icon={saved ? BookmarkCheck : Bookmark}
           className="flex-1"
           onPress={() => saveEntry(subject, sourceText)}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { Pressable, type PressableProps, useWindowDimensions, View } from "react-native"
 import { Text } from "@/components/ui/text"
 import { emsOf } from "@/lib/results/text-lines"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 
 /** `quiet` is for particles and endings, and for a kanji that has no entry. */
 const TILES = {
@@ -11,7 +11,7 @@ const TILES = {
   quiet: { surface: "min-h-8 bg-quiet", text: "text-base" },
 }
 
-type TileProps = { kind: keyof typeof TILES; text: string }
+type TileProps = { variant: keyof typeof TILES; text: string }
 
 /** Past this many characters a headword wraps, into lines of about equal length. */
 const LONGEST_LINE = 7
@@ -24,23 +24,23 @@ function sizeFor(ems: number): string {
 }
 
 /** Widens for a long word, and wraps rather than crowd out its meaning. */
-export function EntryTile({ kind, text }: TileProps) {
+export function EntryTile({ variant, text }: TileProps) {
   const { fontScale } = useWindowDimensions()
-  const tile = TILES[kind]
+  const tile = TILES[variant]
   const ems = emsOf(text)
   const perLine = Math.ceil(ems / Math.ceil(ems / LONGEST_LINE))
   const width = (perLine + 0.5) * WRAPPED_SIZE * fontScale
   const wrapped = ems > LONGEST_LINE && { fontSize: WRAPPED_SIZE, width }
   return (
     <View
-      className={classes(
+      className={cn(
         "min-w-11 max-w-[42%] items-center justify-center rounded-lg px-2 py-0.5",
         tile.surface,
       )}
     >
       <Text
         japanese
-        className={classes("max-w-full text-center", sizeFor(ems), tile.text)}
+        className={cn("max-w-full text-center", sizeFor(ems), tile.text)}
         style={wrapped}
       >
         {text}
@@ -51,11 +51,15 @@ export function EntryTile({ kind, text }: TileProps) {
 
 export type RowButton = Omit<PressableProps, "children"> & { trailing?: ReactNode }
 
-type FrameProps = RowButton & { kind: TileProps["kind"]; headword: string; children: ReactNode }
+type FrameProps = RowButton & {
+  variant: TileProps["variant"]
+  headword: string
+  children: ReactNode
+}
 
 /** A tile with some lines beside it, as one button. */
 export function EntryFrame({
-  kind,
+  variant,
   headword,
   children,
   trailing,
@@ -65,13 +69,13 @@ export function EntryFrame({
   return (
     <Pressable
       role="button"
-      className={classes(
+      className={cn(
         "min-h-11 flex-row items-center gap-3 px-4 py-1.5 active:opacity-60",
         className,
       )}
       {...props}
     >
-      <EntryTile kind={kind} text={headword} />
+      <EntryTile variant={variant} text={headword} />
       <View className="flex-1">{children}</View>
       {trailing}
     </Pressable>

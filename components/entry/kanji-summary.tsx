@@ -23,13 +23,13 @@ type Props = RowButton & { kanji: KanjiRow; lines: number }
 export function KanjiSummary({ kanji: { literal, entry }, lines, ...button }: Props) {
   if (!entry) {
     return (
-      <EntryFrame kind="quiet" headword={literal} {...button}>
+      <EntryFrame variant="quiet" headword={literal} {...button}>
         <Text className="text-muted text-sm">{NO_KANJI_ENTRY}</Text>
       </EntryFrame>
     )
   }
   return (
-    <EntryFrame kind="kanji" headword={literal} {...button}>
+    <EntryFrame variant="kanji" headword={literal} {...button}>
       <Text numberOfLines={lines} className="font-medium text-sm">
         {entry.meanings.join(", ")}
       </Text>

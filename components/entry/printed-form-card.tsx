@@ -29,7 +29,7 @@ export function PrintedFormCard({ word }: { word: WordMatch }) {
           {numbered.map(({ order, name, meaning }) => (
             <View key={order} className="flex-row gap-2">
               <View className="pt-0.5">
-                <Icon glyph={CornerDownRight} size={16} colour="muted" />
+                <Icon icon={CornerDownRight} size={16} colour="muted" />
               </View>
               <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
                 <Text className="shrink font-medium">{name}</Text>

@@ -15,7 +15,7 @@ import { PrintedFormCard } from "./printed-form-card"
 import { SensesCard } from "./senses-card"
 import { WordSummary } from "./word-summary"
 
-const OPENS = <Icon glyph={ChevronRight} size={18} colour="muted" />
+const OPENS = <Icon icon={ChevronRight} size={18} colour="muted" />
 
 function Pronunciation({ word: { entry, romaji } }: { word: WordMatch }) {
   const showRomaji = useSettings((settings) => settings.showRomaji)

@@ -14,7 +14,7 @@ export function WordSummary({ word, meaningLines, ...button }: Props) {
   const reading = readingOf(entry)
   const printedForm = printedFormOf(word)
   return (
-    <EntryFrame kind={grammatical ? "quiet" : "word"} headword={entry.headword} {...button}>
+    <EntryFrame variant={grammatical ? "quiet" : "word"} headword={entry.headword} {...button}>
       {grammatical ? (
         <Text numberOfLines={1} className="text-muted text-sm">
           {[reading, romaji, meaningsOf(entry)].filter(Boolean).join(" · ")}

@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native"
 import { Text } from "@/components/ui/text"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 
 /** A row of pills has no room for more; it wraps before that. */
 const LARGEST_TEXT_SCALE = 1.6
@@ -35,14 +35,14 @@ export function PillGroup<Value extends string>({ label, pills, chosen, onChoose
             className="min-h-11 min-w-11 grow py-1.5 active:opacity-60"
           >
             <View
-              className={classes(
+              className={cn(
                 "grow items-center justify-center rounded-full px-2 py-1",
                 checked && (accent ?? "bg-main"),
               )}
             >
               <Text
                 maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-                className={classes(
+                className={cn(
                   "font-medium text-muted text-sm",
                   checked && (accent ? "text-white" : "text-on-main"),
                 )}

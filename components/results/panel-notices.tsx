@@ -12,7 +12,7 @@ import type { LookupStore } from "@/stores/lookup"
 export function NoRows({ message }: { message: string }) {
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-6 py-2">
-      <Icon glyph={ScanSearch} size={28} colour="muted" />
+      <Icon icon={ScanSearch} size={28} colour="muted" />
       <Text role="status" className="max-w-72 text-center text-muted text-sm">
         {message}
       </Text>
@@ -28,10 +28,10 @@ export function Failure({ lookup, onRetry }: FailureProps) {
   const retry = lookup((state) => (failedInLookup(state) ? state.lookUpAgain : onRetry))
   if (!failure) return null
   return (
-    <NoticeStrip failed glyph={TriangleAlert} message={failure}>
+    <NoticeStrip failed icon={TriangleAlert} message={failure}>
       {retry && (
         <Button
-          kind="borderless"
+          variant="borderless"
           label="Retry"
           className="-my-3 -mr-2 min-h-11 px-2"
           onPress={() => retry()}

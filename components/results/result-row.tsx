@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text"
 import type { WordMatch } from "@/lib/lookup/core/types"
 import { identityOf, isKanjiRow, type Row } from "@/lib/results/findings"
 import { readingOf } from "@/lib/results/wording"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { openEntry } from "@/stores/entries"
 
 const PILL = "min-h-8 flex-row items-center gap-1.5 rounded-full px-3"
@@ -24,7 +24,7 @@ function OtherReading({ word, onPress }: { word: WordMatch; onPress(): void }) {
       className={TARGET}
       onPress={onPress}
     >
-      <View className={classes(PILL, "border border-rule bg-page")}>
+      <View className={cn(PILL, "border border-rule bg-page")}>
         <Text className="text-sm">{name}</Text>
         <Text numberOfLines={1} className="max-w-28 text-muted text-xs">
           {meaning}
@@ -45,9 +45,9 @@ function PickedChoices({ row, sourceText }: { row: Row; sourceText: string }) {
       contentContainerClassName="items-center gap-2 px-4"
     >
       <Pressable role="button" className={TARGET} onPress={() => openEntry(row, sourceText)}>
-        <View className={classes(PILL, "bg-main pr-2")}>
+        <View className={cn(PILL, "bg-main pr-2")}>
           <Text className="font-medium text-on-main text-sm">Details</Text>
-          <Icon glyph={ChevronRight} size={16} colour="on-main" />
+          <Icon icon={ChevronRight} size={16} colour="on-main" />
         </View>
       </Pressable>
       {others.length > 0 && <Text className="text-sm">or</Text>}
@@ -76,7 +76,7 @@ export const ResultRow = memo(function ResultRow(props: Props) {
   const button = { testID: "result-row", "aria-selected": picked, onPress: () => onPress(row) }
   const light = isKanjiRow(row) ? "bg-kanji-mark/40" : "bg-word-mark/40"
   return (
-    <View className={classes("border-rule border-b", picked ? light : "bg-page")}>
+    <View className={cn("border-rule border-b", picked ? light : "bg-page")}>
       {isKanjiRow(row) ? (
         <KanjiSummary kanji={row} lines={lines} {...button} />
       ) : (

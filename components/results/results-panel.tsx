@@ -93,8 +93,8 @@ export function ResultsPanel(props: Props) {
             <Text className="text-muted text-sm">{help ? idleMessage : "Recognised text"}</Text>
           )}
         </View>
-        <IconButton label="Copy" glyph={Copy} disabled={!text} onPress={() => copyText(text)} />
-        <IconButton label="Send" glyph={Share} disabled={!text} onPress={() => sendText(text)} />
+        <IconButton label="Copy" icon={Copy} disabled={!text} onPress={() => copyText(text)} />
+        <IconButton label="Send" icon={Share} disabled={!text} onPress={() => sendText(text)} />
       </View>
       <Failure lookup={lookup} onRetry={onRetry} />
       {findings?.text ? (

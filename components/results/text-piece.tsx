@@ -3,7 +3,7 @@ import { Text } from "@/components/ui/text"
 import { isKanji } from "@/lib/japanese/characters"
 import { isKanjiRow } from "@/lib/results/findings"
 import { emsOf, type Piece } from "@/lib/results/text-lines"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 
 /** In points. Lines are wrapped before they are drawn, so drawing and wrapping share these. */
 export const TYPE = {
@@ -103,14 +103,14 @@ export function TextPiece({ piece, picked, doubtful, onCorrect, onPress }: Props
         className="shrink active:opacity-60"
         onPress={() => onPress(piece)}
       >
-        <Characters text={text} className={classes(ink, looseKanji && "underline")} />
+        <Characters text={text} className={cn(ink, looseKanji && "underline")} />
       </Pressable>
     )
   }
 
   return (
     <View
-      className={classes("my-0.5 max-w-full flex-row rounded", mark)}
+      className={cn("my-0.5 max-w-full flex-row rounded", mark)}
       style={piece.row && { paddingHorizontal: TYPE.markPadding, marginHorizontal: TYPE.markGap }}
     >
       {runsOf(piece, doubtful).map(draw)}

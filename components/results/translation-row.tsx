@@ -17,11 +17,7 @@ export function TranslationRow({ request, busy, outcome }: PhraseTranslation) {
         className="min-h-11 max-w-[60%] flex-row items-center gap-2 active:opacity-60"
         onPress={request}
       >
-        {busy ? (
-          <ActivityIndicator size={18} color={muted} />
-        ) : (
-          <Icon glyph={Languages} size={18} />
-        )}
+        {busy ? <ActivityIndicator size={18} color={muted} /> : <Icon icon={Languages} size={18} />}
         <Text className="shrink font-medium text-sm">Translate phrase</Text>
       </Pressable>
       {outcome && "refusal" in outcome && (

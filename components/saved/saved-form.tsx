@@ -49,11 +49,11 @@ export function SavedForm({ item, start }: Editing) {
         </View>
       </ScrollView>
       <View className="border-rule border-t">
-        {failure && <NoticeStrip failed glyph={TriangleAlert} message={failure} />}
+        {failure && <NoticeStrip failed icon={TriangleAlert} message={failure} />}
         <View className="flex-row gap-3 px-4 py-3">
           <Button
             className="flex-1"
-            kind="outline"
+            variant="outline"
             label="Delete"
             disabled={busy}
             onPress={remove}
@@ -79,7 +79,7 @@ export function SavedForm({ item, start }: Editing) {
 function Heading({ item }: { item: SavedItem }) {
   return (
     <View className="flex-row items-start gap-3">
-      <EntryTile kind={item.kind} text={item.key} />
+      <EntryTile variant={item.kind} text={item.key} />
       <View className="flex-1">
         <Text>{item.reading}</Text>
         <Text className="text-sm">{item.glossSummary}</Text>

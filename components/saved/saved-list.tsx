@@ -25,7 +25,7 @@ export function SavedList({ page, failed, retry, showMore }: SavedListState) {
 
   if (failed) {
     return (
-      <Notice failed glyph={TriangleAlert} message="Your saved items could not be read.">
+      <Notice failed icon={TriangleAlert} message="Your saved items could not be read.">
         <Button label="Retry" onPress={retry} />
       </Notice>
     )
@@ -33,9 +33,9 @@ export function SavedList({ page, failed, retry, showMore }: SavedListState) {
   if (!page) return null
   if (page.total === 0) {
     return page.search ? (
-      <Notice glyph={SearchX} message="Nothing matches — try a word, a meaning, a note or a tag." />
+      <Notice icon={SearchX} message="Nothing matches — try a word, a meaning, a note or a tag." />
     ) : (
-      <Notice glyph={Bookmark} message="Nothing saved yet — tap Save on any result." />
+      <Notice icon={Bookmark} message="Nothing saved yet — tap Save on any result." />
     )
   }
   return (

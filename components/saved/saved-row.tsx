@@ -21,14 +21,14 @@ export function SavedRow({ item }: { item: SavedItem }) {
       <View collapsable={false} className="overflow-hidden border-rule border-b">
         <Animated.View style={[StyleSheet.absoluteFill, swipe.behindStyle]}>
           <View className="flex-1 items-end justify-center bg-danger px-6">
-            <Icon glyph={Trash} colour="white" />
+            <Icon icon={Trash} colour="white" />
           </View>
         </Animated.View>
         <Animated.View style={swipe.frontStyle}>
           <View className="bg-page">
             <EntryFrame
               testID="saved-row"
-              kind={item.kind}
+              variant={item.kind}
               headword={item.key}
               className="py-3"
               onPress={() => swipe.isAtRest() && editSaved(item)}

@@ -1,25 +1,25 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useState } from "react"
 import { ChoiceSheet, type ChoiceSheetProps } from "@/components/ui/choice-sheet"
-import { type Glyph, Icon } from "@/components/ui/icon"
+import { Icon, type IconDrawing } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { SettingRow } from "./setting-row"
 
-type Props<Value> = Omit<ChoiceSheetProps<Value>, "onClose"> & { glyph: Glyph }
+type Props<Value> = Omit<ChoiceSheetProps<Value>, "onClose"> & { icon: IconDrawing }
 
-export function ChoiceRow<Value extends string>({ glyph, ...sheet }: Props<Value>) {
+export function ChoiceRow<Value extends string>({ icon, ...sheet }: Props<Value>) {
   const [open, setOpen] = useState(false)
   const chosen = sheet.choices.find(({ value }) => value === sheet.chosen)
   return (
     <>
       <SettingRow
-        glyph={glyph}
+        icon={icon}
         label={sheet.title}
         onPress={() => setOpen(true)}
         trailing={
           <>
             <Text className="max-w-[40%] text-right text-muted">{chosen?.label}</Text>
-            <Icon glyph={ChevronRight} size={18} colour="muted" />
+            <Icon icon={ChevronRight} size={18} colour="muted" />
           </>
         }
       />

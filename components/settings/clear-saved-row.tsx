@@ -10,7 +10,7 @@ export function ClearSavedRow() {
     <>
       <SettingRow
         destructive
-        glyph={Trash}
+        icon={Trash}
         label="Clear all saved items"
         onPress={() => setConfirming(true)}
       />

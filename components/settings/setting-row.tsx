@@ -1,9 +1,9 @@
 import type { ReactNode } from "react"
 import { Pressable, type PressableProps, View } from "react-native"
-import { type Glyph, Icon } from "@/components/ui/icon"
+import { Icon, type IconDrawing } from "@/components/ui/icon"
 import { SwitchMark } from "@/components/ui/switch-mark"
 import { Text } from "@/components/ui/text"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 
 export function SettingGroup({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -17,23 +17,23 @@ export function SettingGroup({ title, children }: { title: string; children: Rea
 }
 
 type Props = Omit<PressableProps, "children"> & {
-  glyph: Glyph
+  icon: IconDrawing
   label: string
   description?: string
   destructive?: boolean
   trailing?: ReactNode
 }
 
-export function SettingRow({ glyph, label, description, destructive, trailing, ...props }: Props) {
+export function SettingRow({ icon, label, description, destructive, trailing, ...props }: Props) {
   return (
     <Pressable
       role="button"
       className="min-h-14 flex-row items-center gap-3 border-rule border-b px-4 py-3 active:opacity-60"
       {...props}
     >
-      <Icon glyph={glyph} colour={destructive ? "danger-ink" : "ink"} />
+      <Icon icon={icon} colour={destructive ? "danger-ink" : "ink"} />
       <View className="flex-1">
-        <Text className={classes("font-medium", destructive && "text-danger-ink")}>{label}</Text>
+        <Text className={cn("font-medium", destructive && "text-danger-ink")}>{label}</Text>
         {description && <Text className="text-muted text-sm">{description}</Text>}
       </View>
       {trailing}
@@ -41,7 +41,7 @@ export function SettingRow({ glyph, label, description, destructive, trailing, .
   )
 }
 
-type SwitchProps = Pick<Props, "glyph" | "label" | "description"> & {
+type SwitchProps = Pick<Props, "icon" | "label" | "description"> & {
   on: boolean
   onChange: (on: boolean) => void
 }

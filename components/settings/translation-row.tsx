@@ -16,7 +16,7 @@ export function TranslationRow() {
   return (
     <>
       <SwitchRow
-        glyph={Globe}
+        icon={Globe}
         label="Online phrase translation"
         description="Text you translate will leave the device."
         on={on}

@@ -12,13 +12,13 @@ export function DatabaseFailureNotice({ message, itemsUnreadable }: Props) {
   return (
     <Notice
       failed
-      glyph={TriangleAlert}
+      icon={TriangleAlert}
       title="The dictionary could not be opened"
       message={message}
     >
       <Button label="Retry" className="min-w-40" onPress={openDatabase} />
       {itemsUnreadable && (
-        <Button kind="borderless" label="Start afresh" onPress={() => setConfirming(true)} />
+        <Button variant="borderless" label="Start afresh" onPress={() => setConfirming(true)} />
       )}
       {confirming && (
         <ConfirmDialog

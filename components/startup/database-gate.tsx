@@ -47,7 +47,7 @@ function LateSpinner() {
 function Installing({ fraction }: { fraction: number }) {
   return (
     <Notice
-      glyph={BookOpen}
+      icon={BookOpen}
       title="Setting up the dictionary"
       message="This happens once. Every word is then looked up on this device."
     >

@@ -1,10 +1,10 @@
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native"
 import { usePalette } from "@/hooks/usePalette"
-import { classes } from "@/lib/theme/cn"
-import { type Glyph, Icon } from "./icon"
+import { cn } from "@/lib/theme/cn"
+import { Icon, type IconDrawing } from "./icon"
 import { Text } from "./text"
 
-const KINDS = {
+const VARIANTS = {
   solid: { surface: "bg-main", content: "on-main" },
   outline: { surface: "border border-rule bg-page", content: "ink" },
   quiet: { surface: "bg-quiet", content: "ink" },
@@ -14,19 +14,19 @@ const KINDS = {
 
 type Props = Omit<PressableProps, "children"> & {
   label: string
-  kind?: keyof typeof KINDS
-  glyph?: Glyph
+  variant?: keyof typeof VARIANTS
+  icon?: IconDrawing
   busy?: boolean
 }
 
-export function Button({ label, kind = "solid", glyph, busy, className, ...props }: Props) {
-  const { surface, content } = KINDS[kind]
+export function Button({ label, variant = "solid", icon, busy, className, ...props }: Props) {
+  const { surface, content } = VARIANTS[variant]
   const color = usePalette()[content]
   return (
     <Pressable
       role="button"
       aria-busy={busy}
-      className={classes(
+      className={cn(
         "min-h-12 flex-row items-center justify-center gap-2 rounded-md px-5 py-2 active:opacity-70",
         surface,
         props.disabled && "opacity-50",
@@ -35,7 +35,7 @@ export function Button({ label, kind = "solid", glyph, busy, className, ...props
       {...props}
     >
       {busy && <ActivityIndicator color={color} aria-hidden />}
-      {!busy && glyph && <Icon glyph={glyph} size={18} colour={content} />}
+      {!busy && icon && <Icon icon={icon} size={18} colour={content} />}
       <Text className="shrink text-center font-medium" style={{ color }}>
         {label}
       </Text>

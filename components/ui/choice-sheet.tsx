@@ -61,7 +61,7 @@ export function ChoiceSheet<Value extends string>(props: ChoiceSheetProps<Value>
               <Text role="heading" className="flex-1 font-bold text-xl">
                 {title}
               </Text>
-              <IconButton label="Close" glyph={X} onPress={close} />
+              <IconButton label="Close" icon={X} onPress={close} />
             </View>
             <View role="radiogroup" aria-label={title}>
               {choices.map((choice) => (
@@ -97,7 +97,7 @@ function Option({ label, description, checked, onPress }: OptionProps) {
         <Text className="font-medium">{label}</Text>
         <Text className="text-muted text-sm">{description}</Text>
       </View>
-      {checked && <Icon glyph={Check} />}
+      {checked && <Icon icon={Check} />}
     </Pressable>
   )
 }

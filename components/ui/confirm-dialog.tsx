@@ -42,10 +42,15 @@ export function ConfirmDialog({ title, message, cancelLabel = "Cancel", ...props
             <Text className="text-muted">{message}</Text>
           </ScrollView>
           <View className="flex-row flex-wrap gap-3">
-            <Button className="grow" kind="outline" label={cancelLabel} onPress={props.onCancel} />
             <Button
               className="grow"
-              kind={props.destructive ? "danger" : "solid"}
+              variant="outline"
+              label={cancelLabel}
+              onPress={props.onCancel}
+            />
+            <Button
+              className="grow"
+              variant={props.destructive ? "danger" : "solid"}
               label={props.confirmLabel}
               onPress={props.onConfirm}
             />

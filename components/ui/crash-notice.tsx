@@ -9,7 +9,7 @@ import { Notice } from "./notice"
 export function CrashNotice({ error, retry }: ErrorBoundaryProps) {
   return (
     <View className="flex-1 bg-page">
-      <Notice failed glyph={TriangleAlert} title="Something went wrong" message={messageOf(error)}>
+      <Notice failed icon={TriangleAlert} title="Something went wrong" message={messageOf(error)}>
         <Button label="Retry" onPress={retry} />
       </Notice>
     </View>

@@ -1,8 +1,8 @@
 import { Pressable, type PressableProps } from "react-native"
-import { classes } from "@/lib/theme/cn"
-import { type Glyph, Icon } from "./icon"
+import { cn } from "@/lib/theme/cn"
+import { Icon, type IconDrawing } from "./icon"
 
-const KINDS = {
+const VARIANTS = {
   plain: { surface: "", content: "ink" },
   quiet: { surface: "bg-quiet", content: "ink" },
   /** Over a picture or a banner. */
@@ -13,17 +13,17 @@ const KINDS = {
 type Props = Omit<PressableProps, "children"> & {
   /** What a screen reader says. */
   label: string
-  glyph: Glyph
-  kind?: keyof typeof KINDS
+  icon: IconDrawing
+  variant?: keyof typeof VARIANTS
 }
 
-export function IconButton({ label, glyph, kind = "plain", className, ...props }: Props) {
-  const { surface, content } = KINDS[kind]
+export function IconButton({ label, icon, variant = "plain", className, ...props }: Props) {
+  const { surface, content } = VARIANTS[variant]
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className={classes(
+      className={cn(
         "h-11 w-11 items-center justify-center rounded-full active:opacity-60",
         surface,
         props.disabled && "opacity-40",
@@ -31,7 +31,7 @@ export function IconButton({ label, glyph, kind = "plain", className, ...props }
       )}
       {...props}
     >
-      <Icon glyph={glyph} colour={content} />
+      <Icon icon={icon} colour={content} />
     </Pressable>
   )
 }

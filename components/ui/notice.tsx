@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { classes } from "@/lib/theme/cn"
-import { type Glyph, Icon } from "./icon"
+import { cn } from "@/lib/theme/cn"
+import { Icon, type IconDrawing } from "./icon"
 import { Text } from "./text"
 
 type Props = {
-  glyph: Glyph
+  icon: IconDrawing
   title?: string
   message: string
   failed?: boolean
@@ -14,19 +14,19 @@ type Props = {
 }
 
 /** An empty, waiting or failed state that takes the place of a screen's content. */
-export function Notice({ glyph, title, message, failed, children }: Props) {
+export function Notice({ icon, title, message, failed, children }: Props) {
   return (
     <View
       role={failed ? "alert" : undefined}
       className="grow items-center justify-center gap-4 p-6"
     >
       <View
-        className={classes(
+        className={cn(
           "h-20 w-20 items-center justify-center rounded-full",
           failed ? "bg-danger/10" : "bg-quiet",
         )}
       >
-        <Icon glyph={glyph} size={36} colour={failed ? "danger-ink" : "muted"} />
+        <Icon icon={icon} size={36} colour={failed ? "danger-ink" : "muted"} />
       </View>
       {title && (
         <Text role="heading" className="text-center font-semibold text-xl">
@@ -40,11 +40,11 @@ export function Notice({ glyph, title, message, failed, children }: Props) {
 }
 
 /** The same in one row, for a panel or above content that stays. */
-export function NoticeStrip({ glyph, message, failed, children }: Omit<Props, "title">) {
+export function NoticeStrip({ icon, message, failed, children }: Omit<Props, "title">) {
   return (
     <View role={failed ? "alert" : undefined} className="flex-row items-center gap-3 px-4 py-3">
-      <Icon glyph={glyph} size={20} colour={failed ? "danger-ink" : "muted"} />
-      <Text className={classes("flex-1 text-sm", failed ? "text-danger-ink" : "text-muted")}>
+      <Icon icon={icon} size={20} colour={failed ? "danger-ink" : "muted"} />
+      <Text className={cn("flex-1 text-sm", failed ? "text-danger-ink" : "text-muted")}>
         {message}
       </Text>
       {children}

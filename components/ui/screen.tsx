@@ -14,7 +14,7 @@ export function Screen({ title, children }: Props) {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       <View className="flex-row items-center gap-1 border-rule border-b px-2 py-1.5">
-        <IconButton label="Back" glyph={ChevronLeft} onPress={goBack} />
+        <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />
         <Text role="heading" className="flex-1 font-semibold text-lg">
           {title}
         </Text>

@@ -21,12 +21,12 @@ export function SearchField({ label, value, onChangeText }: Props) {
         className="rounded-lg bg-quiet px-11 py-2"
       />
       <View className="pointer-events-none absolute left-3">
-        <Icon glyph={Search} size={20} colour="muted" />
+        <Icon icon={Search} size={20} colour="muted" />
       </View>
       {value !== "" && (
         <IconButton
           label="Clear search"
-          glyph={X}
+          icon={X}
           className="absolute right-0"
           onPress={() => onChangeText("")}
         />

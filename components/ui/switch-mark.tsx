@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 
 const TRAVEL = 20
 
@@ -11,7 +11,7 @@ export function SwitchMark({ on }: { on: boolean }) {
     [on],
   )
   return (
-    <View className={classes("w-12 rounded-full p-0.5", on ? "bg-main" : "bg-muted/70")}>
+    <View className={cn("w-12 rounded-full p-0.5", on ? "bg-main" : "bg-muted/70")}>
       <Animated.View style={slide}>
         <View className="h-6 w-6 rounded-full bg-page" />
       </Animated.View>

@@ -1,5 +1,5 @@
 import { View } from "react-native"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { Text } from "./text"
 
 type Props = { label: string; onAccent?: boolean }
@@ -7,15 +7,9 @@ type Props = { label: string; onAccent?: boolean }
 export function Tag({ label, onAccent }: Props) {
   return (
     <View
-      className={classes(
-        "shrink rounded-full px-2.5 py-0.5",
-        onAccent ? "bg-black/20" : "bg-quiet",
-      )}
+      className={cn("shrink rounded-full px-2.5 py-0.5", onAccent ? "bg-black/20" : "bg-quiet")}
     >
-      <Text
-        numberOfLines={1}
-        className={classes("font-semibold text-xs", onAccent && "text-white")}
-      >
+      <Text numberOfLines={1} className={cn("font-semibold text-xs", onAccent && "text-white")}>
         {label}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { type TextInputProps, View } from "react-native"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import { Text } from "./text"
 import { TextInput } from "./text-input"
 
@@ -16,9 +16,7 @@ export function TextField({ label, counter, warning, onLayout, ...props }: Props
     <View className="gap-1.5" onLayout={onLayout}>
       <View className="flex-row items-baseline justify-between gap-3">
         <Text className="font-medium text-sm">{label}</Text>
-        <Text className={classes("text-xs", warning ? "text-caution" : "text-muted")}>
-          {counter}
-        </Text>
+        <Text className={cn("text-xs", warning ? "text-caution" : "text-muted")}>{counter}</Text>
       </View>
       {warning && (
         <Text role="alert" className="text-caution text-sm">
@@ -28,7 +26,7 @@ export function TextField({ label, counter, warning, onLayout, ...props }: Props
       <TextInput
         aria-label={label}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={classes(
+        className={cn(
           "rounded-md border px-3 py-2.5",
           props.multiline ? "max-h-48 min-h-28" : "min-h-12",
           warning ? "border-caution" : "border-muted/50",

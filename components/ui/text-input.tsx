@@ -1,6 +1,6 @@
 import { TextInput as PlainTextInput, type TextInputProps } from "react-native"
 import { usePalette } from "@/hooks/usePalette"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import type { JapaneseFont } from "@/lib/theme/fonts"
 
 /** Japanese may be typed at any moment, and a face that changed under the cursor would jump. */
@@ -10,7 +10,7 @@ export function TextInput({ className, ...props }: Omit<TextInputProps, "style">
   return (
     <PlainTextInput
       placeholderTextColor={usePalette().muted}
-      className={classes("min-h-11 text-[16px] text-ink", className)}
+      className={cn("min-h-11 text-[16px] text-ink", className)}
       style={{ fontFamily, includeFontPadding: false }}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from "react"
 import { Text as PlainText, type TextProps } from "react-native"
-import { classes } from "@/lib/theme/cn"
+import { cn } from "@/lib/theme/cn"
 import type { JapaneseFont } from "@/lib/theme/fonts"
 
 const JAPANESE = /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef]/
@@ -22,7 +22,7 @@ export function Text({ className = "", style, japanese, ...props }: Props) {
   const face = { fontFamily, fontWeight: "normal", includeFontPadding: false } as const
   return (
     <PlainText
-      className={classes("text-base text-ink", className)}
+      className={cn("text-base text-ink", className)}
       style={[(japanese ?? holdsJapanese(props.children)) && face, style]}
       {...props}
     />
