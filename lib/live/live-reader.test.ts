@@ -50,12 +50,12 @@ test.each([
   expect(log.shown).toEqual(["東京"])
 })
 
-test("a slow recognition delays the next frame", async () => {
+test("a slow recognition is followed by a pause", async () => {
   const { log, scene } = startReading({ takesMs: 800 })
   await after(10)
   scene.look = 320
-  await after(1700)
-  expect(log.grabs).toEqual([0, 800, 1600])
+  await after(2100)
+  expect(log.grabs).toEqual([0, 1000, 2000])
 })
 
 test("models that take longer than 2 s still rest between readings of a still picture", async () => {

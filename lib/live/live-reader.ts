@@ -3,8 +3,8 @@ import { oneAtATime } from "@/lib/async/one-at-a-time"
 import type { RecognisedText } from "@/lib/ocr/core/types"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { createSteadier, type Verdict } from "./stabiliser"
-import { type Glimpse, glimpseOf, hasBlurred, showsTheSame } from "./thumbnail"
-import { LEAST_REST_MS, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
+import { hasBlurred, showsTheSame, type Thumbnail, thumbnailOf } from "./thumbnail"
+import { LEAST_REST_MS, PAUSE_SHARE, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
 /** One spell of reading, with the same box, zoom, mode and direction throughout. */
 export type LiveRun = {
@@ -18,11 +18,16 @@ export type LiveRun = {
   onFailure(error: unknown): void
 }
 
-type LastRead = { glimpse: Glimpse; takenAt: number; finishedAt: number }
+type LastRead = { thumbnail: Thumbnail; takenAt: number; finishedAt: number }
 
 function isRereadDue(last: LastRead, now: number, intervalMs: number): boolean {
   const nextFrameIsTooLate = now + intervalMs - last.takenAt > REREAD_MS + TIMER_SLACK_MS
   return nextFrameIsTooLate && now - last.finishedAt > LEAST_REST_MS - TIMER_SLACK_MS
+}
+
+/** The rest of the interval, or on a slow phone long enough for it to cool and answer taps. */
+function pauseAfter(workMs: number, intervalMs: number): number {
+  return Math.max(intervalMs - workMs, Math.min(PAUSE_SHARE * workMs, intervalMs))
 }
 
 /** Gives the function that starts a run. What the panel shows is remembered from run to run. */
@@ -36,15 +41,15 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
     const takenAt = performance.now()
     const pixels = await run.grab().catch(() => null)
     if (pixels === null || run.signal.aborted) return last
-    const glimpse = glimpseOf(pixels)
+    const thumbnail = thumbnailOf(pixels)
     const maySkip =
       last && !steadier.awaitsSecondFrame() && !isRereadDue(last, takenAt, run.intervalMs)
-    if (maySkip && showsTheSame(last.glimpse, glimpse)) return last
+    if (maySkip && showsTheSame(last.thumbnail, thumbnail)) return last
     try {
       const recognised = await run.recognise(pixels)
-      const blurred = last !== null && hasBlurred(last.glimpse, glimpse)
+      const blurred = last !== null && hasBlurred(last.thumbnail, thumbnail)
       if (!run.signal.aborted) run.onRead(recognised, steadier.judge(recognised.text, { blurred }))
-      return { glimpse, takenAt, finishedAt: performance.now() }
+      return { thumbnail, takenAt, finishedAt: performance.now() }
     } catch (error) {
       if (!run.signal.aborted) run.onFailure(error)
       return null
@@ -55,11 +60,11 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
     steadier.breakRun()
     let last: LastRead | null = null
     while (!run.signal.aborted) {
-      const nextFrame = delay(run.intervalMs)
+      const startedAt = performance.now()
       await inTurn(async () => {
         if (!run.signal.aborted) last = await readFrame(run, last)
       })
-      await nextFrame
+      await delay(pauseAfter(performance.now() - startedAt, run.intervalMs))
     }
   }
 }

@@ -2,7 +2,7 @@ import fc from "fast-check"
 import sharp from "sharp"
 import { photograph, printPage } from "@/tests/browser/pages/printed-frames"
 import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
-import { glimpseOf, showsTheSame } from "./thumbnail"
+import { showsTheSame, thumbnailOf } from "./thumbnail"
 
 const BOX = { width: 520, height: 340 }
 const TALL_BOX = { width: 340, height: 520 }
@@ -10,13 +10,13 @@ const TALL_BOX = { width: 340, height: 520 }
 const page = (lines, { vertical = false, size = 34 } = {}) =>
   printPage(lines.length ? [{ lines, size, vertical }] : [], vertical ? TALL_BOX : BOX)
 
-async function glimpse(printed, flaws) {
+async function thumbnail(printed, flaws) {
   const { data, ...size } = await photograph(printed, flaws)
   const rgba = await sharp(data, { raw: { ...size, channels: 1 } })
     .ensureAlpha()
     .raw()
     .toBuffer()
-  return glimpseOf({ ...size, data: rgba })
+  return thumbnailOf({ ...size, data: rgba })
 }
 
 const shake = fc.integer({ min: -5, max: 5 })
@@ -29,7 +29,9 @@ const handHeld = fc.record({
 function expectAlways(same, before, after) {
   return fc.assert(
     fc.asyncProperty(handHeld, handHeld, async (first, second) => {
-      expect(showsTheSame(await glimpse(before, first), await glimpse(after, second))).toBe(same)
+      expect(showsTheSame(await thumbnail(before, first), await thumbnail(after, second))).toBe(
+        same,
+      )
     }),
     { seed: 6, numRuns: 6 },
   )
@@ -59,21 +61,21 @@ test.each([
 
 test("coming into focus is a change, but going a little out of it is not", async () => {
   const printed = await page(FIRST_PAGE)
-  const [crisp, soft] = [await glimpse(printed, {}), await glimpse(printed, { blur: 2 })]
+  const [crisp, soft] = [await thumbnail(printed, {}), await thumbnail(printed, { blur: 2 })]
   expect(showsTheSame(soft, crisp)).toBe(false)
   expect(showsTheSame(crisp, soft)).toBe(true)
 })
 
 test("moving further than a hand shakes is a change", async () => {
   const printed = await page(FIRST_PAGE)
-  const moved = await glimpse(printed, { shift: { x: 40, y: 0 } })
-  expect(showsTheSame(await glimpse(printed, {}), moved)).toBe(false)
+  const moved = await thumbnail(printed, { shift: { x: 40, y: 0 } })
+  expect(showsTheSame(await thumbnail(printed, {}), moved)).toBe(false)
 })
 
 test("pictures of any size can be compared", () => {
   const side = fc.integer({ min: 1, max: 60 })
   const blank = (width, height) =>
-    glimpseOf({ width, height, data: new Uint8Array(width * height * 4) })
+    thumbnailOf({ width, height, data: new Uint8Array(width * height * 4) })
   fc.assert(
     fc.property(side, side, (width, height) => {
       expect(showsTheSame(blank(width, height), blank(width + 1, height))).toBe(false)

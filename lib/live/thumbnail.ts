@@ -5,19 +5,19 @@ import {
   BLURRED_PATCH_CHANGE,
   CELL_SAMPLES,
   FAINT_SHARE,
-  GLIMPSE_SAMPLES,
   NOISE_LEVEL,
   PATCH_CELLS,
   PATCH_CHANGE,
   SHAKE_PIXELS,
   SHAKE_SHARE,
   SHARPER,
+  THUMBNAIL_SAMPLES,
 } from "./tuning"
 
 /** A small grey copy of a frame: enough to tell whether the next frame shows the same. */
-export type Glimpse = Size & {
+export type Thumbnail = Size & {
   grey: Uint8Array
-  /** The brightness of each column and each row, by which two glimpses are lined up. */
+  /** The brightness of each column and each row, by which two thumbnails are lined up. */
   columns: Float32Array
   rows: Float32Array
   /** The mean squared step between neighbouring samples. */
@@ -28,8 +28,8 @@ export type Glimpse = Size & {
   shake: number
 }
 
-export function glimpseOf(pixels: Pixels): Glimpse {
-  const step = Math.ceil(Math.sqrt((pixels.width * pixels.height) / GLIMPSE_SAMPLES))
+export function thumbnailOf(pixels: Pixels): Thumbnail {
+  const step = Math.ceil(Math.sqrt((pixels.width * pixels.height) / THUMBNAIL_SAMPLES))
   const width = Math.floor(pixels.width / step)
   const height = Math.floor(pixels.height / step)
   const grey = new Uint8Array(width * height)
@@ -81,7 +81,7 @@ function slideBetween(before: Float32Array, after: Float32Array, shake: number):
   return best.slide
 }
 
-function cellAt({ grey, width }: Glimpse, left: number, top: number): number {
+function cellAt({ grey, width }: Thumbnail, left: number, top: number): number {
   let sum = 0
   for (let y = top; y < top + CELL_SAMPLES; y++) {
     for (let x = left; x < left + CELL_SAMPLES; x++) sum += grey[y * width + x]
@@ -90,7 +90,13 @@ function cellAt({ grey, width }: Glimpse, left: number, top: number): number {
 }
 
 /** 0 where both show the same shapes or nothing at all, and 1 where they are unrelated. */
-function patchChange(before: Glimpse, after: Glimpse, corner: Point, slide: Point, side: number) {
+function patchChange(
+  before: Thumbnail,
+  after: Thumbnail,
+  corner: Point,
+  slide: Point,
+  side: number,
+) {
   let count = 0
   let sumBefore = 0
   let sumAfter = 0
@@ -124,7 +130,7 @@ function patchStarts(length: number, slide: number, side: number): number[] {
   return Array.from({ length: count }, (_, index) => Math.min(first + index * side, last))
 }
 
-export function hasBlurred(before: Glimpse, after: Glimpse): boolean {
+export function hasBlurred(before: Thumbnail, after: Thumbnail): boolean {
   return after.sharpness < (1 - BLURRED) * before.sharpness
 }
 
@@ -132,7 +138,7 @@ export function hasBlurred(before: Glimpse, after: Glimpse): boolean {
  * Whether reading `after` would only repeat `before`. Shake, noise and exposure are no change;
  * other print is, and so is a picture that has come into focus.
  */
-export function showsTheSame(before: Glimpse, after: Glimpse): boolean {
+export function showsTheSame(before: Thumbnail, after: Thumbnail): boolean {
   const { width, height, shake } = before
   if (after.width !== width || after.height !== height) return false
   if (after.sharpness > SHARPER * before.sharpness + NOISE_LEVEL) return false

@@ -1,4 +1,6 @@
 export const FRAME_INTERVAL_MS = { normal: 500, saver: 1000 }
+/** However long a frame takes, a pause of this share of that time follows, up to one interval. */
+export const PAUSE_SHARE = 0.25
 
 /** An unchanged picture is read again at least this often. */
 export const REREAD_MS = 2000
@@ -13,7 +15,7 @@ export const NEAR = 0.15
 export const FAR = 0.35
 
 /** A frame is thinned to about this many grey samples before it is compared. */
-export const GLIMPSE_SAMPLES = 100_000
+export const THUMBNAIL_SAMPLES = 100_000
 /** How far a hand may shake the picture, in pixels, and as a share of the box's longer side. */
 export const SHAKE_PIXELS = 12
 export const SHAKE_SHARE = 0.03
