@@ -2,12 +2,17 @@ import { existsSync } from "node:fs"
 import path from "node:path"
 import { chosenSuites } from "@/tools/eval/arguments"
 import { lookupAccuracy } from "@/tools/eval/lookup/accuracy"
+import { readingsAccuracy } from "@/tools/eval/lookup/readings"
 import { ocrAccuracy } from "@/tools/eval/ocr/accuracy"
 import type { AccuracySuite, GuardedFigure } from "@/tools/eval/suite"
 import { command } from "@/tools/node/command"
 
 /** Each is named after its folder of cases. */
-const SUITES: Record<string, AccuracySuite> = { ocr: ocrAccuracy, lookup: lookupAccuracy }
+const SUITES: Record<string, AccuracySuite> = {
+  ocr: ocrAccuracy,
+  lookup: lookupAccuracy,
+  readings: readingsAccuracy,
+}
 
 function holds(figure: GuardedFigure): boolean {
   return "atLeast" in figure ? figure.value >= figure.atLeast : figure.value <= figure.atMost

@@ -2,31 +2,37 @@ import { parseArgs } from "node:util"
 import { z } from "zod"
 import { MODES } from "@/lib/lookup/core/types"
 import { describeEntries, findEntries, openDictionary } from "@/tools/cli/entries"
-import { predictWords } from "@/tools/cli/predictions"
+import { predictShown, predictWords } from "@/tools/cli/predictions"
 import { command } from "@/tools/node/command"
 import { readJsonLines } from "@/tools/node/json-lines"
 import { userPath } from "@/tools/node/paths"
 
 const USAGE = `Usage:
   npm run -s lookup -- TEXT [--mode word|kanji] [--json]
-  npm run -s lookup -- --texts FILE`
+  npm run -s lookup -- --texts FILE [--shown]`
 
-async function printPredictions(file: string): Promise<void> {
+async function printPredictions(file: string, shown: boolean): Promise<void> {
   const lines = await readJsonLines(file, z.object({ text: z.string() }), "a text")
   const db = await openDictionary()
-  for (const { text } of lines) console.log(JSON.stringify(await predictWords(db, text)))
+  const predict = shown ? predictShown : predictWords
+  for (const { text } of lines) console.log(JSON.stringify(await predict(db, text)))
 }
 
 command(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { texts: { type: "string" }, mode: { type: "string" }, json: { type: "boolean" } },
+    options: {
+      texts: { type: "string" },
+      mode: { type: "string" },
+      json: { type: "boolean" },
+      shown: { type: "boolean" },
+    },
   })
   if (values.texts && positionals.length === 0 && !values.mode) {
-    return printPredictions(userPath(values.texts))
+    return printPredictions(userPath(values.texts), values.shown ?? false)
   }
   const mode = MODES.find((each) => each === (values.mode ?? "word"))
-  if (values.texts || positionals.length === 0 || !mode) throw new Error(USAGE)
+  if (values.texts || values.shown || positionals.length === 0 || !mode) throw new Error(USAGE)
 
   const text = positionals.join(" ")
   const entries = await findEntries(await openDictionary(), text, mode)

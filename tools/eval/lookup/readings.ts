@@ -1,0 +1,49 @@
+import path from "node:path"
+import { pathToFileURL } from "node:url"
+import { z } from "zod"
+import type { Database } from "@/db/database"
+import { openDictionary } from "@/tools/cli/entries"
+import { predictShown } from "@/tools/cli/predictions"
+import type { AccuracySuite } from "@/tools/eval/suite"
+import { readJsonLines } from "@/tools/node/json-lines"
+
+const READING_CASE = z.looseObject({ set: z.string(), text: z.string() })
+type ReadingCase = z.infer<typeof READING_CASE>
+
+type ReadingScores = {
+  sets: Record<string, { reading: number; meaning: number; texts: number }>
+  misses: object[]
+}
+
+/** The scored cases of the readings benchmark, whose folder is in `cases`. */
+export async function readReadingCases(cases: string): Promise<ReadingCase[]> {
+  const read = (file: string) =>
+    readJsonLines(path.join(cases, "readings", file), READING_CASE, "a set and a text")
+  return [...(await read("everyday.jsonl")), ...(await read("cases.jsonl"))]
+}
+
+/** What the rows show for `labelled`, as judged by the scorer that comes with the cases. */
+export async function scoreShown(
+  db: Database,
+  cases: string,
+  labelled: ReadingCase[],
+): Promise<ReadingScores> {
+  const predictions = []
+  for (const { text } of labelled) predictions.push(await predictShown(db, text))
+  const { score } = await import(pathToFileURL(path.join(cases, "readings", "score.mjs")).href)
+  return score(labelled, predictions)
+}
+
+export const readingsAccuracy: AccuracySuite = async (cases) => {
+  const { sets } = await scoreShown(await openDictionary(), cases, await readReadingCases(cases))
+  const { everyday, prose, stations, towns, surnames } = sets
+  return [
+    { name: "readings: everyday reading right %", value: everyday.reading, atLeast: 91.4 },
+    { name: "readings: everyday meaning shown %", value: everyday.meaning, atLeast: 89.6 },
+    { name: "readings: everyday texts with no fault %", value: everyday.texts, atLeast: 60.3 },
+    { name: "readings: prose reading right %", value: prose.reading, atLeast: 96.7 },
+    { name: "readings: stations right %", value: stations.reading, atLeast: 15 },
+    { name: "readings: towns right %", value: towns.reading, atLeast: 9 },
+    { name: "readings: surnames right %", value: surnames.reading, atLeast: 13 },
+  ]
+}
