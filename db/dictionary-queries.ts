@@ -1,11 +1,11 @@
 import { inArray, type SQL, sql } from "drizzle-orm"
-import { type FormTraits, unpackTraits } from "@/lib/dictionary/form-features"
+import { type FormFeatures, unpackFeatures } from "@/lib/dictionary/form-features"
 import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
 import type { Database } from "./database"
 import { forms, kanji, lookupWeights, words } from "./dictionary-schema"
 
-export type Form = { wordId: number; traits: FormTraits; classes: number }
+export type Form = { wordId: number; features: FormFeatures; classes: number }
 
 /** A list of any length as one parameter, so that SQLite's limit on parameters is never met. */
 function jsonRows(values: (string | number)[]): SQL {
@@ -23,12 +23,12 @@ async function selectAsOne<Row>(db: Database, columns: SQL, source: SQL): Promis
 export async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
   const rows = await selectAsOne<number[]>(
     db,
-    sql`wanted.key, ${forms.wordId}, ${forms.traits}, ${forms.classes}`,
+    sql`wanted.key, ${forms.wordId}, ${forms.features}, ${forms.classes}`,
     sql`${jsonRows(keys)} as wanted cross join ${forms} on ${forms.key} = wanted.value`,
   )
   const found = new Map<string, Form[]>()
   for (const row of rows) {
-    const form = { wordId: row[1], traits: unpackTraits(row[2]), classes: row[3] }
+    const form = { wordId: row[1], features: unpackFeatures(row[2]), classes: row[3] }
     const others = found.get(keys[row[0]])
     if (others) others.push(form)
     else found.set(keys[row[0]], [form])

@@ -21,10 +21,10 @@ export const forms = sqliteTable(
   {
     key: text("key").notNull(),
     wordId: integer("word_id").notNull(),
-    traits: integer("traits").notNull(),
+    features: integer("features").notNull(),
     classes: integer("classes").notNull(),
   },
-  (table) => [primaryKey({ columns: [table.key, table.wordId, table.traits] })],
+  (table) => [primaryKey({ columns: [table.key, table.wordId, table.features] })],
 )
 
 export const kanji = sqliteTable("kanji", {

@@ -47,7 +47,7 @@ export const USAGE = {
   onlyKana: 6,
 } as const
 
-/** Each trait of a form, with the number of values that it can take. */
+/** Each feature of a form, with the number of values that it can take. */
 const RANGES = {
   usage: 7,
   /** 1 if the dictionary writes this form with katakana. */
@@ -76,40 +76,40 @@ const RANGES = {
   newsBand: 5,
 }
 
-export type FormTraits = Record<keyof typeof RANGES, number>
+export type FormFeatures = Record<keyof typeof RANGES, number>
 
-const NAMES = Object.keys(RANGES) as (keyof FormTraits)[]
+const NAMES = Object.keys(RANGES) as (keyof FormFeatures)[]
 
-/** One number in a mixed radix, so that a form's traits take about three bytes. */
-export function packTraits(traits: FormTraits): number {
-  return NAMES.reduceRight((packed, name) => packed * RANGES[name] + traits[name], 0)
+/** One number in a mixed radix, so that a form's features take about three bytes. */
+export function packFeatures(features: FormFeatures): number {
+  return NAMES.reduceRight((packed, name) => packed * RANGES[name] + features[name], 0)
 }
 
-const unpacked = new Map<number, FormTraits>()
+const unpacked = new Map<number, FormFeatures>()
 
-export function unpackTraits(packed: number): FormTraits {
+export function unpackFeatures(packed: number): FormFeatures {
   const known = unpacked.get(packed)
   if (known) return known
 
-  const traits: FormTraits = { ...RANGES }
+  const features: FormFeatures = { ...RANGES }
   let rest = packed
   for (const name of NAMES) {
-    traits[name] = rest % RANGES[name]
+    features[name] = rest % RANGES[name]
     rest = Math.floor(rest / RANGES[name])
   }
-  unpacked.set(packed, traits)
-  return traits
+  unpacked.set(packed, features)
+  return features
 }
 
-export function categoryOf(traits: FormTraits): Category {
-  return CATEGORIES[traits.category]
+export function categoryOf(features: FormFeatures): Category {
+  return CATEGORIES[features.category]
 }
 
-export function isCommon(traits: FormTraits): boolean {
-  return traits.everyday === 1 || traits.newsBand > 1
+export function isCommon(features: FormFeatures): boolean {
+  return features.everyday === 1 || features.newsBand > 1
 }
 
 /** A form with kanji, as opposed to a reading. */
-export function isSpelling(traits: FormTraits): boolean {
-  return traits.usage < USAGE.readingOfKanjiWord
+export function isSpelling(features: FormFeatures): boolean {
+  return features.usage < USAGE.readingOfKanjiWord
 }

@@ -1,3 +1,4 @@
+import { isKanji } from "./characters"
 import { MODERN_KANJI } from "./old-kanji"
 
 /** The spec's limit on a word's length, before any conjugation. */
@@ -14,7 +15,7 @@ export const HARD_BREAK = "\n"
 /** A text as the dictionary is searched for it. All of its parts share their indices. */
 export type SearchText = {
   /** In full width, composed, with modern kanji and without white space: ｺｰﾋｰ is コーヒー. */
-  tidy: string
+  normalised: string
   /** The same in hiragana and lower case, as the dictionary's keys are. */
   key: string
   scripts: number[]
@@ -33,16 +34,16 @@ const SELECTORS = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g
 const COMPATIBILITY = /[\u2f00-\u2fdf\u3300-\u3357\u337b-\u337f\uf900-\ufaff\uff00-\uffef]/
 /** A line this long, beside the longest, may have been wrapped in the middle of a word. */
 const FULL_LINE = 0.75
+/** Marks that stand among kanji, though no kanji dictionary has them. */
+const KANJI_LIKE = "々〆〇"
 const KATAKANA_OFFSET = 0x60
 const OLD_KANA: Record<string, string> = { ゐ: "い", ゑ: "え" }
 
-function scriptOf(code: number): number {
+function scriptOf(character: string): number {
+  const code = character.charCodeAt(0)
   if (code >= 0x3041 && code <= 0x3096) return SCRIPT.hiragana
   if (code >= 0x30a1 && code <= 0x30fa) return SCRIPT.katakana
-  if (code >= 0x3400 && code <= 0x9fff) return SCRIPT.kanji
-  if (code >= 0x3005 && code <= 0x3007) return SCRIPT.kanji
-  if (code >= 0xf900 && code <= 0xfaff) return SCRIPT.kanji
-  if (code >= 0x20000 && code <= 0x323af) return SCRIPT.kanji
+  if (isKanji(character) || KANJI_LIKE.includes(character)) return SCRIPT.kanji
   if (code >= 0x30 && code <= 0x39) return SCRIPT.digit
   if ((code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a) return SCRIPT.latin
   return SCRIPT.none
@@ -62,7 +63,7 @@ function composed(cluster: string): string {
 }
 
 /** Writes out a mark that stands for the character before it: 人々 is 人人, and いすゞ is いすず. */
-function tidied(cluster: string, previous: string, previousScript: number): string {
+function normalise(cluster: string, previous: string, previousScript: number): string {
   const [first] = cluster
   if ("ーｰ〜～".includes(first)) {
     return isKana(previousScript) || "ーｰ".includes(first) ? "ー" : "〜"
@@ -99,7 +100,7 @@ function hardBreaksIn(given: string): Set<number> {
 }
 
 export function toSearchText(given: string): SearchText {
-  const text: SearchText = { tidy: "", key: "", scripts: [], gaps: [], starts: [], ends: [] }
+  const text: SearchText = { normalised: "", key: "", scripts: [], gaps: [], starts: [], ends: [] }
   const hardBreaks = hardBreaksIn(given)
   let end = 0
   let gap: number = GAP.none
@@ -112,9 +113,9 @@ export function toSearchText(given: string): SearchText {
       gap = gap === GAP.wrap || cluster === HARD_BREAK ? GAP.wrap : GAP.space
       continue
     }
-    previous = tidied(cluster, previous, script)
-    if (previous !== "ー" || !isKana(script)) script = scriptOf(previous.codePointAt(0) ?? 0)
-    text.tidy += previous
+    previous = normalise(cluster, previous, script)
+    if (previous !== "ー" || !isKana(script)) script = scriptOf(previous)
+    text.normalised += previous
     for (let unit = 0; unit < previous.length; unit++) {
       text.key += keyOf(previous[unit], script)
       text.scripts.push(script)

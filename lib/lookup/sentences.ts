@@ -6,7 +6,7 @@ const SENTENCE = /[\s\S]+?(?:[。!?\n](?![。!?\n」』)])|$)/g
 
 function sliceOf(text: SearchText, start: number, end: number): SearchText {
   return {
-    tidy: text.tidy.slice(start, end),
+    normalised: text.normalised.slice(start, end),
     key: text.key.slice(start, end),
     scripts: text.scripts.slice(start, end),
     gaps: text.gaps.slice(start, end),
@@ -22,7 +22,7 @@ function sliceOf(text: SearchText, start: number, end: number): SearchText {
 export function sentenceBatchesOf(text: SearchText): SearchText[][] {
   const batches: SearchText[][] = []
   let batchStart = Number.NEGATIVE_INFINITY
-  for (const { 0: sentence, index: start } of text.tidy.matchAll(SENTENCE)) {
+  for (const { 0: sentence, index: start } of text.normalised.matchAll(SENTENCE)) {
     if (start - batchStart >= BATCH_LENGTH) {
       batches.push([])
       batchStart = start

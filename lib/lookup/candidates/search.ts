@@ -1,6 +1,7 @@
 import type { Database } from "@/db/database"
 import { type Form, findForms } from "@/db/dictionary-queries"
 import { classBit } from "@/lib/dictionary/word-classes"
+import { KANJI } from "@/lib/japanese/characters"
 import { LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
 import {
@@ -31,7 +32,7 @@ type Probe = { key: string; start: number; stemEnd: number; group: InflectionGro
 type ProbedRun = { probes: Probe[]; placeOf: (index: number) => number; respelt: boolean }
 
 /** Only these can end the stem of an ichidan verb, whose bare stem would otherwise fit anywhere. */
-const ICHIDAN_STEM_END = /[いきぎしじちにひびみりえけげせぜてでねへべめれ\u3400-\u9fff]/
+const ICHIDAN_STEM_END = new RegExp(`[いきぎしじちにひびみりえけげせぜてでねへべめれ${KANJI}]`, "u")
 const ICHIDAN = classBit("v1")
 const DIGITS = /^\d+$/
 const NEVER_FIRST = "ゃゅょぁぃぅぇぉー"

@@ -71,9 +71,10 @@ function katakanaRunFrom({ scripts, gaps }: SearchText, start: number): Span {
   return { start, end }
 }
 
-export function isTrusted({ start, end, form: { traits } }: Match): boolean {
+export function isTrusted({ start, end, form: { features } }: Match): boolean {
   return (
-    traits.katakana === 1 && end - start >= TRUSTED_LENGTH[isCommon(traits) ? "common" : "other"]
+    features.katakana === 1 &&
+    end - start >= TRUSTED_LENGTH[isCommon(features) ? "common" : "other"]
   )
 }
 
@@ -92,9 +93,9 @@ function katakanaSpans(run: Span, matchesFrom: Match[][]): UnknownSpan[] {
   return spans
 }
 
-function cutEndingsFrom({ tidy }: SearchText, start: number): UnknownSpan[] {
-  if (start > 0 && tidy[start - 1] !== HARD_BREAK) return []
-  const ending = CUT_ENDING.exec(tidy.slice(start, start + LONGEST_CUT_ENDING))
+function cutEndingsFrom({ normalised }: SearchText, start: number): UnknownSpan[] {
+  if (start > 0 && normalised[start - 1] !== HARD_BREAK) return []
+  const ending = CUT_ENDING.exec(normalised.slice(start, start + LONGEST_CUT_ENDING))
   return ending ? [{ start, end: start + ending[0].length, kind: UNKNOWN.cutEnding }] : []
 }
 

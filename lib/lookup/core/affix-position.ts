@@ -16,17 +16,17 @@ function binds(script: number = SCRIPT.none): boolean {
   return script !== SCRIPT.none && script !== SCRIPT.hiragana
 }
 
-function followsAdverbial({ tidy }: SearchText, at: number): boolean {
-  const before = tidy.slice(Math.max(0, at - ADVERBIAL_LENGTH), at)
-  return ADVERBIAL_NOUN.test(before) && !ADVERBIAL_SUFFIXES.includes(tidy[at])
+function followsAdverbial({ normalised }: SearchText, at: number): boolean {
+  const before = normalised.slice(Math.max(0, at - ADVERBIAL_LENGTH), at)
+  return ADVERBIAL_NOUN.test(before) && !ADVERBIAL_SUFFIXES.includes(normalised[at])
 }
 
 export function bondOf(text: SearchText, { start, end }: Span): number {
-  const { tidy, scripts, gaps } = text
+  const { normalised, scripts, gaps } = text
   if (end - start > 1 || scripts[start] !== SCRIPT.kanji) return BOND.free
   if (scripts[start - 1] === SCRIPT.digit) return BOND.toNumber
   if (binds(scripts[start - 1]) && gaps[start] !== GAP.space && !followsAdverbial(text, start)) {
-    return NUMERALS.includes(tidy[start - 1]) ? BOND.toNumber : BOND.toWordBefore
+    return NUMERALS.includes(normalised[start - 1]) ? BOND.toNumber : BOND.toWordBefore
   }
   return binds(scripts[end]) && gaps[end] !== GAP.space ? BOND.toWordAfter : BOND.free
 }

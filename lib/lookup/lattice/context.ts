@@ -46,11 +46,11 @@ function runLengths(scripts: number[]): number[] {
 }
 
 /** The code of the character that lies `back` places before the nearest case particle. */
-function nearParticles({ tidy, scripts }: SearchText, back: number): number[] {
+function nearParticles({ normalised, scripts }: SearchText, back: number): number[] {
   let place = Number.NEGATIVE_INFINITY
   return scripts.map((_, at) => {
-    if (CASE_PARTICLES.includes(tidy[at - 1])) place = at - 1
-    return at - place <= PARTICLE_REACH ? tidy.charCodeAt(place - back) || 0 : 0
+    if (CASE_PARTICLES.includes(normalised[at - 1])) place = at - 1
+    return at - place <= PARTICLE_REACH ? normalised.charCodeAt(place - back) || 0 : 0
   })
 }
 
@@ -67,10 +67,10 @@ function formalityOf({ scripts }: SearchText): number[] {
 }
 
 export function surroundingsOf(text: SearchText): Surroundings {
-  const { tidy, scripts } = text
+  const { normalised, scripts } = text
   return {
-    kinds: scripts.map((script, at) => kindOf(tidy[at], script)),
-    codes: scripts.map((script, at) => codeOf(tidy[at], script)),
+    kinds: scripts.map((script, at) => kindOf(normalised[at], script)),
+    codes: scripts.map((script, at) => codeOf(normalised[at], script)),
     intoRun: runLengths(scripts),
     leftInRun: runLengths([...scripts].reverse()).reverse(),
     particles: nearParticles(text, 0),

@@ -52,7 +52,7 @@ function tailOf({ identity, kind, shape, sound }: Side): number[] {
 /** The few values that the templates below combine. */
 function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
   const { start, end, match, bond } = candidate
-  const { wordId, traits } = match.form
+  const { wordId, features } = match.form
   const steps = match.inflection?.steps ?? []
   const lastStep = STEP_HASHES[steps[steps.length - 1]] ?? 0
   const inKanji = Number(hasScript(candidate.scripts, SCRIPT.kanji))
@@ -60,18 +60,18 @@ function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
   const length = Math.min(match.key.length, LONGEST_LENGTH)
   return {
     candidate,
-    traits,
+    features,
     steps,
     lastStep,
     inKanji,
     print,
     shape: print * 8 + length,
     shortLength: Math.min(length, SHORT),
-    common: isCommon(traits) ? 2 : traits.commonEntry,
+    common: isCommon(features) ? 2 : features.commonEntry,
     inflected: Number(steps.length > 0),
-    form: lastStep || traits.category + 1,
+    form: lastStep || features.category + 1,
     word: mix(wordId, inKanji + bond),
-    asSuffix: traits.roles & (ROLE.suffix | ROLE.counter | ROLE.noun),
+    asSuffix: features.roles & (ROLE.suffix | ROLE.counter | ROLE.noun),
     kindBefore: kinds[start - 1] ?? OUTSIDE,
     kindAfter: kinds[end] ?? OUTSIDE,
     before: codes[start - 1] ?? 0,
@@ -83,21 +83,21 @@ type Description = ReturnType<typeof describe>
 
 /** What the dictionary and the conjugation say, wherever the word stands. */
 function ownFeatures(description: Description): number[] {
-  const { candidate, traits, steps, lastStep, print, shape, shortLength, common } = description
+  const { candidate, features, steps, lastStep, print, shape, shortLength, common } = description
   const { match, seen } = candidate
   return [
-    feature(1, shape, traits.category, description.inflected),
-    feature(2, print, traits.usage, Number(isInOtherScript(match, candidate.scripts)), common),
-    feature(3, print, traits.newsBand, traits.everyday, traits.commonEntry),
-    feature(4, shape, common, traits.usage),
-    feature(5, print, traits.irregular, traits.obscure, traits.laterReading),
-    feature(6, print, traits.breadth, shortLength),
+    feature(1, shape, features.category, description.inflected),
+    feature(2, print, features.usage, Number(isInOtherScript(match, candidate.scripts)), common),
+    feature(3, print, features.newsBand, features.everyday, features.commonEntry),
+    feature(4, shape, common, features.usage),
+    feature(5, print, features.irregular, features.obscure, features.laterReading),
+    feature(6, print, features.breadth, shortLength),
     feature(7, shape, seen),
-    feature(8, traits.usage, candidate.seenOtherwise, Number(seen > 0)),
+    feature(8, features.usage, candidate.seenOtherwise, Number(seen > 0)),
     feature(16, print, candidate.rank, shortLength),
     feature(21, lastStep, print, Math.min(match.stemLength, SHORT), common),
     feature(31, hashOf(match.inflection?.said ?? ""), description.inKanji),
-    feature(32, lastStep, traits.roles, traits.category),
+    feature(32, lastStep, features.roles, features.category),
     ...steps.map((step, at) =>
       feature(23, mix(STEP_HASHES[step], STEP_HASHES[steps[at - 1]] ?? 0)),
     ),
@@ -106,10 +106,10 @@ function ownFeatures(description: Description): number[] {
 
 /** How a word of this kind fits the characters around it. */
 function contextFeatures(around: Surroundings, description: Description): number[] {
-  const { traits, inKanji, shape, common, inflected, form } = description
+  const { features, inKanji, shape, common, inflected, form } = description
   const { kindBefore, kindAfter, before, after } = description
   const { start, end, match, bond, seen } = description.candidate
-  const { category, roles } = traits
+  const { category, roles } = features
   const { kinds, codes } = around
   const lastKana = kinds[end - 1] === SCRIPT.hiragana ? codes[end - 1] : 0
   const runsOn = Number(kindAfter === kinds[end - 1])
@@ -119,8 +119,8 @@ function contextFeatures(around: Surroundings, description: Description): number
     feature(11, shape, kindBefore, kindAfter, common),
     feature(12, shape, description.asSuffix, kindBefore),
     feature(13, shape, roles & (ROLE.prefix | ROLE.noun), kindAfter),
-    feature(14, shape, traits.endsCompounds, kindBefore),
-    feature(15, shape, traits.startsCompounds, kindAfter),
+    feature(14, shape, features.endsCompounds, kindBefore),
+    feature(15, shape, features.startsCompounds, kindAfter),
     feature(17, form, after),
     feature(18, category, before, inKanji, inflected),
     feature(19, category, inKanji ? 0 : codes[start], kindBefore, common),
@@ -130,9 +130,9 @@ function contextFeatures(around: Surroundings, description: Description): number
     feature(25, category, around.particles[start], roles & ROLE.transitive, inflected),
     feature(26, mix(form, codes[end + 1] ?? 0), after),
     feature(27, shape, seen, Number(kindBefore === kinds[start]), runsOn),
-    feature(28, inKanji + bond, traits.newsBand, traits.everyday, around.formality[start]),
-    feature(29, shape, traits.onyomi, kindBefore, kindAfter),
-    feature(30, form, inKanji, around.formality[start], traits.onyomi),
+    feature(28, inKanji + bond, features.newsBand, features.everyday, around.formality[start]),
+    feature(29, shape, features.onyomi, kindBefore, kindAfter),
+    feature(30, form, inKanji, around.formality[start], features.onyomi),
   ]
 }
 
@@ -162,23 +162,23 @@ function lexicalFeatures(around: Surroundings, description: Description): number
 
 function wordFeatures(around: Surroundings, candidate: WordCandidate): Features {
   const description = describe(around, candidate)
-  const { traits, shape, inflected, word, inKanji } = description
-  const identity = candidate.seen >= FAMILIAR ? word : mix(traits.category, inKanji)
-  const sound = feature(0, shape, traits.onyomi, inflected)
-  const leads = inflected ? NO_ROLE : traits.roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)
+  const { features, shape, inflected, word, inKanji } = description
+  const identity = candidate.seen >= FAMILIAR ? word : mix(features.category, inKanji)
+  const sound = feature(0, shape, features.onyomi, inflected)
+  const leads = inflected ? NO_ROLE : features.roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)
   return {
     general: ownFeatures(description).concat(contextFeatures(around, description)),
     lexical: lexicalFeatures(around, description),
     head: headOf({
       identity,
-      kind: traits.category + 1,
-      shape: feature(0, shape, traits.endsCompounds, description.asSuffix),
+      kind: features.category + 1,
+      shape: feature(0, shape, features.endsCompounds, description.asSuffix),
       sound,
     }),
     tail: tailOf({
       identity: mix(identity, description.lastStep),
       kind: description.form,
-      shape: feature(0, shape, traits.startsCompounds, leads),
+      shape: feature(0, shape, features.startsCompounds, leads),
       sound,
     }),
   }

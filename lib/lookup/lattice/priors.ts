@@ -14,7 +14,7 @@ export function hasScript(scripts: number, script: number): boolean {
 
 /** Printed in katakana but listed in hiragana, or the other way about. */
 export function isInOtherScript({ form }: Match, scripts: number): boolean {
-  return hasScript(scripts, SCRIPT.katakana) !== (form.traits.katakana === 1)
+  return hasScript(scripts, SCRIPT.katakana) !== (form.features.katakana === 1)
 }
 
 function gapCost({ gaps }: SearchText, { start, end }: Span): number {
@@ -24,16 +24,17 @@ function gapCost({ gaps }: SearchText, { start, end }: Span): number {
 }
 
 /** An uncommon phrase should not hide a noun in kana, which is hard to spot. */
-function buriesNoun({ key, form: { traits } }: Match): boolean {
-  const isVariant = traits.usage === USAGE.otherSpelling && !traits.commonEntry && !traits.katakana
-  return isVariant && categoryOf(traits) === "verbPhrase" && OBJECT_IN_KANA.test(key)
+function buriesNoun({ key, form: { features } }: Match): boolean {
+  const isVariant =
+    features.usage === USAGE.otherSpelling && !features.commonEntry && !features.katakana
+  return isVariant && categoryOf(features) === "verbPhrase" && OBJECT_IN_KANA.test(key)
 }
 
 /** How used the word is to this position, from 0 to 5: on its own, or against a neighbour. */
-function familiarityOf({ form: { traits } }: Match, bond: number, seen: number): number {
-  if (bond === BOND.toWordBefore) return traits.endsCompounds
-  if (bond === BOND.toWordAfter) return traits.startsCompounds
-  return bond === BOND.toNumber && traits.roles & ROLE.counter ? MOST_FAMILIAR : seen
+function familiarityOf({ form: { features } }: Match, bond: number, seen: number): number {
+  if (bond === BOND.toWordBefore) return features.endsCompounds
+  if (bond === BOND.toWordAfter) return features.startsCompounds
+  return bond === BOND.toNumber && features.roles & ROLE.counter ? MOST_FAMILIAR : seen
 }
 
 /** A match's score before any trained weight. The last three are those of its candidate. */
@@ -44,19 +45,19 @@ export function priorOf(
   bond: number,
   seen: number,
 ): number {
-  const { traits } = match.form
-  const isFunctionWord = traits.roles & ROLE.helper && traits.usage >= USAGE.usuallyKana
+  const { features } = match.form
+  const isFunctionWord = features.roles & ROLE.helper && features.usage >= USAGE.usuallyKana
   return (
     PRIOR.word +
     gapCost(text, match) +
     PRIOR.perFamiliarity * familiarityOf(match, bond, seen) +
     PRIOR.perCharacter * (match.end - match.start) +
-    PRIOR.usage[traits.usage] +
-    PRIOR.commonEntry * traits.commonEntry +
-    PRIOR.perNewsBand * traits.newsBand +
-    PRIOR.irregular * traits.irregular +
-    PRIOR.obscure * traits.obscure +
-    (isCommon(traits) ? PRIOR.commonForm : 0) +
+    PRIOR.usage[features.usage] +
+    PRIOR.commonEntry * features.commonEntry +
+    PRIOR.perNewsBand * features.newsBand +
+    PRIOR.irregular * features.irregular +
+    PRIOR.obscure * features.obscure +
+    (isCommon(features) ? PRIOR.commonForm : 0) +
     (isFunctionWord ? PRIOR.functionWordInKana : 0) +
     (isInOtherScript(match, scripts) ? PRIOR.otherScript : 0) +
     (match.inflection ? PRIOR.perStep : 0) +

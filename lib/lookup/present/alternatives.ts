@@ -20,7 +20,7 @@ export function alternativesTo(chosen: Match, rivals: Choice["rivals"]): Match[]
   const sameLength = ranked.filter(({ match }) => match.end === chosen.end)
   const homographs = sameLength.filter(
     ({ match, score }) =>
-      isSpelling(match.form.traits) || score > sameLength[0].score - HOMOGRAPH_MARGIN,
+      isSpelling(match.form.features) || score > sameLength[0].score - HOMOGRAPH_MARGIN,
   )
   const longest = ranked[0].match.end > chosen.end ? [ranked[0]] : []
 

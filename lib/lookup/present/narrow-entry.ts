@@ -10,7 +10,7 @@ const KATAKANA = /[ァ-ヺ]/
 function writingFor(writings: Writing[], { key, form }: Match): Writing {
   if (writings.length === 1) return writings[0]
   const sameScript = writings.filter(
-    ({ text }) => KATAKANA.test(text) === (form.traits.katakana === 1),
+    ({ text }) => KATAKANA.test(text) === (form.features.katakana === 1),
   )
   return (
     sameScript.find(({ text }) => text === key) ??
@@ -38,7 +38,7 @@ function fromSpelling(word: StoredWord, match: Match) {
 function fromReading(word: StoredWord, match: Match) {
   const printed = writingFor(word.readings, match)
   const spelling = regular(word.spellings.filter(({ text }) => readingFits(printed, text)))
-  const inKana = match.form.traits.usage >= USAGE.usuallyKana
+  const inKana = match.form.features.usage >= USAGE.usuallyKana
   const headword = (inKana ? undefined : spelling) ?? printed
   const senses = sensesFor(word, undefined, printed.text)
   return { headword, reading: printed, readings: word.readings, senses }
@@ -46,7 +46,7 @@ function fromReading(word: StoredWord, match: Match) {
 
 /** The entry as it applies to the printed word, with the senses that `fits` approves of first. */
 export function narrowEntry(word: StoredWord, match: Match, fits: SenseTest): WordEntry {
-  const narrow = isSpelling(match.form.traits) ? fromSpelling : fromReading
+  const narrow = isSpelling(match.form.features) ? fromSpelling : fromReading
   const { headword, reading, readings, senses } = narrow(word, match)
   const otherReadings = readings.filter((other) => other !== reading && !other.irregular)
   const ordered = [...senses.filter(fits), ...senses.filter((sense) => !fits(sense))]

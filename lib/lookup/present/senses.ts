@@ -12,8 +12,8 @@ const AMONG_WEEKDAYS = /\(.\)|[月火水木金土日][・〜、/][月火水木�
 const WEEKDAY_GLOSS = /^(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day$/
 const WEEKDAY_REACH = 2
 
-function isWeekday({ tidy }: SearchText, { key, start, end }: Match): boolean {
-  const around = tidy.slice(Math.max(0, start - WEEKDAY_REACH), end + WEEKDAY_REACH)
+function isWeekday({ normalised }: SearchText, { key, start, end }: Match): boolean {
+  const around = normalised.slice(Math.max(0, start - WEEKDAY_REACH), end + WEEKDAY_REACH)
   return WEEKDAY.test(key) && AMONG_WEEKDAYS.test(around)
 }
 
@@ -36,7 +36,7 @@ export function senseTestFor(
     if (bond === BOND.toWordAfter) return hasPartOfSpeech("pref", "n-pref")
   }
   const followsTe = previous?.inflection?.steps.slice(-1)[0] === "te"
-  if (followsTe && !isSpelling(match.form.traits)) {
+  if (followsTe && !isSpelling(match.form.features)) {
     return hasPartOfSpeech("aux-v")
   }
   return ({ pos }) => match.classes !== 0 && (classBitsOf(match.key, pos) & match.classes) !== 0

@@ -22,11 +22,11 @@ const HONORIFIC = /^[おご]$/
 const UNMARKED_COUNTER = /^(丁目|番地|番線|種類|世帯|段階|[年日][後前])$/
 const LONGEST_NUMERAL = 20
 
-function isGrammatical({ form: { traits }, key }: Match, previous: Match | undefined): boolean {
-  const category = categoryOf(traits)
+function isGrammatical({ form: { features }, key }: Match, previous: Match | undefined): boolean {
+  const category = categoryOf(features)
   if (GRAMMATICAL.includes(category) || (category === "prefix" && HONORIFIC.test(key))) return true
   const leans =
-    previous !== undefined && traits.usage >= USAGE.usuallyKana && LEANING_PHRASE.test(key)
+    previous !== undefined && features.usage >= USAGE.usuallyKana && LEANING_PHRASE.test(key)
   return leans && PHRASES.includes(category)
 }
 
@@ -35,19 +35,19 @@ function canCount({ scripts }: SearchText, { start, end, key, form, inflection }
   if (inflection || scripts[start] === SCRIPT.latin || NUMERAL_AT_END.test(key)) return false
   const isUnit =
     end - start === 1 || scripts[start] === SCRIPT.katakana || UNMARKED_COUNTER.test(key)
-  return (form.traits.roles & (ROLE.counter | ROLE.suffix | (isUnit ? ROLE.noun : 0))) !== 0
+  return (form.features.roles & (ROLE.counter | ROLE.suffix | (isUnit ? ROLE.noun : 0))) !== 0
 }
 
 /** What comes before a counter, or "" if that is no number: 一 of 唯一 is part of another word. */
 function numberBefore({ text, previous }: Setting, match: Match): string {
-  const last = text.tidy.charAt(match.start - 1)
+  const last = text.normalised.charAt(match.start - 1)
   if (!NUMERAL_AT_END.test(last) || !canCount(text, match)) return ""
   if (previous && !/^第?[\d〇一二三四五六七八九十百千万億]+$/.test(previous.key)) return ""
   // A space parts two numbers: No.3 500円.
   const limit = Math.max(0, match.start - LONGEST_NUMERAL)
   let from = match.start - 1
   while (from > limit && text.gaps[from] === GAP.none) from--
-  return text.tidy.slice(from, match.start)
+  return text.normalised.slice(from, match.start)
 }
 
 function readingAsPrinted(reading: string, { key, stemLength, inflection }: Match): string {

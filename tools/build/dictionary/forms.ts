@@ -2,8 +2,8 @@ import type { forms } from "@/db/dictionary-schema"
 import {
   CATEGORIES,
   type Category,
-  type FormTraits,
-  packTraits,
+  type FormFeatures,
+  packFeatures,
   ROLE,
   USAGE,
 } from "@/lib/dictionary/form-features"
@@ -54,7 +54,7 @@ const NAME_MARKS = /^(organization|company|product|work|serv|char|surname|given|
 const OBSCURE_MARKS = /^(arch|obs|obsc|rare|dated|hist|sl|net-sl|m-sl|poet)$/
 const EVERYDAY_PRIORITIES = ["ichi1", "spec1", "gai1"]
 
-/** A count's place on a trait's scale is the number of these steps that it reaches. */
+/** A count's place on a feature's scale is the number of these steps that it reaches. */
 const BREADTH_STEPS = [2, 3, 5]
 const COMPOUND_STEPS = [1, 3, 10, 30, 100]
 /** JMdict ranks the newspaper's words in 48 groups of 500. */
@@ -80,7 +80,7 @@ function usageOf(word: SourceWord, writing: SourceWriting, senses: SourceSense[]
   return senses.some((sense) => sense.usuallyKana) ? USAGE.sometimesKana : USAGE.readingOfKanjiWord
 }
 
-function priorityTraits({ priorities }: SourceWriting) {
+function priorityFeatures({ priorities }: SourceWriting) {
   const group = Number(priorities.find((priority) => priority.startsWith("nf"))?.slice(2))
   const listed = priorities.length > 0 ? 1 : 0
   return {
@@ -89,7 +89,7 @@ function priorityTraits({ priorities }: SourceWriting) {
   }
 }
 
-function senseTraits(senses: SourceSense[]) {
+function senseFeatures(senses: SourceSense[]) {
   const codes = ` ${senses.flatMap((sense) => sense.pos).join(" ")} `
   return {
     category: CATEGORIES.indexOf(categoryFor(senses[0])),
@@ -121,9 +121,9 @@ function formOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon) {
     : writing
   const senses = sensesFor(word, spelling, reading.text)
   const { starts, ends } = lexicon.compounds.of(writing.text, reading.text)
-  const traits: FormTraits = {
-    ...priorityTraits(writing),
-    ...senseTraits(senses),
+  const features: FormFeatures = {
+    ...priorityFeatures(writing),
+    ...senseFeatures(senses),
     usage: usageOf(word, writing, senses),
     katakana: Number(scripts.includes(SCRIPT.katakana)),
     onyomi: Number(isReadByOnyomi(writing.text, reading.text, lexicon)),
@@ -134,7 +134,7 @@ function formOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon) {
     endsCompounds: stepsReached(ends, COMPOUND_STEPS),
   }
   const pos = senses.flatMap((sense) => sense.pos)
-  return { key, traits, classes: classBitsOf(key, pos) }
+  return { key, features, classes: classBitsOf(key, pos) }
 }
 
 /** The index's rows for one entry. Writings that differ only as 学 and 學 do share a row. */
@@ -142,9 +142,9 @@ export function formRowsOf(word: SourceWord, lexicon: Lexicon): FormRow[] {
   const rows = new Map<string, FormRow>()
   for (const writing of [...word.spellings, ...word.readings]) {
     const form = formOf(word, writing, lexicon)
-    const identity = `${form?.key} ${form?.traits.katakana}`
+    const identity = `${form?.key} ${form?.features.katakana}`
     if (!form || rows.has(identity)) continue
-    rows.set(identity, { ...form, wordId: word.id, traits: packTraits(form.traits) })
+    rows.set(identity, { ...form, wordId: word.id, features: packFeatures(form.features) })
   }
   return [...rows.values()]
 }

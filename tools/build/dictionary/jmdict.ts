@@ -4,7 +4,7 @@ import { childrenNamed, readRecords, textsOf, type XmlElement } from "./xml-reco
 export type SourceWriting = Writing & { priorities: string[] }
 export type SourceSense = StoredSense & { misc: string[] }
 
-/** An entry, with the marks that decide its forms' traits. */
+/** An entry, with the marks that decide its forms' features. */
 export type SourceWord = Pick<StoredWord, "id" | "common"> & {
   spellings: SourceWriting[]
   readings: SourceWriting[]

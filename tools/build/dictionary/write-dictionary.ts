@@ -45,7 +45,7 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
   })
   if (entries === 0) throw new Error(`${jmdict} holds no entries.`)
 
-  // A form's traits depend on all the other entries, so the file is read a second time.
+  // A form's features depend on all the other entries, so the file is read a second time.
   report(`  indexing ${entries} entries`)
   compounds.count()
   await readJmdict(jmdict, (word) => formRowsOf(word, { compounds, onyomi }).forEach(addForm))

@@ -38,7 +38,7 @@ function mendsSuffix({ sentence }: Labelled, candidate: Candidate, span: Span): 
   if (!last || !KANJI_AFTER_NOUN.test(text.slice(last.start - 1, span.end))) return false
   if (span.start < last.start) return startsWord(span.start) || /[\d０-９]/.test(text[span.start])
   const isBound = candidate.bond === BOND.toWordBefore || candidate.bond === BOND.toNumber
-  return isBound && candidate.match.form.traits.onyomi === 1
+  return isBound && candidate.match.form.features.onyomi === 1
 }
 
 /**
