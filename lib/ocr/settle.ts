@@ -2,11 +2,12 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import type { Line } from "./core/line"
 import { neighboursAmong } from "./core/neighbours"
 import { refuseIfTooMuchText } from "./core/too-much-text"
-import { JOIN, SLIVER } from "./core/tuning"
 import { withoutFuriganaEnd } from "./filter/furigana"
 import { withoutSlivers } from "./filter/slivers"
+import { SLIVER } from "./filter/tuning"
 import { fitInk } from "./refine/fit-ink"
 import { joinPieces } from "./refine/join"
+import { JOIN } from "./refine/tuning"
 
 /** Turns pieces that face the right way into whole lines that lie tightly on their ink. */
 export function settleLines(pixels: Pixels, pieces: Line[]): Line[] {

@@ -1,6 +1,6 @@
 import type { Point, Rect } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
-import { DIRECTION } from "./tuning"
+import { ELONGATED } from "./tuning"
 
 /**
  * One row or column of print, in pixels of the crop. Seen from the line, rows and columns are
@@ -20,7 +20,7 @@ export type Line = {
 }
 
 /** An extent as seen from a line: `start` to `end` along it, `top` to `bottom` across it. */
-export type Span = { start: number; end: number; top: number; bottom: number }
+export type Edges = { start: number; end: number; top: number; bottom: number }
 
 export function headingOf({ angle, vertical }: Line): Point {
   const turn = vertical ? angle + Math.PI / 2 : angle
@@ -50,7 +50,7 @@ export function placeIn(line: Line, point: Point): { along: number; across: numb
 }
 
 /** Where `other` lies as seen from `line`, as if both had the same tilt. */
-export function spanIn(line: Line, other: Line): Span {
+export function edgesIn(line: Line, other: Line): Edges {
   const { along, across } = placeIn(line, pointIn(other, 0, 0))
   const { length, thickness } = facing(other, line.vertical)
   return {
@@ -62,8 +62,8 @@ export function spanIn(line: Line, other: Line): Span {
 }
 
 /** The line moved and resized to fill `span`. */
-export function refitted(line: Line, edges: Partial<Span>): Line {
-  const { start, end, top, bottom } = { ...spanIn(line, line), ...edges }
+export function refitted(line: Line, edges: Partial<Edges>): Line {
+  const { start, end, top, bottom } = { ...edgesIn(line, line), ...edges }
   const { curve, ...straight } = line
   const length = end - start
   return {
@@ -94,7 +94,7 @@ export function boundsOf(line: Line): Rect {
 
 /** How far two lines run side by side. Below zero, it is the gap from one's end to the other. */
 export function sharedLength(line: Line, other: Line): number {
-  const { start, end } = spanIn(line, other)
+  const { start, end } = edgesIn(line, other)
   return Math.min(end, line.length / 2) - Math.max(start, -line.length / 2)
 }
 
@@ -105,7 +105,7 @@ export function elongationOf({ length, thickness }: Line): number {
 
 /** Long enough to have a direction of its own. */
 export function isElongated(line: Line): boolean {
-  return elongationOf(line) > DIRECTION.elongated
+  return elongationOf(line) > ELONGATED
 }
 
 /** 1 for print of one size, and less the more two sizes differ. */

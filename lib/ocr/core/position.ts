@@ -1,6 +1,6 @@
 // Where a line stands against another line, or against the edge of the crop.
 import type { Size } from "@/lib/geometry/rect"
-import { facing, isElongated, type Line, pointIn, sharedLength, spanIn } from "./line"
+import { edgesIn, facing, isElongated, type Line, pointIn, sharedLength } from "./line"
 import { FURIGANA } from "./tuning"
 
 const SIDES = [-1, 1]
@@ -14,7 +14,7 @@ export function standsOver(line: Line, base: Line, size: number): boolean {
 }
 
 function liesAlongTop(line: Line, base: Line, size: number): boolean {
-  const { top, bottom } = spanIn(base, line)
+  const { top, bottom } = edgesIn(base, line)
   const [upper, lower] = [top, bottom].map((edge) => -edge / base.thickness - 0.5)
   return (
     upper - lower < size &&

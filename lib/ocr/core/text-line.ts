@@ -1,6 +1,18 @@
-import type { Point } from "@/lib/geometry/rect"
-import type { ReadCharacter } from "@/lib/ocr/recognise/decode-line"
+import type { Point, Rect } from "@/lib/geometry/rect"
 import { type Line, placeIn } from "./line"
+
+export type ReadCharacter = {
+  /** One code point. */
+  text: string
+  /** In pixels of the crop. */
+  box: Rect
+  /** What the picture alone allows here. */
+  seen: Map<string, number>
+  /** 0–1: about how often a character that is this sure is right. */
+  confidence: number
+  /** Likeliest first, given the text on both sides. */
+  runnersUp: string[]
+}
 
 /** A line that has been read. */
 export type TextLine = Line & { characters: ReadCharacter[] }
@@ -20,7 +32,7 @@ export function glyphsOf({ characters }: TextLine): ReadCharacter[] {
 }
 
 /** How far along the line the middle of each glyph lies. */
-export function placesOf(line: TextLine, glyphs = glyphsOf(line)): number[] {
+export function glyphPlacesOf(line: TextLine, glyphs = glyphsOf(line)): number[] {
   return glyphs.map((glyph) => placeIn(line, centreOf(glyph)).along)
 }
 

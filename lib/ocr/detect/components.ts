@@ -6,7 +6,7 @@ import type { Grid } from "./probability-map"
 export type Run = { y: number; start: number; end: number; total: number }
 
 /** The connected areas of a grid that reach `threshold`, each as its runs from the top down. */
-export function findBlobs({ values, width, height }: Grid, threshold: number): Run[][] {
+export function connectedComponents({ values, width, height }: Grid, threshold: number): Run[][] {
   const runs: Run[] = []
   const links: [Run, Run][] = []
   let above = 0
@@ -29,6 +29,6 @@ export function findBlobs({ values, width, height }: Grid, threshold: number): R
   return clustersOf(runs, links)
 }
 
-export function areaOf(blob: Run[]): number {
-  return sumBy(blob, ({ start, end }) => end - start)
+export function areaOf(component: Run[]): number {
+  return sumBy(component, ({ start, end }) => end - start)
 }

@@ -1,25 +1,26 @@
 import { sumBy } from "es-toolkit/math"
 import { grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
-import { boundsOf, type Line, likenessOf, sharedLength, spanIn } from "@/lib/ocr/core/line"
+import { boundsOf, edgesIn, type Line, likenessOf, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { cutSidesOf, standsOver } from "@/lib/ocr/core/position"
-import { FURIGANA, MAP, RETRY, SEARCH } from "@/lib/ocr/core/tuning"
-import { areaOf, findBlobs } from "./components"
+import { FURIGANA } from "@/lib/ocr/core/tuning"
+import { areaOf, connectedComponents } from "./components"
 import { fitLine } from "./fit-line"
 import { type Grid, type MapJob, mapText } from "./probability-map"
 import { gather, unexplainedAreas, type View } from "./scales"
+import { LOOKS, MAP, RETRY } from "./tuning"
 
 /** Finds lines of any size: a first look at the whole crop, then closer ones where they are needed. */
 export function detectLines(job: MapJob): Promise<Line[]> {
   const view = { area: wholeOf(job.pixels), scale: firstScale(job.pixels) }
-  return search(job, view, [], SEARCH.closerLooks)
+  return search(job, view, [], LOOKS.closerLooks)
 }
 
 /** What the crop holds when it is shrunk to the size of a character or two. */
 export function detectFromAfar(job: MapJob): Promise<Line[]> {
   const area = wholeOf(job.pixels)
-  return search(job, { area, scale: Math.sqrt(SEARCH.distantPoints / (area.w * area.h)) }, [], 0)
+  return search(job, { area, scale: Math.sqrt(LOOKS.distantPoints / (area.w * area.h)) }, [], 0)
 }
 
 /** What a closer look finds in the place of a line, other than the `known` lines around it. */
@@ -35,25 +36,25 @@ function wholeOf({ width, height }: Size): Rect {
 
 function firstScale({ width, height }: Size): number {
   const area = width * height
-  const { least, share, page, pageShare } = SEARCH.firstPoints
+  const { least, share, page, pageShare } = LOOKS.firstPoints
   const points = Math.max(least, Math.min(area * share, page + area * pageShare))
-  return Math.min(SEARCH.largestScale, Math.sqrt(points / area))
+  return Math.min(LOOKS.largestScale, Math.sqrt(points / area))
 }
 
 /** The lines in a view, other than those already `known`. */
 async function search(job: MapJob, view: View, known: Line[], looksLeft: number): Promise<Line[]> {
   const area = overlapOf(view.area, wholeOf(job.pixels))
   if (!area) return []
-  const { chances, detail } = await mapText(job, area, view.scale)
-  const { scale } = chances
-  const lines = withoutRepeats(linesIn(chances), known)
-  if (looksLeft === 0 || scale * SEARCH.leastZoom > SEARCH.largestScale) return lines
+  const { probabilities, detail } = await mapText(job, area, view.scale)
+  const { scale } = probabilities
+  const lines = withoutRepeats(linesIn(probabilities), known)
+  if (looksLeft === 0 || scale * LOOKS.leastZoom > LOOKS.largestScale) return lines
 
   const { found, views } = sortByClearness(job.pixels, lines, scale)
-  if (scale < SEARCH.finestScale) {
-    const closer = Math.max(2 * scale, SEARCH.finestScale)
+  if (scale < LOOKS.finestScale) {
+    const closer = Math.max(2 * scale, LOOKS.finestScale)
     for (const patch of unexplainedAreas(detail, [...known, ...lines])) {
-      views.push({ area: grown(patch, SEARCH.context / closer), scale: closer })
+      views.push({ area: grown(patch, LOOKS.context / closer), scale: closer })
     }
   }
   for (const next of gather(views)) {
@@ -63,11 +64,13 @@ async function search(job: MapJob, view: View, known: Line[], looksLeft: number)
   return found
 }
 
-function linesIn(chances: Grid): Line[] {
-  return findBlobs(chances, MAP.threshold)
-    .filter((blob) => areaOf(blob) >= MAP.leastArea)
-    .filter((blob) => sumBy(blob, ({ total }) => total) >= MAP.leastMean * areaOf(blob))
-    .map((blob) => fitLine(blob, chances))
+function linesIn(probabilities: Grid): Line[] {
+  return connectedComponents(probabilities, MAP.threshold)
+    .filter((component) => areaOf(component) >= MAP.leastArea)
+    .filter(
+      (component) => sumBy(component, ({ total }) => total) >= MAP.leastMean * areaOf(component),
+    )
+    .map((component) => fitLine(component, probabilities))
 }
 
 /**
@@ -75,7 +78,7 @@ function linesIn(chances: Grid): Line[] {
  * unless it looks like furigana or a sliver beside one of those.
  */
 function sortByClearness(crop: Size, lines: Line[], scale: number) {
-  const isClear = (line: Line) => line.thickness * scale >= SEARCH.clearSize
+  const isClear = (line: Line) => line.thickness * scale >= LOOKS.clearSize
   const nearClear = neighboursAmong(lines.filter(isClear))
   const willDo = (line: Line) =>
     isClear(line) ||
@@ -88,10 +91,10 @@ function sortByClearness(crop: Size, lines: Line[], scale: number) {
 
 function closerViewOf(line: Line, scale: number): View {
   // What was seen so badly may be only a part of its line.
-  const longer = { ...line, length: line.length + 2 * SEARCH.lineReach * line.thickness }
+  const longer = { ...line, length: line.length + 2 * LOOKS.lineReach * line.thickness }
   return {
-    area: grown(boundsOf(longer), SEARCH.lineMargin * line.thickness),
-    scale: clamp(SEARCH.bestSize / line.thickness, scale * SEARCH.leastZoom, SEARCH.largestScale),
+    area: grown(boundsOf(longer), LOOKS.lineMargin * line.thickness),
+    scale: clamp(LOOKS.bestSize / line.thickness, scale * LOOKS.leastZoom, LOOKS.largestScale),
   }
 }
 
@@ -102,10 +105,10 @@ function withoutRepeats(lines: Line[], known: Line[]): Line[] {
 
 /** A line that runs on well past the known one is no repeat, and will be joined to it. */
 function repeats(line: Line, known: Line): boolean {
-  const { start, end, top, bottom } = spanIn(known, line)
-  const leastShared = Math.max(0, end - start - SEARCH.repeatSlack * known.thickness)
+  const { start, end, top, bottom } = edgesIn(known, line)
+  const leastShared = Math.max(0, end - start - LOOKS.repeatSlack * known.thickness)
   return (
-    likenessOf(line, known) > SEARCH.repeatLikeness &&
+    likenessOf(line, known) > LOOKS.repeatLikeness &&
     Math.abs(top + bottom) < known.thickness &&
     sharedLength(known, line) > leastShared
   )

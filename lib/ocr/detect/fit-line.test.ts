@@ -1,6 +1,6 @@
 import fc from "fast-check"
 import { placeIn, pointIn } from "@/lib/ocr/core/line"
-import { areaOf, findBlobs } from "./components"
+import { areaOf, connectedComponents } from "./components"
 import { fitLine } from "./fit-line"
 
 const SEEDED = { seed: 4, numRuns: 16 }
@@ -31,7 +31,7 @@ test("blobs are the areas that a flood fill finds", () => {
         ? 1 + flood(x - 1, y) + flood(x + 1, y) + flood(x, y - 1) + flood(x, y + 1)
         : 0
     const areas = set.map((_, at) => flood(at % side, Math.floor(at / side))).filter(Boolean)
-    const blobs = findBlobs(
+    const blobs = connectedComponents(
       gridOf(side, side, (x, y) => set[y * side + x]),
       128,
     )
@@ -55,7 +55,7 @@ test("a core gives its line's place, direction and tilt, up to 15° either way",
         vertical,
       }
       const grid = coreOf(core)
-      const line = fitLine(findBlobs(grid, 128)[0], grid)
+      const line = fitLine(connectedComponents(grid, 128)[0], grid)
       expect(line.vertical).toBe(vertical)
       expect(Math.abs(line.angle - core.angle)).toBeLessThan(0.02)
       expect(Math.hypot(line.centre.x - 160, line.centre.y - 160)).toBeLessThan(1)
@@ -77,7 +77,7 @@ test("a bowed column is followed from end to end", () => {
     curve,
   }
   const grid = coreOf(core)
-  const line = fitLine(findBlobs(grid, 128)[0], grid)
+  const line = fitLine(connectedComponents(grid, 128)[0], grid)
   for (const along of [-140, -70, 0, 70, 140]) {
     expect(Math.abs(placeIn(line, pointIn(core, along, 0)).across)).toBeLessThan(2)
   }

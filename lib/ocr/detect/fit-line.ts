@@ -1,17 +1,18 @@
 import { sumBy } from "es-toolkit/math"
 import { median } from "@/lib/numbers"
 import { headingOf, type Line, refitted } from "@/lib/ocr/core/line"
-import { CORE } from "@/lib/ocr/core/tuning"
+import { LEAST_CURVE } from "@/lib/ocr/core/tuning"
 import { areaOf, type Run } from "./components"
 import type { Grid } from "./probability-map"
+import { CORE } from "./tuning"
 
 /** A short stretch of a core: how many points it has, and how far across its middle lies. */
 type Slice = { points: number; across: number }
 
-/** The line whose core the detector marked with this blob, in pixels of the crop. */
-export function fitLine(blob: Run[], { corner, scale }: Grid): Line {
-  const axis = axisOf(blob)
-  const { start, end, slices, step } = sliceUp(blob, axis)
+/** The line whose core the detector marked with this component, in pixels of the crop. */
+export function fitLine(component: Run[], { corner, scale }: Grid): Line {
+  const axis = axisOf(component)
+  const { start, end, slices, step } = sliceUp(component, axis)
   const core = median(slices.map(({ points }) => points)) / step
   const shortness = Math.min(1, core / (end - start))
   const share = CORE.share.long + (CORE.share.square - CORE.share.long) * Math.sqrt(shortness)
@@ -35,12 +36,12 @@ export function fitLine(blob: Run[], { corner, scale }: Grid): Line {
   }
 }
 
-/** The rectangle with the blob's own moments. */
-function axisOf(blob: Run[]): Line {
-  const area = areaOf(blob)
+/** The rectangle with the component's own moments. */
+function axisOf(component: Run[]): Line {
+  const area = areaOf(component)
   const mean = (of: (x: number, y: number, width: number) => number) =>
     sumBy(
-      blob,
+      component,
       ({ y, start, end }) => (end - start) * of((start + end) / 2, y + 0.5, end - start),
     ) / area
   const centre = { x: mean((x) => x), y: mean((_, y) => y) }
@@ -56,12 +57,12 @@ function axisOf(blob: Run[]): Line {
   return { centre, length, thickness, angle: hasAxis ? angle : 0, vertical }
 }
 
-function sliceUp(blob: Run[], axis: Line) {
+function sliceUp(component: Run[], axis: Line) {
   const { x: headingX, y: headingY } = headingOf(axis)
   const alongAt = (x: number, y: number) =>
     (x + 0.5 - axis.centre.x) * headingX + (y + 0.5 - axis.centre.y) * headingY
   let [start, end] = [0, 0]
-  for (const run of blob) {
+  for (const run of component) {
     const [first, last] = [alongAt(run.start, run.y), alongAt(run.end - 1, run.y)]
     start = Math.min(start, first - 0.5, last - 0.5)
     end = Math.max(end, first + 0.5, last + 0.5)
@@ -70,7 +71,7 @@ function sliceUp(blob: Run[], axis: Line) {
   const count = Math.max(1, Math.round((end - start) / (CORE.sliceLength * axis.thickness)))
   const step = (end - start) / count
   const slices = Array.from({ length: count }, (): Slice => ({ points: 0, across: 0 }))
-  for (const run of blob) {
+  for (const run of component) {
     let along = alongAt(run.start, run.y) - start
     let across =
       (run.y + 0.5 - axis.centre.y) * headingX - (run.start + 0.5 - axis.centre.x) * headingY
@@ -101,5 +102,5 @@ function curveOf(slices: Slice[], thickness: number): number[] | undefined {
     )
     return (level * spread - slope * away) / (weight * spread - away ** 2)
   })
-  return curve.some((stray) => Math.abs(stray) > CORE.leastCurve * thickness) ? curve : undefined
+  return curve.some((stray) => Math.abs(stray) > LEAST_CURVE * thickness) ? curve : undefined
 }

@@ -1,10 +1,10 @@
 import { type InferenceSession, Tensor } from "onnxruntime-common"
 import type { Point, Rect, Size } from "@/lib/geometry/rect"
 import { stopIfCancelled } from "@/lib/ocr/core/cancellation"
-import { MAP } from "@/lib/ocr/core/tuning"
 import { runModel } from "@/lib/ocr/runtime/run-model"
 import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
 import { DETAIL_CELL, DETECTOR_STEP, SAMPLES_PER_POINT } from "./detector-shape"
+import { MAP } from "./tuning"
 
 /** A grid laid over the crop: its corner in the crop's pixels, and its points for each pixel. */
 type Placement = Size & { corner: Point; scale: number }
@@ -12,7 +12,7 @@ export type Grid = Placement & { values: Uint8Array }
 
 export type TextMap = {
   /** How likely each point is to lie in the core of a line, 0–255. */
-  chances: Grid
+  probabilities: Grid
   /** How much contrast each cell holds that is too fine for the detector to see. */
   detail: Grid
 }
@@ -30,8 +30,8 @@ export async function mapText(
     x: area.x + (area.w - width / scale) / 2,
     y: area.y + (area.h - height / scale) / 2,
   }
-  const chances = emptyGrid({ corner, scale, width, height }, 1)
-  const detail = emptyGrid(chances, DETAIL_CELL)
+  const probabilities = emptyGrid({ corner, scale, width, height }, 1)
+  const detail = emptyGrid(probabilities, DETAIL_CELL)
   const paper = borderColour(pixels)
   for (const across of tilesAlong(width)) {
     for (const down of tilesAlong(height)) {
@@ -43,11 +43,11 @@ export async function mapText(
         height: down.size,
       }
       const output = await runModel(detector, { pixels: sample(pixels, tile, paper) })
-      paste(output.chances.data as Uint8Array, chances, across, down, 1)
+      paste(output.chances.data as Uint8Array, probabilities, across, down, 1)
       paste(output.detail.data as Uint8Array, detail, across, down, DETAIL_CELL)
     }
   }
-  return { chances, detail }
+  return { probabilities, detail }
 }
 
 /** The detector costs the same for paper as for print, so the area is scaled to fill the map. */

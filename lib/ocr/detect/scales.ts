@@ -1,23 +1,23 @@
 import { around, grown, overlapOf, type Rect } from "@/lib/geometry/rect"
 import { median } from "@/lib/numbers"
 import { type Line, pointIn } from "@/lib/ocr/core/line"
-import { SEARCH } from "@/lib/ocr/core/tuning"
-import { areaOf, findBlobs, type Run } from "./components"
+import { areaOf, connectedComponents, type Run } from "./components"
 import type { Grid } from "./probability-map"
+import { LOOKS } from "./tuning"
 
 /** A part of the crop, and the points for each pixel at which the detector should see it. */
 export type View = { area: Rect; scale: number }
 
 /** Patches of fine detail that no line accounts for: print too small for this scale, perhaps. */
 export function unexplainedAreas(detail: Grid, lines: Line[]): Rect[] {
-  const threshold = Math.max(SEARCH.leastDetail, SEARCH.detailOverUsual * median(detail.values))
+  const threshold = Math.max(LOOKS.leastDetail, LOOKS.detailOverUsual * median(detail.values))
   const left = { ...detail, values: detail.values.slice() }
   // A page of print far too small to see can come back as one enormous line.
-  const thickest = SEARCH.thickestExplaining / detail.scale
+  const thickest = LOOKS.thickestExplaining / detail.scale
   for (const line of lines) if (line.thickness < thickest) wipe(left, line)
-  return findBlobs(left, threshold)
-    .filter((blob) => areaOf(blob) >= SEARCH.leastDetailCells)
-    .map((blob) => grown(rectAround(blob, detail), 1 / detail.scale))
+  return connectedComponents(left, threshold)
+    .filter((component) => areaOf(component) >= LOOKS.leastDetailCells)
+    .map((component) => grown(rectAround(component, detail), 1 / detail.scale))
 }
 
 /** Clears the line from the grid, with its furigana. */
@@ -34,9 +34,9 @@ function wipe({ values, width, height, corner, scale }: Grid, line: Line): void 
   }
 }
 
-function rectAround(blob: Run[], { corner, scale }: Grid): Rect {
+function rectAround(component: Run[], { corner, scale }: Grid): Rect {
   return around(
-    blob.map(({ y, start, end }) => ({
+    component.map(({ y, start, end }) => ({
       x: corner.x + start / scale,
       y: corner.y + y / scale,
       w: (end - start) / scale,

@@ -1,7 +1,8 @@
 import { sumBy } from "es-toolkit/math"
 import { elongationOf } from "@/lib/ocr/core/line"
 import { glyphsOf, type TextLine, textOf } from "@/lib/ocr/core/text-line"
-import { RETRY, TRUST } from "@/lib/ocr/core/tuning"
+import { RETRY } from "@/lib/ocr/detect/tuning"
+import { TRUST } from "./tuning"
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
 const JAPANESE = /[ぁ-ゖァ-ヺ\p{Unified_Ideograph}]/u

@@ -1,5 +1,5 @@
 import type { Size } from "@/lib/geometry/rect"
-import { elongationOf, isElongated, type Line, refitted, spanIn } from "@/lib/ocr/core/line"
+import { edgesIn, elongationOf, isElongated, type Line, refitted } from "@/lib/ocr/core/line"
 import { runsOutside, standsOver } from "@/lib/ocr/core/position"
 import { glyphsOf, type TextLine, textOf } from "@/lib/ocr/core/text-line"
 import { FURIGANA } from "@/lib/ocr/core/tuning"
@@ -13,7 +13,7 @@ const ANY_KANA = /[\u3041-\u30fa]/
 
 /** A lone kanji and the furigana beside it are often detected as one short line across both. */
 export function withoutFuriganaEnd(line: Line, other: Line): Line {
-  const { start, end, top, bottom } = spanIn(line, other)
+  const { start, end, top, bottom } = edgesIn(line, other)
   const crosses =
     other.vertical !== line.vertical &&
     isElongated(other) &&

@@ -1,8 +1,8 @@
-import { sharedLength, spanIn } from "@/lib/ocr/core/line"
+import { edgesIn, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import type { TextLine } from "@/lib/ocr/core/text-line"
-import { TRUST } from "@/lib/ocr/core/tuning"
 import { evidenceOf } from "./confidence"
+import { TRUST } from "./tuning"
 
 /** Where two lines cover the same ink, keeps the one that read better. */
 export function withoutOverlaps(lines: TextLine[]): TextLine[] {
@@ -16,7 +16,7 @@ export function withoutOverlaps(lines: TextLine[]): TextLine[] {
 }
 
 function shareCovered(line: TextLine, rival: TextLine): number {
-  const { top, bottom } = spanIn(rival, line)
+  const { top, bottom } = edgesIn(rival, line)
   const across = Math.min(bottom, rival.thickness / 2) - Math.max(top, -rival.thickness / 2)
   const shared = Math.max(0, across) * Math.max(0, sharedLength(rival, line))
   return shared / (line.length * line.thickness)

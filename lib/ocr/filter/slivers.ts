@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit/math"
 import type { Size } from "@/lib/geometry/rect"
 import { isElongated, type Line } from "@/lib/ocr/core/line"
 import { cutSidesOf, runsOutside } from "@/lib/ocr/core/position"
-import { SLIVER } from "@/lib/ocr/core/tuning"
+import { SLIVER } from "./tuning"
 
 /** The thickness of the print that has most ink. */
 export function mainThickness(lines: Line[]): number {

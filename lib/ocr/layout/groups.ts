@@ -1,10 +1,10 @@
 import { clustersOf } from "@/lib/clusters"
-import { likenessOf, sharedLength, spanIn } from "@/lib/ocr/core/line"
+import { edgesIn, likenessOf, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import type { TextLine } from "@/lib/ocr/core/text-line"
-import { GROUP } from "@/lib/ocr/core/tuning"
 import { isPrice } from "./prices"
 import { type Row, rowsOf } from "./rows"
+import { GROUP } from "./tuning"
 
 /**
  * Gathers lines into paragraphs, tiers, bubbles and menu entries, each in reading order. A row runs
@@ -36,7 +36,7 @@ function followersOf(rows: Row[]): Map<Row, Row[]> {
           .filter(
             (other) => middleOf(line, other) > line.thickness / 2 && sharedLength(line, other) > 0,
           )
-          .map((other) => ({ other, gap: spanIn(line, other).top - line.thickness / 2 }))
+          .map((other) => ({ other, gap: edgesIn(line, other).top - line.thickness / 2 }))
           .filter(({ gap }) => gap < GROUP.gap * line.thickness),
       )
       const least = Math.min(...after.map(({ gap }) => gap))
@@ -48,6 +48,6 @@ function followersOf(rows: Row[]): Map<Row, Row[]> {
 
 /** How far after `line` the middle of `other` comes. */
 function middleOf(line: TextLine, other: TextLine): number {
-  const { top, bottom } = spanIn(line, other)
+  const { top, bottom } = edgesIn(line, other)
   return (top + bottom) / 2
 }

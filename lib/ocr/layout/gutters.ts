@@ -1,8 +1,8 @@
 import { median, stepsOf } from "@/lib/numbers"
 import { elongationOf, likenessOf, placeIn, refitted } from "@/lib/ocr/core/line"
-import { centreOf, glyphsOf, placesOf, type TextLine } from "@/lib/ocr/core/text-line"
-import { GROUP, GUTTER } from "@/lib/ocr/core/tuning"
+import { centreOf, glyphPlacesOf, glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
 import { offsetBetween } from "@/lib/ocr/refine/join"
+import { GROUP, GUTTER } from "./tuning"
 
 /** A rule in the gutter is sometimes read as one of these. */
 const LIKE_A_RULE = /[一\-―_|]/
@@ -49,7 +49,7 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
 /** The detector runs a column on into the next tier when the gutter is narrow. */
 export function splitAtGutters(line: TextLine, near: TextLine[]): TextLine[] {
   const glyphs = withoutRules(line)
-  const places = placesOf(line, glyphs)
+  const places = glyphPlacesOf(line, glyphs)
   const steps = stepsOf(places)
   const wide = GUTTER.leastStep * median(steps)
   const cut = steps.findIndex(

@@ -1,5 +1,5 @@
 import { type TextLine, textOf, unitsOf } from "@/lib/ocr/core/text-line"
-import { ROW } from "@/lib/ocr/core/tuning"
+import { ROW } from "./tuning"
 
 const FIGURES = "\\d,.、・〇○Oo一二三四五六七八九十百千\\s"
 /** What the dots that lead the eye from a dish to its price are read as. */

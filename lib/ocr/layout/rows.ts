@@ -1,13 +1,14 @@
 import { minBy } from "es-toolkit/array"
 import { clustersOf } from "@/lib/clusters"
-import { likenessOf, placeIn, sharedLength, spanIn } from "@/lib/ocr/core/line"
+import { edgesIn, likenessOf, placeIn, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import type { TextLine } from "@/lib/ocr/core/text-line"
-import { GUTTER, JOIN, ROW } from "@/lib/ocr/core/tuning"
 import { commonTilt } from "@/lib/ocr/refine/direction"
 import { offsetBetween } from "@/lib/ocr/refine/join"
+import { JOIN } from "@/lib/ocr/refine/tuning"
 import { isGutter, splitAtGutters } from "./gutters"
 import { isPrice, withoutLeaders } from "./prices"
+import { GUTTER, ROW } from "./tuning"
 
 /** The pieces of one printed line, in reading order: 親子丼 and its price, say. */
 export type Row = TextLine[]
@@ -31,7 +32,7 @@ export function rowsOf(readLines: TextLine[]): Row[] {
 }
 
 function runsOn(line: TextLine, next: TextLine, near: TextLine[]): boolean {
-  const { start } = spanIn(line, next)
+  const { start } = edgesIn(line, next)
   const [end, half] = [line.length / 2, line.thickness / 2]
   return (
     line.vertical === next.vertical &&

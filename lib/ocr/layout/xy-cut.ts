@@ -1,8 +1,8 @@
 import { sumBy } from "es-toolkit/math"
-import { type Line, spanIn } from "@/lib/ocr/core/line"
-import { ORDER } from "@/lib/ocr/core/tuning"
+import { edgesIn, type Line } from "@/lib/ocr/core/line"
 import { mainThickness } from "@/lib/ocr/filter/slivers"
 import { commonTilt } from "@/lib/ocr/refine/direction"
+import { XY_CUT } from "./tuning"
 
 type Extent = [number, number]
 /** A group's place once the page's tilt is taken out. */
@@ -13,7 +13,7 @@ export function orderGroups<Group extends Line[]>(groups: Group[]): Group[] {
   const angle = commonTilt(groups.flat())
   const page = { centre: { x: 0, y: 0 }, length: 0, thickness: 0, angle, vertical: false }
   const placed = groups.map((group) => {
-    const spans = group.map((line) => spanIn(page, line))
+    const spans = group.map((line) => edgesIn(page, line))
     const x = extentOf(spans.flatMap(({ start, end }) => [start, end]))
     const y = extentOf(spans.flatMap(({ top, bottom }) => [top, bottom]))
     return { group, x: inset(x, y), y: inset(y, x) }
@@ -27,7 +27,7 @@ function extentOf(edges: number[]): Extent {
 
 /** Perspective slants a group's edges, and would close the gap to the next group. */
 function inset([from, to]: Extent, other: Extent): Extent {
-  const by = Math.min(ORDER.mostInset * (to - from), ORDER.slant * (other[1] - other[0]))
+  const by = Math.min(XY_CUT.mostInset * (to - from), XY_CUT.slant * (other[1] - other[0]))
   return [from + by, to - by]
 }
 
@@ -52,7 +52,7 @@ function inOrder<Each extends Placed>(placed: Each[]): Each[] {
 function startsWithHeadline([first, ...rest]: Placed[][]): boolean {
   if (rest.length === 0) return false
   const body = mainThickness(linesIn(rest.flat()))
-  return linesIn(first).every((line) => line.vertical && line.thickness > ORDER.headline * body)
+  return linesIn(first).every((line) => line.vertical && line.thickness > XY_CUT.headline * body)
 }
 
 function cut<Each extends Placed>(placed: Each[], axis: "x" | "y"): Each[][] {

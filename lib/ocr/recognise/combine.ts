@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit/math"
 import { overlapOf } from "@/lib/geometry/rect"
-import type { ReadCharacter } from "./decode-line"
+import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import type { LanguageModel } from "./language-model"
 import { reconsidered } from "./rescore"
 import { SEARCH, SECOND_READING } from "./tuning"

@@ -1,5 +1,5 @@
+import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import { unitsOf } from "@/lib/ocr/core/text-line"
-import type { ReadCharacter } from "./decode-line"
 
 const NUMERALS = "〇一二三四五六七八九十百千万"
 const COUNTERS = "円年月日時分秒番回号人名個階条度周歳代丁"

@@ -1,29 +1,16 @@
-import type { Rect } from "@/lib/geometry/rect"
 import type { Line } from "@/lib/ocr/core/line"
+import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { searchSteps } from "./beam-search"
 import { boxOf, extentsOf } from "./boxes"
 import { withLookAlikes } from "./confusables"
 import type { LanguageModel } from "./language-model"
 import { planCut } from "./line-crop"
-import { type Candidates, type LineModel, UPRIGHT_PAIR } from "./line-model"
+import { type LineModel, UPRIGHT_PAIR } from "./line-model"
 import { withoutSpareSpaces, withoutStrayStrokes, withVoicingJoined } from "./normalise"
 import { candidatesFor, weigh } from "./rescore"
 import { onlyPairable, rowInCell } from "./tate-chu-yoko"
 import { CUTS, type CutShape } from "./tuning"
-
-export type ReadCharacter = {
-  /** One code point. */
-  text: string
-  /** In pixels of the crop. */
-  box: Rect
-  /** What the picture alone allows here. */
-  seen: Candidates
-  /** 0–1: about how often a character that is this sure is right. */
-  confidence: number
-  /** Likeliest first, given the text on both sides. */
-  runnersUp: string[]
-}
 
 export type ReadJob = { lineModel: LineModel; language: LanguageModel; pixels: Pixels }
 

@@ -1,7 +1,6 @@
-import type { TextLine } from "@/lib/ocr/core/text-line"
+import type { ReadCharacter, TextLine } from "@/lib/ocr/core/text-line"
 import { hasTwin } from "./confusables"
 import { withConventions } from "./conventions"
-import type { ReadCharacter } from "./decode-line"
 import { type LanguageModel, ORDER } from "./language-model"
 import { reconsidered } from "./rescore"
 import { LONE_KATAKANA } from "./tuning"

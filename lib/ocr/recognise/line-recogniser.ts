@@ -1,6 +1,7 @@
 import { elongationOf, type Line } from "@/lib/ocr/core/line"
+import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import { combined } from "./combine"
-import { type ReadCharacter, type ReadJob, readOnce } from "./decode-line"
+import { type ReadJob, readOnce } from "./decode-line"
 import { CUTS, SECOND_READING } from "./tuning"
 
 /**

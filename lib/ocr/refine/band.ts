@@ -1,8 +1,8 @@
 import { minBy } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
 import { percentile } from "@/lib/numbers"
-import { BAND, PATCH } from "@/lib/ocr/core/tuning"
-import { contrastAlong, OUTSIDE, type Patch, type Range } from "./patch"
+import { contrastAlong, OFF_CROP, type Patch, type Range } from "./patch"
+import { BAND, PATCH } from "./tuning"
 
 /** The rows of a patch that the line's glyphs cover. */
 export function bandOf(patch: Patch): Range {
@@ -10,7 +10,7 @@ export function bandOf(patch: Patch): Range {
   const middle = patch.rows / 2
   const sure = Math.round(BAND.sureHalf * PATCH.samples)
   const level = percentile(profile.slice(middle - sure, middle + sure), 0.75)
-  const paper = Math.min(PATCH.mostNoise * level, ...profile.filter((each) => each !== OUTSIDE))
+  const paper = Math.min(PATCH.mostNoise * level, ...profile.filter((each) => each !== OFF_CROP))
   const ink = profile.map((each) => (each - paper) / Math.max(1, level - paper))
   const [above, below] = [ink.slice(0, middle).reverse(), ink.slice(middle)]
   return [middle - halfOf(above, sure), middle + halfOf(below, sure)]
@@ -31,8 +31,8 @@ function profileOf(patch: Patch): number[] {
   return Array.from({ length: patch.rows }, (_, row) => {
     const contrasts = blocks
       .map((columns) => contrastAlong(patch, row, columns))
-      .filter((contrast) => contrast !== OUTSIDE)
-    return contrasts.length ? sumBy(contrasts, (each) => each) / contrasts.length : OUTSIDE
+      .filter((contrast) => contrast !== OFF_CROP)
+    return contrasts.length ? sumBy(contrasts, (each) => each) / contrasts.length : OFF_CROP
   })
 }
 

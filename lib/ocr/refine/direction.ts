@@ -11,10 +11,10 @@ import {
   pointIn,
 } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
-import { centreOf, glyphsOf, placesOf, type TextLine } from "@/lib/ocr/core/text-line"
-import { DIRECTION } from "@/lib/ocr/core/tuning"
+import { centreOf, glyphPlacesOf, glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
 import type { Direction } from "@/lib/ocr/core/types"
 import { joinPieces } from "./join"
+import { DIRECTION } from "./tuning"
 
 /**
  * A line is vertical when it is over 1.5 times as tall as it is wide. A near-square piece follows
@@ -63,7 +63,7 @@ export function runAcrossTheGrain(lines: TextLine[]): boolean {
   if (lines.length < 2 || lines.some((line) => line.vertical !== first.vertical)) return false
   const middles = lines.map((line) => placeIn(first, line.centre).across).sort((a, b) => a - b)
   const pitches = stepsOf(middles)
-  const steps = lines.flatMap((line) => stepsOf(placesOf(line)))
+  const steps = lines.flatMap((line) => stepsOf(glyphPlacesOf(line)))
   const thickness = median(lines.map((line) => line.thickness))
   const { leastPitch, mostPitch, leastStep } = DIRECTION.acrossTheGrain
   return (

@@ -1,6 +1,6 @@
 import { percentile } from "@/lib/numbers"
-import { ENDS, PATCH } from "@/lib/ocr/core/tuning"
-import { contrastAcross, contrastAlong, OUTSIDE, type Patch, type Range } from "./patch"
+import { contrastAcross, contrastAlong, OFF_CROP, type Patch, type Range } from "./patch"
+import { ENDS, PATCH } from "./tuning"
 
 /** The columns of a patch that the line's glyphs cover, given the rows that they do. */
 export function endsOf(patch: Patch, band: Range): Range {
@@ -18,7 +18,7 @@ function reachOf(patch: Patch, [top, bottom]: Range, middle: number, way: -1 | 1
     contrastAcross(patch, columnAt(away), [top - 1, bottom + 1]),
   )
   const threshold = thresholdOf(contrasts, [Math.max(0, detected - 2 * glyph), detected])
-  const edge = contrasts.indexOf(OUTSIDE)
+  const edge = contrasts.indexOf(OFF_CROP)
 
   // A bubble's outline or a rule between tiers goes on past both sides of the line.
   const isFrame = ([from, to]: Range) => {
@@ -49,7 +49,7 @@ function reachOf(patch: Patch, [top, bottom]: Range, middle: number, way: -1 | 1
 /** Judged by the last glyphs, since glare or shadow may lie on just this end. */
 function thresholdOf(contrasts: number[], lastGlyphs: Range): number {
   const level = percentile(contrasts.slice(...lastGlyphs), 0.85)
-  const inside = contrasts.filter((each) => each !== OUTSIDE)
+  const inside = contrasts.filter((each) => each !== OFF_CROP)
   const paper = Math.min(PATCH.mostNoise * level, percentile(inside, 0.05) ?? 0)
   return paper + ENDS.faintest * (level - paper)
 }

@@ -1,10 +1,10 @@
-import { type Line, refitted, spanIn } from "@/lib/ocr/core/line"
-import { FOLLOW } from "@/lib/ocr/core/tuning"
+import { edgesIn, type Line, refitted } from "@/lib/ocr/core/line"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { bandOf } from "./band"
 import { endsOf } from "./ends"
 import { followInk } from "./follow"
 import { cutPatch } from "./patch"
+import { FOLLOW } from "./tuning"
 
 /**
  * Moves a line's edges onto its ink. The detector's thickness is off by a fifth either way, too
@@ -12,7 +12,7 @@ import { cutPatch } from "./patch"
  */
 export function fitInk(pixels: Pixels, line: Line): Line {
   const fitted = fitOnce(pixels, line)
-  const { start, end } = spanIn(line, fitted)
+  const { start, end } = edgesIn(line, fitted)
   const wellBeyond = line.length / 2 + FOLLOW.from * line.thickness
   let followed = fitted
   if (start < -wellBeyond) followed = followInk(pixels, followed, -1)

@@ -1,8 +1,8 @@
 import { percentile } from "@/lib/numbers"
 import { type Line, pointIn, refitted } from "@/lib/ocr/core/line"
-import { FOLLOW, PATCH } from "@/lib/ocr/core/tuning"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { contrastAlong, cutPatch, type Range } from "./patch"
+import { FOLLOW, PATCH } from "./tuning"
 
 /**
  * Lengthens a line, backwards or forwards, for as long as print goes on. Now and then the detector

@@ -11,7 +11,8 @@ import {
   sharedLength,
 } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
-import { CORE, JOIN } from "@/lib/ocr/core/tuning"
+import { LEAST_CURVE } from "@/lib/ocr/core/tuning"
+import { JOIN } from "./tuning"
 
 /** How far across two lines pass each other where they meet, in thicknesses of the thicker. */
 export function offsetBetween(one: Line, other: Line): number {
@@ -63,6 +64,6 @@ function lineThrough(pieces: Line[]): Line {
     const piece = minBy(pieces, (each) => Math.abs(placeIn(each, point).along) - each.length / 2)
     return -placeIn(piece ?? longest, point).across
   })
-  const isCurved = curve.some((stray) => Math.abs(stray) > CORE.leastCurve * line.thickness)
+  const isCurved = curve.some((stray) => Math.abs(stray) > LEAST_CURVE * line.thickness)
   return isCurved ? { ...line, curve } : line
 }

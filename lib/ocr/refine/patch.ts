@@ -1,9 +1,9 @@
 import { headingOf, type Line, pointIn } from "@/lib/ocr/core/line"
-import { PATCH } from "@/lib/ocr/core/tuning"
 import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
+import { PATCH } from "./tuning"
 
 /** Marks a sample that lies outside the crop. */
-export const OUTSIDE = -1
+export const OFF_CROP = -1
 
 /** Rows or columns of a patch, from the first up to but not including the second. */
 export type Range = [number, number]
@@ -29,7 +29,7 @@ export function cutPatch(pixels: Pixels, line: Line): Patch {
   const heading = headingOf(line)
   const [stepX, stepY] = [-heading.y * step, heading.x * step]
 
-  const lightness = new Int16Array(columns * rows).fill(OUTSIDE)
+  const lightness = new Int16Array(columns * rows).fill(OFF_CROP)
   for (let column = 0; column < columns; column++) {
     let { x, y } = pointIn(line, (column + 0.5 - columns / 2) * step, (0.5 - rows / 2) * step)
     const end = (column + 1) * rows
@@ -50,7 +50,7 @@ export function contrastAcross(patch: Patch, column: number, [first, end]: Range
   return contrastOf(patch, column * patch.rows + first, end - first, 1)
 }
 
-/** Lightest less darkest among `count` samples, or OUTSIDE if under half of them are in the crop. */
+/** Lightest less darkest among `count` samples, or OFF_CROP if under half of them are in the crop. */
 function contrastOf({ lightness }: Patch, first: number, count: number, stride: number) {
   let darkest = 255
   let lightest = 0
@@ -63,5 +63,5 @@ function contrastOf({ lightness }: Patch, first: number, count: number, stride: 
       if (value > lightest) lightest = value
     }
   }
-  return missing * 2 > count ? OUTSIDE : lightest - darkest
+  return missing * 2 > count ? OFF_CROP : lightest - darkest
 }
