@@ -64,24 +64,43 @@ async function* withProgress(chunks: AsyncIterable<Uint8Array>, onChunk: () => v
   }
 }
 
+/** Keeps the one archive that a package manager's command leaves in the folder it is given. */
+function downloadPackage(
+  target: string,
+  sha256: string,
+  fetchInto: (folder: string) => Promise<unknown>,
+): Promise<string> {
+  return keepChecked(target, sha256, async (partial) => {
+    const folder = await mkdtemp(path.join(tmpdir(), "kanji-camera-"))
+    try {
+      await fetchInto(folder)
+      const [archive] = await readdir(folder)
+      await copyFile(path.join(folder, archive), partial)
+    } finally {
+      await rm(folder, { recursive: true, force: true })
+    }
+  })
+}
+
 /** Downloads one Python package's archive, without installing it. pip knows the machine's index. */
 export function downloadPythonPackage(
   requirement: string,
   target: string,
   sha256: string,
 ): Promise<string> {
-  return keepChecked(target, sha256, async (partial) => {
+  return downloadPackage(target, sha256, (folder) => {
     report(`Downloading ${requirement} with pip`)
-    const folder = await mkdtemp(path.join(tmpdir(), "kanji-camera-"))
-    try {
-      const pip = ["-m", "pip", "download", "--quiet", "--no-deps", "--dest", folder, requirement]
-      await promisify(execFile)("python3", pip).catch((error: Error) => {
-        throw new Error(`Fetching ${requirement} needs python3 with pip. ${error.message}`)
-      })
-      const [archive] = await readdir(folder)
-      await copyFile(path.join(folder, archive), partial)
-    } finally {
-      await rm(folder, { recursive: true, force: true })
-    }
+    const pip = ["-m", "pip", "download", "--quiet", "--no-deps", "--dest", folder, requirement]
+    return promisify(execFile)("python3", pip).catch((error: Error) => {
+      throw new Error(`Fetching ${requirement} needs python3 with pip. ${error.message}`)
+    })
+  })
+}
+
+/** Downloads one npm package's archive, such as `name@1.2.3`, without installing it. */
+export function downloadNpmPackage(spec: string, target: string, sha256: string): Promise<string> {
+  return downloadPackage(target, sha256, (folder) => {
+    report(`Downloading ${spec} with npm`)
+    return promisify(execFile)("npm", ["pack", "--silent", spec], { cwd: folder })
   })
 }
