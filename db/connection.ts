@@ -1,8 +1,10 @@
 import { create } from "zustand"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { EDITION } from "./bundled-dictionary"
 import { type Database, databaseOver } from "./database"
 import type { Connection } from "./database-files"
 import { deviceFiles } from "./device-files"
+import { dictionaryOver } from "./dictionary-queries"
 import { DatabaseFailure, explainFailure, isDamage } from "./failure"
 import { openInstalled } from "./install"
 import { SLOT_NAMES } from "./slots"
@@ -71,6 +73,13 @@ const database = databaseOver(async (sql, params) => {
 export async function getDatabase(): Promise<Database> {
   await (connecting ?? connect())
   return database
+}
+
+const dictionary = dictionaryOver(database)
+
+export async function getDictionary(): Promise<Dictionary> {
+  await getDatabase()
+  return dictionary
 }
 
 /** Starts opening, or tries again. The outcome arrives in `useDatabaseStatus`. */

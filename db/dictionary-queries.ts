@@ -1,11 +1,10 @@
 import { inArray, type SQL, sql } from "drizzle-orm"
-import { type FormFeatures, unpackFeatures } from "@/lib/dictionary/form-features"
+import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
+import { unpackFeatures } from "@/lib/dictionary/form-features"
 import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
 import type { Database } from "./database"
 import { forms, kanji, lookupWeights, words } from "./dictionary-schema"
-
-export type Form = { wordId: number; features: FormFeatures; classes: number }
 
 /** A list of any length as one parameter, so that SQLite's limit on parameters is never met. */
 function jsonRows(values: (string | number)[]): SQL {
@@ -19,8 +18,7 @@ async function selectAsOne<Row>(db: Database, columns: SQL, source: SQL): Promis
   return JSON.parse(json)
 }
 
-/** The forms under each key that has any. */
-export async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
+async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
   const rows = await selectAsOne<number[]>(
     db,
     sql`wanted.key, ${forms.wordId}, ${forms.features}, ${forms.classes}`,
@@ -36,7 +34,7 @@ export async function findForms(db: Database, keys: string[]): Promise<Map<strin
   return found
 }
 
-export async function findWords(db: Database, ids: number[]): Promise<Map<number, StoredWord>> {
+async function findWords(db: Database, ids: number[]): Promise<Map<number, StoredWord>> {
   const rows = await selectAsOne<[number, number, string, string, string]>(
     db,
     sql`${words.id}, ${words.common}, ${words.spellings}, ${words.readings}, ${words.senses}`,
@@ -55,10 +53,7 @@ export async function findWords(db: Database, ids: number[]): Promise<Map<number
   return found
 }
 
-export async function findKanji(
-  db: Database,
-  literals: string[],
-): Promise<Map<string, KanjiEntry>> {
+async function findKanji(db: Database, literals: string[]): Promise<Map<string, KanjiEntry>> {
   const rows = await db
     .select()
     .from(kanji)
@@ -66,7 +61,17 @@ export async function findKanji(
   return new Map(rows.map((entry) => [entry.literal, entry]))
 }
 
-export async function readWeightSlots(db: Database): Promise<Int32Array> {
+async function readWeights(db: Database): Promise<Int32Array> {
   const [{ slots }] = await db.select().from(lookupWeights)
   return new Int32Array(slots.buffer)
+}
+
+export function dictionaryOver(db: Database): Dictionary {
+  let weights: Int32Array | undefined
+  return {
+    findForms: (keys) => findForms(db, keys),
+    findWords: (ids) => findWords(db, ids),
+    findKanji: (literals) => findKanji(db, literals),
+    readWeights: async () => (weights ??= await readWeights(db)),
+  }
 }

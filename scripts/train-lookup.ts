@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises"
 import path from "node:path"
 import { parseArgs } from "node:util"
-import type { Database } from "@/db/database"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { chooseWords } from "@/lib/lookup/lattice/viterbi"
 import { openDictionary } from "@/tools/cli/entries"
 import { loadScorer, readSentences, type Sentence } from "@/tools/cli/lookup-scorer"
@@ -15,8 +15,8 @@ const HELD_OUT_EVERY = 10
 const isHeldOut = (_: unknown, at: number) => at % HELD_OUT_EVERY === 0
 const isKept = (_: unknown, at: number) => at % HELD_OUT_EVERY !== 0
 
-async function predictionFor(db: Database, weights: Int32Array, sentence: Sentence) {
-  const { text, matches } = await searchLesson(db, sentence)
+async function predictionFor(dictionary: Dictionary, weights: Int32Array, sentence: Sentence) {
+  const { text, matches } = await searchLesson(dictionary, sentence)
   const words = chooseWords(text, matches, weights).map(({ chosen }) => ({
     ...spanIn(text, chosen),
     entries: chosen.match ? [{ id: chosen.match.form.wordId }] : [],
@@ -25,11 +25,12 @@ async function predictionFor(db: Database, weights: Int32Array, sentence: Senten
 }
 
 /** Trains without every tenth sentence, scores those, and writes nothing. */
-async function tryOut(db: Database, all: Sentence[], folder: string): Promise<void> {
-  const weights = await trainWeights(db, all.filter(isKept))
+async function tryOut(dictionary: Dictionary, all: Sentence[], folder: string): Promise<void> {
+  const weights = await trainWeights(dictionary, all.filter(isKept))
   const sentences = all.filter(isHeldOut)
   const predictions = []
-  for (const sentence of sentences) predictions.push(await predictionFor(db, weights, sentence))
+  for (const sentence of sentences)
+    predictions.push(await predictionFor(dictionary, weights, sentence))
   const { first, firstContent, errorRate } = (await loadScorer(folder))({ predictions, sentences })
   console.log(`Held out: first ${first}, content words ${firstContent}, wrong rows ${errorRate}`)
 }
@@ -41,9 +42,9 @@ command(async () => {
   })
   const folder = path.join(positionals[0] ? userPath(positionals[0]) : DEFAULT_CASES, "lookup")
   const sentences = await readSentences(path.join(folder, "training.jsonl.gz"))
-  const db = await openDictionary()
-  if (values["held-out"]) return tryOut(db, sentences, folder)
+  const dictionary = await openDictionary()
+  if (values["held-out"]) return tryOut(dictionary, sentences, folder)
 
-  await writeFile(LOOKUP_WEIGHTS, await trainWeights(db, sentences))
+  await writeFile(LOOKUP_WEIGHTS, await trainWeights(dictionary, sentences))
   report(`Wrote ${LOOKUP_WEIGHTS}. \`npm run setup\` puts them into the dictionary.`)
 })

@@ -1,5 +1,5 @@
 import { create } from "zustand"
-import { getDatabase } from "@/db/connection"
+import { getDictionary } from "@/db/connection"
 import type { Furigana } from "@/lib/japanese/furigana"
 import type { KanjiRow, Mode } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
@@ -9,12 +9,12 @@ import { lookupState } from "@/lib/results/lookup-state"
 import { useReadingChoices } from "./reading-choices"
 
 export async function findKanji(text: string): Promise<KanjiRow[]> {
-  return lookUpKanji(await getDatabase(), text)
+  return lookUpKanji(await getDictionary(), text)
 }
 
 async function find(text: string, mode: Mode, furigana: Furigana[]): Promise<Findings> {
   return mode === "word"
-    ? { text, mode, rows: await lookUpWords(await getDatabase(), text, { furigana }) }
+    ? { text, mode, rows: await lookUpWords(await getDictionary(), text, { furigana }) }
     : { text, mode, rows: await findKanji(text) }
 }
 

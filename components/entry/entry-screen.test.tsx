@@ -4,7 +4,7 @@ import { lookUpWords } from "@/lib/lookup/words"
 import { copyText } from "@/lib/sharing/copy"
 import { openEntry, openKanjiAt } from "@/stores/entries"
 import { saveEntry } from "@/stores/saved"
-import { getDatabase } from "@/tests/support/bundled-database"
+import { getDictionary } from "@/tests/support/bundled-database"
 
 jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
 jest.mock("@/hooks/useIsSaved", () => ({ useIsSaved: () => false }))
@@ -19,7 +19,7 @@ const expectTexts = (...texts) => {
 
 async function openLastWordOf(text) {
   renderRouter(ROUTES)
-  const word = (await lookUpWords(await getDatabase(), text)).at(-1)
+  const word = (await lookUpWords(await getDictionary(), text)).at(-1)
   await act(async () => openEntry(word, text))
   return word
 }

@@ -6,7 +6,7 @@ import { useVisits } from "@/stores/entries"
 import { useEditorLookup } from "@/stores/lookup"
 import { useReadingChoices } from "@/stores/reading-choices"
 import { useSettings } from "@/stores/settings"
-import { getDatabase } from "@/tests/support/bundled-database"
+import { getDictionary } from "@/tests/support/bundled-database"
 import { translate, translator } from "@/tests/support/test-translator"
 import { ResultsPanel } from "./results-panel"
 
@@ -129,7 +129,7 @@ describe("states", () => {
   })
 
   test("after a failed lookup, Retry asks the dictionary again", async () => {
-    getDatabase.mockRejectedValueOnce(new Error("disk I/O error"))
+    getDictionary.mockRejectedValueOnce(new Error("disk I/O error"))
     await panelWith("東京")
     expect(screen.getByText("The dictionary could not be read.")).toBeVisible()
     await press(button("Retry"))

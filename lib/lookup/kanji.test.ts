@@ -1,10 +1,10 @@
-import { openNodeDatabase } from "@/tools/node/database"
+import { openNodeDictionary } from "@/tools/node/database"
 import { lookUpKanji } from "./kanji"
 
-const db = openNodeDatabase()
+const dictionary = openNodeDictionary()
 
 test("Kanji mode gives each kanji once, with or without an entry", async () => {
-  const rows = await lookUpKanji(db, "生きる生A髙鿕")
+  const rows = await lookUpKanji(dictionary, "生きる生A髙鿕")
   expect(rows.map(({ literal, start }) => [literal, start])).toEqual([
     ["生", 0],
     ["髙", 5],
@@ -14,5 +14,5 @@ test("Kanji mode gives each kanji once, with or without an entry", async () => {
   expect(rows[0].entry.kunyomi).toContain("い.きる")
   expect(rows[1].entry.meanings).toContain("tall")
   expect(rows[2].entry).toBeNull()
-  expect(await lookUpKanji(db, "かなだけ")).toEqual([])
+  expect(await lookUpKanji(dictionary, "かなだけ")).toEqual([])
 })

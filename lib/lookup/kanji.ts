@@ -1,5 +1,4 @@
-import type { Database } from "@/db/database"
-import { findKanji } from "@/db/dictionary-queries"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { KANJI } from "@/lib/japanese/characters"
 import { MODERN_KANJI } from "@/lib/japanese/old-kanji"
 import type { KanjiRow } from "./core/types"
@@ -7,7 +6,7 @@ import type { KanjiRow } from "./core/types"
 const EVERY_KANJI = new RegExp(`[${KANJI}]`, "gu")
 
 /** Kanji mode: a row for each distinct kanji, in the order in which they first appear. */
-export async function lookUpKanji(db: Database, text: string): Promise<KanjiRow[]> {
+export async function lookUpKanji(dictionary: Dictionary, text: string): Promise<KanjiRow[]> {
   const firstPlaces = new Map<string, number>()
   for (const { 0: literal, index } of text.matchAll(EVERY_KANJI)) {
     if (!firstPlaces.has(literal)) firstPlaces.set(literal, index)
@@ -17,7 +16,7 @@ export async function lookUpKanji(db: Database, text: string): Promise<KanjiRow[
   // KANJIDIC lacks some variants, such as 髙, which then borrow their usual form's entry.
   const usualForm = (literal: string) => MODERN_KANJI.get(literal) ?? literal.normalize("NFC")
   const literals = Array.from(firstPlaces.keys())
-  const entries = await findKanji(db, [...literals, ...literals.map(usualForm)])
+  const entries = await dictionary.findKanji([...literals, ...literals.map(usualForm)])
   return Array.from(firstPlaces, ([literal, start]) => ({
     start,
     end: start + literal.length,

@@ -2,13 +2,13 @@ import { readFileSync } from "node:fs"
 import path from "node:path"
 import fc from "fast-check"
 import { toSearchText } from "@/lib/japanese/search-text"
-import { openNodeDatabase } from "@/tools/node/database"
+import { openNodeDictionary } from "@/tools/node/database"
 import { FIXTURES } from "@/tools/node/paths"
 import { BATCH_LENGTH, LONGEST_TEXT } from "./core/tuning"
 import { lookUpWords } from "./words"
 
-const db = openNodeDatabase()
-const rowsOf = (text) => lookUpWords(db, text)
+const dictionary = openNodeDictionary()
+const rowsOf = (text) => lookUpWords(dictionary, text)
 const headwordsOf = async (text) => (await rowsOf(text)).map(({ entry }) => entry.headword)
 const pitfalls = readFileSync(path.join(FIXTURES, "pitfalls.jsonl"), "utf8")
   .trim()

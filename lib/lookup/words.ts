@@ -1,5 +1,4 @@
-import type { Database } from "@/db/database"
-import { findWords, readWeightSlots } from "@/db/dictionary-queries"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
 import { type Match, searchEach } from "./candidates/search"
@@ -9,14 +8,6 @@ import { chooseWords } from "./lattice/viterbi"
 import { alternativesTo } from "./present/alternatives"
 import { toWordMatch } from "./present/word-match"
 import { sentenceBatchesOf } from "./sentences"
-
-const weightsIn = new WeakMap<Database, Int32Array>()
-
-async function weightsOf(db: Database): Promise<Int32Array> {
-  const weights = weightsIn.get(db) ?? (await readWeightSlots(db))
-  weightsIn.set(db, weights)
-  return weights
-}
 
 /** For each word of a sentence, its match and then the alternatives. */
 function spotsIn(text: SearchText, matches: Match[], weights: Int32Array): Match[][] {
@@ -37,20 +28,24 @@ function rowsOf(given: string, text: SearchText, spots: Match[][], words: Map<nu
   })
 }
 
-async function lookUpBatch(db: Database, given: string, texts: SearchText[]): Promise<WordRow[]> {
-  const matches = await searchEach(db, texts)
+async function lookUpBatch(
+  dictionary: Dictionary,
+  given: string,
+  texts: SearchText[],
+): Promise<WordRow[]> {
+  const matches = await searchEach(dictionary, texts)
   if (matches.every(({ length }) => length === 0)) return []
 
-  const weights = await weightsOf(db)
+  const weights = await dictionary.readWeights()
   const spots = texts.map((text, at) => spotsIn(text, matches[at], weights))
   const ids = new Set(spots.flat(2).map(({ form }) => form.wordId))
-  const words = await findWords(db, Array.from(ids))
+  const words = await dictionary.findWords(Array.from(ids))
   return texts.flatMap((text, at) => rowsOf(given, text, spots[at], words))
 }
 
 /** Word mode: a row for each word of the text, in order. Unmatched characters get none. */
 export async function lookUpWords(
-  db: Database,
+  dictionary: Dictionary,
   given: string,
   _options: LookupOptions = {},
 ): Promise<WordRow[]> {
@@ -59,7 +54,7 @@ export async function lookUpWords(
   }
   const rows: WordRow[][] = []
   for (const batch of sentenceBatchesOf(toSearchText(given))) {
-    rows.push(await lookUpBatch(db, given, batch))
+    rows.push(await lookUpBatch(dictionary, given, batch))
   }
   return rows.flat()
 }

@@ -1,3 +1,4 @@
+import { dictionaryOver } from "@/db/dictionary-queries"
 import { openNodeDatabase } from "@/tools/node/database"
 
 /**
@@ -6,5 +7,7 @@ import { openNodeDatabase } from "@/tools/node/database"
  *   jest.mock("@/db/connection", () => require("@/tests/support/bundled-database"))
  */
 const database = openNodeDatabase()
+const dictionary = dictionaryOver(database)
 
 export const getDatabase = jest.fn(async () => database)
+export const getDictionary = jest.fn(async () => dictionary)

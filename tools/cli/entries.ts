@@ -1,9 +1,9 @@
-import type { Database } from "@/db/database"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { KanjiRow, Mode, WordRow } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
 import { lookUpWords } from "@/lib/lookup/words"
 import { ensureDictionary } from "@/tools/build/dictionary/prepare"
-import { openNodeDatabase } from "@/tools/node/database"
+import { openNodeDictionary } from "@/tools/node/database"
 
 const SENSES_SHOWN = 2
 const NOTHING_FOUND: Record<Mode, string> = {
@@ -11,17 +11,17 @@ const NOTHING_FOUND: Record<Mode, string> = {
   kanji: "No kanji found in the selection.",
 }
 
-export async function openDictionary(): Promise<Database> {
+export async function openDictionary(): Promise<Dictionary> {
   await ensureDictionary()
-  return openNodeDatabase()
+  return openNodeDictionary()
 }
 
 export function findEntries(
-  db: Database,
+  dictionary: Dictionary,
   text: string,
   mode: Mode,
 ): Promise<(WordRow | KanjiRow)[]> {
-  return mode === "word" ? lookUpWords(db, text) : lookUpKanji(db, text)
+  return mode === "word" ? lookUpWords(dictionary, text) : lookUpKanji(dictionary, text)
 }
 
 function describeWord({ entry, romaji, surface, surfaceReading, steps, alternatives }: WordRow) {

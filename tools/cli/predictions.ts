@@ -1,11 +1,11 @@
-import type { Database } from "@/db/database"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { WordRow } from "@/lib/lookup/core/types"
 import { lookUpWords } from "@/lib/lookup/words"
 import { meaningsOf } from "@/lib/results/wording"
 
 /** One line of the lookup scorer's input. Alternatives that cover other characters are left out. */
-export async function predictWords(db: Database, text: string) {
-  const words = (await lookUpWords(db, text)).map((row) => ({
+export async function predictWords(dictionary: Dictionary, text: string) {
+  const words = (await lookUpWords(dictionary, text)).map((row) => ({
     start: row.start,
     end: row.end,
     entries: [row, ...row.alternatives.filter(({ end }) => end === row.end)].map(({ entry }) => ({
@@ -25,8 +25,8 @@ function surfaceStart(text: string, { start, end, surface }: WordRow): number {
 }
 
 /** One line of the readings scorer's input: the reading and the meaning that each row shows. */
-export async function predictShown(db: Database, text: string) {
-  const words = (await lookUpWords(db, text)).map((row) => ({
+export async function predictShown(dictionary: Dictionary, text: string) {
+  const words = (await lookUpWords(dictionary, text)).map((row) => ({
     start: surfaceStart(text, row),
     end: row.end,
     reading: row.surfaceReading,

@@ -1,6 +1,6 @@
 import path from "node:path"
 import { z } from "zod"
-import type { getDatabase } from "@/db/connection"
+import type { getDictionary } from "@/db/connection"
 import type { lookUpWords } from "@/lib/lookup/words"
 import { median, percentile } from "@/lib/numbers"
 import { exposeAppExports } from "@/tests/browser/pages/app-exports"
@@ -15,12 +15,12 @@ const JOBS = [
 
 /** Runs in the page, on the app's own lookup and database. */
 async function timeLookups(texts: string[]): Promise<number[]> {
-  const database = await appExport<typeof getDatabase>("getDatabase")()
+  const dictionary = await appExport<typeof getDictionary>("getDictionary")()
   const lookUp = appExport<typeof lookUpWords>("lookUpWords")
   const times = []
   for (const text of texts) {
     const start = performance.now()
-    const rows = await lookUp(database, text)
+    const rows = await lookUp(dictionary, text)
     times.push(performance.now() - start)
     if (rows.length === 0) throw new Error(`No words were found in ${text}`)
   }

@@ -1,5 +1,7 @@
 import Sqlite from "libsql"
 import { type Database, databaseOver, type RunStatement } from "@/db/database"
+import { dictionaryOver } from "@/db/dictionary-queries"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { DICTIONARY_FILE } from "./paths"
 
 export function statementRunner(connection: Sqlite.Database): RunStatement {
@@ -13,4 +15,8 @@ export function statementRunner(connection: Sqlite.Database): RunStatement {
 
 export function openNodeDatabase(file = DICTIONARY_FILE): Database {
   return databaseOver(statementRunner(new Sqlite(file)))
+}
+
+export function openNodeDictionary(file = DICTIONARY_FILE): Dictionary {
+  return dictionaryOver(openNodeDatabase(file))
 }

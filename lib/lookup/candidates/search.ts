@@ -1,5 +1,4 @@
-import type { Database } from "@/db/database"
-import { type Form, findForms } from "@/db/dictionary-queries"
+import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
 import { classBit } from "@/lib/dictionary/word-classes"
 import { KANJI } from "@/lib/japanese/characters"
 import { LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
@@ -122,14 +121,14 @@ function matchesIn(text: SearchText, runs: ProbedRun[], found: Map<string, Form[
  * The spec's search, in one query: from each position of each text, every substring of up to 12
  * characters and every dictionary form that the rules lead to, against spellings and readings.
  */
-export async function searchEach(db: Database, texts: SearchText[]): Promise<Match[][]> {
+export async function searchEach(dictionary: Dictionary, texts: SearchText[]): Promise<Match[][]> {
   const runs = texts.map((text) => runsOf(text).flatMap((run) => probeRun(text, run)))
   const keys = new Set<string>()
   for (const { probes } of runs.flat()) for (const { key } of probes) keys.add(key)
-  const found = await findForms(db, Array.from(keys))
+  const found = await dictionary.findForms(Array.from(keys))
   return texts.map((text, at) => matchesIn(text, runs[at], found))
 }
 
-export async function searchDictionary(db: Database, text: SearchText): Promise<Match[]> {
-  return (await searchEach(db, [text]))[0]
+export async function searchDictionary(dictionary: Dictionary, text: SearchText): Promise<Match[]> {
+  return (await searchEach(dictionary, [text]))[0]
 }

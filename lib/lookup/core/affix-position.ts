@@ -3,7 +3,7 @@ import { NUMERALS } from "./numerals"
 import type { Span } from "./types"
 
 /** A lone kanji reads differently against a neighbour: 後 is あと, but 試合後 ends in ご. */
-export const BOND = { free: 0, toWordBefore: 1, toWordAfter: 2, toNumber: 3 } as const
+export const AFFIX_POSITION = { free: 0, suffix: 1, prefix: 2, counter: 3 } as const
 
 /** Nouns that serve as adverbs, and so stand apart from the next word: 今日家に帰る. */
 const ADVERBIAL_NOUN =
@@ -21,12 +21,14 @@ function followsAdverbial({ normalised }: SearchText, at: number): boolean {
   return ADVERBIAL_NOUN.test(before) && !ADVERBIAL_SUFFIXES.includes(normalised[at])
 }
 
-export function bondOf(text: SearchText, { start, end }: Span): number {
+export function affixPositionOf(text: SearchText, { start, end }: Span): number {
   const { normalised, scripts, gaps } = text
-  if (end - start > 1 || scripts[start] !== SCRIPT.kanji) return BOND.free
-  if (scripts[start - 1] === SCRIPT.digit) return BOND.toNumber
+  if (end - start > 1 || scripts[start] !== SCRIPT.kanji) return AFFIX_POSITION.free
+  if (scripts[start - 1] === SCRIPT.digit) return AFFIX_POSITION.counter
   if (binds(scripts[start - 1]) && gaps[start] !== GAP.space && !followsAdverbial(text, start)) {
-    return NUMERALS.includes(normalised[start - 1]) ? BOND.toNumber : BOND.toWordBefore
+    return NUMERALS.includes(normalised[start - 1]) ? AFFIX_POSITION.counter : AFFIX_POSITION.suffix
   }
-  return binds(scripts[end]) && gaps[end] !== GAP.space ? BOND.toWordAfter : BOND.free
+  return binds(scripts[end]) && gaps[end] !== GAP.space
+    ? AFFIX_POSITION.prefix
+    : AFFIX_POSITION.free
 }

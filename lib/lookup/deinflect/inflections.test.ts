@@ -1,9 +1,9 @@
 import { toSearchText } from "@/lib/japanese/search-text"
 import { searchDictionary } from "@/lib/lookup/candidates/search"
 import { lookUpWords } from "@/lib/lookup/words"
-import { openNodeDatabase } from "@/tools/node/database"
+import { openNodeDictionary } from "@/tools/node/database"
 
-const db = openNodeDatabase()
+const dictionary = openNodeDictionary()
 
 test.each([
   ["食べさせられなかった", "食べる", "たべさせられなかった", "causative, passive, negative, past"],
@@ -16,7 +16,7 @@ test.each([
   ["信じらんない", "信じる", "しんじらんない", "potential, negative"],
   ["帰らなくっちゃ", "帰る", "かえらなくっちゃ", "negative, te-form with は"],
 ])("explains %s", async (text, headword, said, steps) => {
-  const [row, ...rest] = await lookUpWords(db, text)
+  const [row, ...rest] = await lookUpWords(dictionary, text)
   expect([row.entry.headword, row.surfaceReading, rest]).toEqual([headword, said, []])
   expect(row.steps.map(({ name }) => name).join(", ")).toBe(steps)
 })
@@ -34,7 +34,7 @@ test.each([
   ["帰ろっ", "帰る", false],
   ["きれかった", "きれい", false],
 ])("%s as a form of %s is %s", async (text, key, isForm) => {
-  const matches = await searchDictionary(db, toSearchText(text))
+  const matches = await searchDictionary(dictionary, toSearchText(text))
   const whole = matches.filter(({ start, end }) => start === 0 && end === text.length)
   expect(whole.some((match) => match.key === key)).toBe(isForm)
 })

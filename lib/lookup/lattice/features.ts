@@ -51,12 +51,12 @@ function tailOf({ identity, kind, shape, sound }: Side): number[] {
 
 /** The few values that the templates below combine. */
 function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
-  const { start, end, match, bond } = candidate
+  const { start, end, match, position } = candidate
   const { wordId, features } = match.form
   const steps = match.inflection?.steps ?? []
   const lastStep = STEP_HASHES[steps[steps.length - 1]] ?? 0
   const inKanji = Number(hasScript(candidate.scripts, SCRIPT.kanji))
-  const print = candidate.scripts + SCRIPT_SETS * bond
+  const print = candidate.scripts + SCRIPT_SETS * position
   const length = Math.min(match.key.length, LONGEST_LENGTH)
   return {
     candidate,
@@ -70,7 +70,7 @@ function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
     common: isCommon(features) ? 2 : features.commonEntry,
     inflected: Number(steps.length > 0),
     form: lastStep || features.category + 1,
-    word: mix(wordId, inKanji + bond),
+    word: mix(wordId, inKanji + position),
     asSuffix: features.roles & (ROLE.suffix | ROLE.counter | ROLE.noun),
     kindBefore: kinds[start - 1] ?? OUTSIDE,
     kindAfter: kinds[end] ?? OUTSIDE,
@@ -108,7 +108,7 @@ function ownFeatures(description: Description): number[] {
 function contextFeatures(around: Surroundings, description: Description): number[] {
   const { features, inKanji, shape, common, inflected, form } = description
   const { kindBefore, kindAfter, before, after } = description
-  const { start, end, match, bond, seen } = description.candidate
+  const { start, end, match, position, seen } = description.candidate
   const { category, roles } = features
   const { kinds, codes } = around
   const lastKana = kinds[end - 1] === SCRIPT.hiragana ? codes[end - 1] : 0
@@ -130,7 +130,7 @@ function contextFeatures(around: Surroundings, description: Description): number
     feature(25, category, around.particles[start], roles & ROLE.transitive, inflected),
     feature(26, mix(form, codes[end + 1] ?? 0), after),
     feature(27, shape, seen, Number(kindBefore === kinds[start]), runsOn),
-    feature(28, inKanji + bond, features.newsBand, features.everyday, around.formality[start]),
+    feature(28, inKanji + position, features.newsBand, features.everyday, around.formality[start]),
     feature(29, shape, features.onyomi, kindBefore, kindAfter),
     feature(30, form, inKanji, around.formality[start], features.onyomi),
   ]
@@ -138,11 +138,11 @@ function contextFeatures(around: Surroundings, description: Description): number
 
 function lexicalFeatures(around: Surroundings, description: Description): number[] {
   const { word, before, after } = description
-  const { start, end, match, bond } = description.candidate
+  const { start, end, match, position } = description.candidate
   const { codes } = around
   const kindTwoBack = around.kinds[start - 2] ?? OUTSIDE
   return [
-    feature(40, match.form.wordId, bond),
+    feature(40, match.form.wordId, position),
     feature(41, mix(match.form.wordId, hashOf(match.key)), description.print),
     feature(42, mix(word, description.lastStep)),
     feature(43, word, before),

@@ -1,11 +1,11 @@
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
 import { type UnknownSpan, unknownSpansOf } from "@/lib/lookup/candidates/unknown-words"
-import { bondOf } from "@/lib/lookup/core/affix-position"
+import { affixPositionOf } from "@/lib/lookup/core/affix-position"
 import { CONTENDER_MARGIN, PRIOR, RIVALS_KEPT } from "@/lib/lookup/core/tuning"
 import type { Span } from "@/lib/lookup/core/types"
 import { boundariesOf } from "./boundaries"
-import { shortfallsOf } from "./max-marginals"
+import { maxMarginalGapsOf } from "./max-marginals"
 import { hasScript, priorOf } from "./priors"
 
 /** How often training met a word, written in kanji or in kana, from 0 to 4. */
@@ -18,8 +18,8 @@ export type WordCandidate = Span & {
   rank: number
   /** One bit for each SCRIPT that its stem is printed in. */
   scripts: number
-  /** A BOND. */
-  bond: number
+  /** An AFFIX_POSITION. */
+  position: number
   /** Its seen levels as it is printed here, and in the other of kanji and kana. */
   seen: number
   seenOtherwise: number
@@ -41,8 +41,8 @@ function wordCandidate(text: SearchText, match: Match, seenLevel: SeenLevel): Wo
   const inKanji = hasScript(scripts, SCRIPT.kanji)
   const seen = seenLevel(match.form.wordId, inKanji)
   const seenOtherwise = seenLevel(match.form.wordId, !inKanji)
-  const bond = bondOf(text, match)
-  const prior = priorOf(text, match, scripts, bond, seen)
+  const position = affixPositionOf(text, match)
+  const prior = priorOf(text, match, scripts, position, seen)
   return {
     start: match.start,
     end: match.end,
@@ -50,7 +50,7 @@ function wordCandidate(text: SearchText, match: Match, seenLevel: SeenLevel): Wo
     prior,
     rank: 0,
     scripts,
-    bond,
+    position,
     seen,
     seenOtherwise,
   }
@@ -96,6 +96,6 @@ export function buildLattice(text: SearchText, matches: Match[], seenLevel: Seen
 export function contendersIn(lattice: Lattice): Candidate[] {
   const candidates = lattice.flat()
   const priors = candidates.map(({ prior }) => prior)
-  const shortfalls = shortfallsOf(candidates, priors, lattice.length)
-  return candidates.filter((_, at) => shortfalls[at] < CONTENDER_MARGIN)
+  const gaps = maxMarginalGapsOf(candidates, priors, lattice.length)
+  return candidates.filter((_, at) => gaps[at] < CONTENDER_MARGIN)
 }

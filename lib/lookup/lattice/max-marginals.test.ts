@@ -1,4 +1,4 @@
-import { shortfallsOf } from "./max-marginals"
+import { maxMarginalGapsOf } from "./max-marginals"
 
 test("measures each span against the best path", () => {
   const spans = [
@@ -9,5 +9,5 @@ test("measures each span against the best path", () => {
     { start: 2, end: 4 },
     { start: 3, end: 5 },
   ]
-  expect(shortfallsOf(spans, [-1, -4, -1, -1, 9, -1], 5)).toEqual([0, 3, 0, 3, Infinity, 0])
+  expect(maxMarginalGapsOf(spans, [-1, -4, -1, -1, 9, -1], 5)).toEqual([0, 3, 0, 3, Infinity, 0])
 })

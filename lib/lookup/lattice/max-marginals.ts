@@ -4,7 +4,7 @@ import type { Span } from "@/lib/lookup/core/types"
  * For each span, how far the best path through it falls short of the best path of all. A path
  * covers 0 to `length` and adds up its spans' scores. `spans` are in the order of their starts.
  */
-export function shortfallsOf(spans: Span[], scores: number[], length: number): number[] {
+export function maxMarginalGapsOf(spans: Span[], scores: number[], length: number): number[] {
   const upTo = new Float64Array(length + 1).fill(Number.NEGATIVE_INFINITY, 1)
   const onFrom = new Float64Array(length + 1).fill(Number.NEGATIVE_INFINITY, 0, length)
   for (let at = 0; at < spans.length; at++) {

@@ -1,7 +1,7 @@
 import { categoryOf, isCommon, ROLE, USAGE } from "@/lib/dictionary/form-features"
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
-import { BOND } from "@/lib/lookup/core/affix-position"
+import { AFFIX_POSITION } from "@/lib/lookup/core/affix-position"
 import { PRIOR } from "@/lib/lookup/core/tuning"
 import type { Span } from "@/lib/lookup/core/types"
 
@@ -31,10 +31,10 @@ function buriesNoun({ key, form: { features } }: Match): boolean {
 }
 
 /** How used the word is to this position, from 0 to 5: on its own, or against a neighbour. */
-function familiarityOf({ form: { features } }: Match, bond: number, seen: number): number {
-  if (bond === BOND.toWordBefore) return features.endsCompounds
-  if (bond === BOND.toWordAfter) return features.startsCompounds
-  return bond === BOND.toNumber && features.roles & ROLE.counter ? MOST_FAMILIAR : seen
+function familiarityOf({ form: { features } }: Match, position: number, seen: number): number {
+  if (position === AFFIX_POSITION.suffix) return features.endsCompounds
+  if (position === AFFIX_POSITION.prefix) return features.startsCompounds
+  return position === AFFIX_POSITION.counter && features.roles & ROLE.counter ? MOST_FAMILIAR : seen
 }
 
 /** A match's score before any trained weight. The last three are those of its candidate. */
@@ -42,7 +42,7 @@ export function priorOf(
   text: SearchText,
   match: Match,
   scripts: number,
-  bond: number,
+  position: number,
   seen: number,
 ): number {
   const { features } = match.form
@@ -50,7 +50,7 @@ export function priorOf(
   return (
     PRIOR.word +
     gapCost(text, match) +
-    PRIOR.perFamiliarity * familiarityOf(match, bond, seen) +
+    PRIOR.perFamiliarity * familiarityOf(match, position, seen) +
     PRIOR.perCharacter * (match.end - match.start) +
     PRIOR.usage[features.usage] +
     PRIOR.commonEntry * features.commonEntry +

@@ -1,10 +1,10 @@
 import { lookUpWords } from "@/lib/lookup/words"
-import { openNodeDatabase } from "@/tools/node/database"
+import { openNodeDictionary } from "@/tools/node/database"
 
-const db = openNodeDatabase()
+const dictionary = openNodeDictionary()
 
 async function rowFor(text, printed) {
-  const rows = await lookUpWords(db, text)
+  const rows = await lookUpWords(dictionary, text)
   return rows.find(({ start }) => start === text.indexOf(printed))
 }
 
@@ -40,6 +40,6 @@ test.each([
 })
 
 test("does not pass a place's name off as its kanji", async () => {
-  const rows = await lookUpWords(db, "墨田区押上2丁目")
+  const rows = await lookUpWords(dictionary, "墨田区押上2丁目")
   expect(rows.map(({ surface }) => surface)).toEqual(["区", "2丁目"])
 })

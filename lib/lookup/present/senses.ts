@@ -3,7 +3,7 @@ import type { StoredSense } from "@/lib/dictionary/stored-word"
 import { classBitsOf } from "@/lib/dictionary/word-classes"
 import type { SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
-import { BOND, bondOf } from "@/lib/lookup/core/affix-position"
+import { AFFIX_POSITION, affixPositionOf } from "@/lib/lookup/core/affix-position"
 
 export type SenseTest = (sense: StoredSense) => boolean
 
@@ -31,9 +31,9 @@ export function senseTestFor(
   if (isCounting) return hasPartOfSpeech("ctr")
   if (match.inflection === undefined) {
     if (isWeekday(text, match)) return ({ gloss }) => WEEKDAY_GLOSS.test(gloss[0])
-    const bond = bondOf(text, match)
-    if (bond === BOND.toWordBefore) return hasPartOfSpeech("suf", "n-suf")
-    if (bond === BOND.toWordAfter) return hasPartOfSpeech("pref", "n-pref")
+    const position = affixPositionOf(text, match)
+    if (position === AFFIX_POSITION.suffix) return hasPartOfSpeech("suf", "n-suf")
+    if (position === AFFIX_POSITION.prefix) return hasPartOfSpeech("pref", "n-pref")
   }
   const followsTe = previous?.inflection?.steps.slice(-1)[0] === "te"
   if (followsTe && !isSpelling(match.form.features)) {

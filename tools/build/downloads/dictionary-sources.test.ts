@@ -8,7 +8,7 @@ import { create } from "tar"
 import { lookUpKanji } from "@/lib/lookup/kanji"
 import { lookUpWords } from "@/lib/lookup/words"
 import { writeDictionary } from "@/tools/build/dictionary/write-dictionary"
-import { openNodeDatabase } from "@/tools/node/database"
+import { openNodeDictionary } from "@/tools/node/database"
 import { LOOKUP_WEIGHTS } from "@/tools/node/paths"
 import { findDictionarySources } from "./dictionary-sources"
 import { downloadPythonPackage } from "./download"
@@ -59,7 +59,7 @@ afterEach(() => {
 
 test("builds the English entries of the EDRDG's files", async () => {
   expect(await build(await fromSite())).toBe("2030-01-02")
-  const db = openNodeDatabase(path.join(downloads, "built.db"))
+  const db = openNodeDictionary(path.join(downloads, "built.db"))
   expect((await lookUpWords(db, "猫"))[0].entry).toMatchObject({
     id: 7,
     readings: ["ねこ"],

@@ -1,7 +1,7 @@
 import path from "node:path"
 import { pathToFileURL } from "node:url"
 import { z } from "zod"
-import type { Database } from "@/db/database"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { openDictionary } from "@/tools/cli/entries"
 import { predictShown } from "@/tools/cli/predictions"
 import type { AccuracySuite } from "@/tools/eval/suite"
@@ -24,12 +24,12 @@ export async function readReadingCases(cases: string): Promise<ReadingCase[]> {
 
 /** What the rows show for `labelled`, as judged by the scorer that comes with the cases. */
 export async function scoreShown(
-  db: Database,
+  dictionary: Dictionary,
   cases: string,
   labelled: ReadingCase[],
 ): Promise<ReadingScores> {
   const predictions = []
-  for (const { text } of labelled) predictions.push(await predictShown(db, text))
+  for (const { text } of labelled) predictions.push(await predictShown(dictionary, text))
   const { score } = await import(pathToFileURL(path.join(cases, "readings", "score.mjs")).href)
   return score(labelled, predictions)
 }

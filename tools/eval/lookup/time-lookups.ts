@@ -1,6 +1,7 @@
 import path from "node:path"
 import Sqlite from "libsql"
 import { databaseOver } from "@/db/database"
+import { dictionaryOver } from "@/db/dictionary-queries"
 import { lookUpWords } from "@/lib/lookup/words"
 import { median, percentile } from "@/lib/numbers"
 import { readSentences } from "@/tools/cli/lookup-scorer"
@@ -16,14 +17,15 @@ const ODD_CHARACTERS = "'\"%_😀\ud800"
 
 /** Run by `bench.ts` in a process of its own, so that it can be without a JIT. */
 command(async () => {
-  const [dictionary, cases] = process.argv.slice(2)
-  const run = statementRunner(new Sqlite(dictionary))
+  const [file, cases] = process.argv.slice(2)
+  const run = statementRunner(new Sqlite(file))
   let queries = 0
   const db = databaseOver((sql, params) => {
     queries++
     return run(sql, params)
   })
-  const timeOf = (text: string) => millisecondsOf(() => lookUpWords(db, text))
+  const dictionary = dictionaryOver(db)
+  const timeOf = (text: string) => millisecondsOf(() => lookUpWords(dictionary, text))
   const print = (label: string, figure: string) => console.log(`  ${label.padEnd(36)}${figure}`)
 
   const texts = (await readSentences(path.join(cases, "lookup", "sentences.jsonl"))).map(

@@ -22,7 +22,7 @@ function linkChances({ linkFrom, linkTo, priors }: Example, gains: Float64Array)
  * A conditional random field over lattices, trained by AdaGrad with a margin. Several paths may be
  * right, and training raises their share of the probability.
  */
-export class RandomField {
+export class Crf {
   private readonly weights: Float32Array
   private readonly squares: Float32Array
   private readonly gradient: Float32Array
@@ -33,7 +33,7 @@ export class RandomField {
 
   constructor(features: number) {
     this.weights = new Float32Array(features)
-    this.squares = new Float32Array(features).fill(TRAINING.caution)
+    this.squares = new Float32Array(features).fill(TRAINING.initialAccumulator)
     this.gradient = new Float32Array(features)
     this.timedChanges = new Float64Array(features)
   }

@@ -1,7 +1,7 @@
 import { surroundingsOf } from "@/lib/lookup/lattice/context"
 import { featuresOf, TEXT_EDGE } from "@/lib/lookup/lattice/features"
 import { buildLattice, contendersIn } from "@/lib/lookup/lattice/lattice"
-import { shortfallsOf } from "@/lib/lookup/lattice/max-marginals"
+import { maxMarginalGapsOf } from "@/lib/lookup/lattice/max-marginals"
 import { mix } from "@/lib/lookup/lattice/weights"
 import type { Exercise } from "./exercise"
 import type { FeatureIndex } from "./feature-index"
@@ -29,7 +29,7 @@ export function toExample(exercise: Exercise, memory: Memory, index: FeatureInde
   const { length } = text.key
   const candidates = contendersIn(buildLattice(text, matches, memory.seenLevel))
   const merits = faultsOf(candidates).map((fault) => -fault)
-  const isRight = shortfallsOf(candidates, merits, length).map((shortfall) => shortfall === 0)
+  const isRight = maxMarginalGapsOf(candidates, merits, length).map((gap) => gap === 0)
   const around = surroundingsOf(text)
   const edge = { ...TEXT_EDGE, own: [] }
   const inner = candidates.map((candidate) => {

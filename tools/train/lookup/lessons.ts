@@ -1,4 +1,4 @@
-import type { Database } from "@/db/database"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { toSearchText } from "@/lib/japanese/search-text"
 import { type Match, searchDictionary } from "@/lib/lookup/candidates/search"
 import type { Sentence } from "@/tools/cli/lookup-scorer"
@@ -13,11 +13,11 @@ const KANJI_COMPOUNDS = /[一-鿿]{2,}/g
 
 /** The sentence, and the variations on it that make it more like what a camera is pointed at. */
 export async function lessonsFrom(
-  db: Database,
+  dictionary: Dictionary,
   sentence: Sentence,
   random: Random,
 ): Promise<Lesson[]> {
-  const split = await withCompoundsSplit(db, sentence)
+  const split = await withCompoundsSplit(dictionary, sentence)
   const isFormal =
     (sentence.text.match(KANJI_COMPOUNDS) ?? []).join("").length >= TRAINING.formalKanji
   return [
@@ -30,8 +30,11 @@ export async function lessonsFrom(
   ].filter((lesson) => lesson !== undefined)
 }
 
-export async function searchLesson(db: Database, { text: given, hidden = [] }: Lesson) {
+export async function searchLesson(dictionary: Dictionary, { text: given, hidden = [] }: Lesson) {
   const text = toSearchText(given)
   const isHidden = (match: Match) => hidden.some((span) => covers(spanIn(text, match), span))
-  return { text, matches: (await searchDictionary(db, text)).filter((match) => !isHidden(match)) }
+  return {
+    text,
+    matches: (await searchDictionary(dictionary, text)).filter((match) => !isHidden(match)),
+  }
 }

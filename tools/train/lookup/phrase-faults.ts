@@ -1,5 +1,4 @@
-import type { Database } from "@/db/database"
-import { findWords } from "@/db/dictionary-queries"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import { toSearchText } from "@/lib/japanese/search-text"
 import { searchDictionary } from "@/lib/lookup/candidates/search"
@@ -24,15 +23,12 @@ function agrees(mark: Mark, span: Span, word: StoredWord | undefined): boolean {
 }
 
 /** Only a phrase's marks are labelled: a candidate is at fault for each one that it goes against. */
-export async function phraseExercise(db: Database, phrase: Phrase): Promise<Exercise> {
+export async function phraseExercise(dictionary: Dictionary, phrase: Phrase): Promise<Exercise> {
   const text = toSearchText(phrase.text)
-  const matches = await searchDictionary(db, text)
+  const matches = await searchDictionary(dictionary, text)
   const marksUnder = (span: Span) => phrase.marks.filter((mark) => overlap(mark, span))
   const marked = matches.filter((match) => marksUnder(spanIn(text, match)).length > 0)
-  const words = await findWords(
-    db,
-    marked.map(({ form }) => form.wordId),
-  )
+  const words = await dictionary.findWords(marked.map(({ form }) => form.wordId))
   const faultOf = (candidate: Candidate) => {
     const span = spanIn(text, candidate)
     const word = candidate.match && words.get(candidate.match.form.wordId)

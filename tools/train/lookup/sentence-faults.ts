@@ -1,6 +1,6 @@
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import { UNKNOWN } from "@/lib/lookup/candidates/unknown-words"
-import { BOND } from "@/lib/lookup/core/affix-position"
+import { AFFIX_POSITION } from "@/lib/lookup/core/affix-position"
 import type { Span } from "@/lib/lookup/core/types"
 import type { Candidate } from "@/lib/lookup/lattice/lattice"
 import { isInOtherScript } from "@/lib/lookup/lattice/priors"
@@ -37,7 +37,8 @@ function mendsSuffix({ sentence }: Labelled, candidate: Candidate, span: Span): 
   )
   if (!last || !KANJI_AFTER_NOUN.test(text.slice(last.start - 1, span.end))) return false
   if (span.start < last.start) return startsWord(span.start) || /[\d０-９]/.test(text[span.start])
-  const isBound = candidate.bond === BOND.toWordBefore || candidate.bond === BOND.toNumber
+  const isBound =
+    candidate.position === AFFIX_POSITION.suffix || candidate.position === AFFIX_POSITION.counter
   return isBound && candidate.match.form.features.onyomi === 1
 }
 

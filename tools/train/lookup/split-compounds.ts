@@ -1,6 +1,5 @@
 import { toHiragana } from "wanakana"
-import type { Database } from "@/db/database"
-import { findWords } from "@/db/dictionary-queries"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { toSearchText } from "@/lib/japanese/search-text"
 import { type Match, searchDictionary } from "@/lib/lookup/candidates/search"
 import { isTrusted } from "@/lib/lookup/candidates/unknown-words"
@@ -21,16 +20,17 @@ function soundOf(kana: string): string {
 }
 
 /** The two words that a compound is made of, if only one cut gives its reading. */
-async function halvesOf(db: Database, spelling: string, word: Word): Promise<Word[] | undefined> {
-  const matches = (await searchDictionary(db, toSearchText(spelling))).filter(
+async function halvesOf(
+  dictionary: Dictionary,
+  spelling: string,
+  word: Word,
+): Promise<Word[] | undefined> {
+  const matches = (await searchDictionary(dictionary, toSearchText(spelling))).filter(
     (match) =>
       !match.inflection &&
       (!KATAKANA.test(spelling.slice(match.start, match.end)) || isTrusted(match)),
   )
-  const entries = await findWords(
-    db,
-    matches.map(({ form }) => form.wordId),
-  )
+  const entries = await dictionary.findWords(matches.map(({ form }) => form.wordId))
   const soundsOf = ({ form }: Match) =>
     entries.get(form.wordId)?.readings.map(({ text }) => soundOf(text)) ?? []
   const pairs = matches
@@ -63,7 +63,7 @@ async function halvesOf(db: Database, spelling: string, word: Word): Promise<Wor
  * training sentences have few compounds that JMdict lacks, and newspapers have many.
  */
 export async function withCompoundsSplit(
-  db: Database,
+  dictionary: Dictionary,
   sentence: Sentence,
 ): Promise<Lesson | undefined> {
   const hidden: Span[] = []
@@ -71,7 +71,7 @@ export async function withCompoundsSplit(
   for (const word of sentence.words) {
     const span = { start: word.start, end: word.minEnd ?? word.end }
     const spelling = sentence.text.slice(span.start, span.end)
-    const halves = COMPOUND.test(spelling) ? await halvesOf(db, spelling, word) : undefined
+    const halves = COMPOUND.test(spelling) ? await halvesOf(dictionary, spelling, word) : undefined
     if (halves) hidden.push(span)
     words.push(
       ...(halves ? [halves[0], { ...halves[1], minEnd: span.end, end: word.end }] : [word]),

@@ -1,10 +1,10 @@
-import type { Database } from "@/db/database"
+import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { Candidate } from "@/lib/lookup/lattice/lattice"
 import { toWeightSlots } from "@/lib/lookup/lattice/weights"
 import type { Sentence } from "@/tools/cli/lookup-scorer"
 import { report } from "@/tools/node/command"
 import { Random } from "@/tools/train/random"
-import { RandomField } from "./crf"
+import { Crf } from "./crf"
 import { type Example, toExample } from "./example"
 import { FeatureIndex } from "./feature-index"
 import { lessonsFrom, searchLesson } from "./lessons"
@@ -22,13 +22,13 @@ function heaviest(index: FeatureIndex, weights: Float32Array): [number, number][
   return weighted.sort((a, b) => Math.abs(b[1]) - Math.abs(a[1])).slice(0, TRAINING.mostWeights)
 }
 
-async function examplesFrom(db: Database, sentences: Sentence[], vocabulary: Vocabulary) {
+async function examplesFrom(dictionary: Dictionary, sentences: Sentence[], vocabulary: Vocabulary) {
   const random = new Random(1)
   const index = new FeatureIndex()
   const examples: Example[] = []
   for (const whole of sentences) {
-    for (const sentence of await lessonsFrom(db, whole, random)) {
-      const { text, matches } = await searchLesson(db, sentence)
+    for (const sentence of await lessonsFrom(dictionary, whole, random)) {
+      const { text, matches } = await searchLesson(dictionary, sentence)
       const faultsOf = (candidates: Candidate[]) =>
         sentenceFaults({ sentence, text, vocabulary }, candidates)
       const memory = memoryOf(vocabulary, [whole], random.pick(TRAINING.forgottenCounts))
@@ -37,19 +37,22 @@ async function examplesFrom(db: Database, sentences: Sentence[], vocabulary: Voc
   }
   const memory = memoryOf(vocabulary, [], 0)
   for (const phrase of drawPhrases(sentences, new Random(3))) {
-    examples.push(toExample(await phraseExercise(db, phrase), memory, index))
+    examples.push(toExample(await phraseExercise(dictionary, phrase), memory, index))
   }
   return { examples, index }
 }
 
 /** The same sentences, phrases and dictionary always give the same weights. */
-export async function trainWeights(db: Database, sentences: Sentence[]): Promise<Int32Array> {
+export async function trainWeights(
+  dictionary: Dictionary,
+  sentences: Sentence[],
+): Promise<Int32Array> {
   const vocabulary = vocabularyOf(sentences)
-  const { examples, index } = await examplesFrom(db, sentences, vocabulary)
+  const { examples, index } = await examplesFrom(dictionary, sentences, vocabulary)
   report(`${examples.length} examples, ${index.count} features`)
 
   const random = new Random(2)
-  const field = new RandomField(index.count)
+  const field = new Crf(index.count)
   for (let pass = 1; pass <= TRAINING.passes; pass++) {
     report(`Pass ${pass} of ${TRAINING.passes}`)
     for (const example of random.shuffled(examples)) field.learnFrom(example)

@@ -3,7 +3,7 @@ export const TRAINING = {
   passes: 4,
   learningRate: 0.17,
   /** AdaGrad's starting sum of squares. It keeps the first sight of a feature from deciding it. */
-  caution: 0.3,
+  initialAccumulator: 0.3,
   /** How far a right reading is pushed ahead, for each wrong word of a rival reading. */
   margin: 1.5,
   /** Gradients below this are not applied, so that most features never get a weight. */
