@@ -7,7 +7,7 @@ export type ReadCharacter = {
   /** In pixels of the crop. */
   box: Rect
   /** What the picture alone allows here. */
-  seen: Map<string, number>
+  posteriors: Map<string, number>
   /** 0–1: about how often a character that is this sure is right. */
   confidence: number
   /** Likeliest first, given the text on both sides. */

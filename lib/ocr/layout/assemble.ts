@@ -12,7 +12,7 @@ export function assemble(groups: TextLine[][], crop: Size): RecognisedText {
     if (text) text += "\n"
     for (const line of group) {
       const start = text.length
-      const characters = line.characters.map(({ box, seen, ...character }) => {
+      const characters = line.characters.map(({ box, posteriors, ...character }) => {
         const offset = text.length
         text += character.text
         return { ...character, offset, box: inFractions(box, crop) }

@@ -1,11 +1,11 @@
 import { readFileSync } from "node:fs"
 import fc from "fast-check"
 import { TRAINED_FILES } from "@/tools/build/models/classes"
-import { searchSteps } from "./beam-search"
-import { withLookAlikes } from "./confusables"
+import { beamSearch } from "./beam-search"
+import { withConfusables } from "./confusables"
 import { openLanguageModel } from "./language-model"
 import { BLANK } from "./line-model"
-import { candidatesFor, weigh } from "./rescore"
+import { posteriorsFor, scoreCharacter } from "./rescore"
 
 const language = openLanguageModel(readFileSync(TRAINED_FILES.language))
 
@@ -13,11 +13,11 @@ const language = openLanguageModel(readFileSync(TRAINED_FILES.language))
 function stepsOf(glyphs) {
   return glyphs
     .flatMap((glyph) => [typeof glyph === "string" ? { [glyph]: 1 } : glyph, { [BLANK]: 1 }])
-    .map((step) => withLookAlikes(new Map(Object.entries(step))))
+    .map((step) => withConfusables(new Map(Object.entries(step))))
 }
 
 const textOf = (steps) =>
-  searchSteps(steps, language)
+  beamSearch(steps, language)
     .map(({ text }) => text)
     .join("")
 
@@ -27,8 +27,8 @@ test.each([
   ["入りロ", "入り口"],
   ["コ一ヒ一", "コーヒー"],
   ["学校ヘ行く", "学校へ行く"],
-])("context settles the look-alikes in %s", (seen, meant) => {
-  expect(textOf(stepsOf([...seen]))).toBe(meant)
+])("context settles the look-alikes in %s", (posteriors, meant) => {
+  expect(textOf(stepsOf([...posteriors]))).toBe(meant)
 })
 
 test("context settles a small kana that the picture leaves in doubt", () => {
@@ -46,7 +46,7 @@ test("context does not drop a rare character that the picture shows", () => {
 
 test("a character counts twice only with a blank between", () => {
   const steps = ["こ", "こ", BLANK, "こ"].map((text) => new Map([[text, 1]]))
-  expect(searchSteps(steps, language)).toEqual([
+  expect(beamSearch(steps, language)).toEqual([
     { text: "こ", firstStep: 0, lastStep: 1 },
     { text: "こ", firstStep: 3, lastStep: 3 },
   ])
@@ -55,24 +55,29 @@ test("a character counts twice only with a blank between", () => {
 test("any clear text without look-alikes comes out as printed, however long", () => {
   const glyphs = fc.array(fc.constantFrom(..."鬱語の ん7、ザ𠮟x"), { maxLength: 400, size: "max" })
   fc.assert(
-    fc.property(glyphs, (seen) => textOf(stepsOf(seen)) === seen.join("")),
+    fc.property(glyphs, (posteriors) => textOf(stepsOf(posteriors)) === posteriors.join("")),
     { seed: 1, numRuns: 20 },
   )
 })
 
-test("whatever the chances, characters come in order, with a confidence from 0 to 1", () => {
+test("whatever the probabilities, characters come in order, with a confidence from 0 to 1", () => {
   const step = fc.dictionary(
     fc.constantFrom(BLANK, ..."力カつの語"),
     fc.double({ min: 1e-9, max: 1, noNaN: true }),
     { minKeys: 1 },
   )
-  const holds = (chances) => {
-    const steps = chances.map((each) => withLookAlikes(new Map(Object.entries(each))))
-    const found = searchSteps(steps, language)
-    const texts = found.map(({ text }) => text)
-    found.forEach((each, index) => {
-      expect(each.firstStep).toBeGreaterThan(found[index - 1]?.lastStep ?? -1)
-      const { confidence, runnersUp } = weigh(texts, index, candidatesFor(each, steps), language)
+  const holds = (probabilities) => {
+    const steps = probabilities.map((each) => withConfusables(new Map(Object.entries(each))))
+    const emissions = beamSearch(steps, language)
+    const texts = emissions.map(({ text }) => text)
+    emissions.forEach((each, index) => {
+      expect(each.firstStep).toBeGreaterThan(emissions[index - 1]?.lastStep ?? -1)
+      const { confidence, runnersUp } = scoreCharacter(
+        texts,
+        index,
+        posteriorsFor(each, steps),
+        language,
+      )
       expect(confidence).toBeGreaterThan(0)
       expect(confidence).toBeLessThanOrEqual(1)
       expect(runnersUp).not.toContain(each.text)
@@ -82,13 +87,13 @@ test("whatever the chances, characters come in order, with a confidence from 0 t
 })
 
 test("runners-up are ranked by the text around them, and a close call is marked", () => {
-  const seen = new Map([
+  const posteriors = new Map([
     ["悟", 0.9],
     ["梧", 0.06],
     ["語", 0.03],
     [BLANK, 0.01],
   ])
-  const { confidence, runnersUp } = weigh([..."日本悟を"], 2, seen, language)
+  const { confidence, runnersUp } = scoreCharacter([..."日本悟を"], 2, posteriors, language)
   expect(runnersUp).toEqual(["語", "梧"])
   expect(confidence).toBeLessThan(0.8)
 })

@@ -1,97 +1,104 @@
-import { type LanguageModel, ORDER, symbolOf } from "./language-model"
-import { BLANK, type Candidates, UPRIGHT_PAIR } from "./line-model"
-import { SEARCH } from "./tuning"
+import { type LanguageModel, NGRAM_ORDER, symbolOf } from "./language-model"
+import { BLANK, type Posteriors, TATE_CHU_YOKO } from "./line-model"
+import { BEAM_SEARCH } from "./tuning"
 
 /** A character, and the steps in which the recogniser saw it. */
-export type Found = { text: string; firstStep: number; lastStep: number }
+export type Emission = { text: string; firstStep: number; lastStep: number }
 
-type Trail = Found & { before?: Trail }
+type Backpointer = Emission & { before?: Backpointer }
 
 /** One way to read the steps so far. Its chance is split by what its last step was. */
-type Reading = {
+type Hypothesis = {
   text: string
   context: string
-  trail?: Trail
+  last?: Backpointer
   afterBlank: number
   afterCharacter: number
 }
 
-const chanceOf = (reading: Reading) => reading.afterBlank + reading.afterCharacter
+const probabilityOf = (hypothesis: Hypothesis) => hypothesis.afterBlank + hypothesis.afterCharacter
 
 /** What context multiplies a character's chance by. Bounded, so that clear print always wins. */
 export function contextFactor(language: LanguageModel, context: string, text: string): number {
-  if (text === " " || text === UPRIGHT_PAIR) return 1
-  const cost = Math.min(language(context, symbolOf(text)), SEARCH.highestCost)
-  return Math.exp(SEARCH.contextWeight * (SEARCH.usualCost - cost))
+  if (text === " " || text === TATE_CHU_YOKO) return 1
+  const cost = Math.min(language(context, symbolOf(text)), BEAM_SEARCH.highestCost)
+  return Math.exp(BEAM_SEARCH.contextWeight * (BEAM_SEARCH.usualCost - cost))
 }
 
 export function extendContext(context: string, text: string): string {
   return text === " "
     ? context
-    : (context + symbolOf(text === UPRIGHT_PAIR ? "0" : text)).slice(1 - ORDER)
+    : (context + symbolOf(text === TATE_CHU_YOKO ? "0" : text)).slice(1 - NGRAM_ORDER)
 }
 
 /** The likeliest text for the steps, given picture and context: a CTC prefix beam search. */
-export function searchSteps(steps: Candidates[], language: LanguageModel): Found[] {
-  let readings: Reading[] = [{ text: "", context: "", afterBlank: 1, afterCharacter: 0 }]
-  steps.forEach((candidates, step) => {
-    readings = likeliest(advance(readings, candidates, step, language))
+export function beamSearch(steps: Posteriors[], language: LanguageModel): Emission[] {
+  let beam: Hypothesis[] = [{ text: "", context: "", afterBlank: 1, afterCharacter: 0 }]
+  steps.forEach((posteriors, step) => {
+    beam = likeliest(advance(beam, posteriors, step, language))
   })
-  const found: Found[] = []
-  for (let trail = readings[0].trail; trail; trail = trail.before) {
-    found.push({ text: trail.text, firstStep: trail.firstStep, lastStep: trail.lastStep })
+  const emissions: Emission[] = []
+  for (let last = beam[0].last; last; last = last.before) {
+    emissions.push({ text: last.text, firstStep: last.firstStep, lastStep: last.lastStep })
   }
-  return found.reverse()
+  return emissions.reverse()
 }
 
 function advance(
-  readings: Reading[],
-  candidates: Candidates,
+  beam: Hypothesis[],
+  posteriors: Posteriors,
   step: number,
   language: LanguageModel,
 ) {
-  const next = new Map<string, Reading>()
-  const offer = (reading: Reading) => {
-    const same = next.get(reading.text)
-    if (!same) return next.set(reading.text, reading)
+  const next = new Map<string, Hypothesis>()
+  const offer = (hypothesis: Hypothesis) => {
+    const same = next.get(hypothesis.text)
+    if (!same) return next.set(hypothesis.text, hypothesis)
     // Of two ways to the same text, the likelier says where its characters stand.
-    if (chanceOf(reading) > chanceOf(same)) same.trail = reading.trail
-    same.afterBlank += reading.afterBlank
-    same.afterCharacter += reading.afterCharacter
+    if (probabilityOf(hypothesis) > probabilityOf(same)) same.last = hypothesis.last
+    same.afterBlank += hypothesis.afterBlank
+    same.afterCharacter += hypothesis.afterCharacter
   }
-  candidates.forEach((chance, text) => {
-    if (chance < (text === BLANK ? SEARCH.leastBlank : SEARCH.leastChance)) return
-    for (const reading of readings) {
-      const { trail, context } = reading
+  posteriors.forEach((probability, text) => {
+    if (probability < (text === BLANK ? BEAM_SEARCH.leastBlank : BEAM_SEARCH.leastProbability))
+      return
+    for (const hypothesis of beam) {
+      const { last, context } = hypothesis
       if (text === BLANK) {
-        offer({ ...reading, afterBlank: chanceOf(reading) * chance, afterCharacter: 0 })
+        offer({
+          ...hypothesis,
+          afterBlank: probabilityOf(hypothesis) * probability,
+          afterCharacter: 0,
+        })
         continue
       }
-      const repeats = trail?.text === text
+      const repeats = last?.text === text
       if (repeats) {
-        const afterCharacter = reading.afterCharacter * chance
-        offer({ ...reading, trail: { ...trail, lastStep: step }, afterBlank: 0, afterCharacter })
+        const afterCharacter = hypothesis.afterCharacter * probability
+        offer({ ...hypothesis, last: { ...last, lastStep: step }, afterBlank: 0, afterCharacter })
       }
-      const before = repeats ? reading.afterBlank : chanceOf(reading)
+      const before = repeats ? hypothesis.afterBlank : probabilityOf(hypothesis)
       offer({
-        text: reading.text + text,
+        text: hypothesis.text + text,
         context: extendContext(context, text),
-        trail: { text, firstStep: step, lastStep: step, before: trail },
+        last: { text, firstStep: step, lastStep: step, before: last },
         afterBlank: 0,
-        afterCharacter: before * chance * contextFactor(language, context, text),
+        afterCharacter: before * probability * contextFactor(language, context, text),
       })
     }
   })
-  return next.size > 0 ? [...next.values()] : readings
+  return next.size > 0 ? [...next.values()] : beam
 }
 
 /** Rescaled so that the best has the chance 1, which keeps a long line from underflowing. */
-function likeliest(readings: Reading[]): Reading[] {
-  const kept = readings.sort((a, b) => chanceOf(b) - chanceOf(a)).slice(0, SEARCH.beams)
-  const best = chanceOf(kept[0]) || 1
-  for (const reading of kept) {
-    reading.afterBlank /= best
-    reading.afterCharacter /= best
+function likeliest(beam: Hypothesis[]): Hypothesis[] {
+  const kept = beam.sort((a, b) => probabilityOf(b) - probabilityOf(a)).slice(0, BEAM_SEARCH.beams)
+  const best = probabilityOf(kept[0]) || 1
+  for (const hypothesis of kept) {
+    hypothesis.afterBlank /= best
+    hypothesis.afterCharacter /= best
   }
-  return kept.filter((reading, rank) => rank === 0 || chanceOf(reading) > Math.exp(-SEARCH.margin))
+  return kept.filter(
+    (hypothesis, rank) => rank === 0 || probabilityOf(hypothesis) > Math.exp(-BEAM_SEARCH.margin),
+  )
 }

@@ -1,8 +1,8 @@
 import type { Rect } from "@/lib/geometry/rect"
 import { boundsOf, pointIn } from "@/lib/ocr/core/line"
-import type { Found } from "./beam-search"
+import type { Emission } from "./beam-search"
 import { STEP } from "./input-shape"
-import type { Cut } from "./line-crop"
+import type { LineCrop } from "./line-crop"
 import { BOXES } from "./tuning"
 
 /** A stretch along a line, in the crop's pixels from the line's centre. */
@@ -12,10 +12,12 @@ export type Extent = { start: number; end: number }
  * Where each character lies. The recogniser marks only a point somewhere in a glyph, so each side
  * is moved to the clearest gap in the ink near where it is expected.
  */
-export function extentsOf(found: Found[], ink: Float32Array, cut: Cut): Extent[] {
-  const em = cut.line.thickness / cut.alongScale
-  const middles = found.map(({ firstStep, lastStep }) => ((firstStep + lastStep + 1) / 2) * STEP)
-  const halves = found.map(({ text }) => (text <= "~" ? BOXES.latinWidth : 1) * (em / 2))
+export function extentsOf(emissions: Emission[], ink: Float32Array, crop: LineCrop): Extent[] {
+  const em = crop.line.thickness / crop.alongScale
+  const middles = emissions.map(
+    ({ firstStep, lastStep }) => ((firstStep + lastStep + 1) / 2) * STEP,
+  )
+  const halves = emissions.map(({ text }) => (text <= "~" ? BOXES.latinWidth : 1) * (em / 2))
   const strongest = ink.reduce((most, each) => Math.max(most, each), 1e-6)
 
   const gapNear = (expected: number, lowest: number, highest: number) => {
@@ -46,19 +48,19 @@ export function extentsOf(found: Found[], ink: Float32Array, cut: Cut): Extent[]
     ]
     const start = sharedSide ?? gapNear(middle - half, middles[index - 1] ?? 0, middle - 1)
     const touches =
-      index + 1 < found.length && next - middle < (half + nextHalf) * BOXES.widestPitch
+      index + 1 < emissions.length && next - middle < (half + nextHalf) * BOXES.widestPitch
     const expected = touches ? middle + ((next - middle) * half) / (half + nextHalf) : middle + half
     const end = gapNear(expected, middle + 1, next - 1)
     sharedSide = touches ? end : undefined
     extents.push({
-      start: cut.start + start * cut.alongScale,
-      end: cut.start + end * cut.alongScale,
+      start: crop.start + start * crop.alongScale,
+      end: crop.start + end * crop.alongScale,
     })
   })
   return extents
 }
 
-export function boxOf({ line }: Cut, { start, end }: Extent): Rect {
+export function boxOf({ line }: LineCrop, { start, end }: Extent): Rect {
   const { thickness, angle, vertical } = line
   const centre = pointIn(line, (start + end) / 2, 0)
   return boundsOf({ centre, length: end - start, thickness, angle, vertical })

@@ -2,33 +2,33 @@ import { sumBy } from "es-toolkit/math"
 import { overlapOf } from "@/lib/geometry/rect"
 import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import type { LanguageModel } from "./language-model"
-import { reconsidered } from "./rescore"
-import { SEARCH, SECOND_READING } from "./tuning"
+import { rescored } from "./rescore"
+import { BEAM_SEARCH, SECOND_PASS } from "./tuning"
 
-type Reading = ReadCharacter[]
+type Pass = ReadCharacter[]
 
 /**
- * Makes one reading of two. Where they have as many characters, each is chosen anew from what both
+ * Makes one pass of two. Where they have as many characters, each is chosen anew from what both
  * saw. Where they do not, the surer stretch is kept.
  */
-export function combined(first: Reading, second: Reading, language: LanguageModel): Reading {
+export function combined(first: Pass, second: Pass, language: LanguageModel): Pass {
   const characters = alongside(first, second).flatMap(([one, other]) => {
     if (one.length === other.length) return one.map((each, index) => pooled(each, other[index]))
     return surenessOf(other) >= surenessOf(one) ? other : one
   })
   const texts = characters.map(({ text }) => text)
   // Alone, a rare kanji is as likely to be looked up as a common one.
-  const context = characters.length > 1 ? language : () => SEARCH.usualCost
+  const context = characters.length > 1 ? language : () => BEAM_SEARCH.usualCost
   return characters.map((character, index) => {
-    const chosen = reconsidered(character, texts, index, context)
+    const chosen = rescored(character, texts, index, context)
     texts[index] = chosen.text
     return chosen
   })
 }
 
-/** Cuts both readings at the characters on which they agree. */
-function alongside(first: Reading, second: Reading): [Reading, Reading][] {
-  const pairs: [Reading, Reading][] = []
+/** Cuts both passes at the characters on which they agree. */
+function alongside(first: Pass, second: Pass): [Pass, Pass][] {
+  const pairs: [Pass, Pass][] = []
   let [from, otherFrom] = [0, 0]
   first.forEach((character, at) => {
     const otherAt = second.findIndex(
@@ -45,18 +45,18 @@ function alongside(first: Reading, second: Reading): [Reading, Reading][] {
 
 function agree(one: ReadCharacter, other: ReadCharacter): boolean {
   const shared = one.text === other.text && overlapOf(one.box, other.box)
-  return !!shared && shared.w * shared.h > SECOND_READING.leastShared * one.box.w * one.box.h
+  return !!shared && shared.w * shared.h > SECOND_PASS.leastShared * one.box.w * one.box.h
 }
 
 /** Each character counts by how much likelier it is right than wrong. */
-function surenessOf(characters: Reading): number {
+function surenessOf(characters: Pass): number {
   return sumBy(characters, ({ confidence }) => confidence - 0.5)
 }
 
 function pooled(first: ReadCharacter, second: ReadCharacter): ReadCharacter {
-  const { weight } = SECOND_READING
-  const texts = new Set([...first.seen.keys(), ...second.seen.keys()])
-  const chanceOf = (text: string) =>
-    (1 - weight) * (first.seen.get(text) ?? 0) + weight * (second.seen.get(text) ?? 0)
-  return { ...second, seen: new Map([...texts].map((text) => [text, chanceOf(text)])) }
+  const { weight } = SECOND_PASS
+  const texts = new Set([...first.posteriors.keys(), ...second.posteriors.keys()])
+  const probabilityOf = (text: string) =>
+    (1 - weight) * (first.posteriors.get(text) ?? 0) + weight * (second.posteriors.get(text) ?? 0)
+  return { ...second, posteriors: new Map([...texts].map((text) => [text, probabilityOf(text)])) }
 }

@@ -1,7 +1,7 @@
-import type { Candidates } from "./line-model"
-import { LENT } from "./tuning"
+import type { Posteriors } from "./line-model"
+import { CONFUSABLE_SHARE } from "./tuning"
 
-type Kind = keyof typeof LENT
+type Kind = keyof typeof CONFUSABLE_SHARE
 
 const GROUPS: Record<Kind, string> = {
   /** Many typefaces draw these alike, however sure the recogniser is of one of them. */
@@ -11,27 +11,27 @@ const GROUPS: Record<Kind, string> = {
     "つっ やゃ ゆゅ よょ あぁ いぃ うぅ えぇ おぉ ツッ ヤャ ユュ ヨョ アァ イィ ウゥ エェ オォ カヵ ケヶ",
 }
 
-const LOANS = new Map<string, { to: string; kind: Kind }[]>()
+const CONFUSABLES = new Map<string, { to: string; kind: Kind }[]>()
 for (const [kind, groups] of Object.entries(GROUPS) as [Kind, string][]) {
   for (const group of groups.split(" ")) {
     for (const from of group) {
-      const loans = [...group].filter((to) => to !== from).map((to) => ({ to, kind }))
-      LOANS.set(from, [...(LOANS.get(from) ?? []), ...loans])
+      const others = [...group].filter((to) => to !== from).map((to) => ({ to, kind }))
+      CONFUSABLES.set(from, [...(CONFUSABLES.get(from) ?? []), ...others])
     }
   }
 }
 
 /** Lifts the look-alikes of each candidate, so that context can choose between them. */
-export function withLookAlikes(candidates: Candidates): Candidates {
-  const lifted = new Map(candidates)
-  candidates.forEach((chance, text) => {
-    for (const { to, kind } of LOANS.get(text) ?? []) {
-      lifted.set(to, Math.max(lifted.get(to) ?? 0, chance * LENT[kind]))
+export function withConfusables(posteriors: Posteriors): Posteriors {
+  const lifted = new Map(posteriors)
+  posteriors.forEach((probability, text) => {
+    for (const { to, kind } of CONFUSABLES.get(text) ?? []) {
+      lifted.set(to, Math.max(lifted.get(to) ?? 0, probability * CONFUSABLE_SHARE[kind]))
     }
   })
   return lifted
 }
 
 export function hasTwin(text: string): boolean {
-  return LOANS.get(text)?.some(({ kind }) => kind === "twins") ?? false
+  return CONFUSABLES.get(text)?.some(({ kind }) => kind === "twins") ?? false
 }

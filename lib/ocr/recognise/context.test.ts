@@ -4,7 +4,7 @@ import { textOf } from "@/lib/ocr/core/text-line"
 import { lineOf } from "@/tests/support/text-lines"
 import { TRAINED_FILES } from "@/tools/build/models/classes"
 import { combined } from "./combine"
-import { withLookAlikes } from "./confusables"
+import { withConfusables } from "./confusables"
 import { withConventions } from "./conventions"
 import { readInContext } from "./in-context"
 import { openLanguageModel } from "./language-model"
@@ -15,9 +15,9 @@ const language = openLanguageModel(readFileSync(TRAINED_FILES.language))
 function seenLine(text, doubts = {}) {
   const line = lineOf(text, 0, 0)
   const characters = line.characters.map((each, index) => {
-    const chances = doubts[index] ?? { [each.text]: 1 }
-    const seen = withLookAlikes(new Map(Object.entries(chances)))
-    return { ...each, seen, confidence: chances[each.text] }
+    const probabilities = doubts[index] ?? { [each.text]: 1 }
+    const posteriors = withConfusables(new Map(Object.entries(probabilities)))
+    return { ...each, posteriors, confidence: probabilities[each.text] }
   })
   return { ...line, characters }
 }
@@ -39,11 +39,11 @@ test.each([
   ["二〇一一", "二〇一一"],
   ["𠮟八00円", "𠮟八〇〇円"],
   ["800円", "800円"],
-])("by the conventions of print, %s is %s", (seen, meant) => {
-  expect(textOf({ characters: withConventions(seenLine(seen).characters) })).toBe(meant)
+])("by the conventions of print, %s is %s", (posteriors, meant) => {
+  expect(textOf({ characters: withConventions(seenLine(posteriors).characters) })).toBe(meant)
 })
 
-describe("two readings of a line", () => {
+describe("two passes of a line", () => {
   const together = (one, other) => combined(one.characters, other.characters, language)
   const textIn = (characters) => textOf({ characters })
 
@@ -55,7 +55,9 @@ describe("two readings of a line", () => {
 
   test("a character that one missed is kept if the other is sure of it", () => {
     const without = ({ characters }) => ({ characters: characters.filter((_, at) => at !== 1) })
-    const [sure, unsure] = [1, 0.3].map((chance) => seenLine("海の家", { 1: { の: chance } }))
+    const [sure, unsure] = [1, 0.3].map((probability) =>
+      seenLine("海の家", { 1: { の: probability } }),
+    )
     expect(textIn(together(without(sure), sure))).toBe("海の家")
     expect(textIn(together(unsure, without(unsure)))).toBe("海家")
   })
@@ -64,7 +66,7 @@ describe("two readings of a line", () => {
     expect(together(seenLine("女"), seenLine("文"))[0].confidence).toBeLessThan(0.75)
   })
 
-  test("readings that agree change nothing", () => {
+  test("passes that agree change nothing", () => {
     const texts = fc.string({ unit: fc.constantFrom(..."鬱語のん7、ザ𠮟") })
     const holds = (text) => textIn(together(seenLine(text), seenLine(text))) === text
     fc.assert(fc.property(texts, holds), { seed: 1 })

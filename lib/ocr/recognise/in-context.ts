@@ -1,8 +1,8 @@
 import type { ReadCharacter, TextLine } from "@/lib/ocr/core/text-line"
 import { hasTwin } from "./confusables"
 import { withConventions } from "./conventions"
-import { type LanguageModel, ORDER } from "./language-model"
-import { reconsidered } from "./rescore"
+import { type LanguageModel, NGRAM_ORDER } from "./language-model"
+import { rescored } from "./rescore"
 import { LONE_KATAKANA } from "./tuning"
 
 const KATAKANA = /[ァ-ヺ]/
@@ -20,11 +20,11 @@ export function readInContext(group: TextLine[], language: LanguageModel): TextL
     const start = end
     end += line.characters.length
     const isNearBreak = (at: number) =>
-      (start > 0 && at - start < ORDER - 1) || (end < texts.length && end - at < ORDER)
+      (start > 0 && at - start < NGRAM_ORDER - 1) || (end < texts.length && end - at < NGRAM_ORDER)
     const characters = line.characters.map((character, index) => {
       const at = start + index
       if (!isNearBreak(at) && !hasTwin(character.text)) return character
-      const chosen = reconsidered(doubtedIfLone(character, texts, at), texts, at, language)
+      const chosen = rescored(doubtedIfLone(character, texts, at), texts, at, language)
       texts[at] = chosen.text
       return chosen
     })
@@ -37,9 +37,9 @@ function doubtedIfLone(character: ReadCharacter, texts: string[], at: number): R
   if ([texts[at - 1], texts[at + 1]].some((text = "") => GOES_WITH_KATAKANA.test(text))) {
     return character
   }
-  const seen = new Map(character.seen)
-  seen.forEach((chance, text) => {
-    if (KATAKANA.test(text) && hasTwin(text)) seen.set(text, chance * LONE_KATAKANA)
+  const posteriors = new Map(character.posteriors)
+  posteriors.forEach((probability, text) => {
+    if (KATAKANA.test(text) && hasTwin(text)) posteriors.set(text, probability * LONE_KATAKANA)
   })
-  return { ...character, seen }
+  return { ...character, posteriors }
 }

@@ -1,5 +1,5 @@
 /** How many characters an n-gram holds at most. */
-export const ORDER = 3
+export const NGRAM_ORDER = 3
 /** Costs are stored as bytes, in this many parts to a nat. */
 export const PARTS_A_NAT = 12
 
@@ -15,7 +15,7 @@ export type NgramTables = {
   /** The root's is the cost of a character that was never seen. */
   costs: Uint8Array
   /** For each parent: what it costs to fall back to a shorter context. */
-  fallbacks: Uint8Array
+  backoffs: Uint8Array
 }
 
 /** What it costs, in nats, for `next` to follow `before`. Both are made of `symbolOf` symbols. */
@@ -30,7 +30,7 @@ export function symbolOf(character: string): string {
 }
 
 export function openLanguageModel(file: Uint8Array): LanguageModel {
-  const { firstChildren, symbols, costs, fallbacks } = tablesIn(file)
+  const { firstChildren, symbols, costs, backoffs } = tablesIn(file)
 
   /** 0 when there is none. */
   const childOf = (node: number, symbol: number): number => {
@@ -47,7 +47,7 @@ export function openLanguageModel(file: Uint8Array): LanguageModel {
 
   return (before, next) => {
     let cost = 0
-    for (let from = Math.max(0, before.length - ORDER + 1); from <= before.length; from++) {
+    for (let from = Math.max(0, before.length - NGRAM_ORDER + 1); from <= before.length; from++) {
       let context = 0
       for (let at = from; at < before.length && (context || at === from); at++) {
         context = childOf(context, before.charCodeAt(at))
@@ -55,7 +55,7 @@ export function openLanguageModel(file: Uint8Array): LanguageModel {
       if (!context && from < before.length) continue
       const found = childOf(context, next.charCodeAt(0))
       if (found) return (cost + costs[found]) / PARTS_A_NAT
-      cost += fallbacks[context]
+      cost += backoffs[context]
     }
     return (cost + costs[0]) / PARTS_A_NAT
   }
@@ -70,5 +70,5 @@ function tablesIn(file: Uint8Array): NgramTables {
   const firstChildren = new Uint32Array(buffer, endOf(counts), parents + 1)
   const symbols = new Uint16Array(buffer, endOf(firstChildren), nodes)
   const costs = new Uint8Array(buffer, endOf(symbols), nodes)
-  return { firstChildren, symbols, costs, fallbacks: new Uint8Array(buffer, endOf(costs), parents) }
+  return { firstChildren, symbols, costs, backoffs: new Uint8Array(buffer, endOf(costs), parents) }
 }

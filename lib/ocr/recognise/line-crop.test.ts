@@ -1,6 +1,6 @@
 import fc from "fast-check"
 import { HIGH, LOW, STEP } from "./input-shape"
-import { cutStrip, planCut } from "./line-crop"
+import { cropLine, planCrop } from "./line-crop"
 
 const SHAPE = { height: HIGH, fill: 1, margin: 0, pitch: HIGH }
 
@@ -20,7 +20,7 @@ function colourIn(strip, column, row) {
 test("a column is turned so that its top comes first and its right side is up", () => {
   const pixels = picture(48, 96, (x, y) => [x, y, 0])
   const line = { centre: { x: 24, y: 48 }, length: 96, thickness: 48, angle: 0, vertical: true }
-  const strip = cutStrip(pixels, planCut(line, SHAPE))
+  const strip = cropLine(pixels, planCrop(line, SHAPE))
   const [topRight, bottomLeft] = [colourIn(strip, 0, 0), colourIn(strip, 95, 47)]
   expect(Math.hypot(topRight[0] - 47, topRight[1])).toBeLessThan(2)
   expect(Math.hypot(bottomLeft[0], bottomLeft[1] - 95)).toBeLessThan(2)
@@ -31,7 +31,7 @@ test.each([2, 3, 4])("hairlines survive being shrunk %i times", (scale) => {
   const pixels = picture(side, side, (x) => Array(3).fill(x % scale === 0 ? 0 : 240))
   const centre = { x: side / 2, y: side / 2 }
   const line = { centre, length: side, thickness: side, angle: 0, vertical: false }
-  const [red] = colourIn(cutStrip(pixels, planCut(line, SHAPE)), 20, 20)
+  const [red] = colourIn(cropLine(pixels, planCrop(line, SHAPE)), 20, 20)
   expect(Math.abs(red - (240 * (scale - 1)) / scale)).toBeLessThan(5)
 })
 
@@ -46,13 +46,13 @@ test("any line, also one that leaves the crop, takes its colours from the crop a
   })
   const colour = [250, 120, 30]
   const holds = (line, width, height, rows) => {
-    const cut = planCut(line, { ...SHAPE, height: rows })
-    const strip = cutStrip(
+    const crop = planCrop(line, { ...SHAPE, height: rows })
+    const strip = cropLine(
       picture(width, height, () => colour),
-      cut,
+      crop,
     )
     const isFaithful = (value, at) => at % 4 === 3 || Math.abs(value - colour[at % 4]) <= 4
-    return cut.width % STEP === 0 && strip.every(isFaithful)
+    return crop.width % STEP === 0 && strip.every(isFaithful)
   }
   const side = fc.integer({ min: 1, max: 40 })
   fc.assert(fc.property(lines, side, side, fc.constantFrom(LOW, HIGH), holds), {

@@ -1,10 +1,10 @@
 import { type Line, pointIn } from "@/lib/ocr/core/line"
 import { coloursOf, type Pixels } from "@/lib/pictures/pixels"
 import { HIGH, STEP } from "./input-shape"
-import type { CutShape } from "./tuning"
+import type { CropShape } from "./tuning"
 
 /** A stretch of a line, and how it is laid onto the recogniser's strip. */
-export type Cut = {
+export type LineCrop = {
   line: Line
   /** Where along the line the strip begins. */
   start: number
@@ -32,7 +32,7 @@ const GREEN = 0xff00
 type Walk = { x: number; y: number; stepX: number; stepY: number }
 type Source = { colours: Int32Array; width: number; height: number }
 
-export function planCut(line: Line, { height, fill, margin, pitch }: CutShape): Cut {
+export function planCrop(line: Line, { height, fill, margin, pitch }: CropShape): LineCrop {
   const acrossScale = line.thickness / fill / height
   const alongScale = line.thickness / pitch
   const wanted = (line.length + 2 * margin * line.thickness) / alongScale
@@ -41,16 +41,16 @@ export function planCut(line: Line, { height, fill, margin, pitch }: CutShape): 
 }
 
 /** RGBA bytes, column after column. Beyond the crop, its edge is repeated. */
-export function cutStrip(pixels: Pixels, cut: Cut): Uint8Array {
+export function cropLine(pixels: Pixels, crop: LineCrop): Uint8Array {
   const source = { colours: coloursOf(pixels), width: pixels.width, height: pixels.height }
-  const strip = new Int32Array(cut.width * cut.height)
-  const scale = Math.max(cut.alongScale, cut.acrossScale)
+  const strip = new Int32Array(crop.width * crop.height)
+  const scale = Math.max(crop.alongScale, crop.acrossScale)
   const samples = scale < AVERAGE_FROM ? 1 : Math.min(MOST_SAMPLES_A_SIDE, Math.round(scale))
-  for (let column = 0; column < cut.width; column++) {
-    const target = strip.subarray(column * cut.height, (column + 1) * cut.height)
+  for (let column = 0; column < crop.width; column++) {
+    const target = strip.subarray(column * crop.height, (column + 1) * crop.height)
     const walks: Walk[] = []
     for (let sample = 0; sample < samples; sample++) {
-      walks.push(walkAcross(cut, column + (sample + 0.5) / samples, samples))
+      walks.push(walkAcross(crop, column + (sample + 0.5) / samples, samples))
     }
     if (samples === 1) blendColumn(source, walks[0], target)
     else averageColumn(source, walks, target)
@@ -58,12 +58,12 @@ export function cutStrip(pixels: Pixels, cut: Cut): Uint8Array {
   return new Uint8Array(strip.buffer)
 }
 
-function walkAcross(cut: Cut, column: number, samplesARow: number): Walk {
-  const along = cut.start + column * cut.alongScale
-  const spacing = cut.acrossScale / samplesARow
-  const across = (spacing - cut.height * cut.acrossScale) / 2
-  const first = pointIn(cut.line, along, across)
-  const second = pointIn(cut.line, along, across + spacing)
+function walkAcross(crop: LineCrop, column: number, samplesARow: number): Walk {
+  const along = crop.start + column * crop.alongScale
+  const spacing = crop.acrossScale / samplesARow
+  const across = (spacing - crop.height * crop.acrossScale) / 2
+  const first = pointIn(crop.line, along, across)
+  const second = pointIn(crop.line, along, across + spacing)
   return {
     x: (first.x * ONE) | 0,
     y: (first.y * ONE) | 0,

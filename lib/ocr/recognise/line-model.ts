@@ -3,25 +3,25 @@ import type { ModelRuntime } from "@/lib/ocr/runtime/model-runtime"
 import { runModel } from "@/lib/ocr/runtime/run-model"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { CANDIDATES } from "./input-shape"
-import { type Cut, cutStrip } from "./line-crop"
+import { cropLine, type LineCrop } from "./line-crop"
 
 /** The class of a step in which no character begins. */
 export const BLANK = ""
 /** The class of a column's cell that holds two upright characters, such as 12 or !!. */
-export const UPRIGHT_PAIR = "\ufffc"
+export const TATE_CHU_YOKO = "\ufffc"
 export const VOICING_MARKS = ["\u3099", "\u309a"]
 
 /** The likeliest texts for one place, with their chances. */
-export type Candidates = Map<string, number>
+export type Posteriors = Map<string, number>
 
 /** What the recogniser makes of a strip. */
-export type Sighting = {
-  steps: Candidates[]
+export type ModelOutput = {
+  steps: Posteriors[]
   /** The contrast within each column of the strip: low between glyphs. */
   ink: Float32Array
 }
 
-export type LineModel = (pixels: Pixels, cut: Cut) => Promise<Sighting>
+export type LineModel = (pixels: Pixels, crop: LineCrop) => Promise<ModelOutput>
 
 export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
   const [session, list] = await Promise.all([
@@ -30,27 +30,27 @@ export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
   ])
   const texts = new TextDecoder().decode(list).split("\n")
 
-  return async (pixels, cut) => {
-    const outputs = await runModel(session, inputsFor(pixels, cut))
-    const chances = outputs.chances.data as Float32Array
+  return async (pixels, crop) => {
+    const outputs = await runModel(session, inputsFor(pixels, crop))
+    const probabilities = outputs.probabilities.data as Float32Array
     const classes = outputs.classes.data as Int32Array
-    const steps: Candidates[] = []
-    for (let first = 0; first < chances.length; first += CANDIDATES) {
-      const candidates: Candidates = new Map()
+    const steps: Posteriors[] = []
+    for (let first = 0; first < probabilities.length; first += CANDIDATES) {
+      const posteriors: Posteriors = new Map()
       for (let at = first; at < first + CANDIDATES; at++) {
         // 3 and ３ are two classes with one text.
         const text = texts[classes[at]]
-        candidates.set(text, (candidates.get(text) ?? 0) + chances[at])
+        posteriors.set(text, (posteriors.get(text) ?? 0) + probabilities[at])
       }
-      steps.push(candidates)
+      steps.push(posteriors)
     }
     return { steps, ink: outputs.ink.data as Float32Array }
   }
 }
 
-export function inputsFor(pixels: Pixels, cut: Cut): Record<string, Tensor> {
+export function inputsFor(pixels: Pixels, crop: LineCrop): Record<string, Tensor> {
   return {
-    strip: new Tensor("uint8", cutStrip(pixels, cut), [1, cut.width, cut.height, 4]),
-    vertical: new Tensor("float32", Float32Array.of(cut.line.vertical ? 1 : 0)),
+    strip: new Tensor("uint8", cropLine(pixels, crop), [1, crop.width, crop.height, 4]),
+    vertical: new Tensor("float32", Float32Array.of(crop.line.vertical ? 1 : 0)),
   }
 }

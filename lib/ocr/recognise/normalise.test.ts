@@ -21,11 +21,11 @@ test.each([
 })
 
 test("a voicing mark joins its kana, and a stray one is dropped", () => {
-  const seen = [..."\u3099ハ\u309aン\u3099カ\u3099𠮟"].map((text) => ({
+  const posteriors = [..."\u3099ハ\u309aン\u3099カ\u3099𠮟"].map((text) => ({
     text,
-    seen: new Map([[text, 1]]),
+    posteriors: new Map([[text, 1]]),
   }))
-  const joined = withVoicingJoined(seen)
+  const joined = withVoicingJoined(posteriors)
   expect(textOf(joined)).toBe("パンガ𠮟")
-  expect([...joined[0].seen.keys()]).toEqual(["パ"])
+  expect([...joined[0].posteriors.keys()]).toEqual(["パ"])
 })

@@ -1,24 +1,24 @@
 import { median } from "@/lib/numbers"
-import type { Found } from "./beam-search"
-import { type Candidates, VOICING_MARKS } from "./line-model"
+import type { Emission } from "./beam-search"
+import { type Posteriors, VOICING_MARKS } from "./line-model"
 import { WORD_GAP } from "./tuning"
 
 const SPACE = " "
-const isLatin = ({ text }: Found) => text <= "~"
+const isLatin = ({ text }: Emission) => text <= "~"
 
 /**
  * Keeps the spaces that part words, as in 天丼 800円. The recogniser also sees spaces in widely set
  * print, where they would break 東 京 in two.
  */
-export function withoutSpareSpaces(found: Found[]): Found[] {
-  const glyphs = found.filter(({ text }) => text !== SPACE)
+export function withoutSpareSpaces(emissions: Emission[]): Emission[] {
+  const glyphs = emissions.filter(({ text }) => text !== SPACE)
   const pitch = median(
     glyphs.slice(1).map((glyph, index) => glyph.firstStep - glyphs[index].firstStep),
   )
-  return found.filter((each, index) => {
+  return emissions.filter((each, index) => {
     if (each.text !== SPACE) return true
     const [before, after] = [
-      found[index - 1],
+      emissions[index - 1],
       glyphs.find(({ firstStep }) => firstStep > each.firstStep),
     ]
     if (!before || !after || before.text === SPACE) return false
@@ -29,24 +29,26 @@ export function withoutSpareSpaces(found: Found[]): Found[] {
 }
 
 /** A bubble's outline or a table's rule beside a line's end is read as a stroke that no text ends with. */
-export function withoutStrayStrokes(found: Found[]): Found[] {
-  const isText = found.map(({ text }) => !"/\\|_".includes(text))
-  return found.slice(isText.indexOf(true), isText.lastIndexOf(true) + 1)
+export function withoutStrayStrokes(emissions: Emission[]): Emission[] {
+  const isText = emissions.map(({ text }) => !"/\\|_".includes(text))
+  return emissions.slice(isText.indexOf(true), isText.lastIndexOf(true) + 1)
 }
 
 /** Half-width katakana, as on receipts, have their voicing marks apart: ｶﾞ is read as two, and is ガ. */
-export function withVoicingJoined<Character extends { text: string; seen: Candidates }>(
-  found: Character[],
+export function withVoicingJoined<Character extends { text: string; posteriors: Posteriors }>(
+  emissions: Character[],
 ): Character[] {
-  return found.flatMap((each, index) => {
+  return emissions.flatMap((each, index) => {
     if (VOICING_MARKS.includes(each.text)) return []
-    const mark = found[index + 1]?.text
+    const mark = emissions[index + 1]?.text
     if (!VOICING_MARKS.includes(mark)) return each
     const voiced = (text: string) => {
       const joined = (text + mark).normalize("NFC")
       return text && joined.length === 1 ? joined : text
     }
-    const seen = new Map([...each.seen].reverse().map(([text, chance]) => [voiced(text), chance]))
-    return { ...each, text: voiced(each.text), seen }
+    const posteriors = new Map(
+      [...each.posteriors].reverse().map(([text, probability]) => [voiced(text), probability]),
+    )
+    return { ...each, text: voiced(each.text), posteriors }
   })
 }

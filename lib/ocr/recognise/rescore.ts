@@ -1,48 +1,49 @@
 import { sumBy } from "es-toolkit/math"
-import { contextFactor, extendContext, type Found } from "./beam-search"
-import { type LanguageModel, ORDER } from "./language-model"
-import { BLANK, type Candidates, UPRIGHT_PAIR, VOICING_MARKS } from "./line-model"
-import { MOST_RUNNERS_UP, SEARCH } from "./tuning"
+import { contextFactor, type Emission, extendContext } from "./beam-search"
+import { type LanguageModel, NGRAM_ORDER } from "./language-model"
+import { BLANK, type Posteriors, TATE_CHU_YOKO, VOICING_MARKS } from "./line-model"
+import { BEAM_SEARCH, MOST_RUNNERS_UP } from "./tuning"
 
 /** What the picture allows at one place, and the text that was chosen there. */
-type Choice = { text: string; seen: Candidates }
+type Choice = { text: string; posteriors: Posteriors }
 type Verdict = { confidence: number; runnersUp: string[] }
 type Rival = { text: string; share: number }
 
-const NOT_GLYPHS = [BLANK, " ", UPRIGHT_PAIR, ...VOICING_MARKS]
+const NOT_GLYPHS = [BLANK, " ", TATE_CHU_YOKO, ...VOICING_MARKS]
 
 /** The candidates at the step where the character was clearest. */
-export function candidatesFor(
-  { text, firstStep, lastStep }: Found,
-  steps: Candidates[],
-): Candidates {
+export function posteriorsFor(
+  { text, firstStep, lastStep }: Emission,
+  steps: Posteriors[],
+): Posteriors {
   return steps
     .slice(firstStep, lastStep + 1)
     .reduce((best, each) => ((each.get(text) ?? 0) > (best.get(text) ?? 0) ? each : best))
 }
 
 /** How one character of a line compares with its rivals, given the picture and the text on both sides. */
-export function weigh(
+export function scoreCharacter(
   texts: string[],
   index: number,
-  seen: Candidates,
+  posteriors: Posteriors,
   language: LanguageModel,
 ): Verdict {
-  return verdictOn(texts[index], rivalsAt(texts, index, seen, language))
+  return verdictOn(texts[index], rivalsAt(texts, index, posteriors, language))
 }
 
 /** The character at `index` of the texts, with whichever of its candidates fits best there. */
-export function reconsidered<Character extends Choice>(
+export function rescored<Character extends Choice>(
   character: Character,
   texts: string[],
   index: number,
   language: LanguageModel,
 ): Character {
-  const { text, seen } = character
+  const { text, posteriors } = character
   if (!isGlyph(text)) return character
-  const rivals = rivalsAt(texts, index, seen, language)
+  const rivals = rivalsAt(texts, index, posteriors, language)
   const best = rivals.find(
-    (rival) => isGlyph(rival.text) && (seen.get(rival.text) ?? 0) >= SEARCH.leastChance,
+    (rival) =>
+      isGlyph(rival.text) && (posteriors.get(rival.text) ?? 0) >= BEAM_SEARCH.leastProbability,
   )
   return best ? { ...character, text: best.text, ...verdictOn(best.text, rivals) } : character
 }
@@ -52,9 +53,9 @@ function isGlyph(text: string): boolean {
 }
 
 /** Likeliest first. */
-function rivalsAt(texts: string[], index: number, seen: Candidates, language: LanguageModel) {
-  const before = texts.slice(Math.max(0, index + 1 - ORDER), index).reduce(extendContext, "")
-  const after = texts.slice(index + 1, index + ORDER)
+function rivalsAt(texts: string[], index: number, posteriors: Posteriors, language: LanguageModel) {
+  const before = texts.slice(Math.max(0, index + 1 - NGRAM_ORDER), index).reduce(extendContext, "")
+  const after = texts.slice(index + 1, index + NGRAM_ORDER)
   const fitOf = (text: string) => {
     let context = before
     let fit = 1
@@ -64,7 +65,10 @@ function rivalsAt(texts: string[], index: number, seen: Candidates, language: La
     }
     return fit
   }
-  const scored = [...seen].map(([text, chance]) => ({ text, score: chance * fitOf(text) }))
+  const scored = [...posteriors].map(([text, probability]) => ({
+    text,
+    score: probability * fitOf(text),
+  }))
   const total = sumBy(scored, ({ score }) => score)
   return scored
     .map(({ text, score }): Rival => ({ text, share: score / total }))

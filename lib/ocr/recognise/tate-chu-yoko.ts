@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit/math"
 import { type Line, pointIn } from "@/lib/ocr/core/line"
 import type { Extent } from "./boxes"
-import { BLANK, type Candidates } from "./line-model"
+import { BLANK, type Posteriors } from "./line-model"
 
 const IN_PAIRS = /^[0-9A-Za-z！？.]$/
 
@@ -18,8 +18,8 @@ export function rowInCell(column: Line, { start, end }: Extent): Line {
 }
 
 /** Leaves only what is set in pairs, since two narrow digits can look like one kanji: 11 like 川. */
-export function onlyPairable(candidates: Candidates): Candidates {
-  const kept = [...candidates].filter(([text]) => text === BLANK || IN_PAIRS.test(text))
-  const total = sumBy(kept, ([, chance]) => chance)
-  return new Map(kept.map(([text, chance]) => [text, chance / total]))
+export function onlyPairable(posteriors: Posteriors): Posteriors {
+  const kept = [...posteriors].filter(([text]) => text === BLANK || IN_PAIRS.test(text))
+  const total = sumBy(kept, ([, probability]) => probability)
+  return new Map(kept.map(([text, probability]) => [text, probability / total]))
 }

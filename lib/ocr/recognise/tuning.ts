@@ -1,6 +1,6 @@
 import { HIGH, LOW } from "./input-shape"
 
-export type CutShape = {
+export type CropShape = {
   height: number
   /** The share of the strip's height that the glyphs fill. */
   fill: number
@@ -10,31 +10,31 @@ export type CutShape = {
   pitch: number
 }
 
-export const CUTS = {
+export const CROPS = {
   row: { height: LOW, fill: 0.85, margin: 0.25, pitch: 20 },
   column: { height: LOW, fill: 0.85, margin: 0.25, pitch: 21 },
   short: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 25 },
   second: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 32 },
-  uprightPair: { height: HIGH, fill: 0.85, margin: 0.1, pitch: 49 },
-} satisfies Record<string, CutShape>
+  tateChuYoko: { height: HIGH, fill: 0.85, margin: 0.1, pitch: 49 },
+} satisfies Record<string, CropShape>
 
-export const SECOND_READING = {
+export const SECOND_PASS = {
   /** It is for a line with a character less sure than this. Scratches pass for short lines. */
   below: { long: 0.7, short: 0.99 },
   /** In squares. */
   shortLine: 2.6,
-  /** Two readings mean the same character when its boxes share this much. */
+  /** Two passes mean the same character when its boxes share this much. */
   leastShared: 0.4,
-  /** Its say against the first reading's, which has the rest. */
+  /** Its say against the first pass's, which has the rest. */
   weight: 0.6,
 }
 
-export const SEARCH = {
+export const BEAM_SEARCH = {
   beams: 6,
-  /** A reading this far behind the best, in nats, is given up. */
+  /** A pass this far behind the best, in nats, is given up. */
   margin: 7,
   /** Context chooses only among characters that the picture gives at least this chance. */
-  leastChance: 0.002,
+  leastProbability: 0.002,
   /** Nor may it drop a rare kanji to make a common phrase: と呟いた is not といた. */
   leastBlank: 0.04,
   /** How much context counts beside the picture. */
@@ -46,7 +46,7 @@ export const SEARCH = {
 }
 
 /** The share of its chance that a character lends to its look-alikes. */
-export const LENT = { twins: 0.3, sizes: 0.03 }
+export const CONFUSABLE_SHARE = { twins: 0.3, sizes: 0.03 }
 
 /** The share of its chance that a katakana keeps against its twin, with no other beside it. */
 export const LONE_KATAKANA = 0.15

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises"
 import path from "node:path"
-import { UPRIGHT_PAIR } from "@/lib/ocr/recognise/line-model"
+import { TATE_CHU_YOKO } from "@/lib/ocr/recognise/line-model"
 import type { ModelSources } from "@/tools/build/downloads/model-sources"
 import { TRAINED } from "@/tools/node/paths"
 import { publishedCharacters } from "./characters"
@@ -58,7 +58,7 @@ export async function loadClasses(sources: ModelSources): Promise<Classes> {
     .filter(({ text }) => wanted.has(text))
   const isFixed = ({ text }: Class) =>
     /\p{Unified_Ideograph}/u.test(text) && !KANA_LIKE_KANJI.includes(text)
-  const added = Array.from(UPRIGHT_PAIR + ADDED_CHARACTERS, (text) => ({ text }))
+  const added = Array.from(TATE_CHU_YOKO + ADDED_CHARACTERS, (text) => ({ text }))
   return {
     adapted: [...kept.filter((each) => !isFixed(each)), ...added],
     fixed: kept.filter(isFixed),

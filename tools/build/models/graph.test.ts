@@ -2,7 +2,7 @@ import { onnx } from "onnx-proto"
 import { InferenceSession, Tensor } from "onnxruntime-node"
 import { storeWeightsAsHalves } from "./float16-weights"
 import { FLOAT, Graph, INT8 } from "./graph"
-import { multiplyInBytes, speedUpConvolutions } from "./int8-quantisation"
+import { int8MatMul, quantiseConvolutions } from "./int8-quantisation"
 
 const CHANNELS = 128
 const { TENSOR } = onnx.AttributeProto.AttributeType
@@ -61,7 +61,7 @@ describe.each(["constant nodes and a separate bias", "initialisers and its own b
   "a model with %s",
   (style) => {
     test.each([
-      ["eight-bit arithmetic", speedUpConvolutions, 0.3, 0.25],
+      ["eight-bit arithmetic", quantiseConvolutions, 0.3, 0.25],
       ["weights stored as halves", storeWeightsAsHalves, 0.02, 0.55],
     ])("is smaller and gives the same with %s", async (_, edit, tolerance, sizeShare) => {
       const [plain, edited] = [conversion(style), conversion(style)]
@@ -78,7 +78,7 @@ describe.each(["constant nodes and a separate bias", "initialisers and its own b
 
 test("no two eight-bit products can overflow the 16 bits in which AVX2 adds them", () => {
   const graph = conversion("initialisers and its own bias")
-  multiplyInBytes(graph, "x", { values: Float32Array.of(9, -9, 9, -9), dims: [2, 2] })
+  int8MatMul(graph, "x", { values: Float32Array.of(9, -9, 9, -9), dims: [2, 2] })
   const { rawData } = [...graph.constants.values()].find(({ dataType }) => dataType === INT8)
   const largest = Math.max(...Int8Array.from(rawData).map(Math.abs))
   expect(2 * 255 * largest).toBeLessThan(2 ** 15)

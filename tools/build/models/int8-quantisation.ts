@@ -44,7 +44,7 @@ function roundKeepingSum(values: number[]): number[] {
  * `input` times a matrix, in eight-bit arithmetic. The input's range is measured on each run, so
  * nothing needs calibrating. ONNX Runtime fuses these nodes into one.
  */
-export function multiplyInBytes(graph: Graph, input: string, matrix: Weights): string {
+export function int8MatMul(graph: Graph, input: string, matrix: Weights): string {
   const { rounded, scales } = quantise(matrix, LARGEST_WEIGHT)
   const [bytes, scale, zero] = graph.addWithOutputs(3, "DynamicQuantizeLinear", [input])
   const shifted = rounded.map((whole) => whole + WEIGHT_ZERO)
@@ -59,7 +59,7 @@ export function multiplyInBytes(graph: Graph, input: string, matrix: Weights): s
  * Turns the large 1×1 convolutions, which are two thirds of the recogniser's time, into eight-bit
  * matrix products. ConvInteger would be slower than floats.
  */
-export function speedUpConvolutions(graph: Graph): void {
+export function quantiseConvolutions(graph: Graph): void {
   for (const { opType, input, output } of [...graph.nodes]) {
     if (opType !== "Conv") continue
     const [outputs, inputs, height, width] = graph.dimsOf(input[1])
@@ -69,7 +69,7 @@ export function speedUpConvolutions(graph: Graph): void {
 
     const channelsLast = graph.add("Transpose", [input[0]], { perm: [0, 2, 3, 1] })
     const matrix = transposed(graph.weights(input[1]))
-    let product = multiplyInBytes(graph, channelsLast, matrix)
+    let product = int8MatMul(graph, channelsLast, matrix)
     // The bias is either the convolution's own or added by the next node.
     const adder = graph.nodes.find((node) => node.opType === "Add" && node.input[0] === output[0])
     const separate =

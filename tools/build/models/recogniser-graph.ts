@@ -3,7 +3,7 @@ import { type Adapter, applyAdapter, type Layer } from "./adapter"
 import { adapterFeatures } from "./adapter-features"
 import type { Class, Classes } from "./classes"
 import { FLOAT, type Graph, INT32, type Port, UINT8 } from "./graph"
-import { multiplyInBytes, speedUpConvolutions } from "./int8-quantisation"
+import { int8MatMul, quantiseConvolutions } from "./int8-quantisation"
 
 /** The published model's channels where its convolutions end, and where its last layer begins. */
 const SHAPE_CHANNELS = 384
@@ -40,20 +40,23 @@ export function editRecogniser(graph: Graph, classes: Classes, adapter: Adapter)
   ])
   const scores = graph.add("Concat", [adapted, scoresFor(classes.fixed)], { axis: 2 })
   const all = graph.add("Softmax", [scores], { axis: 2 })
-  const [chances, indices] = graph.addWithOutputs(2, "TopK", [all, graph.integers(CANDIDATES)])
+  const [probabilities, indices] = graph.addWithOutputs(2, "TopK", [
+    all,
+    graph.integers(CANDIDATES),
+  ])
 
   const peakOf = (columns: string) => graph.add("GlobalMaxPool", [columns])
   const ink = graph.add("Add", [peakOf(grey), peakOf(graph.add("Neg", [grey]))])
   const dims = [1, "steps", CANDIDATES]
   graph.replaceOutputs([
-    { name: "chances", type: FLOAT, dims, from: chances },
+    { name: "probabilities", type: FLOAT, dims, from: probabilities },
     { name: "classes", type: INT32, dims, from: graph.add("Cast", [indices], { to: INT32 }) },
     { name: "ink", type: FLOAT, dims: [1, "columns", 1, 1], from: ink },
   ])
 }
 
 export function exposeBackbone(graph: Graph): Backbone {
-  speedUpConvolutions(graph)
+  quantiseConvolutions(graph)
   const { headInput, head, pool } = findLandmarks(graph)
 
   let colours = ""
@@ -72,7 +75,7 @@ export function exposeBackbone(graph: Graph): Backbone {
   const headFor = (classes: Class[]) => columnsOf(head, classes)
   const scoresFor = (classes: Class[]) => {
     const { matrix, bias } = headFor(classes)
-    return graph.add("Add", [multiplyInBytes(graph, headInput, matrix), graph.constant(bias)])
+    return graph.add("Add", [int8MatMul(graph, headInput, matrix), graph.constant(bias)])
   }
   return { features, grey, headFor, scoresFor }
 }

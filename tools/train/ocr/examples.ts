@@ -2,9 +2,9 @@ import { readFile } from "node:fs/promises"
 import path from "node:path"
 import { InferenceSession } from "onnxruntime-node"
 import { boundsOf, type Line, refitted } from "@/lib/ocr/core/line"
-import { planCut } from "@/lib/ocr/recognise/line-crop"
-import { inputsFor, UPRIGHT_PAIR } from "@/lib/ocr/recognise/line-model"
-import { CUTS, type CutShape } from "@/lib/ocr/recognise/tuning"
+import { planCrop } from "@/lib/ocr/recognise/line-crop"
+import { inputsFor, TATE_CHU_YOKO } from "@/lib/ocr/recognise/line-model"
+import { CROPS, type CropShape } from "@/lib/ocr/recognise/tuning"
 import type { Pixels } from "@/lib/pictures/pixels"
 import type { ModelSources } from "@/tools/build/downloads/model-sources"
 import type { Layer } from "@/tools/build/models/adapter"
@@ -51,7 +51,7 @@ export async function* examplesIn(
     for (const cells of sheet.lines.filter((line) => line.some(({ ink }) => ink))) {
       const whole = { pixels: picture, line: lineAround(cells, sheet) }
       const { pixels, line } = random.chance(0.25) ? await boxedTightly(whole, random) : whole
-      const cut = planCut(misjudged(line, random), someShape(random))
+      const cut = planCrop(misjudged(line, random), someShape(random))
       const outputs = await session.run(inputsFor(pixels, cut))
       const bits = new Uint32Array(new Float32Array(outputs.features.data as Float32Array).buffer)
       yield {
@@ -64,14 +64,14 @@ export async function* examplesIn(
 }
 
 /** One of the app's cuts, varied so that they can be tuned without training again. */
-function someShape(random: Random): CutShape {
-  const shape = random.pick([CUTS.row, CUTS.column, CUTS.column, CUTS.second])
+function someShape(random: Random): CropShape {
+  const shape = random.pick([CROPS.row, CROPS.column, CROPS.column, CROPS.second])
   return { ...shape, pitch: shape.pitch * random.between(0.85, 1.2) }
 }
 
 function labelOf({ text }: MadeCell, vertical: boolean): string[] {
   const characters = Array.from(text, givenForm)
-  return vertical && characters.length > 1 ? [UPRIGHT_PAIR] : characters
+  return vertical && characters.length > 1 ? [TATE_CHU_YOKO] : characters
 }
 
 /** The line with the small errors of a real detector. */

@@ -1,4 +1,4 @@
-import { ORDER, PARTS_A_NAT, symbolOf } from "@/lib/ocr/recognise/language-model"
+import { NGRAM_ORDER, PARTS_A_NAT, symbolOf } from "@/lib/ocr/recognise/language-model"
 
 export type WeightedText = { text: string; weight: number }
 
@@ -38,7 +38,7 @@ export function buildLanguageModel(texts: WeightedText[], leastGain: number): Ui
 }
 
 function countNgrams(texts: WeightedText[]): Map<string, number>[] {
-  const levels = Array.from({ length: ORDER }, () => new Map<string, number>())
+  const levels = Array.from({ length: NGRAM_ORDER }, () => new Map<string, number>())
   for (const { text, weight } of texts) {
     const symbols = Array.from(text, symbolOf).join("")
     levels.forEach((level, longer) => {
@@ -65,10 +65,10 @@ function kneserNeyCounts(counts: Map<string, number>[]): Map<string, number>[] {
 function encode(ngrams: string[], chances: Map<string, number>): Uint8Array {
   const chanceOf = (ngram: string) => chances.get(ngram) ?? UNSEEN_CHANCE
   const toByte = (chance: number) => Math.round(-Math.log(chance) * PARTS_A_NAT)
-  const parents = ngrams.filter((ngram) => ngram.length < ORDER)
+  const parents = ngrams.filter((ngram) => ngram.length < NGRAM_ORDER)
   const firstChildren = new Uint32Array(parents.length + 1).fill(ngrams.length)
   let child = 1
-  const fallbacks = Uint8ClampedArray.from(parents, (parent, index) => {
+  const backoffs = Uint8ClampedArray.from(parents, (parent, index) => {
     firstChildren[index] = child
     // What the kept children leave is shared among the rest, as the shorter context would share it.
     let [left, leftInShorter] = [1, 1]
@@ -83,7 +83,7 @@ function encode(ngrams: string[], chances: Map<string, number>): Uint8Array {
     firstChildren,
     Uint16Array.from(ngrams, (ngram) => ngram.charCodeAt(ngram.length - 1)),
     Uint8ClampedArray.from(ngrams, (ngram) => toByte(chanceOf(ngram))),
-    fallbacks,
+    backoffs,
   ]
   return Buffer.concat(tables.map(({ buffer }) => new Uint8Array(buffer)))
 }
