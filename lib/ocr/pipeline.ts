@@ -1,5 +1,6 @@
 import type { Line } from "./core/line"
 import { glyphsOf, type TextLine } from "./core/text-line"
+import { turnedBack, turnedPixels } from "./core/turn"
 import type { Direction, Pipeline } from "./core/types"
 import { detectFromAfar, detectLines } from "./detect/detector"
 import { RETRY } from "./detect/tuning"
@@ -23,7 +24,7 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
     runtime.readBytes("language.bin").then(openLanguageModel),
   ])
 
-  return async (pixels, direction, { signal, onProgress } = {}) => {
+  const readUpright: Pipeline = async (pixels, direction, { signal, onProgress } = {}) => {
     const job = { detector, lineModel, language, pixels, signal }
     const found = await detectLines(job)
     let lines = await readPieces(orient(found, direction), { ...job, onProgress })
@@ -42,6 +43,11 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
       groups.map((group) => readInContext(group, language)),
       pixels,
     )
+  }
+
+  return async (pixels, direction, options = {}) => {
+    const { likelyTurn: turn = 0 } = options
+    return turnedBack(await readUpright(turnedPixels(pixels, turn), direction, options), turn)
   }
 }
 

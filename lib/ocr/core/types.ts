@@ -1,4 +1,5 @@
 import type { Rect } from "@/lib/geometry/rect"
+import type { Turn } from "@/lib/geometry/turn"
 import type { Furigana } from "@/lib/japanese/furigana"
 import type { Pixels } from "@/lib/pictures/pixels"
 
@@ -21,14 +22,14 @@ export type OcrCharacter = {
 /** One line or column of print. Its box is in fractions of the recognised crop. */
 export type OcrBlock = { text: string; box: Rect; vertical: boolean; characters: OcrCharacter[] }
 
-/** How far a picture must be turned clockwise, in degrees, for its print to stand upright. */
-export type Turn = 0 | 90 | 180 | 270
+export type { Turn }
 
 export type RecognisedText = {
   /** The blocks joined, with a line break between separate groups. */
   text: string
   /** In reading order. Their boxes are in the picture as it was given, whatever its turn. */
   blocks: OcrBlock[]
+  /** How far the picture must be turned clockwise for its print to stand upright. */
   turn: Turn
   /** The printed furigana, which is no part of `text`. */
   furigana: Furigana[]
