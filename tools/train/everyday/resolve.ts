@@ -1,0 +1,108 @@
+import { toHiragana } from "wanakana"
+import { categoryOf, isCommon, isSpelling, USAGE } from "@/lib/dictionary/form-features"
+import { readingFits, type StoredSense, type StoredWord } from "@/lib/dictionary/stored-word"
+import { hasKanji } from "@/lib/japanese/characters"
+import type { Match } from "@/lib/lookup/candidates/search"
+import type { Span } from "@/lib/lookup/core/types"
+import type { Token } from "./notation"
+
+/** A match with its entry, and its span in the text as it was given. */
+export type Found = Span & { match: Match; word: StoredWord }
+
+/** What a kana word with no label is taken for, before any particle that is spelt alike: して. */
+const BASIC_WORDS = ["為る", "有る", "居る", "成る", "無い", "下さい", "出来る", "来る", "事", "物"]
+const GRAMMATICAL = ["particle", "auxiliary", "copula"]
+const HONORIFIC = /^[おご]$/
+
+function folded(kana: string): string {
+  return toHiragana(kana, { passRomaji: true, convertLongVowelMark: false })
+}
+
+export function hasKeyword({ gloss }: Pick<StoredSense, "gloss">, keywords: string[]): boolean {
+  const words = ` ${gloss.join(" ").replace(/[^\w']+/g, " ")}`.toLowerCase()
+  return keywords.some((keyword) => words.includes(` ${keyword.replace(/[^\w']+/g, " ")}`))
+}
+
+/** The entry's readings that go with what is printed, in their dictionary form. */
+export function readingsOf({ match, word }: Found): string[] {
+  if (!isSpelling(match.form.features)) return [match.key]
+  const spelling = word.spellings.find(({ text }) => folded(text) === match.key)
+  return word.readings
+    .filter((reading) => !spelling || readingFits(reading, spelling.text))
+    .map(({ text }) => folded(text))
+}
+
+export function saidAs({ match }: Found, reading: string): string {
+  const stem = reading.slice(0, reading.length - (match.key.length - match.stemLength))
+  return stem + (match.inflection?.said ?? "")
+}
+
+/** 行った may be given as いく or as いった. */
+export function isSaidAs(found: Found, reading: string, hint: string): boolean {
+  return [reading, saidAs(found, reading)].includes(folded(hint))
+}
+
+function fitsHint(found: Found, hint: string): boolean {
+  const { spellings, readings } = found.word
+  return (
+    [...spellings, ...readings].some(({ text }) => text === hint) ||
+    readingsOf(found).some((reading) => isSaidAs(found, reading, hint))
+  )
+}
+
+/** From the strongest. Each narrows the entries that the labels allow, unless none would be left. */
+function preferencesFor(printed: string, token: Token): ((found: Found) => boolean)[] {
+  const isBare = !token.hint && token.keywords.length === 0
+  const category = ({ match }: Found) => categoryOf(match.form.features)
+  return [
+    ({ match }) => !match.respelt,
+    ({ word }) =>
+      isBare &&
+      printed.length > 1 &&
+      !hasKanji(printed) &&
+      BASIC_WORDS.includes(word.spellings[0]?.text),
+    (found) =>
+      isBare &&
+      printed === found.match.key &&
+      (HONORIFIC.test(printed)
+        ? category(found) === "prefix"
+        : GRAMMATICAL.includes(category(found))),
+    ({ word }) => word.readings[0].text === token.hint || word.spellings[0]?.text === token.hint,
+    // A label is enough to tell a rare suffix from a common noun, and both are then left open.
+    ({ match }) => token.keywords.length === 0 && isCommon(match.form.features),
+    ({ match }) =>
+      isSpelling(match.form.features) || match.form.features.usage >= USAGE.sometimesKana,
+    (found) => !found.match.inflection && category(found) === "noun",
+  ]
+}
+
+/** The matches that a token may stand for, or why there are none. */
+export function resolveToken(text: string, token: Token, all: Found[]): Found[] | string {
+  const { start, end, hint, keywords } = token
+  const here = all.filter((found) => found.start === start)
+  const whole = here.filter((found) => found.end === end)
+  // A verb may be written with more of its ending than the lookup takes along.
+  const spanning =
+    whole.length > 0
+      ? whole
+      : here.filter(
+          (found) =>
+            found.match.inflection &&
+            found.end < end &&
+            found.end - start > found.match.stemLength &&
+            !hasKanji(text.slice(found.end, end)),
+        )
+  if (spanning.length === 0) return "is not in the dictionary"
+
+  const hinted = spanning.filter((found) => !hint || fitsHint(found, hint))
+  if (hinted.length === 0) return `has no entry that is written ${hint}`
+  const meant = hinted.filter(
+    ({ word }) => keywords.length === 0 || word.senses.some((sense) => hasKeyword(sense, keywords)),
+  )
+  if (meant.length === 0) return "has no such sense"
+
+  return preferencesFor(text.slice(start, end), token).reduce(
+    (kept, isPreferred) => (kept.some(isPreferred) ? kept.filter(isPreferred) : kept),
+    meant,
+  )
+}
