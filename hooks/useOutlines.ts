@@ -1,6 +1,6 @@
 import { useMemo } from "react"
-import { characterOutlines, type Outline, outlinesOf } from "@/lib/editor/outlines"
-import { placesOf, type Row } from "@/lib/results/findings"
+import { type LookupRow, occurrencesOf } from "@/lib/results/findings"
+import { characterOutlines, type Outline, outlinesOf } from "@/lib/results/outlines"
 import { useEditorLookup } from "@/stores/lookup"
 import { useStillReading } from "@/stores/still-reading"
 
@@ -17,10 +17,10 @@ export function useOutlines() {
 
   const outline = useMemo(() => {
     if (!reading || !findings) return () => NONE
-    return (rows: Row[]) =>
+    return (rows: LookupRow[]) =>
       outlinesOf(
         reading,
-        rows.flatMap((row) => placesOf(findings, row)),
+        rows.flatMap((row) => occurrencesOf(findings, row)),
       )
   }, [reading, findings])
 

@@ -1,8 +1,8 @@
 import { create } from "zustand"
 import { characterAt, choicesFor, withCorrection } from "@/lib/editor/corrections"
-import type { Reading } from "@/lib/editor/outlines"
 import type { Rect } from "@/lib/geometry/rect"
 import { TooMuchText } from "@/lib/ocr/core/too-much-text"
+import type { OcrResult } from "@/lib/ocr/core/types"
 import { ModelsUnavailable, recognise } from "@/lib/ocr/recogniser"
 import type { StillCapture } from "./capture"
 import { useEditorLookup } from "./lookup"
@@ -11,8 +11,10 @@ import { useReadingChoices } from "./reading-choices"
 /** The choices are fixed when they open, so that they keep their places while each is tried. */
 export type Correction = { offset: number; choices: string[] }
 
+export type StillResult = { crop: Rect; result: OcrResult }
+
 type StillReading = {
-  reading: Reading | null
+  reading: StillResult | null
   /** 0–1 while a recognition runs. */
   progress: number | null
   correction: Correction | null

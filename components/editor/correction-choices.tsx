@@ -4,12 +4,11 @@ import { useDerivedValue } from "react-native-reanimated"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { characterAt } from "@/lib/editor/corrections"
-import type { Reading } from "@/lib/editor/outlines"
 import { magnifying } from "@/lib/editor/viewport"
 import { placeInside, type Rect } from "@/lib/geometry/rect"
 import type { Picture } from "@/lib/pictures/picture"
 import { cn } from "@/lib/theme/cn"
-import { type Correction, correctTo, endCorrection } from "@/stores/still-reading"
+import { type Correction, correctTo, endCorrection, type StillResult } from "@/stores/still-reading"
 import { Tray } from "./tray"
 import { ZoomedPicture } from "./zoomed-picture"
 
@@ -48,7 +47,7 @@ function Choice({ character, chosen }: { character: string; chosen: boolean }) {
   )
 }
 
-type Props = { picture: Picture; reading: Reading; correction: Correction }
+type Props = { picture: Picture; reading: StillResult; correction: Correction }
 
 /** Stays open after a choice, so that each can be tried against the results below. */
 export function CorrectionChoices({ picture, reading, correction }: Props) {

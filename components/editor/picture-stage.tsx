@@ -2,17 +2,17 @@ import { useEffect, useEffectEvent, useRef } from "react"
 import { View } from "react-native"
 import { withTiming } from "react-native-reanimated"
 import { AdjustableBox } from "@/components/box/adjustable-box"
+import { WordOutlines } from "@/components/results/word-outlines"
 import { useOutlines } from "@/hooks/useOutlines"
 import { usePictureGestures } from "@/hooks/usePictureGestures"
 import type { ViewportControl } from "@/hooks/useViewport"
-import { outlineAt } from "@/lib/editor/outlines"
 import { canSlide, revealing } from "@/lib/editor/viewport"
 import type { Grip } from "@/lib/geometry/box"
 import type { Rect } from "@/lib/geometry/rect"
 import type { Picture } from "@/lib/pictures/picture"
+import { outlineAt } from "@/lib/results/outlines"
 import { useEditorLookup } from "@/stores/lookup"
 import { beginCorrection, endCorrection } from "@/stores/still-reading"
-import { WordOutlines } from "./word-outlines"
 import { ZoomedPicture } from "./zoomed-picture"
 
 type Props = {
@@ -66,7 +66,7 @@ export function PictureStage({ picture, control, crop, onCrop }: Props) {
           alongside={gestures}
         >
           <ZoomedPicture picture={picture} frame={frame} />
-          <WordOutlines {...outlines} frame={frame} />
+          <WordOutlines {...outlines} picture={picture.size} frame={frame} />
         </AdjustableBox>
       )}
     </View>

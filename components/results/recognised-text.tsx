@@ -3,8 +3,8 @@ import { useMemo } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { BottomFade } from "@/components/ui/bottom-fade"
 import { useItemInView } from "@/hooks/useItemInView"
-import { covers, type Findings, type Row } from "@/lib/results/findings"
-import { piecesOf, type TextLine, wrapPieces } from "@/lib/results/text-lines"
+import { covers, type Findings, type LookupRow } from "@/lib/results/findings"
+import { piecesOf, type WrappedLine, wrapPieces } from "@/lib/results/text-lines"
 import { type PieceActions, TextPiece, TYPE, widthOf } from "./text-piece"
 
 /** Of a line: enough to show that the text goes on. */
@@ -12,7 +12,7 @@ const PEEK = 0.4
 
 type Props = PieceActions & {
   findings: Findings
-  picked: Row | null
+  picked: LookupRow | null
   /** A place in the text to keep in view. */
   focus: number
   width: number
@@ -28,7 +28,7 @@ export function RecognisedText({ findings, picked, focus, width, room, ...action
     () => wrapPieces(piecesOf(findings), width, (piece) => widthOf(piece, fontScale, doubtful)),
     [findings, width, fontScale, doubtful],
   )
-  const list = useItemInView<TextLine>(lines.findIndex((line) => covers(line, focus)))
+  const list = useItemInView<WrappedLine>(lines.findIndex((line) => covers(line, focus)))
   const lineHeight = Math.ceil(TYPE.line * fontScale)
   const linesShown = Math.min(lines.length, Math.max(1, Math.floor(room / lineHeight)))
   const peek = linesShown < lines.length ? Math.round(PEEK * lineHeight) : 0

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 import { useItemInView } from "@/hooks/useItemInView"
-import type { Findings, Row } from "@/lib/results/findings"
+import type { Findings, LookupRow } from "@/lib/results/findings"
 import { NoRows } from "./panel-notices"
 import { ResultRow } from "./result-row"
 
@@ -19,11 +19,11 @@ const START_AT_THE_TOP = { disabled: true }
 
 type Props = {
   findings: Findings
-  picked: Row | null
+  picked: LookupRow | null
   panelHeight: number
   header: ReactElement | null
-  onPress(row: Row): void
-  onTopRow(row: Row): void
+  onPress(row: LookupRow): void
+  onTopRow(row: LookupRow): void
 }
 
 function linesPerMeaning(rowCount: number, panelHeight: number): number {
@@ -32,8 +32,8 @@ function linesPerMeaning(rowCount: number, panelHeight: number): number {
 }
 
 export function ResultList({ findings, picked, panelHeight, ...props }: Props) {
-  const rows: Row[] = findings.rows
-  const list = useItemInView<Row>(picked ? rows.indexOf(picked) : -1)
+  const rows: LookupRow[] = findings.rows
+  const list = useItemInView<LookupRow>(picked ? rows.indexOf(picked) : -1)
   const lines = linesPerMeaning(rows.length, panelHeight)
   if (rows.length === 0) {
     return (

@@ -6,7 +6,7 @@ import { WordSummary } from "@/components/entry/word-summary"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import type { WordMatch } from "@/lib/lookup/core/types"
-import { identityOf, isKanjiRow, type Row } from "@/lib/results/findings"
+import { identityOf, isKanjiRow, type LookupRow } from "@/lib/results/findings"
 import { readingOf } from "@/lib/results/wording"
 import { cn } from "@/lib/theme/cn"
 import { openEntry } from "@/stores/entries"
@@ -35,7 +35,7 @@ function OtherReading({ word, onPress }: { word: WordMatch; onPress(): void }) {
 }
 
 /** Under the picked row: the way to its detail, and the other ways to read the same spot. */
-function PickedChoices({ row, sourceText }: { row: Row; sourceText: string }) {
+function PickedChoices({ row, sourceText }: { row: LookupRow; sourceText: string }) {
   const others = isKanjiRow(row) ? [] : row.alternatives
   return (
     <ScrollView
@@ -63,12 +63,12 @@ function PickedChoices({ row, sourceText }: { row: Row; sourceText: string }) {
 }
 
 type Props = {
-  row: Row
+  row: LookupRow
   sourceText: string
   picked: boolean
   /** How many lines a long meaning or list of readings may take. */
   lines: number
-  onPress(row: Row): void
+  onPress(row: LookupRow): void
 }
 
 export const ResultRow = memo(function ResultRow(props: Props) {

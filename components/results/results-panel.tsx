@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { usePhraseTranslation } from "@/hooks/usePhraseTranslation"
 import { usePlaceInText } from "@/hooks/usePlaceInText"
-import type { Row } from "@/lib/results/findings"
+import type { LookupRow } from "@/lib/results/findings"
 import type { Piece } from "@/lib/results/text-lines"
 import { copyText } from "@/lib/sharing/copy"
 import { sendText } from "@/lib/sharing/send"
@@ -65,7 +65,7 @@ export function ResultsPanel(props: Props) {
   const { place, onTopRow } = usePlaceInText(passage, picked)
 
   const choose = useCallback(
-    (row: Row) => {
+    (row: LookupRow) => {
       const state = lookup.getState()
       if (pickable && state.picked !== row) state.pickAt(row.start)
       else openEntry(row, text)

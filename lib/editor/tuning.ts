@@ -6,8 +6,6 @@ export const STAGE_MARGINS = { top: 60, side: 20, bottom: 40 }
 export const SMALLEST_CROP = { w: 0.08, h: 0.05 }
 /** The share of a view taken by the crop or character that it is zoomed to. The rest is context. */
 export const FRAMED_SHARE = 0.8
-/** A tap this near to a word takes it, so that small print is still a thumb's target. */
-export const TAP_REACH = 22
 
 /** A character read with less confidence than this is marked. */
 export const DOUBTFUL_BELOW = 0.8

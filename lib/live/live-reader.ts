@@ -2,7 +2,7 @@ import { delay } from "es-toolkit/promise"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
 import type { RecognisedText } from "@/lib/ocr/core/types"
 import type { Pixels } from "@/lib/pictures/pixels"
-import { createSteadier, type Verdict } from "./stabiliser"
+import { createStabiliser, type Verdict } from "./stabiliser"
 import { hasBlurred, showsTheSame, type Thumbnail, thumbnailOf } from "./thumbnail"
 import { LEAST_REST_MS, PAUSE_SHARE, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
@@ -32,7 +32,7 @@ function pauseAfter(workMs: number, intervalMs: number): number {
 
 /** Gives the function that starts a run. What the panel shows is remembered from run to run. */
 export function createLiveReader(): (run: LiveRun) => Promise<void> {
-  const steadier = createSteadier()
+  const stabiliser = createStabiliser()
   // A run that has been ended may still be in the camera or the models when the next one starts.
   const inTurn = oneAtATime()
 
@@ -43,12 +43,13 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
     if (pixels === null || run.signal.aborted) return last
     const thumbnail = thumbnailOf(pixels)
     const maySkip =
-      last && !steadier.awaitsSecondFrame() && !isRereadDue(last, takenAt, run.intervalMs)
+      last && !stabiliser.awaitsSecondFrame() && !isRereadDue(last, takenAt, run.intervalMs)
     if (maySkip && showsTheSame(last.thumbnail, thumbnail)) return last
     try {
       const recognised = await run.recognise(pixels)
       const blurred = last !== null && hasBlurred(last.thumbnail, thumbnail)
-      if (!run.signal.aborted) run.onRead(recognised, steadier.judge(recognised.text, { blurred }))
+      if (!run.signal.aborted)
+        run.onRead(recognised, stabiliser.judge(recognised.text, { blurred }))
       return { thumbnail, takenAt, finishedAt: performance.now() }
     } catch (error) {
       if (!run.signal.aborted) run.onFailure(error)
@@ -57,7 +58,7 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
   }
 
   return async (run) => {
-    steadier.breakRun()
+    stabiliser.breakRun()
     let last: LastRead | null = null
     while (!run.signal.aborted) {
       const startedAt = performance.now()

@@ -1,11 +1,11 @@
 import fc from "fast-check"
 import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
-import { createSteadier } from "./stabiliser"
+import { createStabiliser } from "./stabiliser"
 
 /** The texts that reach the panel, for a run of frames. */
 function shownFor(frames) {
-  const steadier = createSteadier()
-  return frames.filter((text) => steadier.judge(text) === "new")
+  const stabiliser = createStabiliser()
+  return frames.filter((text) => stabiliser.judge(text) === "new")
 }
 
 const [first, second] = [FIRST_PAGE.join(""), SECOND_PAGE.join("")]
@@ -33,10 +33,10 @@ test("differing readings of the passage that is shown change nothing", () => {
 })
 
 test("a passage that never reads the same does not keep a second frame due for ever", () => {
-  const steadier = createSteadier()
+  const stabiliser = createStabiliser()
   const awaits = [first, misread(first, 3), misread(first, 9), second, "", "東京"].map((text) => {
-    steadier.judge(text)
-    return steadier.awaitsSecondFrame()
+    stabiliser.judge(text)
+    return stabiliser.awaitsSecondFrame()
   })
   expect(awaits).toEqual([false, true, false, true, true, true])
 })
@@ -46,26 +46,26 @@ test("a misread character is mended once two frames agree", () => {
 })
 
 test("a frame that has just blurred does not help to replace the passage with a misreading", () => {
-  const steadier = createSteadier()
-  steadier.judge(first)
-  expect(steadier.judge(misread(first, 3), { blurred: true })).toBe("same")
-  expect(steadier.judge(misread(first, 3))).toBe("same")
+  const stabiliser = createStabiliser()
+  stabiliser.judge(first)
+  expect(stabiliser.judge(misread(first, 3), { blurred: true })).toBe("same")
+  expect(stabiliser.judge(misread(first, 3))).toBe("same")
 })
 
 test("another text counts though its frame is blurred", () => {
-  const steadier = createSteadier()
-  steadier.judge(first)
-  steadier.judge(second, { blurred: true })
-  expect(steadier.judge(second)).toBe("new")
+  const stabiliser = createStabiliser()
+  stabiliser.judge(first)
+  stabiliser.judge(second, { blurred: true })
+  expect(stabiliser.judge(second)).toBe("new")
 })
 
 test("frames on either side of a break are not in a row", () => {
-  const steadier = createSteadier()
-  steadier.judge("東京")
-  steadier.judge("京都")
-  expect(steadier.awaitsSecondFrame()).toBe(true)
-  steadier.breakRun()
-  expect(steadier.judge("京都")).toBe("other")
+  const stabiliser = createStabiliser()
+  stabiliser.judge("東京")
+  stabiliser.judge("京都")
+  expect(stabiliser.awaitsSecondFrame()).toBe(true)
+  stabiliser.breakRun()
+  expect(stabiliser.judge("京都")).toBe("other")
 })
 
 test("whatever came before, a text held for two frames is the one shown", () => {

@@ -13,7 +13,7 @@ function gapBetween(one: string, other: string): number {
 export type Verdict = "new" | "same" | "other"
 
 /** Decides when the panel changes, so that it does not flicker. */
-export function createSteadier() {
+export function createStabiliser() {
   let shown: string | null = null
   let candidate: string | null = null
   let awaiting = false

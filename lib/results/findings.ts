@@ -1,6 +1,6 @@
 import type { KanjiRow, Span, WordMatch, WordRow } from "@/lib/lookup/core/types"
 
-export type Row = WordRow | KanjiRow
+export type LookupRow = WordRow | KanjiRow
 
 /** A recognised text with what the dictionary made of it. */
 export type Findings = { text: string } & (
@@ -17,7 +17,7 @@ export function covers({ start, end }: Span, offset: number): boolean {
 }
 
 /** Where a row stands in the text. A kanji has one row however often it is printed. */
-export function placesOf({ text }: Findings, row: Row): Span[] {
+export function occurrencesOf({ text }: Findings, row: LookupRow): Span[] {
   if (!isKanjiRow(row)) return [row]
   const printed = text.slice(row.start, row.end)
   const places: Span[] = []
@@ -27,9 +27,11 @@ export function placesOf({ text }: Findings, row: Row): Span[] {
   return places
 }
 
-export function rowAt(findings: Findings, offset: number): Row | null {
-  const rows: Row[] = findings.rows
-  return rows.find((row) => placesOf(findings, row).some((place) => covers(place, offset))) ?? null
+export function rowAt(findings: Findings, offset: number): LookupRow | null {
+  const rows: LookupRow[] = findings.rows
+  return (
+    rows.find((row) => occurrencesOf(findings, row).some((place) => covers(place, offset))) ?? null
+  )
 }
 
 /** Tells apart the readings of one spot, which may share an entry: 方 as かた and as ほう. */

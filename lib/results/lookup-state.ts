@@ -2,7 +2,7 @@ import { distance } from "fastest-levenshtein"
 import type { StateCreator } from "zustand"
 import type { Furigana } from "@/lib/japanese/furigana"
 import type { Mode } from "@/lib/lookup/core/types"
-import { type Findings, type Row, rowAt } from "./findings"
+import { type Findings, type LookupRow, rowAt } from "./findings"
 
 const RECOGNITION_FAILED = "The text could not be recognised."
 export const LOOKUP_FAILED = "The dictionary could not be read."
@@ -13,7 +13,7 @@ export type LookupStatus = "idle" | "recognising" | "lookingUp" | "shown" | "noT
 type OnScreen = {
   findings: Findings | null
   failure: string | null
-  picked: Row | null
+  picked: LookupRow | null
   /** Counts different texts. One with a character corrected is the same, and keeps its place. */
   passage: number
 }

@@ -1,10 +1,10 @@
 import type { Span } from "@/lib/lookup/core/types"
-import { type Findings, placesOf, type Row } from "./findings"
+import { type Findings, type LookupRow, occurrencesOf } from "./findings"
 
 /** A row's extent in the text, or one character that has no row. */
-export type Piece = Span & { text: string; row: Row | null }
+export type Piece = Span & { text: string; row: LookupRow | null }
 
-export type TextLine = Span & { pieces: Piece[] }
+export type WrappedLine = Span & { pieces: Piece[] }
 
 /** No line starts with one of these, as in print. */
 const CLOSING_MARK = /^[、。，．,.・：；！？!?）)」』】〉》…]$/
@@ -12,9 +12,9 @@ const NARROW = /[\u0020-\u024f\uff61-\uff9f]/
 const NARROW_EMS = 0.65
 
 export function piecesOf(findings: Findings): Piece[] {
-  const marked = new Map<number, { end: number; row: Row }>()
+  const marked = new Map<number, { end: number; row: LookupRow }>()
   for (const row of findings.rows) {
-    for (const { start, end } of placesOf(findings, row)) marked.set(start, { end, row })
+    for (const { start, end } of occurrencesOf(findings, row)) marked.set(start, { end, row })
   }
 
   const pieces: Piece[] = []
@@ -42,7 +42,7 @@ export function wrapPieces(
   pieces: Piece[],
   lineWidth: number,
   widthOf: (piece: Piece) => number,
-): TextLine[] {
+): WrappedLine[] {
   const fits = (line: Piece[]) => line.reduce((sum, piece) => sum + widthOf(piece), 0) <= lineWidth
   const lines: Piece[][] = [[]]
   for (const piece of pieces) {

@@ -1,25 +1,19 @@
 import { minBy } from "es-toolkit/array"
-import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
+import { around, type Point, placeInside, type Rect } from "@/lib/geometry/rect"
 import type { Span } from "@/lib/lookup/core/types"
-import type { OcrResult } from "@/lib/ocr/core/types"
-import { TAP_REACH } from "./tuning"
+import type { RecognisedText } from "@/lib/ocr/core/types"
 
-/** A result, and the part of the picture that it was read from. */
-export type Reading = { crop: Rect; result: OcrResult }
+/** In points. A tap this near to a word takes it, so that small print is still a thumb's target. */
+const TAP_REACH = 22
+
+/** A recognised text, and the part of the picture that it was found in. */
+export type RecognisedCrop = { crop: Rect; result: RecognisedText }
 
 /** Where some of the text stands, in fractions of the picture. `offset` is where it starts. */
 export type Outline = { offset: number; box: Rect; vertical: boolean }
 
-function around(one: Rect, other: Rect): Rect {
-  const x = Math.min(one.x, other.x)
-  const y = Math.min(one.y, other.y)
-  const right = Math.max(one.x + one.w, other.x + other.w)
-  const bottom = Math.max(one.y + one.h, other.y + other.h)
-  return { x, y, w: right - x, h: bottom - y }
-}
-
 /** One outline for each span, or one on each line where a word runs on to the next. */
-export function outlinesOf({ crop, result }: Reading, spans: Span[]): Outline[] {
+export function outlinesOf({ crop, result }: RecognisedCrop, spans: Span[]): Outline[] {
   const spanAt = new Map<number, Span>()
   for (const span of spans) {
     for (let offset = span.start; offset < span.end; offset++) spanAt.set(offset, span)
@@ -28,7 +22,7 @@ export function outlinesOf({ crop, result }: Reading, spans: Span[]): Outline[] 
     const boxes = new Map<Span, Rect>()
     for (const { offset, box } of characters) {
       const span = spanAt.get(offset)
-      if (span) boxes.set(span, around(boxes.get(span) ?? box, box))
+      if (span) boxes.set(span, around([boxes.get(span) ?? box, box]))
     }
     return [...boxes].map(([span, box]) => ({
       offset: span.start,
@@ -38,7 +32,7 @@ export function outlinesOf({ crop, result }: Reading, spans: Span[]): Outline[] 
   })
 }
 
-export function characterOutlines({ crop, result }: Reading): Outline[] {
+export function characterOutlines({ crop, result }: RecognisedCrop): Outline[] {
   return result.blocks.flatMap(({ characters, vertical }) =>
     characters.map(({ offset, box }) => ({ offset, box: placeInside(crop, box), vertical })),
   )

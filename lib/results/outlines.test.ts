@@ -8,8 +8,8 @@ const near = (rect) =>
 const CROP = { x: 0.2, y: 0.5, w: 0.4, h: 0.2 }
 
 test("a word is outlined where it stands on the picture, not on the crop", () => {
-  const reading = { crop: CROP, result: lineOf("本を読む") }
-  expect(outlinesOf(reading, [{ start: 2, end: 4 }])).toEqual([
+  const recognised = { crop: CROP, result: lineOf("本を読む") }
+  expect(outlinesOf(recognised, [{ start: 2, end: 4 }])).toEqual([
     { offset: 2, vertical: false, box: near({ x: 0.4, y: 0.5, w: 0.2, h: 0.2 }) },
   ])
 })
@@ -48,9 +48,9 @@ test("a tap on any character takes its word, at any zoom and in both directions"
       end += length
       return { start: end - length, end }
     })
-    const reading = { crop: CROP, result: lineOf("字".repeat(end), { vertical }) }
-    const outlines = outlinesOf(reading, words)
-    for (const { offset, box } of characterOutlines(reading)) {
+    const recognised = { crop: CROP, result: lineOf("字".repeat(end), { vertical }) }
+    const outlines = outlinesOf(recognised, words)
+    for (const { offset, box } of characterOutlines(recognised)) {
       const { x, y, w, h } = placeInside(frame, box)
       const tapped = outlineAt(outlines, frame, { x: x + w / 2, y: y + h / 2 })
       expect(tapped.offset).toBe(words.find((word) => offset < word.end).start)
