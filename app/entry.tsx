@@ -9,10 +9,10 @@ export default function EntryScreen() {
   const visit = useVisits(({ visits }) => visits.find((kept) => kept.id === id))
   if (!visit) return <Redirect href="/" />
 
-  const { subject, sourceText } = visit
-  return isKanjiRow(subject) ? (
-    <KanjiDetail kanji={subject} sourceText={sourceText} />
+  const { result, sourceText } = visit
+  return isKanjiRow(result) ? (
+    <KanjiDetail kanji={result} sourceText={sourceText} />
   ) : (
-    <WordDetail word={subject} sourceText={sourceText} />
+    <WordDetail word={result} sourceText={sourceText} />
   )
 }

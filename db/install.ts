@@ -1,3 +1,4 @@
+import type { SavedItem } from "@/lib/saved/item"
 import { createStatements } from "./create-table"
 import { databaseOver } from "./database"
 import type { Connection, DatabaseFiles } from "./database-files"
@@ -9,13 +10,7 @@ import {
   SLOT_NAMES,
   withConnection,
 } from "./slots"
-import {
-  type Installation,
-  installation,
-  SAVED_FORMAT,
-  type SavedItem,
-  savedItems,
-} from "./user-schema"
+import { type Installation, installation, SAVED_FORMAT, savedItems } from "./user-schema"
 
 /** Keeps one INSERT well under SQLite's 32,766 parameters. */
 const ROWS_PER_INSERT = 500

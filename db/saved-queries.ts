@@ -1,11 +1,10 @@
 import { and, count, desc, eq, sql } from "drizzle-orm"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
-import type { Annotations } from "@/lib/saved/annotations"
-import type { ItemKey } from "@/lib/saved/draft"
+import type { Annotations, ItemKey, SavedItem } from "@/lib/saved/item"
 import { mergeItems } from "@/lib/saved/merge"
 import { searchPatterns } from "@/lib/saved/search-patterns"
 import type { Database } from "./database"
-import { type SavedItem, savedItems } from "./user-schema"
+import { savedItems } from "./user-schema"
 
 export type SavedPage = { items: SavedItem[]; total: number }
 

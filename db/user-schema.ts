@@ -25,8 +25,6 @@ export const savedItems = sqliteTable(
   ],
 )
 
-export type SavedItem = typeof savedItems.$inferSelect
-
 /** One row, committed together with the carried-over items: a file that has it is complete. */
 export const installation = sqliteTable("installation", {
   /** One more than in the file that this one replaced. */

@@ -1,13 +1,14 @@
 import { useCallback } from "react"
 import type { Database } from "@/db/database"
 import { findItem } from "@/db/saved-queries"
-import { type Subject, summaryOf } from "@/lib/saved/draft"
+import { summaryOf } from "@/lib/saved/draft"
+import type { LookupResult } from "@/lib/saved/item"
 import { readingsOf } from "@/lib/saved/merge"
 import { useSavedQuery } from "./useSavedQuery"
 
 /** With 方 saved as かた, 方 read as ほう is not saved yet. */
-export function useIsSaved(subject: Subject): boolean {
-  const { kind, key, reading } = summaryOf(subject)
+export function useIsSaved(result: LookupResult): boolean {
+  const { kind, key, reading } = summaryOf(result)
   const query = useCallback((database: Database) => findItem(database, { kind, key }), [kind, key])
   const item = useSavedQuery(query).data
   if (item?.kind !== kind || item.key !== key) return false

@@ -1,5 +1,6 @@
 import { useState } from "react"
-import { type Annotations, withinLimits } from "@/lib/saved/annotations"
+import type { Annotations } from "@/lib/saved/item"
+import { withinLimits } from "@/lib/saved/limits"
 import { showToast } from "@/lib/toast"
 import {
   annotateSaved,

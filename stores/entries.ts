@@ -3,26 +3,22 @@ import { create } from "zustand"
 import { newId } from "@/lib/ids"
 import type { Span } from "@/lib/lookup/core/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
-import type { Subject } from "@/lib/saved/draft"
+import type { LookupResult } from "@/lib/saved/item"
 import { showToast } from "@/lib/toast"
 import { findKanji } from "./lookup"
 
 /** Far more than anyone goes back through. */
 const VISITS_KEPT = 100
-const DOUBLE_TAP_MS = 500
 
-/** One opening of Entry detail. The subject's span lies in `sourceText`. */
-export type Visit = { id: string; subject: Subject; sourceText: string; openedAt: number }
+/** One opening of Entry detail. The result's span lies in `sourceText`. */
+export type Visit = { id: string; result: LookupResult; sourceText: string }
 
 /** The route carries only an id, so that nothing a user reads gets into a URL or the history. */
 export const useVisits = create<{ visits: Visit[] }>(() => ({ visits: [] }))
 
-export function openEntry(subject: Subject, sourceText: string): void {
+export function openEntry(result: LookupResult, sourceText: string): void {
   const { visits } = useVisits.getState()
-  const visit = { id: newId(), subject, sourceText, openedAt: Date.now() }
-  const last = visits.at(-1)
-  const again = last && JSON.stringify(last.subject) === JSON.stringify(subject)
-  if (again && visit.openedAt - last.openedAt < DOUBLE_TAP_MS) return
+  const visit = { id: newId(), result, sourceText }
   useVisits.setState({ visits: [...visits, visit].slice(-VISITS_KEPT) })
   router.push({ pathname: "/entry", params: { visit: visit.id } })
 }

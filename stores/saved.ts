@@ -4,11 +4,10 @@ import { getDatabase } from "@/db/connection"
 import type { Database } from "@/db/database"
 import { isFullDisk } from "@/db/failure"
 import { annotateItem, putItem, removeAllItems, removeItem } from "@/db/saved-queries"
-import type { SavedItem } from "@/db/user-schema"
 import { tapFeedback } from "@/lib/haptics"
 import { newId } from "@/lib/ids"
-import type { Annotations } from "@/lib/saved/annotations"
-import { type Subject, sourceAround, summaryOf } from "@/lib/saved/draft"
+import { sourceAround, summaryOf } from "@/lib/saved/draft"
+import type { Annotations, LookupResult, SavedItem } from "@/lib/saved/item"
 import { LIMITS } from "@/lib/saved/limits"
 import { SHOWN_WITH_ACTION_MS, showToast } from "@/lib/toast"
 
@@ -41,11 +40,11 @@ async function change<T>(write: (database: Database) => Promise<T>): Promise<T> 
 }
 
 /** Says in a toast how it went, and never rejects. */
-export async function saveEntry(subject: Subject, text: string): Promise<void> {
+export async function saveEntry(result: LookupResult, text: string): Promise<void> {
   try {
     const now = Date.now()
-    const sourceText = sourceAround(subject, text)
-    const item = { ...summaryOf(subject), id: newId(), sourceText, note: "", tag: "" }
+    const sourceText = sourceAround(result, text)
+    const item = { ...summaryOf(result), id: newId(), sourceText, note: "", tag: "" }
     await change((database) => putItem(database, { ...item, createdAt: now, updatedAt: now }))
     const warning = `Saved. The source text was trimmed to ${LIMITS.sourceText} characters.`
     showToast(sourceText === text ? "Saved" : warning)

@@ -1,7 +1,8 @@
 import Pause from "lucide-react-native/icons/pause"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Icon } from "@/components/ui/icon"
+import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 
 /** Covers the preview while the panel is raised. */

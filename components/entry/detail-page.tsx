@@ -14,7 +14,7 @@ import { useIsSaved } from "@/hooks/useIsSaved"
 import { goBack } from "@/lib/navigation"
 import { isKanjiRow } from "@/lib/results/findings"
 import { emsOf } from "@/lib/results/text-lines"
-import type { Subject } from "@/lib/saved/draft"
+import type { LookupResult } from "@/lib/saved/item"
 import { copyText } from "@/lib/sharing/copy"
 import { cn } from "@/lib/theme/cn"
 import { saveEntry } from "@/stores/saved"
@@ -42,7 +42,7 @@ function Headword({ text }: { text: string }) {
 }
 
 type Props = {
-  subject: Subject
+  result: LookupResult
   sourceText: string
   /** Under the headword. */
   caption?: ReactNode
@@ -51,13 +51,13 @@ type Props = {
 }
 
 /** A banner in the entry's colour, cards that scroll with it, and the actions by the thumb. */
-export function DetailPage({ subject, sourceText, caption, tags, children }: Props) {
+export function DetailPage({ result, sourceText, caption, tags, children }: Props) {
   const { top, bottom } = useSafeAreaInsets()
-  const saved = useIsSaved(subject)
+  const saved = useIsSaved(result)
   const [scrolledPast, setScrolledPast] = useState(false)
-  const headword = isKanjiRow(subject) ? subject.literal : subject.entry.headword
+  const headword = isKanjiRow(result) ? result.literal : result.entry.headword
   const labels = saved ? [...tags, "In your list"] : tags
-  const accent = isKanjiRow(subject) ? "bg-kanji" : "bg-word"
+  const accent = isKanjiRow(result) ? "bg-kanji" : "bg-word"
   return (
     <View className="flex-1 bg-page">
       <StatusBar style="light" />
@@ -116,7 +116,7 @@ export function DetailPage({ subject, sourceText, caption, tags, children }: Pro
           label="Save"
           icon={saved ? BookmarkCheck : Bookmark}
           className="flex-1"
-          onPress={() => saveEntry(subject, sourceText)}
+          onPress={() => saveEntry(result, sourceText)}
         />
       </View>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
-import { Pressable, type PressableProps, useWindowDimensions, View } from "react-native"
+import { type PressableProps, useWindowDimensions, View } from "react-native"
+import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { emsOf } from "@/lib/results/text-lines"
 import { cn } from "@/lib/theme/cn"

@@ -35,13 +35,13 @@ export function KanjiDetail({ kanji, sourceText }: Props) {
   const { entry } = kanji
   if (!entry) {
     return (
-      <DetailPage subject={kanji} sourceText={sourceText} tags={[]}>
+      <DetailPage result={kanji} sourceText={sourceText} tags={[]}>
         <Text className="py-6 text-center text-muted">{NO_KANJI_ENTRY}</Text>
       </DetailPage>
     )
   }
   return (
-    <DetailPage subject={kanji} sourceText={sourceText} tags={kanjiTagsOf(entry)}>
+    <DetailPage result={kanji} sourceText={sourceText} tags={kanjiTagsOf(entry)}>
       {entry.meanings.length > 0 && (
         <Card title="Meanings">
           <Text selectable className="text-lg">

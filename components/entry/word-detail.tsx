@@ -46,7 +46,7 @@ export function WordDetail({ word, sourceText }: Props) {
   const alternatives = "alternatives" in word ? word.alternatives : []
   return (
     <DetailPage
-      subject={word}
+      result={word}
       sourceText={sourceText}
       caption={<Pronunciation word={word} />}
       tags={entry.common ? ["Common word"] : []}

@@ -1,4 +1,5 @@
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
+import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/theme/cn"
 

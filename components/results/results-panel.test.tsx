@@ -61,7 +61,7 @@ describe("Word mode", () => {
     await panelWith("日本語を話す")
     await press(rows()[2])
     await press(rows()[2])
-    expect(opened()).toMatchObject({ subject: { surface: "話す" }, sourceText: "日本語を話す" })
+    expect(opened()).toMatchObject({ result: { surface: "話す" }, sourceText: "日本語を話す" })
     expect(router.push.mock.calls).toEqual([
       [{ pathname: "/entry", params: { visit: opened().id } }],
     ])
@@ -70,7 +70,7 @@ describe("Word mode", () => {
   test("looks up a kanji that is in no word on its own", async () => {
     await panelWith("猫と龘")
     await press(button("Look up 龘"))
-    expect(opened().subject).toMatchObject({ literal: "龘", start: 2, end: 3 })
+    expect(opened().result).toMatchObject({ literal: "龘", start: 2, end: 3 })
   })
 
   test("draws only the rows in view of a whole page", async () => {
@@ -147,9 +147,9 @@ describe("in the editor", () => {
     expect(router.push).not.toHaveBeenCalled()
 
     await press(button("Details"))
-    expect(opened().subject.surfaceReading).toBe("がくせい")
+    expect(opened().result.surfaceReading).toBe("がくせい")
     await press(button(/^Or 学生 がくしょう, Heian/))
-    expect(opened().subject.surfaceReading).toBe("がくしょう")
+    expect(opened().result.surfaceReading).toBe("がくしょう")
   })
 
   test("a doubtful character reports its place, and the rest of its word picks", async () => {

@@ -1,4 +1,5 @@
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
+import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { isKanji } from "@/lib/japanese/characters"
 import { isKanjiRow } from "@/lib/results/findings"
@@ -77,6 +78,7 @@ export function TextPiece({ piece, picked, doubtful, onCorrect, onPress }: Props
     if (inDoubt) {
       return (
         <Pressable
+          repeatable
           key={start}
           role="button"
           aria-label={`Correct ${text}`}
@@ -94,6 +96,7 @@ export function TextPiece({ piece, picked, doubtful, onCorrect, onPress }: Props
     return (
       // A word's row is its full-size button, for thumbs and screen readers alike.
       <Pressable
+        repeatable
         key={start}
         accessible={looseKanji}
         tabIndex={looseKanji ? 0 : -1}

@@ -1,6 +1,7 @@
 import Languages from "lucide-react-native/icons/languages"
-import { ActivityIndicator, Pressable, View } from "react-native"
+import { ActivityIndicator, View } from "react-native"
 import { Icon } from "@/components/ui/icon"
+import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { usePalette } from "@/hooks/usePalette"
 import type { PhraseTranslation } from "@/hooks/usePhraseTranslation"

@@ -6,8 +6,8 @@ import { useEffect, useRef } from "react"
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
-import type { SavedItem } from "@/db/user-schema"
 import type { SavedListState } from "@/hooks/useSavedList"
+import type { SavedItem } from "@/lib/saved/item"
 import { SavedRow } from "./saved-row"
 
 /** Otherwise a row that Undo puts back at the top would land just out of sight. */

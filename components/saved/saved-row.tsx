@@ -6,8 +6,8 @@ import { EntryFrame } from "@/components/entry/entry-row"
 import { Icon } from "@/components/ui/icon"
 import { Tag } from "@/components/ui/tag"
 import { Text } from "@/components/ui/text"
-import type { SavedItem } from "@/db/user-schema"
 import { useSwipeAway } from "@/hooks/useSwipeAway"
+import type { SavedItem } from "@/lib/saved/item"
 import { deleteSaved, editSaved } from "@/stores/saved"
 
 /** A screen reader takes swipes for itself, so it gets the same as an action. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
-import { Pressable, type PressableProps, View } from "react-native"
+import { type PressableProps, View } from "react-native"
 import { Icon, type IconDrawing } from "@/components/ui/icon"
+import { Pressable } from "@/components/ui/pressable"
 import { SwitchMark } from "@/components/ui/switch-mark"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/theme/cn"

@@ -6,12 +6,13 @@ import BottomSheet, {
 import Check from "lucide-react-native/icons/check"
 import X from "lucide-react-native/icons/x"
 import { useRef } from "react"
-import { Modal, Pressable, View } from "react-native"
+import { Modal, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { usePalette } from "@/hooks/usePalette"
 import { Icon } from "./icon"
 import { IconButton } from "./icon-button"
+import { Pressable } from "./pressable"
 import { Text } from "./text"
 
 export type Choice<Value> = { value: Value; label: string; description: string }

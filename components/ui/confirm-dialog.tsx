@@ -1,6 +1,7 @@
-import { Modal, Pressable, ScrollView, View } from "react-native"
+import { Modal, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "./button"
+import { Pressable } from "./pressable"
 import { Text } from "./text"
 
 type Props = {

@@ -1,6 +1,7 @@
-import { Pressable, type PressableProps } from "react-native"
+import type { PressableProps } from "react-native"
 import { cn } from "@/lib/theme/cn"
 import { Icon, type IconDrawing } from "./icon"
+import { Pressable } from "./pressable"
 
 const VARIANTS = {
   plain: { surface: "", content: "ink" },

@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import { useBackButton } from "@/hooks/useBackButton"
 import { clamp } from "@/lib/numbers"
+import { Pressable } from "./pressable"
 
 /** The panel's rounded top, which lies over whatever is above it. */
 export const PANEL_LIP = 20

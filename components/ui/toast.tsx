@@ -1,7 +1,8 @@
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 import type { ToastAction } from "@/lib/toast"
+import { Pressable } from "./pressable"
 import { Text } from "./text"
 
 /** Clears the main buttons along a screen's bottom edge. */

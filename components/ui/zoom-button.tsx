@@ -1,7 +1,7 @@
 import { useState } from "react"
-import { Pressable } from "react-native"
 import { type DerivedValue, useAnimatedReaction } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
+import { Pressable } from "./pressable"
 import { Text } from "./text"
 
 const STOPS = [1, 2, 4, 8]
@@ -19,6 +19,7 @@ export function ZoomButton({ zoom, onZoom }: Props) {
   )
   return (
     <Pressable
+      repeatable
       role="button"
       aria-label={`Zoom, ${factor}×`}
       onPress={() => onZoom(STOPS.find((stop) => stop > factor) ?? STOPS[0])}

@@ -8,8 +8,8 @@ export type Findings = { text: string } & (
   | { mode: "kanji"; rows: KanjiRow[] }
 )
 
-export function isKanjiRow(subject: object): subject is KanjiRow {
-  return "literal" in subject
+export function isKanjiRow(result: object): result is KanjiRow {
+  return "literal" in result
 }
 
 export function covers({ start, end }: Span, offset: number): boolean {

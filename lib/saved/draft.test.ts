@@ -1,7 +1,6 @@
 import { wordMatch } from "@/tests/support/saved-items"
-import { withinLimits } from "./annotations"
 import { sourceAround, summaryOf } from "./draft"
-import { charactersOf } from "./limits"
+import { charactersOf, withinLimits } from "./limits"
 
 const FAMILY = "👨‍👩‍👧"
 

@@ -1,32 +1,27 @@
-import type { SavedItem } from "@/db/user-schema"
-import type { KanjiRow, Span, WordMatch } from "@/lib/lookup/core/types"
+import type { Span } from "@/lib/lookup/core/types"
 import { meaningsOf } from "@/lib/results/wording"
+import type { LookupResult, Summary } from "./item"
 import { charactersOf, LIMITS, trimTo } from "./limits"
-
-/** What can be saved: a word or a kanji of the results. */
-export type Subject = WordMatch | KanjiRow
-export type ItemKey = Pick<SavedItem, "kind" | "key">
-export type Draft = ItemKey & Pick<SavedItem, "reading" | "glossSummary" | "sourceText">
 
 export const READING_SEPARATOR = "、"
 
 /** A list row's worth of an entry. */
-export function summaryOf(subject: Subject): Omit<Draft, "sourceText"> {
-  if ("literal" in subject) {
-    const { onyomi = [], kunyomi = [], meanings = [] } = subject.entry ?? {}
+export function summaryOf(result: LookupResult): Summary {
+  if ("literal" in result) {
+    const { onyomi = [], kunyomi = [], meanings = [] } = result.entry ?? {}
     return {
       kind: "kanji",
-      key: subject.literal,
+      key: result.literal,
       reading: [...onyomi, ...kunyomi].join(READING_SEPARATOR),
       glossSummary: trimGlosses(meanings.join(", ")),
     }
   }
-  const { headword, readings } = subject.entry
+  const { headword, readings } = result.entry
   return {
     kind: "word",
     key: headword,
     reading: readings[0],
-    glossSummary: trimGlosses(meaningsOf(subject.entry)),
+    glossSummary: trimGlosses(meaningsOf(result.entry)),
   }
 }
 

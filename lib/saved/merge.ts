@@ -1,5 +1,5 @@
-import type { SavedItem } from "@/db/user-schema"
 import { READING_SEPARATOR, trimGlosses } from "./draft"
+import type { SavedItem } from "./item"
 
 const MEANING_SEPARATOR = " / "
 
