@@ -19,14 +19,19 @@ async function selectAsOne<Row>(db: Database, columns: SQL, source: SQL): Promis
 }
 
 async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
-  const rows = await selectAsOne<number[]>(
+  const rows = await selectAsOne<[number, number, number, number, string]>(
     db,
-    sql`wanted.key, ${forms.wordId}, ${forms.features}, ${forms.classes}`,
+    sql`wanted.key, ${forms.wordId}, ${forms.features}, ${forms.classes}, ${forms.reading}`,
     sql`${jsonRows(keys)} as wanted cross join ${forms} on ${forms.key} = wanted.value`,
   )
   const found = new Map<string, Form[]>()
   for (const row of rows) {
-    const form = { wordId: row[1], features: unpackFeatures(row[2]), classes: row[3] }
+    const form = {
+      wordId: row[1],
+      features: unpackFeatures(row[2]),
+      classes: row[3],
+      reading: row[4],
+    }
     const others = found.get(keys[row[0]])
     if (others) others.push(form)
     else found.set(keys[row[0]], [form])

@@ -23,8 +23,9 @@ export const forms = sqliteTable(
     wordId: integer("word_id").notNull(),
     features: integer("features").notNull(),
     classes: integer("classes").notNull(),
+    reading: text("reading").notNull(),
   },
-  (table) => [primaryKey({ columns: [table.key, table.wordId, table.features] })],
+  (table) => [primaryKey({ columns: [table.key, table.wordId, table.features, table.reading] })],
 )
 
 export const kanji = sqliteTable("kanji", {

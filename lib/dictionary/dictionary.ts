@@ -3,7 +3,13 @@ import type { StoredWord } from "./stored-word"
 import type { KanjiEntry } from "./types"
 
 /** A spelling or reading of an entry, with all that choosing between matches needs. */
-export type Form = { wordId: number; features: FormFeatures; classes: number }
+export type Form = {
+  wordId: number
+  features: FormFeatures
+  classes: number
+  /** For a spelling that is read otherwise than by its first reading, how: そのご. Else "". */
+  reading: string
+}
 
 /** All that the lookup asks of the database. */
 export type Dictionary = {

@@ -63,6 +63,10 @@ const RANGES = {
   irregular: 2,
   /** 1 for a reading other than the entry's first. */
   laterReading: 2,
+  /** Among a spelling's readings: 0 for the first, then 1 if common, 2 if not, 3 if irregular. */
+  readingRank: 4,
+  /** 1 if its first gloss has a capital, as the places and peoples in JMdict do. */
+  proper: 2,
   /** 1 if every sense is archaic, rare or slang. */
   obscure: 2,
   /** How many other entries end with this spelling and reading, on a scale of 0 to 5. */

@@ -9,8 +9,9 @@ export const SCRIPT = { none: 0, hiragana: 1, katakana: 2, kanji: 3, digit: 4, l
 /** What stood between a character and the one before it. */
 export const GAP = { none: 0, wrap: 1, space: 2 } as const
 
-/** The only white space that stays in a search text. No word crosses it. */
+/** The only white space that stays in a search text. No word crosses either. */
 export const HARD_BREAK = "\n"
+export const WORD_BREAK = " "
 
 /** A text as the dictionary is searched for it. All of its parts share their indices. */
 export type SearchText = {
@@ -29,6 +30,9 @@ export type SearchText = {
 const CLUSTER =
   /[ーｰ〜～]+|(?:[\ud800-\udbff][\udc00-\udfff]|[\s\S])(?:[\u3099-\u309c]|[\uff9e-\uff9f]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef])*/g
 const INVISIBLE = /[\s\u00ad\u200b\u2060]/
+/** A piece without white space, and the next one on its line. */
+const SPACED_PIECES = /(\S+)(?=[^\S\n]+(\S+)|)/g
+const ENDS_IN_DIGIT = /[\d０-９]$/
 const SELECTORS = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g
 /** Radicals, squared words, compatibility kanji and other widths. Not ①, which is no number. */
 const COMPATIBILITY = /[\u2f00-\u2fdf\u3300-\u3357\u337b-\u337f\uf900-\ufaff\uff00-\uffef]/
@@ -99,9 +103,21 @@ function hardBreaksIn(given: string): Set<number> {
   return breaks
 }
 
+/** Where spaces part words, as opposed to spreading letters (営 業 中) or leading a unit (500 円). */
+function wordBreaksIn(given: string): Set<number> {
+  const isLetter = (piece: string) => piece.match(CLUSTER)?.length === 1
+  const breaks = new Set<number>()
+  for (const { 1: before, 2: after, index } of given.matchAll(SPACED_PIECES)) {
+    if (after === undefined || ENDS_IN_DIGIT.test(before)) continue
+    if (!isLetter(before) || !isLetter(after)) breaks.add(index + before.length)
+  }
+  return breaks
+}
+
 export function toSearchText(given: string): SearchText {
   const text: SearchText = { normalised: "", key: "", scripts: [], gaps: [], starts: [], ends: [] }
   const hardBreaks = hardBreaksIn(given)
+  const wordBreaks = wordBreaksIn(given)
   let end = 0
   let gap: number = GAP.none
   let previous = ""
@@ -109,11 +125,11 @@ export function toSearchText(given: string): SearchText {
   for (const cluster of given.match(CLUSTER) ?? []) {
     const start = end
     end += cluster.length
-    if (INVISIBLE.test(cluster) && !hardBreaks.has(start)) {
+    if (INVISIBLE.test(cluster) && !hardBreaks.has(start) && !wordBreaks.has(start)) {
       gap = gap === GAP.wrap || cluster === HARD_BREAK ? GAP.wrap : GAP.space
       continue
     }
-    previous = normalise(cluster, previous, script)
+    previous = wordBreaks.has(start) ? WORD_BREAK : normalise(cluster, previous, script)
     if (previous !== "ー" || !isKana(script)) script = scriptOf(previous)
     text.normalised += previous
     for (let unit = 0; unit < previous.length; unit++) {

@@ -31,6 +31,8 @@ export const PRIOR = {
   functionWordInKana: 1.2,
   /** By USAGE, from the main spelling to words that have only kana. */
   usage: [0, -0.3, -0.4, -1.6, -0.4, 0, 0],
+  /** By a reading's rank among those of its spelling. */
+  readingRank: [0, -0.5, -1.5, -3],
   irregular: -1,
   obscure: -1,
   otherScript: -2,

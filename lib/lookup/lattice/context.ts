@@ -1,4 +1,4 @@
-import { HARD_BREAK, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
+import { HARD_BREAK, SCRIPT, type SearchText, WORD_BREAK } from "@/lib/japanese/search-text"
 import { NUMERALS } from "@/lib/lookup/core/numerals"
 
 /** What the features ask about each place in the text, worked out once. */
@@ -28,12 +28,12 @@ const NEARBY = 10
 const FORMAL_SHARES = [0.3, 0.45]
 
 function kindOf(character: string, script: number): number {
-  if (character === HARD_BREAK) return OUTSIDE
+  if (character === HARD_BREAK || character === WORD_BREAK) return OUTSIDE
   return NUMERALS.includes(character) ? NUMERAL : script
 }
 
 function codeOf(character: string, script: number): number {
-  if (character === HARD_BREAK) return 0
+  if (character === HARD_BREAK || character === WORD_BREAK) return 0
   return (script === SCRIPT.digit ? "0" : character).charCodeAt(0)
 }
 

@@ -52,6 +52,7 @@ export function priorOf(
     gapCost(text, match) +
     PRIOR.perFamiliarity * familiarityOf(match, position, seen) +
     PRIOR.perCharacter * (match.end - match.start) +
+    PRIOR.readingRank[features.readingRank] +
     PRIOR.usage[features.usage] +
     PRIOR.commonEntry * features.commonEntry +
     PRIOR.perNewsBand * features.newsBand +

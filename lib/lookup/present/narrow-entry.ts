@@ -29,7 +29,8 @@ function regular(writings: Writing[], printed?: Writing): Writing | undefined {
 function fromSpelling(word: StoredWord, match: Match) {
   const spelling = writingFor(word.spellings, match)
   const readings = word.readings.filter((reading) => readingFits(reading, spelling.text))
-  const reading = readings[0] ?? word.readings[0]
+  const reading =
+    word.readings.find(({ text }) => text === match.form.reading) ?? readings[0] ?? word.readings[0]
   const spellings = word.spellings.filter(({ text }) => readingFits(reading, text))
   const headword = regular(spellings, spelling) ?? spelling
   return { headword, reading, readings, senses: sensesFor(word, spelling.text, reading.text) }

@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit/array"
 import type { forms } from "@/db/dictionary-schema"
 import {
   CATEGORIES,
@@ -111,14 +112,31 @@ function isReadByOnyomi(spelling: string, reading: string, { onyomi }: Lexicon):
   return onyomi.has(spelling[1]) && sounds.some(startsWith)
 }
 
-function formOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon) {
+/** How a writing may be read, the usual way first. */
+function readingsOf(word: SourceWord, writing: SourceWriting): SourceWriting[] {
+  if (!word.spellings.includes(writing)) return [writing]
+  const fitting = word.readings.filter((each) => readingFits(each, writing.text))
+  return fitting.length > 0
+    ? uniqBy(fitting, ({ text }) => toSearchText(text).key)
+    : [word.readings[0]]
+}
+
+function rankOfLater({ irregular, priorities }: SourceWriting): number {
+  if (irregular) return 3
+  return priorities.length > 0 ? 1 : 2
+}
+
+function formOf(
+  word: SourceWord,
+  writing: SourceWriting,
+  reading: SourceWriting,
+  isFirst: boolean,
+  lexicon: Lexicon,
+) {
   const { key, scripts } = toSearchText(writing.text)
   if (key.length > LONGEST_WORD || scripts.includes(SCRIPT.none)) return undefined
 
   const spelling = word.spellings.includes(writing) ? writing.text : undefined
-  const reading = spelling
-    ? (word.readings.find((each) => readingFits(each, spelling)) ?? word.readings[0])
-    : writing
   const senses = sensesFor(word, spelling, reading.text)
   const { starts, ends } = lexicon.compounds.of(writing.text, reading.text)
   const features: FormFeatures = {
@@ -129,22 +147,26 @@ function formOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon) {
     onyomi: Number(isReadByOnyomi(writing.text, reading.text, lexicon)),
     irregular: Number(writing.irregular),
     laterReading: Number(reading !== word.readings[0]),
+    readingRank: isFirst ? 0 : rankOfLater(reading),
+    proper: Number(/^[A-Z][a-z]/.test(senses[0].gloss[0] ?? "")),
     commonEntry: Number(word.common),
     startsCompounds: stepsReached(starts, COMPOUND_STEPS),
     endsCompounds: stepsReached(ends, COMPOUND_STEPS),
   }
   const pos = senses.flatMap((sense) => sense.pos)
-  return { key, features, classes: classBitsOf(key, pos) }
+  return { key, features, classes: classBitsOf(key, pos), reading: isFirst ? "" : reading.text }
 }
 
-/** The index's rows for one entry. Writings that differ only as 学 and 學 do share a row. */
+/** A row for each writing with each of its readings. 学 and 學 share theirs. */
 export function formRowsOf(word: SourceWord, lexicon: Lexicon): FormRow[] {
   const rows = new Map<string, FormRow>()
   for (const writing of [...word.spellings, ...word.readings]) {
-    const form = formOf(word, writing, lexicon)
-    const identity = `${form?.key} ${form?.features.katakana}`
-    if (!form || rows.has(identity)) continue
-    rows.set(identity, { ...form, wordId: word.id, features: packFeatures(form.features) })
+    readingsOf(word, writing).forEach((reading, at) => {
+      const form = formOf(word, writing, reading, at === 0, lexicon)
+      const identity = `${form?.key} ${form?.features.katakana} ${form?.reading}`
+      if (!form || rows.has(identity)) return
+      rows.set(identity, { ...form, wordId: word.id, features: packFeatures(form.features) })
+    })
   }
   return [...rows.values()]
 }
