@@ -1,3 +1,4 @@
+import { Column, is } from "drizzle-orm"
 import { getTableConfig, type SQLiteColumn, type SQLiteTable } from "drizzle-orm/sqlite-core"
 
 function definitionOf(column: SQLiteColumn): string {
@@ -5,9 +6,24 @@ function definitionOf(column: SQLiteColumn): string {
   return `"${column.name}" ${column.getSQLType()}${primary}${column.notNull ? " NOT NULL" : ""}`
 }
 
-/** The SQL that creates a table and its indexes, so that the Drizzle schema is its one definition. */
+/** Not `column.hasDefault`, which every integer key has. */
+function hasDefault(column: SQLiteColumn): boolean {
+  return column.default !== undefined || column.defaultFn !== undefined
+}
+
+/**
+ * The SQL that creates a table and its indexes, so that the Drizzle schema is its one definition.
+ * It refuses defaults, foreign keys and other constraints, which it would leave out.
+ */
 export function createStatements(table: SQLiteTable): string[] {
-  const { name, columns, indexes, primaryKeys } = getTableConfig(table)
+  const { name, columns, indexes, primaryKeys, ...constraints } = getTableConfig(table)
+  const unsupported =
+    Object.values(constraints).some((list) => list.length > 0) ||
+    columns.some((column) => hasDefault(column) || column.isUnique || column.generated) ||
+    indexes.some(({ config }) => config.where || !config.columns.every((part) => is(part, Column)))
+  if (unsupported) {
+    throw new Error(`${name} has more than columns, primary keys and plain indexes.`)
+  }
   const indexStatements = indexes.map(({ config }) => {
     const names = config.columns.map((column) => `"${(column as SQLiteColumn).name}"`)
     const kind = config.unique ? "UNIQUE INDEX" : "INDEX"
