@@ -1,12 +1,18 @@
+import { TimeoutError } from "es-toolkit/error"
+import { withTimeout } from "es-toolkit/promise"
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync } from "expo-sqlite"
+import { DownloadFailed, download } from "@/lib/async/download.web"
 import { rememberSuccess } from "@/lib/async/remember-success"
+import { messageOf } from "@/lib/errors"
 import { dictionaryAsset, EDITION } from "./bundled-dictionary"
-import type { DatabaseFiles } from "./database-files"
+import type { Connection, DatabaseFiles } from "./database-files"
 import { openExpoConnection } from "./expo-connection"
 import { DatabaseFailure } from "./failure"
 
 /** After a reload, the old page may keep its lock for a moment. */
 const LOCK_WAIT_MS = 2500
+const ENGINE_WAIT_MS = 30_000
+const ENGINE_CUT_OFF = /Aborted\(|WebAssembly|engine could not be loaded/
 
 /** The browser lets one page at a time open the files. The lock lasts until this page closes. */
 function takeLock(): Promise<void> {
@@ -18,18 +24,18 @@ function takeLock(): Promise<void> {
   })
 }
 
-async function download(onProgress: (fraction: number) => void): Promise<Blob> {
-  const { ok, status, body } = await fetch(dictionaryAsset().uri)
-  if (!ok || !body) throw new Error(`The dictionary could not be loaded (HTTP ${status}).`)
-  let received = 0
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, output) {
-      received += chunk.length
-      onProgress(Math.min(1, received / EDITION.bytes))
-      output.enqueue(chunk)
-    },
-  })
-  return new Response(body.pipeThrough(counter)).blob()
+/** expo-sqlite would wait for good on a worker whose script never came. */
+let engineStalled = false
+
+/** The first opening also fetches SQLite itself, inside a worker whose download cannot be watched. */
+async function open(name: string): Promise<Connection> {
+  if (engineStalled) location.reload()
+  try {
+    return await withTimeout(() => openExpoConnection(name), ENGINE_WAIT_MS)
+  } catch (error) {
+    engineStalled = error instanceof TimeoutError
+    throw engineStalled || ENGINE_CUT_OFF.test(messageOf(error)) ? new DownloadFailed() : error
+  }
 }
 
 export const deviceFiles: DatabaseFiles = {
@@ -41,12 +47,15 @@ export const deviceFiles: DatabaseFiles = {
     }
     await takeLock()
   }),
-  open: openExpoConnection,
+  open,
 
   async copyDictionary(name, onProgress) {
     // Asks the browser not to clear the saved items when it runs short of room.
     navigator.storage.persist().catch(() => {})
-    const address = URL.createObjectURL(await download(onProgress))
+    const bytes = await download(dictionaryAsset().uri, (received) =>
+      onProgress(Math.min(1, received / EDITION.bytes)),
+    )
+    const address = URL.createObjectURL(new Blob([bytes]))
     try {
       // The id goes to `Asset.fromModule`, which takes an address as well as a module's number.
       await importDatabaseFromAssetAsync(name, { assetId: address as unknown as number })

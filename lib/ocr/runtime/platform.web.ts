@@ -1,3 +1,5 @@
+import { withTimeout } from "es-toolkit/promise"
+import { download, STALL_MS } from "@/lib/async/download.web"
 import { rememberSuccess } from "@/lib/async/remember-success"
 import { modelAsset } from "./model-assets"
 import type { ModelFile, ModelRuntime } from "./model-runtime"
@@ -7,23 +9,28 @@ declare const ort: typeof import("onnxruntime-web")
 /** Metro cannot bundle ONNX Runtime's web build, so set-up copies it here. */
 const RUNTIME_FOLDER = "/ort/"
 
-const loadRuntime = rememberSuccess(async () => {
-  await new Promise((resolve, reject) => {
+function runScript(address: string): Promise<unknown> {
+  return new Promise((resolve, reject) => {
     const script = document.createElement("script")
-    script.src = `${RUNTIME_FOLDER}ort.wasm.min.js`
+    script.src = address
     script.onload = resolve
-    script.onerror = () => reject(new Error("ONNX Runtime could not be loaded."))
+    script.onerror = reject
     document.head.append(script)
   })
+}
+
+const loadRuntime = rememberSuccess(async () => {
+  // Left to fetch its own binary, ONNX Runtime never notices a stall and never tries again.
+  const binary = await download(`${RUNTIME_FOLDER}ort-wasm-simd-threaded.wasm`)
+  await withTimeout(() => runScript(`${RUNTIME_FOLDER}ort.wasm.min.js`), STALL_MS)
+  ort.env.wasm.wasmBinary = binary
   ort.env.wasm.wasmPaths = RUNTIME_FOLDER
   // Runs the models in a worker.
   ort.env.wasm.proxy = true
 })
 
 async function readBytes(file: ModelFile): Promise<Uint8Array> {
-  const response = await fetch(modelAsset(file).uri)
-  if (!response.ok) throw new Error(`${file} could not be loaded (HTTP ${response.status}).`)
-  return new Uint8Array(await response.arrayBuffer())
+  return new Uint8Array(await download(modelAsset(file).uri))
 }
 
 export const platformRuntime: ModelRuntime = {
