@@ -7,3 +7,8 @@ export async function isOffline(): Promise<boolean> {
   const { isConnected } = await NetInfo.refresh()
   return isConnected === false
 }
+
+/** Gives a function that stops listening. */
+export function whenOnline(listener: () => void): () => void {
+  return NetInfo.addEventListener(({ isConnected }) => isConnected && listener())
+}

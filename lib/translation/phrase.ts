@@ -6,6 +6,8 @@ import { type Translate, TranslationRefusal } from "./translate"
 const CHARACTER_LIMIT = 500
 const TIMEOUT_MS = 8000
 
+export const NEEDS_CONNECTION = "Translation needs a connection."
+
 export type PhraseOutcome = { translation: string } | { refusal: string }
 
 type Services = { translate: Translate; isOffline(): Promise<boolean> }
@@ -23,7 +25,7 @@ function translateInTime(text: string, translate: Translate): Promise<string> {
 /** Never rejects: whatever goes wrong comes back as a message. */
 export async function translatePhrase(text: string, services: Services): Promise<PhraseOutcome> {
   try {
-    if (await services.isOffline()) return { refusal: "Translation needs a connection." }
+    if (await services.isOffline()) return { refusal: NEEDS_CONNECTION }
     if (countGraphemes(text) > CHARACTER_LIMIT) {
       return {
         refusal: `Translation takes up to ${CHARACTER_LIMIT} characters — select less text.`,
