@@ -1,3 +1,4 @@
+import { type SQL, sql } from "drizzle-orm"
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy"
 
 export type Database = SqliteRemoteDatabase
@@ -11,4 +12,16 @@ export function databaseOver(run: RunStatement): Database {
     const rows = await run(sql, params)
     return { rows: method === "get" ? rows[0] : rows }
   })
+}
+
+/** A list of any length as one parameter, so that SQLite's limit on parameters is never met. */
+export function jsonRows(values: (string | number)[]): SQL {
+  return sql`json_each(${JSON.stringify(values)})`
+}
+
+/** The rows come as one value, since every row that crosses from SQLite has a price. */
+export async function selectAsOne<Row>(db: Database, columns: SQL, source: SQL): Promise<Row[]> {
+  const query = sql`select json_group_array(json_array(${columns})) from ${source}`
+  const [[json]] = await db.values<[string]>(query)
+  return JSON.parse(json)
 }

@@ -1,22 +1,10 @@
-import { inArray, type SQL, sql } from "drizzle-orm"
+import { inArray, sql } from "drizzle-orm"
 import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
 import { unpackFeatures } from "@/lib/dictionary/form-features"
 import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
-import type { Database } from "./database"
+import { type Database, jsonRows, selectAsOne } from "./database"
 import { forms, kanji, lookupWeights, words } from "./dictionary-schema"
-
-/** A list of any length as one parameter, so that SQLite's limit on parameters is never met. */
-function jsonRows(values: (string | number)[]): SQL {
-  return sql`json_each(${JSON.stringify(values)})`
-}
-
-/** The rows come as one value, since every row that crosses from SQLite has a price. */
-async function selectAsOne<Row>(db: Database, columns: SQL, source: SQL): Promise<Row[]> {
-  const query = sql`select json_group_array(json_array(${columns})) from ${source}`
-  const [[json]] = await db.values<[string]>(query)
-  return JSON.parse(json)
-}
 
 async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
   const rows = await selectAsOne<[number, number, number, number, string]>(

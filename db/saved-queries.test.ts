@@ -16,16 +16,24 @@ describe("saving the same headword again", () => {
   const again = { key: "方", note: "", sourceText: "elsewhere" }
   const hou = savedItem(2, { ...again, reading: "ほう", glossSummary: "direction" })
 
-  test("keeps the one row with its note and tag, and updates updatedAt", async () => {
+  test("keeps the one row with its note and tag, and takes the new time and sentence", async () => {
     const repeat = savedItem(2, { ...again, reading: "かた", glossSummary: "person" })
     const items = await itemsOf(await databaseWith(kata, repeat))
-    expect(items).toEqual([{ ...kata, updatedAt: repeat.updatedAt }])
+    expect(items).toEqual([{ ...kata, sourceText: "elsewhere", updatedAt: repeat.updatedAt }])
   })
 
   test("adds a second reading once, however quickly it is tapped", async () => {
     expect(await itemsOf(await databaseWith(kata, hou, hou, hou))).toMatchObject([
       { id: kata.id, reading: "かた、ほう", glossSummary: "person / direction", note: "note 1" },
     ])
+  })
+
+  test("puts the sense that was meant this time first", async () => {
+    const [first, second] = ["person; way of", "way of; person"].map((glossSummary, at) =>
+      savedItem(at + 1, { key: "方", reading: "かた", glossSummary }),
+    )
+    const [item] = await itemsOf(await databaseWith(first, second))
+    expect(item.glossSummary).toBe("way of; person")
   })
 
   test("never cuts into a first summary that fills the limit", async () => {
@@ -62,6 +70,20 @@ test("the list gives the newest first, and counts what it leaves out", async () 
   })
 })
 
+test("a note leaves its row in place", async () => {
+  const database = await databaseWith(savedItem(1), savedItem(2))
+  await annotateItem(database, "id-1", { note: "new", tag: "" })
+  expect(await itemsOf(database)).toMatchObject([{ id: "id-2" }, { id: "id-1", note: "new" }])
+})
+
+test("a search gives the newest matches first, and counts what it leaves out", async () => {
+  const database = await databaseWith(savedItem(2), savedItem(3), savedItem(1))
+  expect(await listItems(database, "note", 2)).toEqual({
+    items: [savedItem(3), savedItem(2)],
+    total: 3,
+  })
+})
+
 test("a note for an item that has gone is refused, not dropped in silence", async () => {
   const database = await databaseWith(savedItem(1))
   await removeAllItems(database)
@@ -79,9 +101,17 @@ describe("search", () => {
     }),
     savedItem(2, { key: "生", reading: "セイ、い.きる", glossSummary: "life", note: "100% a_b" }),
     savedItem(3, { key: "ガス代", reading: "ガスだい", note: `it's "<b>" [*?] \\ 👨‍👩‍👧` }),
+    savedItem(4, { key: "天気", glossSummary: "weather", note: "ｶﾞｲﾄﾞ ＡＢＣ" }),
+    savedItem(5, { key: "食べる", glossSummary: "to eat" }),
   ]
 
   test.each([
+    ["eat", "食べる"],
+    ["weath", "天気"],
+    ["がいど", "天気"],
+    ["abc", "天気"],
+    ["ｶﾞｽ", "ガス代"],
+    ["ecole", "猫"],
     ["猫", "猫"],
     ["ネコ", "猫"],
     ["CAT", "猫"],

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, sql } from "drizzle-orm"
+import { and, desc, eq, inArray, sql } from "drizzle-orm"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
 import type { Annotations, ItemKey, SavedItem } from "@/lib/saved/item"
 import { mergeItems } from "@/lib/saved/merge"
-import { searchPatterns } from "@/lib/saved/search-patterns"
-import type { Database } from "./database"
+import { foldForSearch, matcherFor } from "@/lib/saved/search"
+import { type Database, jsonRows, selectAsOne } from "./database"
 import { savedItems } from "./user-schema"
 
 export type SavedPage = { items: SavedItem[]; total: number }
@@ -15,7 +15,7 @@ export type SavedPage = { items: SavedItem[]; total: number }
 const inTurn = oneAtATime()
 
 /** The reading is there twice, so that いきる finds 生, which is kept as い.きる. */
-const SEARCHED = sql`lower(${sql.join(
+const SEARCHED = sql.join(
   [
     savedItems.key,
     savedItems.reading,
@@ -25,24 +25,51 @@ const SEARCHED = sql`lower(${sql.join(
     savedItems.tag,
   ],
   sql` || ' ' || `,
-)})`
+)
 
-function matching(search: string) {
-  return and(...searchPatterns(search).map((pattern) => sql`${SEARCHED} GLOB ${pattern}`))
+const NEWEST_FIRST = [desc(savedItems.updatedAt), desc(sql`rowid`)]
+
+type SearchIndex = [id: string, folded: string][]
+
+/** SQLite cannot fold width or accents, so searches go through a copy that lasts until a change. */
+const indexes = new WeakMap<Database, SearchIndex>()
+
+function change<T>(db: Database, write: () => Promise<T>): Promise<T> {
+  return inTurn(() => {
+    indexes.delete(db)
+    return write()
+  })
+}
+
+function searchIndexOf(db: Database): Promise<SearchIndex> {
+  return inTurn(async () => {
+    const kept = indexes.get(db)
+    if (kept) return kept
+    const newestFirst = sql`(select * from ${savedItems} order by ${sql.join(NEWEST_FIRST, sql`, `)})`
+    const rows = await selectAsOne<[string, string]>(
+      db,
+      sql`${savedItems.id}, ${SEARCHED}`,
+      sql`${newestFirst} as ${savedItems}`,
+    )
+    const index: SearchIndex = rows.map(([id, text]) => [id, foldForSearch(text)])
+    indexes.set(db, index)
+    return index
+  })
 }
 
 /** The newest `limit` items that hold every word of the search, and how many do. */
 export async function listItems(db: Database, search: string, limit: number): Promise<SavedPage> {
-  const where = matching(search)
-  const items = await db
+  const all = db
     .select()
     .from(savedItems)
-    .where(where)
-    .orderBy(desc(savedItems.updatedAt), desc(sql`rowid`))
-    .limit(limit)
-  if (items.length < limit) return { items, total: items.length }
-  const [{ total }] = await db.select({ total: count() }).from(savedItems).where(where)
-  return { items, total }
+    .orderBy(...NEWEST_FIRST)
+  if (!search.trim()) return { items: await all.limit(limit), total: await db.$count(savedItems) }
+
+  const matches = matcherFor(search)
+  const found = (await searchIndexOf(db)).filter(([, folded]) => matches(folded))
+  const ids = jsonRows(found.slice(0, limit).map(([id]) => id))
+  const items = await all.where(inArray(savedItems.id, sql`(select value from ${ids})`))
+  return { items, total: found.length }
 }
 
 export async function findItem(
@@ -55,22 +82,22 @@ export async function findItem(
 }
 
 /** Adds an item, or merges it with the one of the same kind and key. Saving and Undo both do this. */
-export function putItem(db: Database, item: SavedItem): Promise<void> {
-  return inTurn(async () => {
+export function putItem(db: Database, item: SavedItem): Promise<SavedItem> {
+  return change(db, async () => {
     const existing = await findItem(db, item)
-    if (!existing) await db.insert(savedItems).values(item)
-    else {
-      const merged = mergeItems(existing, item)
-      await db.update(savedItems).set(merged).where(eq(savedItems.id, existing.id))
-    }
+    const kept = existing ? mergeItems(existing, item) : item
+    if (existing) await db.update(savedItems).set(kept).where(eq(savedItems.id, existing.id))
+    else await db.insert(savedItems).values(kept)
+    return kept
   })
 }
 
+/** Leaves `updatedAt`, so that the row keeps its place in the list. */
 export function annotateItem(db: Database, id: string, annotations: Annotations): Promise<void> {
-  return inTurn(async () => {
+  return change(db, async () => {
     const changed = await db
       .update(savedItems)
-      .set({ ...annotations, updatedAt: Date.now() })
+      .set(annotations)
       .where(eq(savedItems.id, id))
       .returning({ id: savedItems.id })
     if (changed.length === 0) throw new Error("This item is no longer saved.")
@@ -79,9 +106,9 @@ export function annotateItem(db: Database, id: string, annotations: Annotations)
 
 /** Gives the row as it was stored, for Undo; nothing if it had gone already. */
 export function removeItem(db: Database, id: string): Promise<SavedItem[]> {
-  return inTurn(async () => db.delete(savedItems).where(eq(savedItems.id, id)).returning())
+  return change(db, async () => db.delete(savedItems).where(eq(savedItems.id, id)).returning())
 }
 
 export function removeAllItems(db: Database): Promise<void> {
-  return inTurn(async () => void (await db.delete(savedItems)))
+  return change(db, async () => void (await db.delete(savedItems)))
 }

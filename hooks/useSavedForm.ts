@@ -1,7 +1,7 @@
 import { useState } from "react"
 import type { Annotations } from "@/lib/saved/item"
 import { withinLimits } from "@/lib/saved/limits"
-import { showToast } from "@/lib/toast"
+import { showOffer, showToast } from "@/lib/toast"
 import {
   annotateSaved,
   deleteSaved,
@@ -16,7 +16,8 @@ export function useSavedForm({ item, start }: Editing) {
   const [busy, setBusy] = useState(false)
   const [failure, setFailure] = useState<string>()
   const guard = useLeaveGuard(typed.note !== item.note || typed.tag !== item.tag, () =>
-    showToast("Your changes were not saved.", {
+    showOffer({
+      message: "Your changes were not saved.",
       label: "Keep editing",
       onPress: () => editSaved(item, typed),
     }),

@@ -1,3 +1,4 @@
+import Toast from "react-native-toast-message"
 import { getDatabase } from "@/db/connection"
 import { listItems } from "@/db/saved-queries"
 import { showToast } from "@/lib/toast"
@@ -9,14 +10,20 @@ jest.mock("expo-router", () => ({}))
 jest.mock("@paralleldrive/cuid2", () => ({}))
 jest.mock("@/lib/haptics", () => ({ tapFeedback() {} }))
 jest.mock("@/db/connection", () => ({ getDatabase: jest.fn() }))
-jest.mock("@/lib/toast", () => ({ SHOWN_WITH_ACTION_MS: 8000, showToast: jest.fn() }))
+jest.mock("react-native-toast-message", () => ({ show: jest.fn() }))
 
 const CAT = wordMatch("猫", "ねこ", "cat")
 let diskIsFull = false
 
 const items = async () => (await listItems(await getDatabase(), "", 100)).items
-const lastToast = () => showToast.mock.lastCall[0]
-const tapToastAction = () => showToast.mock.lastCall[1].onPress()
+const shown = () => Toast.show.mock.lastCall[0]
+const lastToast = () => shown().text1 ?? shown().props.offer.message
+
+function tapToastAction() {
+  const { props, onHide } = shown()
+  onHide()
+  return props.offer.onPress()
+}
 
 beforeEach(async () => {
   jest.useFakeTimers()
@@ -71,7 +78,7 @@ test("one Undo brings back every row of several quick deletes, whole and in orde
 test("Undo leaves alone a delete whose toast has gone", async () => {
   const [first, ...others] = await saveThree()
   await deleteSaved(first.id)
-  jest.advanceTimersByTime(8000)
+  shown().onHide()
   await deleteSaved(others[0].id)
   expect(lastToast()).toBe("Deleted 二")
   await tapToastAction()
@@ -87,4 +94,26 @@ test("an Undo that fails can be tried again", async () => {
   diskIsFull = false
   await tapToastAction()
   expect(await items()).toEqual(before)
+})
+
+test("Undo outlasts another message", async () => {
+  const before = await saveThree()
+  await deleteSaved(before[0].id)
+  showToast("Saved")
+  expect(shown()).toMatchObject({ text1: "Saved", props: { offer: { message: "Deleted 三" } } })
+  await tapToastAction()
+  expect(await items()).toEqual(before)
+})
+
+test("clearing the list takes its Undo away", async () => {
+  await deleteSaved((await saveThree())[0].id)
+  await clearSaved()
+  expect(shown().props.offer).toBeUndefined()
+})
+
+test("a meaning that does not fit gives a warning", async () => {
+  await saveEntry(wordMatch("方", "ほう", "direction ".repeat(19).trim()), "方")
+  expect(lastToast()).toBe("Saved")
+  await saveEntry(wordMatch("方", "がた", "honorific plural"), "方")
+  expect(lastToast()).toBe("Saved. The meanings were trimmed to 200 characters.")
 })

@@ -6,10 +6,11 @@ import { isFullDisk } from "@/db/failure"
 import { annotateItem, putItem, removeAllItems, removeItem } from "@/db/saved-queries"
 import { tapFeedback } from "@/lib/haptics"
 import { newId } from "@/lib/ids"
-import { sourceAround, summaryOf } from "@/lib/saved/draft"
+import { sourceAround, summaryOf, trimGlosses } from "@/lib/saved/draft"
 import type { Annotations, LookupResult, SavedItem } from "@/lib/saved/item"
 import { LIMITS } from "@/lib/saved/limits"
-import { SHOWN_WITH_ACTION_MS, showToast } from "@/lib/toast"
+import { lostMeanings } from "@/lib/saved/merge"
+import { isStanding, type Offer, showOffer, showToast, withdrawOffer } from "@/lib/toast"
 
 export type Editing = { item: SavedItem; start: Annotations }
 
@@ -23,7 +24,7 @@ type SavedState = {
 export const useSaved = create<SavedState>(() => ({ revision: 0, editing: null }))
 
 /** What the Undo on screen brings back: every item deleted while it stayed there. */
-let undoable = { items: [] as SavedItem[], until: 0 }
+let undoable: { items: SavedItem[]; offer: Offer } | undefined
 
 export function describeFailure(verb: string, error: unknown): string {
   return `Could not ${verb} — ${isFullDisk(error) ? "free some storage and " : ""}try again.`
@@ -44,10 +45,18 @@ export async function saveEntry(result: LookupResult, text: string): Promise<voi
   try {
     const now = Date.now()
     const sourceText = sourceAround(result, text)
-    const item = { ...summaryOf(result), id: newId(), sourceText, note: "", tag: "" }
-    await change((database) => putItem(database, { ...item, createdAt: now, updatedAt: now }))
-    const warning = `Saved. The source text was trimmed to ${LIMITS.sourceText} characters.`
-    showToast(sourceText === text ? "Saved" : warning)
+    const summary = summaryOf(result)
+    const glossSummary = trimGlosses(summary.glossSummary)
+    const item = { ...summary, glossSummary, id: newId(), sourceText, note: "", tag: "" }
+    const kept = await change((database) =>
+      putItem(database, { ...item, createdAt: now, updatedAt: now }),
+    )
+    const warnings = [
+      lostMeanings(kept, summary) &&
+        `The meanings were trimmed to ${LIMITS.glossSummary} characters.`,
+      sourceText !== text && `The source text was trimmed to ${LIMITS.sourceText} characters.`,
+    ].filter(Boolean)
+    showToast(warnings.length > 0 ? `Saved. ${warnings.join(" ")}` : "Saved")
   } catch (error) {
     showToast(describeFailure("save", error))
   }
@@ -76,25 +85,28 @@ export async function deleteSaved(id: string): Promise<boolean> {
 }
 
 function offerUndo(removed: SavedItem[]): void {
-  const items = Date.now() < undoable.until ? [...undoable.items, ...removed] : removed
-  undoable = { items, until: Date.now() + SHOWN_WITH_ACTION_MS }
+  const items = undoable && isStanding(undoable.offer) ? [...undoable.items, ...removed] : removed
   const message = `Deleted ${items.length === 1 ? items[0].key : `${items.length} items`}`
-  showToast(message, { label: "Undo", onPress: () => restore(items) })
+  undoable = { items, offer: { message, label: "Undo", onPress: () => restore(items) } }
+  showOffer(undoable.offer)
 }
 
 async function restore(items: SavedItem[]): Promise<void> {
-  undoable = { items: [], until: 0 }
   try {
     await change((database) => Promise.all(items.map((item) => putItem(database, item))))
   } catch (error) {
-    showToast(describeFailure("undo", error), { label: "Retry", onPress: () => restore(items) })
+    showOffer({
+      message: describeFailure("undo", error),
+      label: "Retry",
+      onPress: () => restore(items),
+    })
   }
 }
 
 export async function clearSaved(): Promise<void> {
   try {
     await change(removeAllItems)
-    undoable = { items: [], until: 0 }
+    withdrawOffer()
     showToast("All saved items cleared")
   } catch (error) {
     showToast(describeFailure("clear the list", error))

@@ -1,5 +1,5 @@
 import { wordMatch } from "@/tests/support/saved-items"
-import { sourceAround, summaryOf } from "./draft"
+import { sourceAround, summaryOf, trimGlosses } from "./draft"
 import { charactersOf, withinLimits } from "./limits"
 
 const FAMILY = "👨‍👩‍👧"
@@ -25,8 +25,7 @@ test("a kanji is kept with all its readings, or with none if it has no entry", (
 })
 
 test("a long summary ends in an ellipsis at 200 characters", () => {
-  const { glossSummary } = summaryOf(wordMatch("方", "ほう", "a".repeat(201)))
-  expect(glossSummary).toBe(`${"a".repeat(199)}…`)
+  expect(trimGlosses("a".repeat(201))).toBe(`${"a".repeat(199)}…`)
 })
 
 test.each([0, 100, 500, 990])(

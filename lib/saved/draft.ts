@@ -13,7 +13,7 @@ export function summaryOf(result: LookupResult): Summary {
       kind: "kanji",
       key: result.literal,
       reading: [...onyomi, ...kunyomi].join(READING_SEPARATOR),
-      glossSummary: trimGlosses(meanings.join(", ")),
+      glossSummary: meanings.join(", "),
     }
   }
   const { headword, readings } = result.entry
@@ -21,7 +21,7 @@ export function summaryOf(result: LookupResult): Summary {
     kind: "word",
     key: headword,
     reading: readings[0],
-    glossSummary: trimGlosses(meaningsOf(result.entry)),
+    glossSummary: meaningsOf(result.entry),
   }
 }
 

@@ -1,34 +1,27 @@
+import { escapeRegExp } from "es-toolkit/string"
 import { toHiragana, toKatakana } from "wanakana"
 import { trimTo } from "./limits"
 
-/** SQLite refuses very long patterns; the start of a pasted passage finds it just as well. */
+/** The start of a pasted passage finds it just as well. */
 const LONGEST_SEARCH = 200
-const KANA = /[ぁ-ゖァ-ヶ]/
-const GLOB_SYNTAX = /[*?[]/
+const ACCENTS = /[\u0300-\u036f]/g
+const KANA = /[ぁ-ゖァ-ヶ]/g
 
-/** As SQLite's `lower` does. */
-const lowerAscii = (form: string) => (/[A-Z]/.test(form) ? form.toLowerCase() : form)
-
-function formsOf(character: string): string[] {
-  const plain = character.normalize("NFKC")
-  const others = KANA.test(plain)
-    ? [toHiragana(plain), toKatakana(plain)]
-    : [plain.toLowerCase(), plain.toUpperCase()]
-  // Only letters and digits, since ] and - mean something between brackets; and ß is not SS.
-  const alike = others.filter((form) => /^[\p{L}\p{N}]$/u.test(form))
-  return [...new Set([character, ...alike].map(lowerAscii))]
+/** Without width, case or accents: ｶﾞｲﾄﾞ is ガイド, ＡＢＣ is abc and École is ecole. */
+export function foldForSearch(text: string): string {
+  return text.normalize("NFKD").toLowerCase().replace(ACCENTS, "").normalize("NFC")
 }
 
-function patternOf(character: string): string {
-  const forms = formsOf(character)
-  return forms.length > 1 || GLOB_SYNTAX.test(character) ? `[${forms.join("")}]` : forms[0]
+/** English matches from the start of a word, so that "eat" does not find "weather". */
+function patternOf(word: string): RegExp {
+  const start = /^[a-z]/.test(word) ? "(?<![a-z])" : ""
+  const eitherKana = (kana: string) => `[${kana}${toHiragana(kana)}${toKatakana(kana)}]`
+  return new RegExp(start + escapeRegExp(word).replace(KANA, eitherKana))
 }
 
-/**
- * A GLOB pattern for each word of a search, for text that has been through SQLite's `lower`. That
- * folds only ASCII, so the patterns do the rest: ねこ finds ネコ, école finds École and Ｎ５ finds N5.
- */
-export function searchPatterns(search: string): string[] {
-  const words = trimTo(LONGEST_SEARCH, search).match(/\S+/g) ?? []
-  return words.map((word) => `*${[...word].map(patternOf).join("")}*`)
+/** Tells whether a folded text holds every word of the search. */
+export function matcherFor(search: string): (folded: string) => boolean {
+  const words = foldForSearch(trimTo(LONGEST_SEARCH, search)).match(/\S+/g) ?? []
+  const patterns = words.map(patternOf)
+  return (folded) => patterns.every((pattern) => pattern.test(folded))
 }
