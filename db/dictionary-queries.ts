@@ -1,10 +1,11 @@
 import { inArray, sql } from "drizzle-orm"
 import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
 import { unpackFeatures } from "@/lib/dictionary/form-features"
+import { type Name, unpackNames } from "@/lib/dictionary/names"
 import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
 import { type Database, jsonRows, selectAsOne } from "./database"
-import { forms, kanji, lookupWeights, words } from "./dictionary-schema"
+import { forms, kanji, lookupWeights, names, words } from "./dictionary-schema"
 
 async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
   const rows = await selectAsOne<[number, number, number, number, string]>(
@@ -25,6 +26,15 @@ async function findForms(db: Database, keys: string[]): Promise<Map<string, Form
     else found.set(keys[row[0]], [form])
   }
   return found
+}
+
+async function findNames(db: Database, keys: string[]): Promise<Map<string, Name[]>> {
+  const rows = await selectAsOne<[number, string]>(
+    db,
+    sql`wanted.key, ${names.entries}`,
+    sql`${jsonRows(keys)} as wanted cross join ${names} on ${names.key} = wanted.value`,
+  )
+  return new Map(rows.map(([at, entries]) => [keys[at], unpackNames(entries)]))
 }
 
 async function findWords(db: Database, ids: number[]): Promise<Map<number, StoredWord>> {
@@ -63,6 +73,7 @@ export function dictionaryOver(db: Database): Dictionary {
   let weights: Int32Array | undefined
   return {
     findForms: (keys) => findForms(db, keys),
+    findNames: (keys) => findNames(db, keys),
     findWords: (ids) => findWords(db, ids),
     findKanji: (literals) => findKanji(db, literals),
     readWeights: async () => (weights ??= await readWeights(db)),

@@ -28,6 +28,12 @@ export const forms = sqliteTable(
   (table) => [primaryKey({ columns: [table.key, table.wordId, table.features, table.reading] })],
 )
 
+/** The names under each key. `names.ts` packs and unpacks them. */
+export const names = sqliteTable("names", {
+  key: text("key").primaryKey(),
+  entries: text("entries").notNull(),
+})
+
 export const kanji = sqliteTable("kanji", {
   literal: text("literal").primaryKey(),
   meanings: text("meanings", { mode: "json" }).$type<string[]>().notNull(),

@@ -11,6 +11,16 @@ const FACTS = [
     address: "www.edrdg.org/edrdg/licence.html",
   },
   {
+    title: "JMnedict",
+    text: "Names and their kinds are the property of the EDRDG, and are selected and used under the same licence. Towns and districts are from Japan Post’s postcode list.",
+    address: "www.edrdg.org/enamdict/enamdict_doc.html",
+  },
+  {
+    title: "Mozc",
+    text: "Further names, and how common each reading is, are from its dictionary: © 2010–2018 Google Inc., under the BSD 3-Clause licence, and based on IPADIC, © 2000–2003 Nara Institute of Science and Technology, with parts of ICOT Free Software. It comes with no warranty.",
+    address: "github.com/google/mozc/blob/master/LICENSE",
+  },
+  {
     title: "PP-OCRv6",
     text: "Text recognition models by PaddlePaddle, adapted under the Apache License 2.0.",
     address: "github.com/PaddlePaddle/PaddleOCR",

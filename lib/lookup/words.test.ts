@@ -81,8 +81,8 @@ test("keeps short lines apart, and joins spaced letters", async () => {
   expect(await headwordsOf("営 業 中")).toEqual(["営業中"])
 })
 
-test("leaves names and cut endings unmatched", async () => {
-  expect(await headwordsOf("田中さんとマリアンヌ")).toEqual(["さん", "と"])
+test("leaves unlisted names and cut endings unmatched", async () => {
+  expect(await headwordsOf("田中さんとマリアンヌ")).toEqual(["田中", "さん", "と"])
   expect(await headwordsOf("ました。駅の前")).toEqual(["駅", "の", "前"])
 })
 

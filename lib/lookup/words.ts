@@ -6,7 +6,7 @@ import { LONGEST_TEXT } from "./core/tuning"
 import type { LookupOptions, WordRow } from "./core/types"
 import { chooseWords } from "./lattice/viterbi"
 import { alternativesTo } from "./present/alternatives"
-import { toWordMatch } from "./present/word-match"
+import { toNameMatch, toWordMatch } from "./present/word-match"
 import { sentenceBatchesOf } from "./sentences"
 
 /** For each word of a sentence, its match and then the alternatives. */
@@ -21,6 +21,7 @@ function rowsOf(given: string, text: SearchText, spots: Match[][], words: Map<nu
     const last = spots[at - 1]?.[0]
     const setting = { given, text, previous: last?.end === spot[0].start ? last : undefined }
     const [first, ...alternatives] = spot.flatMap((match) => {
+      if (match.form.name) return [toNameMatch(setting, match, match.form.name)]
       const word = words.get(match.form.wordId)
       return word ? [toWordMatch(setting, match, word)] : []
     })

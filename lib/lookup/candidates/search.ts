@@ -1,4 +1,5 @@
 import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
+import type { Name } from "@/lib/dictionary/names"
 import { classBit } from "@/lib/dictionary/word-classes"
 import { KANJI } from "@/lib/japanese/characters"
 import { LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
@@ -8,6 +9,7 @@ import {
   type InflectionGroup,
   inflectionsAt,
 } from "@/lib/lookup/deinflect/inflections"
+import { formOfName, nameFits } from "./names"
 import { isDrawnOut, respellingsOf } from "./respellings"
 
 /** A dictionary form that fits some characters of the search text. */
@@ -117,16 +119,39 @@ function matchesIn(text: SearchText, runs: ProbedRun[], found: Map<string, Form[
   )
 }
 
+/** Names neither conjugate nor are drawn out. */
+function nameProbesOf(runs: ProbedRun[]): [ProbedRun, Probe[]][] {
+  return runs.map((run) => [run, run.respelt ? [] : run.probes.filter(({ group }) => !group)])
+}
+
+function namesIn(text: SearchText, runs: ProbedRun[], found: Map<string, Name[]>): Match[] {
+  const matches: Match[] = []
+  for (const [run, probes] of nameProbesOf(runs)) {
+    for (const probe of probes) {
+      const forms = found.get(probe.key)?.map((name) => formOfName(probe.key, name))
+      if (forms) addMatches(run, probe, forms, matches)
+    }
+  }
+  return matches.filter((match) => match.form.name && nameFits(text, match, match.form.name))
+}
+
+function keysOf(probes: Probe[]): string[] {
+  return Array.from(new Set(probes.map(({ key }) => key)))
+}
+
 /**
- * The spec's search, in one query: from each position of each text, every substring of up to 12
- * characters and every dictionary form that the rules lead to, against spellings and readings.
+ * From each position of each text, every substring of up to 12 characters and every dictionary
+ * form that the rules lead to, against spellings, readings and names. One query for each table.
  */
 export async function searchEach(dictionary: Dictionary, texts: SearchText[]): Promise<Match[][]> {
   const runs = texts.map((text) => runsOf(text).flatMap((run) => probeRun(text, run)))
-  const keys = new Set<string>()
-  for (const { probes } of runs.flat()) for (const { key } of probes) keys.add(key)
-  const found = await dictionary.findForms(Array.from(keys))
-  return texts.map((text, at) => matchesIn(text, runs[at], found))
+  const [forms, names] = await Promise.all([
+    dictionary.findForms(keysOf(runs.flat().flatMap(({ probes }) => probes))),
+    dictionary.findNames(keysOf(nameProbesOf(runs.flat()).flatMap(([, probes]) => probes))),
+  ])
+  return texts.map((text, at) =>
+    matchesIn(text, runs[at], forms).concat(namesIn(text, runs[at], names)),
+  )
 }
 
 export async function searchDictionary(dictionary: Dictionary, text: SearchText): Promise<Match[]> {

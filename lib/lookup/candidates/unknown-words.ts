@@ -1,6 +1,7 @@
 import { isCommon } from "@/lib/dictionary/form-features"
 import { GAP, HARD_BREAK, LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
+import { hasTitle } from "./names"
 import type { Match } from "./search"
 
 export const UNKNOWN = {
@@ -22,45 +23,41 @@ const TRUSTED_LENGTH = { common: 3, other: 5 }
 const LONGEST_NAME = 5
 const LONGEST_CUE = 4
 
-const TITLE =
-  /^(さん|さま|くん|ちゃん|せんせい|氏|君|様|殿|先生|先輩|教授|博士|選手|監督|社長|部長|課長|首相|議員|容疑者|被告|夫人|夫妻)/
 /** What follows a place's name, by the name's length. Three kanji need a surer sign than two. */
 const AFTER_PLACE: Record<number, RegExp | undefined> = {
   2: /^([市区町村郡駅港線行発着店]|方面|支店|公園|\d+(丁目|-))/,
   3: /^([市区町村郡駅]|方面|\d+(丁目|-))/,
 }
-const PLACE_ENDS = "田川宿袋橋谷野原山島崎沢浜坂寺丘塚黒草座羽"
-const SURNAME_STARTS =
-  "佐鈴高田伊渡山中小加吉松井木林斎斉清池橋阿石森前藤後岡長村近坂遠青福太西金三原竹上柴酒工横宮内安谷大丸今河武杉千久岩桜野菊新古市平川島水北浜黒秋永矢飯関荒星堀早篠須片荻浅"
-const SURNAME_ENDS =
-  "藤木橋田中辺本村林口上水崎川下島野井岡谷原山沢浦尾部内塚森瀬倉宮坂松沼久戸江屋嶺垣"
-const GIVEN_NAME_ENDS = "子郎夫雄男美恵代江介助之也哉彦樹太平司治二一香奈菜里紀織"
 
 /** What is left of a verb whose stem lies outside the box. Alone, ました would be 増す. */
 const CUT_ENDING = /^(ました|ませんでした|ません|ましょう|ます|かった|った)(?![ぁ-ゖ])/
 const LONGEST_CUT_ENDING = 7
 
-function nameKind({ key }: SearchText, { start, end }: Span): number | undefined {
-  const after = key.slice(end, end + LONGEST_CUE)
-  if (TITLE.test(after)) return UNKNOWN.titledName
-  if (AFTER_PLACE[end - start]?.test(after)) return UNKNOWN.place
-  const hasSurname = SURNAME_STARTS.includes(key[start]) && SURNAME_ENDS.includes(key[start + 1])
-  const hasGivenName = GIVEN_NAME_ENDS.includes(key[end - 1])
-  const isName =
-    end - start === 2
-      ? hasSurname || hasGivenName || PLACE_ENDS.includes(key[end - 1])
-      : hasSurname && hasGivenName
-  return isName ? UNKNOWN.name : undefined
+function nameKind(text: SearchText, span: Span): number | undefined {
+  if (hasTitle(text, span)) return UNKNOWN.titledName
+  const after = text.key.slice(span.end, span.end + LONGEST_CUE)
+  return AFTER_PLACE[span.end - span.start]?.test(after) ? UNKNOWN.place : undefined
 }
 
-function namesFrom(text: SearchText, start: number, matches: Match[]): UnknownSpan[] {
+/** A surname and a given name count too. */
+function isListed({ start, end }: Span, matchesFrom: Match[][]): boolean {
+  return matchesFrom[start].some(
+    (match) =>
+      match.form.name &&
+      (match.end === end || (match.end < end && isListed({ start: match.end, end }, matchesFrom))),
+  )
+}
+
+/** Kanji that stand where a name would, though the names table lacks them. */
+function namesFrom(text: SearchText, start: number, matchesFrom: Match[][]): UnknownSpan[] {
   const names: UnknownSpan[] = []
   for (let end = start + 2; end <= start + LONGEST_NAME; end++) {
     if (text.scripts[end - 1] !== SCRIPT.kanji) break
     const kind = nameKind(text, { start, end })
-    // The dictionary has the larger places, and any noun may stand before 発 or 店.
-    if (kind === UNKNOWN.place && matches.some((match) => match.end === end)) continue
-    if (kind !== undefined) names.push({ start, end, kind })
+    if (kind === undefined || isListed({ start, end }, matchesFrom)) continue
+    // Any noun may stand before 発 or 店.
+    if (kind === UNKNOWN.place && matchesFrom[start].some((match) => match.end === end)) continue
+    names.push({ start, end, kind })
   }
   return names
 }
@@ -112,7 +109,7 @@ export function unknownSpansOf(
     const kind = script === SCRIPT.digit ? UNKNOWN.number : UNKNOWN.character
     spans.push({ start, end: boundaries.indexOf(true, start + 1), kind })
     if (script === SCRIPT.kanji && text.scripts[start - 1] !== SCRIPT.digit)
-      spans.push(...namesFrom(text, start, matchesFrom[start]))
+      spans.push(...namesFrom(text, start, matchesFrom))
     if (script === SCRIPT.hiragana) spans.push(...cutEndingsFrom(text, start))
     if (script === SCRIPT.katakana && start >= katakana.end) {
       katakana = katakanaRunFrom(text, start)

@@ -50,6 +50,7 @@ export function priorOf(
   return (
     PRIOR.word +
     gapCost(text, match) +
+    (match.form.name ? 0.5 * match.form.name.commonness - match.form.name.rank - 1 : 0) +
     PRIOR.perFamiliarity * familiarityOf(match, position, seen) +
     PRIOR.perCharacter * (match.end - match.start) +
     PRIOR.readingRank[features.readingRank] +

@@ -41,5 +41,5 @@ test.each([
 
 test("does not pass a place's name off as its kanji", async () => {
   const rows = await lookUpWords(dictionary, "墨田区押上2丁目")
-  expect(rows.map(({ surface }) => surface)).toEqual(["区", "2丁目"])
+  expect(rows.map(({ surface }) => surface)).toEqual(["墨田区", "押上", "2丁目"])
 })

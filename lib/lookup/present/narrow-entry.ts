@@ -7,16 +7,13 @@ import type { SenseTest } from "./senses"
 
 const KATAKANA = /[ァ-ヺ]/
 
+/** 人々 and 人人 share a key, as do 学 and 學. JMdict lists the usual one first. */
 function writingFor(writings: Writing[], { key, form }: Match): Writing {
   if (writings.length === 1) return writings[0]
   const sameScript = writings.filter(
     ({ text }) => KATAKANA.test(text) === (form.features.katakana === 1),
   )
-  return (
-    sameScript.find(({ text }) => text === key) ??
-    sameScript.find(({ text }) => toSearchText(text).key === key) ??
-    writings[0]
-  )
+  return sameScript.find(({ text }) => toSearchText(text).key === key) ?? writings[0]
 }
 
 /** The printed writing if it is a regular one, or else the first regular one. */

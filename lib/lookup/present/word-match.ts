@@ -1,5 +1,7 @@
 import { type Category, categoryOf, ROLE, USAGE } from "@/lib/dictionary/form-features"
+import type { Name } from "@/lib/dictionary/names"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
+import { toHepburn } from "@/lib/japanese/hepburn"
 import { romaniseWord } from "@/lib/japanese/particles"
 import { GAP, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
@@ -7,6 +9,7 @@ import { NUMERAL_AT_END } from "@/lib/lookup/core/numerals"
 import type { WordMatch } from "@/lib/lookup/core/types"
 import { STEPS } from "@/lib/lookup/deinflect/steps"
 import { countWith } from "./counters"
+import { entryOfName } from "./names"
 import { narrowEntry } from "./narrow-entry"
 import { senseTestFor } from "./senses"
 
@@ -82,5 +85,24 @@ export function toWordMatch(setting: Setting, match: Match, word: StoredWord): W
     surfaceRomaji: surfaceReading === reading ? romaji : romaniseWord(surfaceReading, surface, pos),
     steps: match.inflection?.steps.map((step) => STEPS[step]) ?? [],
     grammatical: isGrammatical(match, previous),
+  }
+}
+
+export function toNameMatch({ given, text }: Setting, match: Match, name: Name): WordMatch {
+  const [start, end] = [text.starts[match.start], text.ends[match.end - 1]]
+  const surface = given.slice(start, end).replace(/\s/g, "")
+  const entry = entryOfName(match.form.wordId, surface.normalize("NFKC"), name)
+  const romaji = toHepburn(name.reading)
+  return {
+    start,
+    end,
+    surface,
+    entry,
+    romaji,
+    surfaceReading: entry.readings[0],
+    surfaceRomaji: romaji,
+    steps: [],
+    grammatical: false,
+    nameKind: name.kind,
   }
 }

@@ -4,12 +4,19 @@ import path from "node:path"
 import { findDictionarySources } from "@/tools/build/downloads/dictionary-sources"
 import { buildIfChanged, sha256Of } from "@/tools/build/downloads/files"
 import { report } from "@/tools/node/command"
-import { DICTIONARY, DICTIONARY_FILE, LOOKUP_WEIGHTS, PROJECT } from "@/tools/node/paths"
+import {
+  DICTIONARY,
+  DICTIONARY_FILE,
+  LOOKUP_WEIGHTS,
+  NAMES_TABLE,
+  PROJECT,
+} from "@/tools/node/paths"
 import { writeDictionary } from "./write-dictionary"
 
 /** Everything besides the EDRDG's files that decides what lands in `generated/dictionary`. */
 const BUILT_WITH = [
   LOOKUP_WEIGHTS,
+  NAMES_TABLE,
   path.join(PROJECT, "tools", "build", "dictionary"),
   path.join(PROJECT, "lib", "japanese"),
   path.join(PROJECT, "lib", "dictionary"),

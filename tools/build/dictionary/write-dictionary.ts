@@ -1,13 +1,14 @@
 import { readFile } from "node:fs/promises"
 import Sqlite from "libsql"
 import { toHiragana } from "wanakana"
-import { forms, kanji, lookupWeights, words } from "@/db/dictionary-schema"
+import { forms, kanji, lookupWeights, names, words } from "@/db/dictionary-schema"
 import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "@/tools/node/command"
 import { CompoundCounts } from "./compounds"
 import { formRowsOf, type Lexicon } from "./forms"
 import { readJmdict } from "./jmdict"
 import { readKanjidic } from "./kanjidic"
+import { nameRowsOf, readNamesTable } from "./names"
 import { createTable } from "./tables"
 
 export type DictionaryInputs = { jmdict: string; kanjidic: string; weights: string }
@@ -32,6 +33,7 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
   const addWord = createTable(connection, words)
   const addForm = createTable(connection, forms)
   const compounds = new CompoundCounts()
+  const writings = new Set<string>()
   let entries = 0
   const date = await readJmdict(jmdict, (word) => {
     addWord({
@@ -41,6 +43,9 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
       senses: packSenses(word.senses),
     })
     compounds.add(word)
+    for (const reading of word.readings) {
+      for (const { text } of [...word.spellings, reading]) writings.add(`${text} ${reading.text}`)
+    }
     if (++entries % ENTRIES_PER_REPORT === 0) report(`  ${entries} entries`)
   })
   if (entries === 0) throw new Error(`${jmdict} holds no entries.`)
@@ -49,6 +54,7 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
   report(`  indexing ${entries} entries`)
   compounds.count()
   await readJmdict(jmdict, (word) => formRowsOf(word, { compounds, onyomi }).forEach(addForm))
+  nameRowsOf(readNamesTable(), writings).forEach(createTable(connection, names))
   return date
 }
 
