@@ -10,7 +10,7 @@ import { nodeRuntime } from "@/tools/node/model-runtime"
 command(async () => {
   const { values } = parseArgs({ options: { "for-phone": { type: "boolean" } } })
   await prepareModels({ forPhone: values["for-phone"] })
-  await prepareDictionary()
+  await prepareDictionary({ forPhone: values["for-phone"] })
   await prepareWebRuntime()
   await checkModels(await createPipeline(nodeRuntime()))
   report("Set-up is complete.")

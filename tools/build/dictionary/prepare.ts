@@ -25,8 +25,8 @@ const BUILT_WITH = [
 const EDITION = "edition.json"
 const VERSION_LENGTH = 12
 
-async function buildIfNeeded(): Promise<void> {
-  const { source, jmdict, kanjidic } = await findDictionarySources()
+async function buildIfNeeded(forPhone = false): Promise<void> {
+  const { source, jmdict, kanjidic } = await findDictionarySources({ forPhone })
   await buildIfChanged(DICTIONARY, [jmdict, kanjidic, ...BUILT_WITH], async (folder) => {
     report(`Building the dictionary from ${source}`)
     const file = path.join(folder, path.basename(DICTIONARY_FILE))
@@ -41,8 +41,8 @@ async function buildIfNeeded(): Promise<void> {
   })
 }
 
-export async function prepareDictionary(): Promise<void> {
-  await buildIfNeeded()
+export async function prepareDictionary({ forPhone = false } = {}): Promise<void> {
+  await buildIfNeeded(forPhone)
   const { source, date } = JSON.parse(await readFile(path.join(DICTIONARY, EDITION), "utf8"))
   report(`The dictionary is JMdict of ${date}, from ${source}.`)
 }

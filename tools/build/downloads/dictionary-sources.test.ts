@@ -31,8 +31,9 @@ const KANJIDIC = `<kanjidic2><header/><character><literal>猫</literal>
 </rmgroup></reading_meaning></character></kanjidic2>`
 
 let downloads, server, served
-const fromSite = () =>
+const fromSite = (options) =>
   findDictionarySources({
+    ...options,
     choice: "",
     site: `http://127.0.0.1:${server.address().port}`,
     downloads,
@@ -90,6 +91,15 @@ test("takes the 2021 copy when the site refuses a file", async () => {
   const { source, jmdict } = await fromSite()
   expect(source).toMatch("2021")
   expect(readFileSync(jmdict, "utf8")).toBe("jmdict.xml.gz")
+})
+
+test("a phone build tries the site again, and never takes the 2021 copy", async () => {
+  mkdirSync(path.join(downloads, "edrdg-2021"))
+  const files = served
+  served = {}
+  await expect(fromSite({ forPhone: true })).rejects.toThrow(/HTTP 403.*DICTIONARY_SOURCES=/s)
+  served = files
+  expect((await fromSite({ forPhone: true })).source).toBe("the EDRDG's files")
 })
 
 test("says what a named folder lacks", async () => {

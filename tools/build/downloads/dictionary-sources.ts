@@ -21,11 +21,19 @@ const OLD_COPY = {
   names: ["jmdict.xml.gz", "kanjidic2.xml.gz"],
 }
 
-type Options = { choice?: string; site?: string; downloads?: string }
+const WAY_ON = `A phone build needs a current dictionary. Try again, or fetch these elsewhere:
+${OFFICIAL_FILES.map((file) => `  ${EDRDG}/${file}`).join("\n")}
+and name their folder: DICTIONARY_SOURCES=/path/to/folder`
 
-/** The folder that `DICTIONARY_SOURCES` names, else the EDRDG's files, else the copy from 2021. */
+type Options = { choice?: string; forPhone?: boolean; site?: string; downloads?: string }
+
+/**
+ * The folder that `DICTIONARY_SOURCES` names, else the EDRDG's files, else the copy from 2021,
+ * which a phone build never takes.
+ */
 export async function findDictionarySources({
   choice = process.env.DICTIONARY_SOURCES,
+  forPhone = false,
   site = EDRDG,
   downloads = DOWNLOADS,
 }: Options = {}): Promise<DictionarySources> {
@@ -33,10 +41,12 @@ export async function findDictionarySources({
 
   const official = path.join(downloads, "edrdg")
   const oldCopy = path.join(downloads, "edrdg-2021")
-  // Once the old copy has been taken, set-up does not wait for the site again on every run.
-  if (!existsSync(official) && !existsSync(oldCopy)) {
+  // Once the old copy has been taken, only a phone build waits for the site again.
+  if (!existsSync(official) && (forPhone || !existsSync(oldCopy))) {
     await downloadOfficial(site, official).catch(async (error: unknown) => {
-      report(`${site} is out of reach (${messageOf(error)}), so its files of 2021 are taken.`)
+      const failure = `${site} is out of reach (${messageOf(error)})`
+      if (forPhone) throw new Error(`${failure}. ${WAY_ON}`)
+      report(`${failure}, so its files of 2021 are taken.`)
       await unpackOldCopy(downloads, oldCopy)
     })
   }
