@@ -3,7 +3,7 @@ import {
   FIRST_FORMAT_DATABASE,
   relaunchWithDatabase,
 } from "@/tests/browser/pages/installed-database"
-import { moveFingers } from "@/tests/browser/pages/touch"
+import { doubleTap, moveFingers, tapAfresh } from "@/tests/browser/pages/touch"
 import { acceptanceFrame, expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 
@@ -66,7 +66,7 @@ test("acceptance check 9: Save, edit, delete", async ({ openApp }) => {
   await button(page, "Back").click()
   await button(page, "Settings").click()
   await button(page, "Clear all saved items").click()
-  await button(page, "Clear all").click()
+  await tapAfresh(button(page, "Clear all"))
   await expect(page.getByText("All saved items cleared")).toBeVisible()
   await restartIntoSaved(page)
   await expect(page.getByText(EMPTY)).toBeVisible()
@@ -118,4 +118,18 @@ test("typed text is not lost by going back, nor by a save that fails", async ({ 
   await limitStorage()
   await button(page, "Save").click()
   await expect(row(page, "as in 生ビール")).toBeVisible()
+})
+
+test("the second tap of a double tap does nothing", async ({ openApp }) => {
+  const page = await openWithThreeItems(openApp)
+  await row(page, "生").click()
+  await doubleTap(button(page, "Back"))
+  await expect(rows(page).first()).toBeVisible()
+
+  await button(page, "Back").click()
+  await button(page, "Settings").click()
+  await doubleTap(button(page, "Clear all saved items"), 0.75)
+  await button(page, "Cancel").click()
+  await restartIntoSaved(page)
+  await expect(rows(page)).toHaveCount(3)
 })

@@ -1,8 +1,10 @@
 import { buttonNamed } from "@/tests/browser/pages/editor"
+import { tapAfresh } from "@/tests/browser/pages/touch"
 import { expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 
 const DICTIONARY = "**/dictionary*.db"
+const CUT_OFF = "The download stopped before it was complete."
 
 const camera = (page) => buttonNamed(page, "Saved")
 const retry = (page) => page.getByRole("button", { name: "Retry" })
@@ -57,12 +59,30 @@ test("each way that installing can fail is named, and Retry recovers", async ({ 
     await page.route("**/worker-*.js", (route) => route.abort(), { times: 1 })
     await page.route(DICTIONARY, (route) => route.fulfill({ body: "x".repeat(9000) }), { times: 1 })
     await page.route(DICTIONARY, (route) => route.fulfill({ status: 503 }), { times: 1 })
+    await page.route(DICTIONARY, (route) => route.abort(), { times: 1 })
+    // Emscripten makes a second attempt of its own.
+    await page.route("**/wa-sqlite*.wasm", (route) => route.abort(), { times: 2 })
   })
 
-  for (const cause of ["engine could not be loaded", "HTTP 503", "damaged", "free storage"]) {
+  for (const cause of [CUT_OFF, CUT_OFF, CUT_OFF, "HTTP 503", "damaged", "free storage"]) {
     await expect(failure).toContainText(cause)
     if (cause === "free storage") await limitStorage()
-    await retry(page).click()
+    await tapAfresh(retry(page))
   }
   await expect(camera(page)).toBeVisible()
+})
+
+test("a stalled download offers Retry, for the dictionary and for the models", async ({
+  launchApp,
+}) => {
+  const page = await launchApp()
+  await reinstall(page, async () => {
+    await page.route(DICTIONARY, () => {}, { times: 1 })
+    await page.route("**/ort/*.wasm", () => {}, { times: 1 })
+  })
+  await expect(page.getByRole("alert")).toContainText(CUT_OFF)
+  const modelRuntime = page.waitForResponse("**/ort/*.wasm")
+  await retry(page).click()
+  await expect(camera(page)).toBeVisible()
+  await modelRuntime
 })

@@ -1,10 +1,12 @@
-import type { Page } from "@playwright/test"
+import type { Locator, Page } from "@playwright/test"
+import { DOUBLE_TAP } from "@/lib/double-tap"
 import type { Point } from "@/lib/geometry/rect"
 
 const STEPS = 12
 const STEP_MS = 16
 /** Fingers that lift at speed start a fling, and Chromium spends the next tap on stopping it. */
 const REST_MS = 120
+const TAP_GAP_MS = 200
 
 export type Stroke = { from: Point; to: Point }
 
@@ -27,4 +29,33 @@ export async function moveFingers(page: Page, ...strokes: Stroke[]): Promise<voi
   await page.waitForTimeout(REST_MS)
   await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
   await devtools.detach()
+}
+
+/** Waits first, so that the tap does not count as the second of a double tap. */
+export async function tapAfresh(control: Locator): Promise<void> {
+  await control.page().waitForTimeout(DOUBLE_TAP.ms)
+  await control.click()
+}
+
+/** Two quick taps on one spot, whatever appears there in between. `across` is 0–1 of its width. */
+export async function doubleTap(control: Locator, across = 0.5): Promise<void> {
+  const page = control.page()
+  await page.waitForTimeout(DOUBLE_TAP.ms)
+  const box = await control.boundingBox()
+  if (!box) throw new Error("There is nothing to tap.")
+  const touchPoints = [{ x: box.x + box.width * across, y: box.y + box.height / 2 }]
+  const devtools = await page.context().newCDPSession(page)
+  const first = Date.now() / 1000
+  // The taps carry their own times, as a finger's do, so a busy machine cannot part them.
+  for (const timestamp of [first, first + TAP_GAP_MS / 1000]) {
+    await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints, timestamp })
+    await devtools.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+      timestamp,
+    })
+    await page.waitForTimeout(TAP_GAP_MS)
+  }
+  await devtools.detach()
+  await page.waitForTimeout(DOUBLE_TAP.ms)
 }
