@@ -1,9 +1,10 @@
 import { parseArgs } from "node:util"
 import { z } from "zod"
+import { LONGEST_TEXT } from "@/lib/lookup/core/tuning"
 import { MODES } from "@/lib/lookup/core/types"
 import { describeEntries, findEntries, openDictionary } from "@/tools/cli/entries"
 import { predictShown, predictWords } from "@/tools/cli/predictions"
-import { command } from "@/tools/node/command"
+import { command, print } from "@/tools/node/command"
 import { readJsonLines } from "@/tools/node/json-lines"
 import { userPath } from "@/tools/node/paths"
 
@@ -12,10 +13,11 @@ const USAGE = `Usage:
   npm run -s lookup -- --texts FILE [--shown]`
 
 async function printPredictions(file: string, shown: boolean): Promise<void> {
-  const lines = await readJsonLines(file, z.object({ text: z.string() }), "a text")
+  const line = z.object({ text: z.string().max(LONGEST_TEXT) })
+  const lines = await readJsonLines(file, line, `a text of at most ${LONGEST_TEXT} characters`)
   const db = await openDictionary()
   const predict = shown ? predictShown : predictWords
-  for (const { text } of lines) console.log(JSON.stringify(await predict(db, text)))
+  for (const { text } of lines) await print(JSON.stringify(await predict(db, text)))
 }
 
 command(async () => {
@@ -25,9 +27,11 @@ command(async () => {
       texts: { type: "string" },
       mode: { type: "string" },
       json: { type: "boolean" },
+      help: { type: "boolean", short: "h" },
       shown: { type: "boolean" },
     },
   })
+  if (values.help) return print(USAGE)
   if (values.texts && positionals.length === 0 && !values.mode) {
     return printPredictions(userPath(values.texts), values.shown ?? false)
   }

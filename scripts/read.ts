@@ -2,9 +2,9 @@ import { createPipeline } from "@/lib/ocr/pipeline"
 import { checkModels } from "@/tools/build/models/check"
 import { prepareModels } from "@/tools/build/models/prepare"
 import { describeEntries, findEntries, openDictionary } from "@/tools/cli/entries"
-import { parseReadArguments } from "@/tools/cli/read-arguments"
+import { parseReadArguments, USAGE } from "@/tools/cli/read-arguments"
 import { predict, readCases } from "@/tools/cli/read-cases"
-import { command } from "@/tools/node/command"
+import { command, print } from "@/tools/node/command"
 import { nodeRuntime } from "@/tools/node/model-runtime"
 import { cropPicture, decodePicture } from "@/tools/node/pictures"
 
@@ -17,6 +17,7 @@ async function openPipeline(threads: number) {
 
 command(async () => {
   const { threads, job } = parseReadArguments(process.argv.slice(2))
+  if (!job) return print(USAGE)
   if ("image" in job) {
     const pixels = await cropPicture(await decodePicture(job.image), job.box)
     const pipeline = await openPipeline(threads)
@@ -31,5 +32,5 @@ command(async () => {
   const pipeline = await openPipeline(threads)
   // Also warms the models, so that the first case's time is like the others'.
   await checkModels(pipeline)
-  for (const each of cases) console.log(JSON.stringify(await predict(pipeline, each)))
+  for (const each of cases) await print(JSON.stringify(await predict(pipeline, each)))
 })

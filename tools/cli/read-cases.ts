@@ -4,6 +4,7 @@ import { messageOf } from "@/lib/errors"
 import type { Pipeline } from "@/lib/ocr/core/types"
 import { readJsonLines } from "@/tools/node/json-lines"
 import { cropPicture, decodePicture } from "@/tools/node/pictures"
+import { isInsidePicture } from "./read-arguments"
 
 const caseSchema = z.object({
   id: z.union([z.string(), z.number()]),
@@ -24,6 +25,9 @@ export async function readCases(file: string): Promise<Case[]> {
 /** `ms` runs from the decoded picture to the text. */
 export async function predict(pipeline: Pipeline, { id, image, rect }: Case): Promise<Prediction> {
   try {
+    if (!isInsidePicture(rect)) {
+      throw new Error("The rect must lie inside the picture, in fractions 0–1, and not be empty.")
+    }
     const picture = await decodePicture(image)
     const start = performance.now()
     const { text } = await pipeline(await cropPicture(picture, rect), "auto")

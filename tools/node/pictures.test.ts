@@ -45,6 +45,19 @@ test("says that HEIC is the cause, and that a file is missing", async () => {
   )
 })
 
+test("names a format that it cannot decode, and a lack of memory", async () => {
+  const file = path.join(folder, "scan.bmp")
+  writeFileSync(file, Buffer.concat([Buffer.from("BM"), Buffer.alloc(60, 0)]))
+  await expect(decodePicture(file)).rejects.toThrow("BMP cannot be decoded")
+
+  jest
+    .spyOn(sharp.prototype, "toBuffer")
+    .mockRejectedValueOnce(new Error("vips_tracked: out of memory -- size == 900MB"))
+  await expect(decodePicture(path.join(FIXTURES, "setup", "column.png"))).rejects.toThrow(
+    "not enough memory",
+  )
+})
+
 test("refuses a picture over the limit by its header alone", async () => {
   const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: "white" } })
     .png()

@@ -1,5 +1,8 @@
 import { readFile } from "node:fs/promises"
+import { attempt } from "es-toolkit/util"
+import { imageSize } from "image-size"
 import sharp, { type Sharp } from "sharp"
+import { messageOf } from "@/lib/errors"
 import { type Rect, toPixelRect } from "@/lib/geometry/rect"
 import { type Pixels, sizeForRecognition } from "@/lib/pictures/pixels"
 import { PictureRefused, refuseIfTooLarge } from "@/lib/pictures/refusal"
@@ -8,23 +11,34 @@ import { flattenTransparency } from "@/lib/pictures/transparency"
 // Each picture is opened once, so cached work would only hold memory.
 sharp.cache(false)
 
+const DECODED_FORMATS = ["jpg", "png", "webp", "gif", "avif", "tiff", "svg"]
+const OUT_OF_MEMORY = /memory|alloc/i
+
 /** The whole picture, upright and opaque, whatever its format and colour space. */
 export async function decodePicture(file: string): Promise<Pixels> {
   const bytes = await readFile(file).catch((cause: NodeJS.ErrnoException) => {
     const reason = cause.code === "ENOENT" ? "does not exist" : "cannot be read as a file"
     throw new PictureRefused(`${file} ${reason}.`, { cause })
   })
-  let reason = "The file is damaged, or is not a picture."
   try {
     const image = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: "error" })
     const header = await image.metadata()
     refuseIfTooLarge(header)
-    if (header.compression === "hevc") reason = "HEIC cannot be decoded here: save it as JPEG."
     const pixels = await toPixels(image)
     return header.hasAlpha ? flattenTransparency(pixels) : pixels
   } catch (cause) {
-    throw cause instanceof PictureRefused ? cause : new PictureRefused(reason, { cause })
+    throw cause instanceof PictureRefused
+      ? cause
+      : new PictureRefused(reasonFor(cause, bytes), { cause })
   }
+}
+
+function reasonFor(failure: unknown, bytes: Uint8Array): string {
+  if (OUT_OF_MEMORY.test(messageOf(failure))) return "There is not enough memory for it."
+  const format = attempt(() => imageSize(bytes))[1]?.type
+  return !format || DECODED_FORMATS.includes(format)
+    ? "The file is damaged, or is not a picture."
+    : `${format.toUpperCase()} cannot be decoded here: save it as JPEG.`
 }
 
 /** Crops before scaling down, so that a small box on a large photo keeps all its detail. */
