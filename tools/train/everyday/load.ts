@@ -7,7 +7,7 @@ import { searchDictionary } from "@/lib/lookup/candidates/search"
 import type { Span } from "@/lib/lookup/core/types"
 import type { Sentence, Target } from "@/tools/cli/lookup-scorer"
 import { isHeldOut, readTokenisedTexts, type Token, type TokenisedText } from "./notation"
-import { type Found, isSaidAs, readingsOf, resolveToken, saidAs } from "./resolve"
+import { type Found, isSaidAs, isVoiced, readingsOf, resolveToken, saidAs } from "./resolve"
 
 export type EverydayWord = Sentence["words"][number] & {
   minEnd: number
@@ -63,7 +63,7 @@ function wordOf(token: Token, meant: Found[], longer: Found[]): EverydayWord {
     maxEnd: Math.max(end, ...conjugated.map((found) => found.end)),
     headword: (first.word.spellings[0] ?? first.word.readings[0]).text,
     reading: given ?? readings[0],
-    said: saidAs(first, given ?? readings[0]),
+    said: given && hint && isVoiced(given, hint) ? hint : saidAs(first, given ?? readings[0]),
     content: !FUNCTION_WORDS.includes(categoryOf(first.match.form.features)),
     keywords,
     isReadingGiven: given !== undefined,

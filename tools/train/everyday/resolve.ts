@@ -37,9 +37,14 @@ export function saidAs({ match }: Found, reading: string): string {
   return stem + (match.inflection?.said ?? "")
 }
 
+/** The reading with its first sound voiced, as 口 is in 東口. */
+export function isVoiced(reading: string, hint: string): boolean {
+  return hint.normalize("NFD").replace(/^(.)[\u3099\u309a]/, "$1") === reading.normalize("NFD")
+}
+
 /** 行った may be given as いく or as いった. */
 export function isSaidAs(found: Found, reading: string, hint: string): boolean {
-  return [reading, saidAs(found, reading)].includes(folded(hint))
+  return [reading, saidAs(found, reading)].includes(folded(hint)) || isVoiced(reading, hint)
 }
 
 function fitsHint(found: Found, hint: string): boolean {
