@@ -6,6 +6,7 @@ import { AndroidConfig } from "expo/config-plugins"
 import { expo as app } from "@/app.json"
 import { dependencies } from "@/package.json"
 import { PROJECT } from "@/tools/node/paths"
+import { syntaxFaults } from "./native-syntax"
 
 /** A copy, so that a developer's own `android` and `ios` folders are left alone. */
 const copy = fs.mkdtempSync(path.join(tmpdir(), "kanji-camera-"))
@@ -72,13 +73,24 @@ describe("Android", () => {
     )
   })
 
+  test("it forgets a share that Android replays, before expo-sharing looks for one", () => {
+    const file = path.join(...app.android.package.split("."), "MainActivity.kt")
+    const source = read("android/app/src/main/java", file)
+    expect(source).toMatch(/LAUNCHED_FROM_HISTORY.*ACTION_MAIN.*super\.onCreate/s)
+    expect(syntaxFaults(file, source)).toEqual([])
+  })
+
   test("saved items stay out of the cloud backup", () => {
     expect(manifest.application[0].$["android:allowBackup"]).toBe("false")
   })
 
   test("the camera is built without Google's barcode scanner, which the prebuilt one links", () => {
     expect(read("android/gradle.properties")).toContain("barcode-scanner-enabled=false")
-    expect(expoModules.configuration.buildFromSource).toContain("expo-camera")
+  })
+
+  test("patched modules are compiled, since their prebuilt libraries lack the patches", () => {
+    const { buildFromSource } = expoModules.configuration
+    expect(buildFromSource).toEqual(["expo-camera", "expo-intent-launcher"])
   })
 
   test("ONNX Runtime is linked at its pinned version, in 16 KB pages", () => {
@@ -131,6 +143,10 @@ describe("iOS", () => {
     expect(plist(EXTENSION, "expo-sharing-extension.entitlements")).toEqual(groups)
   })
 
+  test("the camera is compiled, since its prebuilt library lacks the patch", () => {
+    expect(autolinking("resolve -p apple").configuration.buildFromSource).toContain("expo-camera")
+  })
+
   test("ONNX Runtime is linked at its pinned version", () => {
     const libraries = autolinking("react-native-config -p ios").dependencies
     const { podspecPath } = libraries[ORT].platforms.ios
@@ -142,7 +158,7 @@ describe("iOS", () => {
     const project = read(`${APP}.xcodeproj/project.pbxproj`)
     expect(project).toContain(`PRODUCT_BUNDLE_IDENTIFIER = "${app.ios.bundleIdentifier}"`)
     expect(plist(APP, "Info.plist").CFBundleDisplayName).toBe(app.name)
-    expect(project).toContain(`INFOPLIST_KEY_CFBundleDisplayName = "${app.name}"`)
+    expect(plist(EXTENSION, "Info.plist").CFBundleDisplayName).toBe(app.name)
     const pictures = (set) => read(APP, "Images.xcassets", set, "Contents.json")
     expect(pictures("AppIcon.appiconset")).toContain("App-Icon-1024x1024")
     expect(pictures("SplashScreenLogo.imageset")).toContain("dark_image")
