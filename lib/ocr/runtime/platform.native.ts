@@ -3,6 +3,12 @@ import { NativeModules } from "react-native"
 import { modelAsset } from "./model-assets"
 import { type ModelFile, type ModelRuntime, SESSION_OPTIONS } from "./model-runtime"
 
+/**
+ * Left alone, each session takes half the cores, and its threads spin between operators. The
+ * phones' binding cannot stop the spinning, and two fast cores are all that many phones have.
+ */
+const THREADS = 2
+
 async function localUriOf(file: ModelFile): Promise<string> {
   const { localUri } = await modelAsset(file).downloadAsync()
   if (!localUri) throw new Error(`${file} is missing from the app.`)
@@ -24,7 +30,11 @@ export const platformRuntime: ModelRuntime = {
     const ort = loadOnnxRuntime()
     // By path, since loading from bytes drops the options. The library leaves %20 undecoded.
     const path = decodeURI(await localUriOf(file))
-    return ort.InferenceSession.create(path, { ...SESSION_OPTIONS, executionProviders: ["cpu"] })
+    return ort.InferenceSession.create(path, {
+      ...SESSION_OPTIONS,
+      executionProviders: ["cpu"],
+      intraOpNumThreads: THREADS,
+    })
   },
   readBytes: async (file) => new File(await localUriOf(file)).bytes(),
 }

@@ -2,7 +2,7 @@
 import { binding } from "onnxruntime-node/dist/binding"
 
 /** Tests set these. `loading` holds the models back, and `failure` is what the next run meets. */
-export const phoneRuntime = { loading: Promise.resolve(), failure: null }
+export const phoneRuntime = { loading: Promise.resolve(), failure: null, sessionOptions: [] }
 
 /** A phone rejects with the bare message. */
 async function offThread(work) {
@@ -27,7 +27,8 @@ function asPhonesRead({ type, dims, cpuData }) {
 function createInferenceSession() {
   const session = new binding.InferenceSession()
   return {
-    async loadModel(address) {
+    async loadModel(address, options) {
+      phoneRuntime.sessionOptions.push(options)
       await phoneRuntime.loading
       // The scheme is cut off, and nothing is decoded.
       const file = address.replace(/^file:(\/\/)?/, "")
