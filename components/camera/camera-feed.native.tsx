@@ -1,19 +1,11 @@
-import { delay } from "es-toolkit/promise"
 import { CameraView } from "expo-camera"
 import { hasPlatformFeatureAsync } from "expo-device"
-import { useRef, useState } from "react"
+import { useLayoutEffect, useRef, useState } from "react"
 import { Platform, StyleSheet } from "react-native"
 import { usePhotoTurn } from "@/hooks/usePhotoTurn"
-import type { CameraFeedProps, Resolution } from "@/lib/camera/camera-device"
-import { phoneCapture } from "@/lib/camera/phone-capture"
-import { REFOCUS_MS } from "@/lib/camera/tuning"
-
-const PICTURE_SIZES: Record<Resolution, string | undefined> = {
-  standard: "1920x1080",
-  high: "3840x2160",
-  // iOS's photo size is barely finer than 4K and takes in a wider view, which would move the crop.
-  full: Platform.OS === "ios" ? "3840x2160" : undefined,
-}
+import type { CameraFeedProps } from "@/lib/camera/camera-device"
+import { patchOf, phoneCapture } from "@/lib/camera/phone-capture"
+import { UNPATCHED_PICTURE_SIZE } from "@/lib/camera/tuning"
 
 async function hasTorch(): Promise<boolean> {
   if (Platform.OS === "ios") return !Platform.isPad
@@ -23,23 +15,32 @@ async function hasTorch(): Promise<boolean> {
 export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
   const camera = useRef<CameraView>(null)
   const announced = useRef(false)
-  const [resolution, setResolution] = useState<Resolution>("standard")
-  const { turnOf, onOrientation, onRestart } = usePhotoTurn()
+  // Unset, photos have the camera's largest size. A new size restarts it, so it is set only once.
+  const [pictureSize, setPictureSize] = useState<string>()
+  // Zero is no zoom, with the patch or without.
+  const [zoom, setZoom] = useState(0)
+  const { stanceNow, onOrientation } = usePhotoTurn()
+
+  useLayoutEffect(() => {
+    if (camera.current && !patchOf(camera.current)) setPictureSize(UNPATCHED_PICTURE_SIZE)
+  }, [])
 
   async function announce() {
-    // Android is ready anew after each change of picture size.
-    if (announced.current) return
+    // Android is ready anew each time that its camera opens.
+    if (announced.current || !camera.current) return
     announced.current = true
-    const torchFitted = await hasTorch()
+    const [torchFitted, max = 1] = await Promise.all([
+      hasTorch(),
+      // It rejects if the view has gone meanwhile.
+      patchOf(camera.current)
+        ?.getMaxZoom()
+        .catch(() => 1),
+    ])
     if (!camera.current) return
     onReady({
-      ...phoneCapture(camera.current, turnOf),
+      ...phoneCapture(camera.current, stanceNow),
       hasTorch: torchFitted,
-      setResolution(wanted) {
-        setResolution(wanted)
-        onRestart()
-        return delay(REFOCUS_MS)
-      },
+      zoom: max > 1 ? { max, set: setZoom } : null,
     })
   }
 
@@ -47,7 +48,8 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
     <CameraView
       ref={camera}
       style={StyleSheet.absoluteFill}
-      pictureSize={PICTURE_SIZES[resolution]}
+      pictureSize={pictureSize}
+      zoom={zoom}
       animateShutter={false}
       enableTorch={torch}
       responsiveOrientationWhenOrientationLocked

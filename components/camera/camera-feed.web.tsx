@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, useRef, useState } from "react"
 import {
   browserCapture,
   closeBrowserCamera,
+  controlsOf,
   faultOf,
-  hasTorch,
   openBrowserCamera,
-  setTorch,
+  type TrackControls,
 } from "@/lib/camera/browser-capture"
 import type { CameraFeedProps } from "@/lib/camera/camera-device"
 
@@ -17,7 +17,8 @@ const FILL = { position: "absolute", width: "100%", height: "100%", objectFit: "
  */
 export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
   const video = useRef<HTMLVideoElement>(null)
-  const [track, setTrack] = useState<MediaStreamTrack>()
+  const track = useRef<MediaStreamTrack>(null)
+  const [controls, setControls] = useState<TrackControls>()
   const fail = useEffectEvent(onFault)
 
   useEffect(() => {
@@ -29,7 +30,7 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
         const [opened] = stream.getVideoTracks()
         opened.onended = () => fail("silent")
         video.current.srcObject = stream
-        setTrack(opened)
+        track.current = opened
       },
       (error: unknown) => wanted && fail(faultOf(error)),
     )
@@ -40,9 +41,16 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
   }, [])
 
   useEffect(() => {
-    // A torch that will not switch is plain to see, and no reason to stop reading.
-    if (track && hasTorch(track)) setTorch(track, torch).catch(() => {})
-  }, [track, torch])
+    controls?.setTorch(torch)
+  }, [controls, torch])
+
+  // Chrome on Android learns what a camera can do only once it is running.
+  function announce(playing: HTMLVideoElement) {
+    if (!track.current) return
+    const found = controlsOf(track.current)
+    setControls(found)
+    onReady(browserCapture(playing, found))
+  }
 
   return (
     <video
@@ -51,7 +59,7 @@ export function CameraFeed({ torch, onReady, onFault }: CameraFeedProps) {
       muted
       playsInline
       style={FILL}
-      onLoadedData={({ currentTarget }) => track && onReady(browserCapture(currentTarget, track))}
+      onLoadedData={({ currentTarget }) => announce(currentTarget)}
     />
   )
 }

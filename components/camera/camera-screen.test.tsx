@@ -3,9 +3,11 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native"
 import { openSettings } from "expo-linking"
 import { useIsFocused } from "expo-router"
 import { AppState, Platform } from "react-native"
+import { setUpTests } from "react-native-reanimated"
 import sharp from "sharp"
 import CameraScreen from "@/app/index"
 import { CAMERA_PATIENCE_MS } from "@/lib/camera/tuning"
+import ExpoKeepAwake from "@/node_modules/expo-keep-awake/src/ExpoKeepAwake"
 import { importFromGallery, openInEditor } from "@/stores/capture"
 import { useStoredBox } from "@/stores/detection-box"
 import { useLiveLookup } from "@/stores/lookup"
@@ -26,6 +28,8 @@ jest.mock("@/lib/ocr/recogniser", () => require("@/tests/support/canned-recognis
 jest.mock("@/lib/sharing/send", () => ({}))
 jest.mock("@/lib/translation/connection", () => ({}))
 jest.mock("@/stores/capture", () => ({ importFromGallery: jest.fn(), openInEditor: jest.fn() }))
+
+setUpTests()
 
 const button = (name) => screen.getByRole("button", { name })
 const press = (name) => act(async () => void fireEvent.press(button(name)))
@@ -131,22 +135,55 @@ describe("the camera", () => {
 
     useIsFocused.mockReturnValue(false)
     screen.rerender(<CameraScreen />)
-    const { length } = phoneCamera.shots
+    const { frames } = phoneCamera
     await pass(2 * CAMERA_PATIENCE_MS)
     expect(preview()).toBeNull()
-    expect(phoneCamera.shots).toHaveLength(length)
+    expect(phoneCamera.frames).toBe(frames)
     expect(shownText()).toBe("日本語")
   })
 
-  test("reads silently at 1080p, and takes the shutter's photo at its largest", async () => {
+  test("keeps the screen awake for as long as it runs", async () => {
+    const { activate, deactivate } = ExpoKeepAwake
     await openCamera()
+    expect([activate, deactivate].map(({ mock }) => mock.calls.length)).toEqual([1, 0])
+    await moveApp("background")
+    expect(deactivate).toHaveBeenCalledWith(activate.mock.lastCall[0])
+  })
+
+  test("reads the preview's frames, and Shutter takes the only photo, at once", async () => {
+    await openCamera({ framesLate: 10 })
     await until(shownText)
-    expect(preview().props.animateShutter).toBe(false)
-    expect(phoneCamera.shots[0]).toMatchObject({ shutterSound: false, pictureSize: "1920x1080" })
+    await press("Shutter")
+    expect(phoneCamera.shots).toEqual([expect.objectContaining({ pictureSize: undefined })])
+    await until(() => openInEditor.mock.lastCall)
+    expect(openInEditor.mock.lastCall[0]).toMatchObject({ source: "photo", zoom: 1 })
+  })
+
+  test("zooms by itself up to its maximum, and again after a restart", async () => {
+    await openCamera({ maxZoom: 3 })
+    for (const factor of [2, 3, 1, 2]) {
+      await press(/^Zoom/)
+      await pass(1000)
+      expect(preview().props.zoom).toBe(factor)
+    }
+    expect(screen.getByTestId("preview")).toHaveAnimatedStyle({ transform: [{ scale: 1 }] })
+    await moveApp("background")
+    await moveApp("active")
+    expect(preview().props.zoom).toBe(2)
+  })
+
+  test("without the patch, reads silent photos of one size and enlarges the preview", async () => {
+    await openCamera({ patched: false })
+    await until(shownText)
+    await press(/^Zoom/)
+    await pass(200)
+    expect(screen.getByTestId("preview")).toHaveAnimatedStyle({ transform: [{ scale: 2 }] })
+    expect(preview().props).toMatchObject({ zoom: 0, animateShutter: false })
     await press("Shutter")
     await until(() => openInEditor.mock.lastCall)
-    expect(phoneCamera.shots.at(-1).pictureSize).toBe(Platform.select({ ios: "3840x2160" }))
-    expect(openInEditor.mock.lastCall[0]).toMatchObject({ source: "photo", zoom: 1 })
+    for (const shot of phoneCamera.shots) {
+      expect(shot).toMatchObject({ shutterSound: false, pictureSize: "3840x2160" })
+    }
   })
 
   test("has a torch button only where there is a torch", async () => {

@@ -1,9 +1,7 @@
-import { StatusBar } from "expo-status-bar"
 import Flashlight from "lucide-react-native/icons/flashlight"
 import FlashlightOff from "lucide-react-native/icons/flashlight-off"
 import { type ReactNode, useRef, useState } from "react"
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
-import Animated, { useAnimatedStyle } from "react-native-reanimated"
+import { type LayoutChangeEvent, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { IconButton } from "@/components/ui/icon-button"
 import { ZoomButton } from "@/components/ui/zoom-button"
@@ -12,7 +10,7 @@ import { usePreviewZoom } from "@/hooks/usePreviewZoom"
 import type { Framing } from "@/lib/geometry/preview"
 import type { Rect, Size } from "@/lib/geometry/rect"
 import { AimingLayer } from "./aiming-layer"
-import { CameraFeed } from "./camera-feed"
+import { Preview } from "./preview"
 import { TopBar } from "./top-bar"
 
 type Props = {
@@ -27,12 +25,10 @@ type Props = {
   children?: ReactNode
 }
 
-/** The preview with its box and buttons. It zooms by scaling, since expo-camera has no factor. */
+/** The preview with its box and buttons. */
 export function Viewfinder({ camera, preview, underPanel, onSize, children, ...aiming }: Props) {
   const view = useRef<View>(null)
-  const zoom = usePreviewZoom(view)
-  const { shown } = zoom
-  const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: shown.get() }] }))
+  const zoom = usePreviewZoom(view, camera.source?.zoom)
   const [torch, setTorch] = useState(false)
   const covered = { top: useSafeAreaInsets().top, bottom: underPanel }
 
@@ -49,16 +45,11 @@ export function Viewfinder({ camera, preview, underPanel, onSize, children, ...a
       onLayout={measure}
       className="flex-1 overflow-hidden bg-black"
     >
-      {camera.running && (
-        <Animated.View style={[StyleSheet.absoluteFill, zoomed]}>
-          <StatusBar style="light" />
-          <CameraFeed torch={torch} onReady={camera.onReady} onFault={camera.onFault} />
-        </Animated.View>
-      )}
+      {camera.running && <Preview camera={camera} torch={torch} zoom={zoom.shown} />}
       {preview && <AimingLayer preview={preview} covered={covered} zoom={zoom} {...aiming} />}
       {children}
       <TopBar variant="floating">
-        <ZoomButton zoom={shown} onZoom={zoom.zoomTo} />
+        <ZoomButton zoom={zoom.shown} max={zoom.max} onZoom={zoom.zoomTo} />
         {camera.source?.hasTorch && (
           <IconButton
             label={torch ? "Turn the torch off" : "Turn the torch on"}

@@ -1,15 +1,16 @@
 import { boxInPhoto } from "@/lib/geometry/preview"
 import type { Size } from "@/lib/geometry/rect"
 import { cropToPixels } from "@/lib/pictures/bitmap.web"
-import type { CameraDevice, CameraFault, Resolution } from "./camera-device"
-import { SHUTTER_QUALITY } from "./tuning"
+import type { CameraDevice, CameraFault, CameraZoom } from "./camera-device"
+import { BROWSER_WIDTH, SHUTTER_QUALITY } from "./tuning"
 
-const IDEAL_WIDTHS: Record<Resolution, number> = { standard: 1920, high: 3840, full: 8192 }
-const FRAMES_IN_FLIGHT = 10
+/** What phones' browsers offer beyond TypeScript's types. */
+type Controls = { torch?: boolean; zoom?: number }
+type ZoomCapability = { zoom?: { min: number; max: number } }
 
 export async function openBrowserCamera(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({
-    video: { facingMode: "environment", width: IDEAL_WIDTHS.standard },
+    video: { facingMode: "environment", width: BROWSER_WIDTH },
   })
 }
 
@@ -21,12 +22,26 @@ export function faultOf(error: unknown): CameraFault {
   return error instanceof DOMException && error.name === "NotFoundError" ? "missing" : "busy"
 }
 
-export function hasTorch(track: MediaStreamTrack): boolean {
-  return "torch" in track.getSettings()
-}
+export type TrackControls = ReturnType<typeof controlsOf>
 
-export function setTorch(track: MediaStreamTrack, torch: boolean): Promise<void> {
-  return track.applyConstraints({ advanced: [{ torch } as MediaTrackConstraintSet] })
+/** The torch and the zoom of a track, where it has them. */
+export function controlsOf(track: MediaStreamTrack) {
+  const wanted: Controls = {}
+  function apply(change: Controls): void {
+    // Each call replaces the last one's constraints, so all are given again.
+    const advanced = [Object.assign(wanted, change) as MediaTrackConstraintSet]
+    // A control that will not move is plain to see, and no reason to stop reading.
+    track.applyConstraints({ advanced }).catch(() => {})
+  }
+
+  const hasTorch = "torch" in track.getSettings()
+  const range = (track.getCapabilities() as ZoomCapability).zoom
+  // A phone's range is in factors. A webcam's is in units of its own, such as 0–10 or 100–400.
+  const inFactors = range && range.min > 0 && range.min <= 1 && range.max > 1
+  const zoom: CameraZoom | null = inFactors
+    ? { max: range.max, set: (factor) => apply({ zoom: factor }) }
+    : null
+  return { hasTorch, zoom, setTorch: (torch: boolean) => hasTorch && apply({ torch }) }
 }
 
 /** Resolves with the size of the next frame. A frozen camera has none, and so is noticed. */
@@ -38,21 +53,14 @@ function nextFrame(video: HTMLVideoElement): Promise<Size> {
   )
 }
 
-/** Takes pictures from a video element that plays `track`. */
-export function browserCapture(video: HTMLVideoElement, track: MediaStreamTrack): CameraDevice {
+/** Takes pictures from a video element that plays the camera. */
+export function browserCapture(
+  video: HTMLVideoElement,
+  { hasTorch, zoom }: TrackControls,
+): CameraDevice {
   return {
-    hasTorch: hasTorch(track),
-    async setResolution(resolution) {
-      // Another shape would take in another view, and move the crop.
-      const { aspectRatio } = track.getSettings()
-      await track.applyConstraints({ width: IDEAL_WIDTHS[resolution], aspectRatio })
-      const { width = 0, height = 0 } = track.getSettings()
-      // Frames of the old size are still on their way.
-      for (let waited = 0; waited < FRAMES_IN_FLIGHT; waited++) {
-        const frame = await nextFrame(video)
-        if (frame.width * frame.height === width * height) return
-      }
-    },
+    hasTorch,
+    zoom,
     grabBox: async (framing) => cropToPixels(video, boxInPhoto(framing, await nextFrame(video))),
     async takePhoto(framing) {
       const size = await nextFrame(video)

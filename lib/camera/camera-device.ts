@@ -2,18 +2,19 @@ import type { Framing } from "@/lib/geometry/preview"
 import type { Rect } from "@/lib/geometry/rect"
 import type { Pixels } from "@/lib/pictures/pixels"
 
-/** 1080p, 4K, and the most that the camera gives. */
-export type Resolution = "standard" | "high" | "full"
-
 export type CameraFault = "missing" | "busy" | "silent"
 
 /** An upright file, and where the box lies on it. Whoever receives it deletes it. */
 export type Photo = { imageUri: string; cropRect: Rect }
 
-/** A running camera, as each platform provides it. It starts at the standard resolution. */
+/** A camera's own zoom, in factors of its usual view. */
+export type CameraZoom = { max: number; set(factor: number): void }
+
+/** A running camera, as each platform provides it. It keeps one picture size. */
 export type CameraDevice = {
   hasTorch: boolean
-  setResolution(resolution: Resolution): Promise<void>
+  /** Without one, the preview is enlarged and pictures are cropped to match. */
+  zoom: CameraZoom | null
   grabBox(framing: Framing): Promise<Pixels>
   takePhoto(framing: Framing): Promise<Photo>
 }

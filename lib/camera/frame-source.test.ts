@@ -1,40 +1,19 @@
 import { TimeoutError } from "es-toolkit/error"
-import { delay } from "es-toolkit/promise"
 import { createFrameSource } from "./frame-source"
 import { CAMERA_PATIENCE_MS, FAILURES_BEFORE_FAULT } from "./tuning"
 
-function sourceOver(capture) {
-  const calls = []
+function sourceOver(capture, zoom = null) {
   const onSilent = jest.fn()
-  const logged = (name) => async () => {
-    calls.push(name)
-    await capture()
-    calls.push("done")
-  }
-  const device = {
-    setResolution: async (resolution) => calls.push(resolution),
-    grabBox: logged("frame"),
-    takePhoto: logged("photo"),
-  }
-  return { source: createFrameSource(device, onSilent), calls, onSilent }
+  const device = { zoom, grabBox: capture, takePhoto: capture }
+  return { source: createFrameSource(device, onSilent), onSilent }
 }
 
 beforeEach(() => jest.useFakeTimers())
 
-test("the resolution rises with the zoom, and is only set when it changes", async () => {
-  const { source, calls } = sourceOver(async () => {})
-  for (const zoom of [1, 1.9, 2, 3, 4, 8, 1]) await source.grabBox({ zoom })
-  expect(calls.filter((call) => call !== "done").join(" ")).toBe(
-    "frame frame high frame frame full frame frame standard frame",
-  )
-})
-
-test("the shutter waits for a live frame, then takes the full resolution", async () => {
-  const { source, calls } = sourceOver(() => delay(100))
-  source.grabBox({ zoom: 1 })
-  source.takePhoto({ zoom: 1 })
-  await jest.advanceTimersByTimeAsync(200)
-  expect(calls).toEqual(["frame", "done", "full", "photo", "done"])
+test("a picture is cropped for the zoom only where the camera has none", async () => {
+  const cropZoom = async ({ zoom }) => zoom
+  expect(await sourceOver(cropZoom).source.grabBox({ zoom: 4 })).toBe(4)
+  expect(await sourceOver(cropZoom, { max: 10 }).source.takePhoto({ zoom: 4 })).toBe(1)
 })
 
 test("a capture that never settles is reported", async () => {

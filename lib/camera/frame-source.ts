@@ -1,41 +1,22 @@
 import { TimeoutError } from "es-toolkit/error"
 import { withTimeout } from "es-toolkit/promise"
-import { oneAtATime } from "@/lib/async/one-at-a-time"
-import type { CameraDevice, Resolution } from "./camera-device"
-import {
-  CAMERA_PATIENCE_MS,
-  FAILURES_BEFORE_FAULT,
-  FULL_RESOLUTION_ZOOM,
-  HIGH_RESOLUTION_ZOOM,
-} from "./tuning"
+import type { Framing } from "@/lib/geometry/preview"
+import type { CameraDevice } from "./camera-device"
+import { CAMERA_PATIENCE_MS, FAILURES_BEFORE_FAULT } from "./tuning"
 
-export type FrameSource = Omit<CameraDevice, "setResolution">
+/** A camera whose silence is noticed, and whose framings give the zoom as the user sees it. */
+export type FrameSource = CameraDevice
 
-/** Zooming crops the frame, so only a larger frame adds detail. */
-function resolutionAt(zoom: number): Resolution {
-  if (zoom >= FULL_RESOLUTION_ZOOM) return "full"
-  return zoom >= HIGH_RESOLUTION_ZOOM ? "high" : "standard"
-}
-
-/**
- * Puts live frames and the shutter through one queue, each at the resolution it needs: iOS
- * rejects a capture that overlaps another, and one on Android may never settle.
- */
+/** Calls `onSilent` when captures keep failing, or one never settles, as on Android it may not. */
 export function createFrameSource(device: CameraDevice, onSilent: () => void): FrameSource {
-  const inTurn = oneAtATime()
-  let resolution: Resolution = "standard"
   let failures = 0
 
-  async function captureAt<T>(wanted: Resolution, capture: () => Promise<T>): Promise<T> {
-    if (wanted !== resolution) await device.setResolution(wanted)
-    resolution = wanted
-    return capture()
-  }
-
-  function queue<T>(wanted: Resolution, capture: () => Promise<T>): Promise<T> {
-    return inTurn(async () => {
+  function watched<T>(capture: (framing: Framing) => Promise<T>) {
+    return async (framing: Framing): Promise<T> => {
+      // What the camera has zoomed is not to be cropped again.
+      const toCrop = device.zoom ? { ...framing, zoom: 1 } : framing
       try {
-        const captured = await withTimeout(() => captureAt(wanted, capture), CAMERA_PATIENCE_MS)
+        const captured = await withTimeout(() => capture(toCrop), CAMERA_PATIENCE_MS)
         failures = 0
         return captured
       } catch (error) {
@@ -43,12 +24,8 @@ export function createFrameSource(device: CameraDevice, onSilent: () => void): F
         if (error instanceof TimeoutError || failures >= FAILURES_BEFORE_FAULT) onSilent()
         throw error
       }
-    })
+    }
   }
 
-  return {
-    hasTorch: device.hasTorch,
-    grabBox: (framing) => queue(resolutionAt(framing.zoom), () => device.grabBox(framing)),
-    takePhoto: (framing) => queue("full", () => device.takePhoto(framing)),
-  }
+  return { ...device, grabBox: watched(device.grabBox), takePhoto: watched(device.takePhoto) }
 }

@@ -1,6 +1,6 @@
 import { clamp } from "@/lib/numbers"
 
-const MOST_ZOOM = 8
+export const MOST_ZOOM = 8
 
 export function clampZoom(zoom: number): number {
   "worklet"

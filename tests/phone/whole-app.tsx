@@ -19,10 +19,10 @@ configure({ asyncUtilTimeout: 30_000 })
 
 export const acceptancePicture = (name) => path.join(FIXTURES, "acceptance/images", `${name}.jpg`)
 
-/** The middle of an acceptance picture, as a phone held upright over it would see it. */
+/** A square from the middle of an acceptance picture, which fills the view at any turn. */
 export function sceneOf(name) {
-  const portrait = { left: 370, top: 0, width: 540, height: 720 }
-  return sharp(acceptancePicture(name)).extract(portrait).png().toBuffer()
+  const square = { left: 280, top: 0, width: 720, height: 720 }
+  return sharp(acceptancePicture(name)).extract(square).png().toBuffer()
 }
 
 /** Starts the app from its own `app` folder, on real time, as the system would for `link`. */

@@ -1,8 +1,11 @@
+import { Platform } from "react-native"
+
 const listeners = new Set()
 
-/** Gives the accelerometer a reading, in g. */
-export function feel(gravity) {
-  for (const listener of listeners) listener(gravity)
+/** Tells the accelerometer where the sky is, in g. iOS reports the way to the ground. */
+export function feel({ x, y, z }) {
+  const sign = Platform.OS === "ios" ? -1 : 1
+  for (const listener of listeners) listener({ x: sign * x, y: sign * y, z: sign * z })
 }
 
 export const Accelerometer = {
