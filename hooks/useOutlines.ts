@@ -1,33 +1,54 @@
 import { useMemo } from "react"
+import type { Rect } from "@/lib/geometry/rect"
+import { type Turn, turnedRect } from "@/lib/geometry/turn"
+import type { RecognisedText } from "@/lib/ocr/core/types"
 import { type LookupRow, occurrencesOf } from "@/lib/results/findings"
-import { characterOutlines, type Outline, outlinesOf } from "@/lib/results/outlines"
+import {
+  characterOutlines,
+  type Outline,
+  outlinesOf,
+  type RecognisedCrop,
+} from "@/lib/results/outlines"
+import { useEditor } from "@/stores/editor"
 import { useEditorLookup } from "@/stores/lookup"
-import { useStillReading } from "@/stores/still-reading"
 
 const NONE: Outline[] = []
 
-/** Where on the picture each row of results stands, and the picked one, and each character. */
+function turned(crop: Rect, result: RecognisedText, turn: Turn): RecognisedCrop {
+  const liesSideways = (turn - result.turn) % 180 !== 0
+  const blocks = result.blocks.map((block) => ({
+    ...block,
+    vertical: block.vertical !== liesSideways,
+    characters: block.characters.map((each) => ({ ...each, box: turnedRect(each.box, turn) })),
+  }))
+  return { crop: turnedRect(crop, turn), result: { ...result, blocks } }
+}
+
+/** Where on the turned picture each row of results stands, and the picked one, and each character. */
 export function useOutlines() {
-  const reading = useStillReading((state) => state.reading)
+  const crop = useEditor((state) => state.recognised?.crop)
+  const mended = useEditor((state) => state.mended)
+  const turn = useEditor((state) => state.turn)
+  const shown = useMemo(() => crop && mended && turned(crop, mended, turn), [crop, mended, turn])
   // Until its lookup answers, the rows are those of the text before.
   const findings = useEditorLookup(({ findings }) =>
-    findings?.text === reading?.result.text ? findings : null,
+    findings?.text === shown?.result.text ? findings : null,
   )
   const picked = useEditorLookup((state) => state.picked)
 
   const outline = useMemo(() => {
-    if (!reading || !findings) return () => NONE
+    if (!shown || !findings) return () => NONE
     return (rows: LookupRow[]) =>
       outlinesOf(
-        reading,
+        shown,
         rows.flatMap((row) => occurrencesOf(findings, row)),
       )
-  }, [reading, findings])
+  }, [shown, findings])
 
   return {
     mode: findings?.mode ?? "word",
     all: useMemo(() => outline(findings?.rows ?? []), [outline, findings]),
     lit: useMemo(() => (picked ? outline([picked]) : NONE), [outline, picked]),
-    characters: useMemo(() => (reading ? characterOutlines(reading) : NONE), [reading]),
+    characters: useMemo(() => (shown ? characterOutlines(shown) : NONE), [shown]),
   }
 }

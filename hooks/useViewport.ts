@@ -1,21 +1,21 @@
-import { useMemo, useState } from "react"
+import { useEffect, useEffectEvent, useMemo, useState } from "react"
 import type { LayoutChangeEvent } from "react-native"
 import { useDerivedValue, useSharedValue } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { STAGE_MARGINS } from "@/lib/editor/tuning"
 import { cropLimits, frameOf, framing, type Stage, type Viewport } from "@/lib/editor/viewport"
-import { overlapOf, type Rect, type Size, WHOLE } from "@/lib/geometry/rect"
+import { type Rect, type Size, WHOLE } from "@/lib/geometry/rect"
 
 export type ViewportControl = ReturnType<typeof useViewport>
 
-/** The zoom and pan of a picture, kept on the UI thread. It starts zoomed to the crop. */
+/** The zoom and pan of a picture, kept on the UI thread. It starts, and turns, zoomed to the crop. */
 export function useViewport(picture: Size, crop: Rect) {
   const { top } = useSafeAreaInsets()
   const [area, setArea] = useState<Rect | null>(null)
   const stage: Stage = useMemo(() => ({ picture, area: area ?? WHOLE }), [picture, area])
   const viewport = useSharedValue<Viewport>({ zoom: 1, x: 0.5, y: 0.5 })
   const frame = useDerivedValue(() => frameOf(stage, viewport.get()), [stage])
-  const limits = useDerivedValue(() => cropLimits(stage, viewport.get()), [stage])
+  const limits = useDerivedValue(() => cropLimits(frame.get(), crop), [crop])
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const [x, y] = [STAGE_MARGINS.side, STAGE_MARGINS.top + top]
@@ -27,11 +27,10 @@ export function useViewport(picture: Size, crop: Rect) {
     setArea(measured)
   }
 
-  /** The crop as its box shows it: zooming in leaves the rest out. */
-  function cropInView(): Rect {
-    const { bounds } = limits.get()
-    return overlapOf(crop, bounds) ?? bounds
-  }
+  const frameCrop = useEffectEvent((picture: Size) => {
+    if (area) viewport.set(framing({ picture, area }, crop))
+  })
+  useEffect(() => frameCrop(picture), [picture])
 
-  return { measured: area !== null, stage, viewport, frame, limits, cropInView, onLayout }
+  return { measured: area !== null, stage, viewport, frame, limits, onLayout }
 }

@@ -6,24 +6,27 @@ import { WordOutlines } from "@/components/results/word-outlines"
 import { useOutlines } from "@/hooks/useOutlines"
 import { usePictureGestures } from "@/hooks/usePictureGestures"
 import type { ViewportControl } from "@/hooks/useViewport"
-import { canSlide, revealing } from "@/lib/editor/viewport"
+import { isPan, partInView, revealing } from "@/lib/editor/viewport"
 import type { Grip } from "@/lib/geometry/box"
 import type { Rect } from "@/lib/geometry/rect"
+import type { Turn } from "@/lib/geometry/turn"
 import type { Picture } from "@/lib/pictures/picture"
 import { outlineAt } from "@/lib/results/outlines"
+import { beginCorrection, endCorrection } from "@/stores/editor"
 import { useEditorLookup } from "@/stores/lookup"
-import { beginCorrection, endCorrection } from "@/stores/still-reading"
 import { ZoomedPicture } from "./zoomed-picture"
 
 type Props = {
   picture: Picture
+  turn: Turn
   control: ViewportControl
+  /** On the turned picture. */
   crop: Rect
   onCrop(crop: Rect): void
 }
 
 /** The picture with its crop and its outlined words, and every gesture on them. */
-export function PictureStage({ picture, control, crop, onCrop }: Props) {
+export function PictureStage({ picture, turn, control, crop, onCrop }: Props) {
   const { stage, viewport, frame, limits } = control
   const surface = useRef<View>(null)
   const { characters, ...outlines } = useOutlines()
@@ -41,8 +44,7 @@ export function PictureStage({ picture, control, crop, onCrop }: Props) {
 
   function chooseGrip(touched: Grip | null) {
     "worklet"
-    const inside = touched?.x === 0 && touched.y === 0
-    return inside && !canSlide(crop, limits.get().bounds) ? null : touched
+    return touched && isPan(touched, crop, partInView(stage, viewport.get())) ? null : touched
   }
 
   const litPlaces = outlines.lit
@@ -65,8 +67,8 @@ export function PictureStage({ picture, control, crop, onCrop }: Props) {
           onDragElsewhere={pan}
           alongside={gestures}
         >
-          <ZoomedPicture picture={picture} frame={frame} />
-          <WordOutlines {...outlines} picture={picture.size} frame={frame} />
+          <ZoomedPicture picture={picture} turn={turn} frame={frame} />
+          <WordOutlines {...outlines} picture={stage.picture} frame={frame} />
         </AdjustableBox>
       )}
     </View>

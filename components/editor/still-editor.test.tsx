@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { WHOLE } from "@/lib/geometry/rect"
 import { TooMuchText } from "@/lib/ocr/core/too-much-text"
+import { useEditor } from "@/stores/editor"
 import { useReadingChoices } from "@/stores/reading-choices"
 import { saveEntry } from "@/stores/saved"
 import {
@@ -77,7 +78,7 @@ test.each([
   expect(shownText()).toBe("日本語")
 })
 
-test("Cancel stops a slow recognition, keeps the results and drops its late answer", async () => {
+test("Cancel stops a slow recognition, keeps the results and drops its late answer; the crop still leads", async () => {
   await recogniseAs(VERTICAL_TOKYO)
   const slow = {}
   await recogniseAs(new Promise((resolve) => Object.assign(slow, { resolve })))
@@ -86,6 +87,25 @@ test("Cancel stops a slow recognition, keeps the results and drops its late answ
   expect(recognise.mock.lastCall[3].signal.aborted).toBe(true)
   await act(async () => slow.resolve(lineOf("日本語")))
   expect(shownText()).toBe("東京")
+
+  answerWith(lineOf("京都"))
+  await press("Crop to view")
+  expect(shownText()).toBe("京都")
+})
+
+test("a photo is read at once", async () => {
+  answerWith(lineOf("日本語"))
+  screen.rerender(<StillEditor capture={{ ...CAPTURE, source: "photo" }} picture={PICTURE} />)
+  await waitFor(() => expect(shownText()).toBe("日本語"))
+})
+
+test("a sideways picture is turned upright, unless the user has turned it", async () => {
+  await recogniseAs({ ...lineOf("日本語"), turn: 90 })
+  expect(useEditor.getState().turn).toBe(90)
+  await press("Rotate")
+  await press("Recognise")
+  expect(recognise.mock.lastCall[3].likelyTurn).toBe(180)
+  expect(useEditor.getState().turn).toBe(180)
 })
 
 test("Save entry saves the word that was tapped on the picture", async () => {
@@ -112,4 +132,22 @@ test("holding a character that the model was sure of offers its voiced forms too
   await touch("picture-hold", 90)
   await choose("ピ")
   expect(screen.getByText(/pizza/)).toBeOnTheScreen()
+})
+
+test("a character can be typed, added and deleted, and Recognise keeps all three", async () => {
+  async function type(text) {
+    await press("Type or add")
+    fireEvent.changeText(screen.getByLabelText("Printed characters"), text)
+    await press("Correct")
+  }
+  await recogniseAs(lineOf("木買た一"))
+  await touch("picture-hold", 290)
+  await press("Delete")
+  await touch("picture-hold", 130)
+  await type("買っ")
+  await touch("picture-hold", 50)
+  await type("本")
+  expect(shownText()).toBe("本買った")
+  await recogniseAs(lineOf("木買た一"))
+  expect(shownText()).toBe("本買った")
 })

@@ -9,27 +9,28 @@ import { PullUpPanel } from "@/components/ui/pull-up-panel"
 import { useBackButton } from "@/hooks/useBackButton"
 import { SIDE_PANEL_WIDTH, usePanelBeside } from "@/hooks/usePanelBeside"
 import { useViewport } from "@/hooks/useViewport"
-import { doubtfulOffsets } from "@/lib/editor/corrections"
+import { doubtfulOffsets } from "@/lib/editor/choices"
 import type { Rect } from "@/lib/geometry/rect"
+import { oppositeOf, turnedRect, turnedSize } from "@/lib/geometry/turn"
 import { clamp } from "@/lib/numbers"
 import type { Picture } from "@/lib/pictures/picture"
 import { cn } from "@/lib/theme/cn"
 import type { StillCapture } from "@/stores/capture"
-import { useEditorLookup } from "@/stores/lookup"
 import {
   beginCorrection,
   endCorrection,
-  forgetReading,
-  readAgain,
-  readCrop,
-  useStillReading,
-} from "@/stores/still-reading"
-import { CorrectionChoices } from "./correction-choices"
+  recogniseAgain,
+  recogniseCrop,
+  resetEditor,
+  useEditor,
+} from "@/stores/editor"
+import { useEditorLookup } from "@/stores/lookup"
+import { CorrectionTray } from "./correction-tray"
 import { EditorActions } from "./editor-actions"
 import { EditorTips } from "./editor-tips"
 import { EditorTopBar } from "./editor-top-bar"
 import { PictureStage } from "./picture-stage"
-import { ReadingProgress } from "./reading-progress"
+import { RecognitionProgress } from "./recognition-progress"
 
 /** The raised panel covers this share of the picture's area, and never the buttons above it. */
 const RISE_SHARE = 0.8
@@ -48,35 +49,44 @@ export function StillEditor({ capture, picture }: Props) {
   const focused = useIsFocused()
   const [crop, setCrop] = useState(capture.cropRect)
   const [raised, setRaised] = useState(false)
-  const control = useViewport(picture.size, crop)
-  const reading = useStillReading((state) => state.reading)
-  const correction = useStillReading((state) => state.correction)
-  const busy = useStillReading((state) => state.progress !== null)
-  const doubtful = useMemo(() => (reading ? doubtfulOffsets(reading.result) : undefined), [reading])
-  useEffect(() => forgetReading, [])
-  useBackButton(correction !== null, endCorrection)
+  const turn = useEditor((state) => state.turn)
+  const recognised = useEditor((state) => state.recognised)
+  const mended = useEditor((state) => state.mended)
+  const correcting = useEditor((state) => state.correcting)
+  const busy = useEditor((state) => state.progress !== null)
+  const doubtful = useMemo(() => (mended ? doubtfulOffsets(mended) : undefined), [mended])
+  const shownSize = useMemo(() => turnedSize(picture.size, turn), [picture, turn])
+  const shownCrop = useMemo(() => turnedRect(crop, turn), [crop, turn])
+  const control = useViewport(shownSize, shownCrop)
+  useBackButton(correcting !== null, endCorrection)
 
-  function moveCrop(moved: Rect) {
+  useEffect(() => {
+    // The user has just seen these words in Live, and should not have to ask for them again.
+    if (capture.source === "photo") recogniseCrop(capture, capture.cropRect)
+    return resetEditor
+  }, [capture])
+
+  function moveCrop(shown: Rect) {
+    const moved = turnedRect(shown, oppositeOf(turn))
     setCrop(moved)
-    readAgain(moved)
+    recogniseAgain(moved)
   }
 
-  function recogniseWhatIsInView() {
-    const inView = control.cropInView()
-    setCrop(inView)
+  function recognise() {
     setRaised(false)
-    readCrop(capture, inView)
+    recogniseCrop(capture, crop)
   }
 
+  const cropping = { control, crop: shownCrop, onCrop: moveCrop }
   return (
     <View className={cn("flex-1 bg-page", beside && "flex-row")} style={{ paddingBottom: bottom }}>
       {focused && <StatusBar style="light" />}
       <View className="flex-1 bg-zinc-700">
-        <PictureStage picture={picture} control={control} crop={crop} onCrop={moveCrop} />
-        <EditorTopBar fromCamera={capture.source === "photo"} control={control} />
-        {busy && <ReadingProgress />}
-        {reading && correction && (
-          <CorrectionChoices picture={picture} reading={reading} correction={correction} />
+        <PictureStage picture={picture} turn={turn} {...cropping} />
+        <EditorTopBar fromCamera={capture.source === "photo"} {...cropping} />
+        {busy && <RecognitionProgress />}
+        {recognised && correcting && (
+          <CorrectionTray picture={picture} turn={turn} crop={recognised.crop} {...correcting} />
         )}
       </View>
       <View style={beside && { width: SIDE_PANEL_WIDTH }}>
@@ -84,7 +94,7 @@ export function StillEditor({ capture, picture }: Props) {
           beside={beside}
           height={panelHeight(screen)}
           rise={control.stage.area.h * RISE_SHARE}
-          raised={raised && !correction}
+          raised={raised && !correcting}
           onRaised={setRaised}
         >
           <ReadingControls />
@@ -92,13 +102,13 @@ export function StillEditor({ capture, picture }: Props) {
             lookup={useEditorLookup}
             idleMessage={busy ? "Recognising…" : "Crop to the text, then tap Recognise."}
             idleHelp={<EditorTips />}
-            onRetry={recogniseWhatIsInView}
+            onRetry={recognise}
             pickable
             doubtful={doubtful}
             onCorrect={beginCorrection}
           />
         </PullUpPanel>
-        <EditorActions busy={busy} onRecognise={recogniseWhatIsInView} />
+        <EditorActions busy={busy} onRecognise={recognise} />
       </View>
     </View>
   )

@@ -1,8 +1,8 @@
-import { ActivityIndicator, type PressableProps } from "react-native"
+import { ActivityIndicator } from "react-native"
 import { usePalette } from "@/hooks/usePalette"
 import { cn } from "@/lib/theme/cn"
 import { Icon, type IconDrawing } from "./icon"
-import { Pressable } from "./pressable"
+import { Pressable, type PressableProps } from "./pressable"
 import { Text } from "./text"
 
 const VARIANTS = {

@@ -1,7 +1,6 @@
-import type { PressableProps } from "react-native"
 import { cn } from "@/lib/theme/cn"
 import { Icon, type IconDrawing } from "./icon"
-import { Pressable } from "./pressable"
+import { Pressable, type PressableProps } from "./pressable"
 
 const VARIANTS = {
   plain: { surface: "", content: "ink" },

@@ -1,9 +1,13 @@
 import { useId } from "react"
-// biome-ignore lint/style/noRestrictedImports: this is the one place that wraps it
-import { type GestureResponderEvent, Pressable as Plain, type PressableProps } from "react-native"
+import {
+  type GestureResponderEvent,
+  // biome-ignore lint/style/noRestrictedImports: this is the one place that wraps it
+  Pressable as Plain,
+  type PressableProps as PlainProps,
+} from "react-native"
 import { isSlip, type Tap } from "@/lib/double-tap"
 
-type Props = PressableProps & {
+export type PressableProps = PlainProps & {
   /** A quick second tap on this same control means something, as on a zoom button. */
   repeatable?: boolean
 }
@@ -19,7 +23,7 @@ function tapOf(event: GestureResponderEvent | undefined, target: string): Tap | 
 }
 
 /** Everything that can be pressed. It ignores the second tap of a double tap. */
-export function Pressable({ onPress, repeatable = false, ...props }: Props) {
+export function Pressable({ onPress, repeatable = false, ...props }: PressableProps) {
   const id = useId()
   return (
     <Plain

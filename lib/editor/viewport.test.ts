@@ -1,12 +1,14 @@
 import fc from "fast-check"
+import { dragBox } from "@/lib/geometry/box"
 import { placeInside, WHOLE } from "@/lib/geometry/rect"
 import {
-  canSlide,
   cropLimits,
   frameOf,
   framing,
+  isPan,
   magnifying,
   panned,
+  partInView,
   revealing,
   zoomed,
 } from "./viewport"
@@ -103,27 +105,41 @@ test("two fingers that move together carry the picture", () => {
   expect(frameOf(SQUARE, moved).y - frameOf(SQUARE, viewport).y).toBeCloseTo(-10)
 })
 
-test("the crop is held to what is both on the picture and in view", () => {
-  always(stages, viewports, (stage, viewport) => {
-    const { bounds, smallest } = cropLimits(stage, viewport)
-    expectInside(bounds, WHOLE)
-    expectInside(placeInside(frameOf(stage, viewport), bounds), stage.area)
-    expectInside({ ...bounds, ...smallest }, bounds)
+test("a crop keeps its size on the print when it is moved, at any zoom", () => {
+  always(stages, viewports, crops, (stage, viewport, crop) => {
+    const limits = cropLimits(frameOf(stage, viewport), crop)
+    const moved = dragBox(crop, { x: 0, y: 0 }, { x: 0.1, y: -0.1 }, limits)
+    expect(moved).toMatchObject({ w: crop.w, h: crop.h })
+    expectInside(moved, WHOLE)
   })
 })
 
-test("a drag inside the crop moves it only if it has room to move", () => {
-  const view = { x: 0.25, y: 0.25, w: 0.5, h: 0.5 }
-  expect(canSlide({ x: 0.25, y: 0.3, w: 0.5, h: 0.1 }, view)).toBe(true)
-  expect(canSlide(view, view)).toBe(false)
-  expect(canSlide({ x: 0, y: 0.3, w: 1, h: 0.1 }, view)).toBe(false)
+test("one of a paperback's thirty columns can be cropped at 1×", () => {
+  const limits = cropLimits(frameOf(SQUARE, MIDDLE), WHOLE)
+  expect(dragBox(WHOLE, { x: 1, y: 0 }, { x: -1, y: 0 }, limits).w).toBeLessThan(1 / 30)
+})
+
+test("a drag pans wherever the crop has no room to move, and along the view's edge", () => {
+  const [inside, edge, corner] = [
+    { x: 0, y: 0 },
+    { x: -1, y: 0 },
+    { x: -1, y: -1 },
+  ]
+  const view = { x: 0, y: 0, w: 0.5, h: 0.5 }
+  expect(isPan(inside, { x: 0.1, y: 0.1, w: 0.3, h: 0.3 }, view)).toBe(false)
+  expect(isPan(inside, { x: 0.2, y: 0, w: 0.05, h: 1 }, view)).toBe(false)
+  expect(isPan(inside, { x: 0.1, y: 0.1, w: 0.8, h: 0.8 }, view)).toBe(true)
+  expect(isPan(inside, view, view)).toBe(true)
+  expect(isPan(edge, WHOLE, view)).toBe(true)
+  expect(isPan(corner, WHOLE, view)).toBe(false)
+  expect(isPan(edge, WHOLE, WHOLE)).toBe(false)
 })
 
 test("a picked word is brought into sight at the same zoom, and then stays put", () => {
   always(stages, viewports, crops, (stage, viewport, word) => {
     const moved = revealing(stage, viewport, [word]) ?? viewport
     const middle = { x: word.x + word.w / 2, y: word.y + word.h / 2, w: 0, h: 0 }
-    expectInside(middle, cropLimits(stage, moved).bounds)
+    expectInside(middle, partInView(stage, moved))
     expect(moved.zoom).toBe(viewport.zoom)
     expect(revealing(stage, moved, [word])).toBeNull()
   })

@@ -1,8 +1,8 @@
-import type { BoxLimits } from "@/lib/geometry/box"
+import type { BoxLimits, Grip } from "@/lib/geometry/box"
 import { fractionOf, overlapOf, type Point, type Rect, type Size, WHOLE } from "@/lib/geometry/rect"
 import { clampZoom } from "@/lib/geometry/zoom"
 import { clamp } from "@/lib/numbers"
-import { FRAMED_SHARE, SMALLEST_CROP } from "./tuning"
+import { FRAMED_SHARE, SLIM_CROP, SMALLEST_CROP } from "./tuning"
 
 const ROUNDING = 1e-6
 
@@ -67,14 +67,18 @@ export function zoomed(
   })
 }
 
-/** The crop keeps to the part of the picture that is in view, so that it shows what is read. */
-export function cropLimits(stage: Stage, viewport: Viewport): BoxLimits {
+/** In fractions of the picture. */
+export function partInView(stage: Stage, viewport: Viewport): Rect {
   "worklet"
-  const inView = fractionOf(frameOf(stage, viewport), stage.area)
-  const bounds = overlapOf(inView, WHOLE) ?? WHOLE
-  const w = Math.min(bounds.w, inView.w * SMALLEST_CROP.w)
-  const h = Math.min(bounds.h, inView.h * SMALLEST_CROP.h)
-  return { bounds, smallest: { w, h } }
+  return overlapOf(fractionOf(frameOf(stage, viewport), stage.area), WHOLE) ?? WHOLE
+}
+
+/** A crop that was made small while zoomed in stays so when it is moved at 1×. */
+export function cropLimits(frame: Rect, crop: Rect): BoxLimits {
+  "worklet"
+  const w = Math.min(crop.w, SMALLEST_CROP / frame.w)
+  const h = Math.min(crop.h, SMALLEST_CROP / frame.h)
+  return { bounds: WHOLE, smallest: { w, h } }
 }
 
 function holds(outer: Rect, { x, y, w, h }: Rect): boolean {
@@ -87,10 +91,16 @@ function holds(outer: Rect, { x, y, w, h }: Rect): boolean {
   )
 }
 
-/** A crop that overflows the view or fills it has nowhere to go, so a drag inside it pans. */
-export function canSlide(crop: Rect, bounds: Rect): boolean {
+/** Whether a drag that starts on this part of the crop is meant to pan the picture instead. */
+export function isPan(grip: Grip, crop: Rect, view: Rect): boolean {
   "worklet"
-  return holds(bounds, crop) && !holds(crop, bounds)
+  if (grip.x === 0 && grip.y === 0) {
+    const isSlim = crop.w < view.w * SLIM_CROP || crop.h < view.h * SLIM_CROP
+    return !isSlim && (!holds(view, crop) || holds(crop, view))
+  }
+  // Zoomed in, the edge of a crop that covers the view can only lie along the view's own.
+  const isCorner = grip.x !== 0 && grip.y !== 0
+  return !isCorner && holds(crop, view) && !holds(view, crop)
 }
 
 export function centredOn(stage: Stage, { x, y, w, h }: Rect, zoom: number): Viewport {
@@ -106,9 +116,8 @@ export function framing(stage: Stage, crop: Rect): Viewport {
 
 /** A view moved to the first of `places`, or null if the middle of any is in sight already. */
 export function revealing(stage: Stage, viewport: Viewport, places: Rect[]): Viewport | null {
-  const { bounds } = cropLimits(stage, viewport)
-  const inSight = ({ x, y, w, h }: Rect) =>
-    holds(bounds, { x: x + w / 2, y: y + h / 2, w: 0, h: 0 })
+  const view = partInView(stage, viewport)
+  const inSight = ({ x, y, w, h }: Rect) => holds(view, { x: x + w / 2, y: y + h / 2, w: 0, h: 0 })
   if (places.length === 0 || places.some(inSight)) return null
   return centredOn(stage, places[0], viewport.zoom)
 }

@@ -1,4 +1,4 @@
-import type { Rect } from "./rect"
+import type { Rect, Size } from "./rect"
 
 /** Clockwise, in degrees. */
 export const TURNS = [0, 90, 180, 270] as const
@@ -15,4 +15,8 @@ export function turnedRect({ x, y, w, h }: Rect, turn: Turn): Rect {
   if (turn === 180) return { x: 1 - x - w, y: 1 - y - h, w, h }
   if (turn === 270) return { x: y, y: 1 - x - w, w: h, h: w }
   return { x, y, w, h }
+}
+
+export function turnedSize({ width, height }: Size, turn: Turn): Size {
+  return turn % 180 === 0 ? { width, height } : { width: height, height: width }
 }

@@ -1,4 +1,6 @@
+import sharp from "sharp"
 import { WHOLE } from "@/lib/geometry/rect"
+import { turnedRect } from "@/lib/geometry/turn"
 import {
   buttonNamed,
   cropBox,
@@ -109,11 +111,11 @@ test("words are picked on the picture and in the list, at any zoom", async ({ op
     await expect(page.getByRole(role, { name: /^\s*$/ })).toHaveCount(0)
   }
 
-  await test.step("a pinch stops at 8×, and one finger pans", async () => {
+  await test.step("a pinch stops at 8×, and one finger pans, even from the edge", async () => {
     for (const _ of [1, 2, 3]) await pinch(page, centreOf(await onScreen(page, TOMORROW)), 6)
     await expect(zoomButton(page)).toHaveText("8×")
     const before = await onScreen(page, WHOLE)
-    const from = centreOf(await restingPlaceOf(cropBox(page)))
+    const from = { x: 368, y: 250 }
     await moveFingers(page, { from, to: { x: from.x - 60, y: from.y + 40 } })
     expect(before.x - (await onScreen(page, WHOLE)).x).toBeGreaterThan(45)
     await expectLit(page, TOMORROW)
@@ -137,11 +139,37 @@ test("words are picked on the picture and in the list, at any zoom", async ({ op
   })
 
   await test.step("a wheel zooms out, no further than 1×", async () => {
-    const { x, y } = centreOf(await restingPlaceOf(cropBox(page)))
+    const { x, y } = centreOf(await restingPlaceOf(page.getByTestId("stage")))
     await page.mouse.move(x, y)
     await page.mouse.wheel(0, 5000)
     await expect(zoomButton(page)).toHaveText("1×")
   })
+})
+
+test("a sideways picture stands upright once it is read, and can be turned by hand", async ({
+  openApp,
+}) => {
+  const page = await openApp()
+  const sideways = await sharp(acceptancePath("two-lines-second")).rotate(270).toBuffer()
+  await importPicture(page, asFile(sideways))
+  await recognise(page, /今日は晴れです\s*明日は雨が降る/)
+  await tapPicture(page, TOMORROW)
+  await expect(pickedRow(page)).toContainText("明日")
+  await expectLit(page, TOMORROW)
+
+  await buttonNamed(page, "Rotate").tap()
+  await expectLit(page, turnedRect(TOMORROW, 90))
+})
+
+test("one column is cropped at 1×, and read whole with its ends out of view", async ({
+  openApp,
+}) => {
+  const page = await openApp()
+  await importPicture(page, acceptancePath("three-columns"))
+  await cropTo(page, { x: 0.48, y: 0.2, w: 0.04, h: 0.6 })
+  for (const _ of [1, 2, 3]) await zoomButton(page).tap({ delay: 400 })
+  await expect(zoomButton(page)).toHaveText("8×")
+  await recognise(page, "夏は海で泳ぐ")
 })
 
 test("a long page can be cancelled, and a blurred part of it read and corrected", async ({

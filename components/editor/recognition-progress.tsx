@@ -4,12 +4,12 @@ import { Button } from "@/components/ui/button"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { PROGRESS_AFTER_MS } from "@/lib/editor/tuning"
-import { cancelReading, useStillReading } from "@/stores/still-reading"
+import { cancelRecognition, useEditor } from "@/stores/editor"
 import { Tray } from "./tray"
 
 /** Mounted while a recognition runs. It stays out of sight for a quick one. */
-export function ReadingProgress() {
-  const fraction = useStillReading((state) => state.progress ?? 0)
+export function RecognitionProgress() {
+  const fraction = useEditor((state) => state.progress ?? 0)
   const [slow, setSlow] = useState(false)
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), PROGRESS_AFTER_MS)
@@ -25,7 +25,7 @@ export function ReadingProgress() {
         </Text>
         <ProgressBar label="Recognition" fraction={fraction} />
       </View>
-      <Button variant="borderless" label="Cancel" className="px-3" onPress={cancelReading} />
+      <Button variant="borderless" label="Cancel" className="px-3" onPress={cancelRecognition} />
     </Tray>
   )
 }
