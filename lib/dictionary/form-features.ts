@@ -47,6 +47,19 @@ export const USAGE = {
   onlyKana: 6,
 } as const
 
+/** How a form that JMdict does not list was made from one that it does. */
+export const DERIVED = {
+  no: 0,
+  /** With a kanji in kana: 充てん, もち帰る. */
+  halfKana: 1,
+  /** Without its okurigana, as on signs: 行 for 行き. */
+  noOkurigana: 2,
+  /** Voiced, as it is only after another word: the がわ of ドナウ川. */
+  rendaku: 3,
+  /** A symbol after a number: the g of 100g. */
+  unitSymbol: 4,
+} as const
+
 /** Each feature of a form, with the number of values that it can take. */
 const RANGES = {
   usage: 7,
@@ -78,6 +91,8 @@ const RANGES = {
   everyday: 2,
   /** 0 if this form is not among the newspaper's words, up to 4 for the most frequent. */
   newsBand: 5,
+  /** A DERIVED. */
+  derived: 5,
 }
 
 export type FormFeatures = Record<keyof typeof RANGES, number>

@@ -1,5 +1,6 @@
 import { isKanji } from "./characters"
 import { MODERN_KANJI } from "./old-kanji"
+import { voiced } from "./voicing"
 
 /** The spec's limit on a word's length, before any conjugation. */
 export const LONGEST_WORD = 12
@@ -34,8 +35,8 @@ const INVISIBLE = /[\s\u00ad\u200b\u2060]/
 const SPACED_PIECES = /(\S+)(?=[^\S\n]+(\S+)|)/g
 const ENDS_IN_DIGIT = /[\d０-９]$/
 const SELECTORS = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g
-/** Radicals, squared words, compatibility kanji and other widths. Not ①, which is no number. */
-const COMPATIBILITY = /[\u2f00-\u2fdf\u3300-\u3357\u337b-\u337f\uf900-\ufaff\uff00-\uffef]/
+/** Radicals, squared words and units, compatibility kanji and other widths. Not ①, which is no number. */
+const COMPATIBILITY = /[\u2103\u2f00-\u2fdf\u3300-\u3357\u337b-\u33df\uf900-\ufaff\uff00-\uffef]/
 /** A line this long, beside the longest, may have been wrapped in the middle of a word. */
 const FULL_LINE = 0.75
 /** Marks that stand among kanji, though no kanji dictionary has them. */
@@ -75,8 +76,7 @@ function normalise(cluster: string, previous: string, previousScript: number): s
   if (first === "々" && previousScript === SCRIPT.kanji) return previous
   if ("ゝゞヽヾ".includes(first) && isKana(previousScript)) {
     const [unvoiced] = previous.normalize("NFD")
-    const voiced = `${unvoiced}\u3099`.normalize("NFC")
-    return "ゞヾ".includes(first) && voiced.length === 1 ? voiced : unvoiced
+    return "ゞヾ".includes(first) ? voiced(unvoiced) : unvoiced
   }
   const character = composed(cluster)
   return MODERN_KANJI.get(character) ?? character

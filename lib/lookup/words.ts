@@ -6,7 +6,8 @@ import { LONGEST_TEXT } from "./core/tuning"
 import type { LookupOptions, WordRow } from "./core/types"
 import { chooseWords } from "./lattice/viterbi"
 import { alternativesTo } from "./present/alternatives"
-import { toNameMatch, toWordMatch } from "./present/word-match"
+import { withoutCountedNumbers } from "./present/numbers"
+import { toWordMatch } from "./present/word-match"
 import { sentenceBatchesOf } from "./sentences"
 
 /** For each word of a sentence, its match and then the alternatives. */
@@ -20,11 +21,9 @@ function rowsOf(given: string, text: SearchText, spots: Match[][], words: Map<nu
   return spots.map((spot, at): WordRow => {
     const last = spots[at - 1]?.[0]
     const setting = { given, text, previous: last?.end === spot[0].start ? last : undefined }
-    const [first, ...alternatives] = spot.flatMap((match) => {
-      if (match.form.name) return [toNameMatch(setting, match, match.form.name)]
-      const word = words.get(match.form.wordId)
-      return word ? [toWordMatch(setting, match, word)] : []
-    })
+    const [first, ...alternatives] = spot.flatMap(
+      (match) => toWordMatch(setting, match, words.get(match.form.wordId)) ?? [],
+    )
     return { ...first, alternatives, confidence: 1, closeCall: false }
   })
 }
@@ -57,5 +56,5 @@ export async function lookUpWords(
   for (const batch of sentenceBatchesOf(toSearchText(given))) {
     rows.push(await lookUpBatch(dictionary, given, batch))
   }
-  return rows.flat()
+  return withoutCountedNumbers(rows.flat())
 }

@@ -20,9 +20,11 @@ export function readingOf({ headword, readings }: WordEntry): string | undefined
 }
 
 /** How it is said on the page, where that differs: "たべました · polite, past", or "6匹 ろっぴき". */
-export function printedFormOf({ entry, steps, surface, surfaceReading }: WordMatch) {
+export function printedFormOf({ entry, steps, surface, surfaceReading, quantity }: WordMatch) {
   if (steps.length > 0) return `${surfaceReading} · ${steps.map((step) => step.name).join(", ")}`
-  return surfaceReading === entry.readings[0] ? undefined : `${surface} ${surfaceReading}`
+  if (surfaceReading === entry.readings[0]) return undefined
+  const needsFigures = quantity && !surface.replace(/,/g, "").startsWith(quantity.replace(/,/g, ""))
+  return `${surface} ${surfaceReading}${needsFigures ? ` · ${quantity}` : ""}`
 }
 
 /** KANJIDIC's grades: 1–6 are primary school's, 8 the other everyday kanji, 9 and 10 for names. */

@@ -1,7 +1,6 @@
 import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
+import { DERIVED } from "@/lib/dictionary/form-features"
 import type { Name } from "@/lib/dictionary/names"
-import { classBit } from "@/lib/dictionary/word-classes"
-import { KANJI } from "@/lib/japanese/characters"
 import { LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
 import {
@@ -10,7 +9,8 @@ import {
   inflectionsAt,
 } from "@/lib/lookup/deinflect/inflections"
 import { formOfName, nameFits } from "./names"
-import { isDrawnOut, respellingsOf } from "./respellings"
+import { withWholeNumbers } from "./numbers"
+import { type Respelling, respellingsOf } from "./respellings"
 
 /** A dictionary form that fits some characters of the search text. */
 export type Match = Span & {
@@ -22,28 +22,25 @@ export type Match = Span & {
   inflection: Inflection | undefined
   /** The word classes that the inflection belongs to, as bits. */
   classes: number
-  /** Found only by undoing a drawn-out sound. */
+  /** Found only in another spelling of the text: without a drawn-out sound, or in modern kana. */
   respelt: boolean
 }
 
 /** A key to ask for. With a group, its stem is followed by one of the group's inflections. */
 type Probe = { key: string; start: number; stemEnd: number; group: InflectionGroup | undefined }
 
-/** Probes into one spelling of a run, and the text's index for each index of that spelling. */
-type ProbedRun = { probes: Probe[]; placeOf: (index: number) => number; respelt: boolean }
+/** Probes into one spelling of a run. A run as it is printed has no respelling. */
+type ProbedRun = { probes: Probe[]; start: number; respelling?: Respelling }
 
-/** Only these can end the stem of an ichidan verb, whose bare stem would otherwise fit anywhere. */
-const ICHIDAN_STEM_END = new RegExp(`[いきぎしじちにひびみりえけげせぜてでねへべめれ${KANJI}]`, "u")
-const ICHIDAN = classBit("v1")
 const DIGITS = /^\d+$/
+const HOSTS: number[] = [SCRIPT.kanji, SCRIPT.katakana, SCRIPT.latin]
+const STEM_END = /[いきぎしちびみりえけげせべめれんらごろこ]/
 const NEVER_FIRST = "ゃゅょぁぃぅぇぉー"
 
 function probesOf(run: string): Probe[] {
   const probes: Probe[] = []
   for (let stemEnd = 0; stemEnd <= run.length; stemEnd++) {
-    const groups = inflectionsAt(run, stemEnd).filter(
-      (group) => !(group.classes & ICHIDAN) || ICHIDAN_STEM_END.test(run.charAt(stemEnd - 1)),
-    )
+    const groups = inflectionsAt(run, stemEnd)
     for (let start = Math.max(0, stemEnd - LONGEST_WORD); start <= stemEnd; start++) {
       if (NEVER_FIRST.includes(run[start])) continue
       const stem = run.slice(start, stemEnd)
@@ -70,73 +67,72 @@ function runsOf({ scripts }: SearchText): Span[] {
   return runs
 }
 
-function hasDrawnOutSound(text: SearchText, { start, end }: Span): boolean {
-  for (let at = start; at < end; at++) if (isDrawnOut(text, at)) return true
-  return false
-}
-
-function probeRun(text: SearchText, run: Span): ProbedRun[] {
-  const asPrinted = {
-    probes: probesOf(text.key.slice(run.start, run.end)),
-    placeOf: (index: number) => run.start + index,
-    respelt: false,
-  }
-  if (!hasDrawnOutSound(text, run)) return [asPrinted]
-  const others = respellingsOf(text, run).map(({ key, places }) => ({
-    probes: probesOf(key),
-    placeOf: (index: number) => places[index],
-    respelt: true,
-  }))
-  return [asPrinted, ...others]
+function probeText(text: SearchText): ProbedRun[] {
+  const runs = runsOf(text)
+  return [
+    ...runs.map(({ start, end }) => ({ probes: probesOf(text.key.slice(start, end)), start })),
+    ...respellingsOf(text, runs).map((respelling) => ({
+      probes: probesOf(respelling.key),
+      start: respelling.places[0],
+      respelling,
+    })),
+  ]
 }
 
 const UNINFLECTED = [undefined]
 
 function addMatches(run: ProbedRun, probe: Probe, forms: Form[], matches: Match[]): void {
+  const { respelling } = run
   const { key, group } = probe
-  const start = run.placeOf(probe.start)
+  const placeOf = (index: number) => respelling?.places[index] ?? run.start + index
+  const start = placeOf(probe.start)
   const stemLength = probe.stemEnd - probe.start
   const classes = group?.classes ?? 0
+  const respelt = respelling !== undefined
   for (const inflection of group?.inflections ?? UNINFLECTED) {
-    const end = run.placeOf(inflection?.end ?? probe.stemEnd)
+    const end = placeOf(inflection?.end ?? probe.stemEnd)
     for (const form of forms) {
-      if (group && !(form.classes & classes)) continue
-      matches.push({ start, end, form, key, stemLength, inflection, classes, respelt: run.respelt })
+      if (end <= start || (group && !(form.classes & classes))) continue
+      const match = { start, end, form, key, stemLength, inflection, classes, respelt }
+      if (!respelling || respelling.explains(match)) matches.push(match)
     }
   }
 }
 
-function matchesIn(text: SearchText, runs: ProbedRun[], found: Map<string, Form[]>): Match[] {
+/** Names neither conjugate nor are respelt. */
+function mayBeName({ respelling }: ProbedRun, { group }: Probe): boolean {
+  return !respelling && !group
+}
+
+/** A voiced form needs a word to lean on: a noun, or a verb's stem as in 買い上げ日. */
+function followsWord({ key, scripts }: SearchText, at: number): boolean {
+  if (scripts[at - 1] !== SCRIPT.hiragana) return HOSTS.includes(scripts[at - 1])
+  return STEM_END.test(key[at - 1])
+}
+
+function fits(text: SearchText, match: Match): boolean {
+  const { name, features } = match.form
+  if (name) return nameFits(text, match, name)
+  return features.derived !== DERIVED.rendaku || followsWord(text, match.start)
+}
+
+type Found = { forms: Map<string, Form[]>; names: Map<string, Name[]> }
+
+function matchesIn(text: SearchText, runs: ProbedRun[], found: Found): Match[] {
   const matches: Match[] = []
   for (const run of runs) {
     for (const probe of run.probes) {
-      const forms = found.get(probe.key)
+      const forms = found.forms.get(probe.key)
       if (forms) addMatches(run, probe, forms, matches)
+      const names = mayBeName(run, probe) ? found.names.get(probe.key) : undefined
+      const nameForms = names?.map((name) => formOfName(probe.key, name))
+      if (nameForms) addMatches(run, probe, nameForms, matches)
     }
   }
-  return matches.filter(
-    (match) => match.end > match.start && (!match.respelt || hasDrawnOutSound(text, match)),
+  return withWholeNumbers(
+    text,
+    matches.filter((match) => fits(text, match)),
   )
-}
-
-/** Names neither conjugate nor are drawn out. */
-function nameProbesOf(runs: ProbedRun[]): [ProbedRun, Probe[]][] {
-  return runs.map((run) => [run, run.respelt ? [] : run.probes.filter(({ group }) => !group)])
-}
-
-function namesIn(text: SearchText, runs: ProbedRun[], found: Map<string, Name[]>): Match[] {
-  const matches: Match[] = []
-  for (const [run, probes] of nameProbesOf(runs)) {
-    for (const probe of probes) {
-      const forms = found.get(probe.key)?.map((name) => formOfName(probe.key, name))
-      if (forms) addMatches(run, probe, forms, matches)
-    }
-  }
-  return matches.filter((match) => match.form.name && nameFits(text, match, match.form.name))
-}
-
-function keysOf(probes: Probe[]): string[] {
-  return Array.from(new Set(probes.map(({ key }) => key)))
 }
 
 /**
@@ -144,14 +140,19 @@ function keysOf(probes: Probe[]): string[] {
  * form that the rules lead to, against spellings, readings and names. One query for each table.
  */
 export async function searchEach(dictionary: Dictionary, texts: SearchText[]): Promise<Match[][]> {
-  const runs = texts.map((text) => runsOf(text).flatMap((run) => probeRun(text, run)))
+  const runs = texts.map(probeText)
+  const [formKeys, nameKeys] = [new Set<string>(), new Set<string>()]
+  for (const run of runs.flat()) {
+    for (const probe of run.probes) {
+      formKeys.add(probe.key)
+      if (mayBeName(run, probe)) nameKeys.add(probe.key)
+    }
+  }
   const [forms, names] = await Promise.all([
-    dictionary.findForms(keysOf(runs.flat().flatMap(({ probes }) => probes))),
-    dictionary.findNames(keysOf(nameProbesOf(runs.flat()).flatMap(([, probes]) => probes))),
+    dictionary.findForms(Array.from(formKeys)),
+    dictionary.findNames(Array.from(nameKeys)),
   ])
-  return texts.map((text, at) =>
-    matchesIn(text, runs[at], forms).concat(namesIn(text, runs[at], names)),
-  )
+  return texts.map((text, at) => matchesIn(text, runs[at], { forms, names }))
 }
 
 export async function searchDictionary(dictionary: Dictionary, text: SearchText): Promise<Match[]> {

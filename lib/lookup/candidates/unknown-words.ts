@@ -1,4 +1,4 @@
-import { isCommon } from "@/lib/dictionary/form-features"
+import { DERIVED, isCommon } from "@/lib/dictionary/form-features"
 import { GAP, HARD_BREAK, LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
 import { hasTitle } from "./names"
@@ -96,6 +96,10 @@ function cutEndingsFrom({ normalised }: SearchText, start: number): UnknownSpan[
   return ending ? [{ start, end: start + ending[0].length, kind: UNKNOWN.cutEnding }] : []
 }
 
+function isUnit({ form }: Match): boolean {
+  return form.features.derived === DERIVED.unitSymbol
+}
+
 /** Every single character, so that a path always exists, and whatever looks like a name. */
 export function unknownSpansOf(
   text: SearchText,
@@ -105,7 +109,7 @@ export function unknownSpansOf(
   const spans: UnknownSpan[] = []
   let katakana = { start: 0, end: 0 }
   text.scripts.forEach((script, start) => {
-    if (!boundaries[start]) return
+    if (!boundaries[start] || matchesFrom[start].some(isUnit)) return
     const kind = script === SCRIPT.digit ? UNKNOWN.number : UNKNOWN.character
     spans.push({ start, end: boundaries.indexOf(true, start + 1), kind })
     if (script === SCRIPT.kanji && text.scripts[start - 1] !== SCRIPT.digit)

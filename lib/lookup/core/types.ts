@@ -27,6 +27,8 @@ export type WordMatch = Span & {
   steps: ConjugationStep[]
   /** A particle or an ending, as opposed to a content word. */
   grammatical: boolean
+  /** For a counter, the number before it in figures: "50,000" for 五万円, "how many" for 何本. */
+  quantity?: string
   /** For a name, what it names: "station", "surname". */
   nameKind?: string
 }

@@ -1,3 +1,4 @@
+import { lengthened } from "./slurs"
 import type { StepKey } from "./steps"
 
 /** The ways in which an ending can itself conjugate. `paradigms.ts` has the rules of each. */
@@ -23,6 +24,8 @@ export type Rule = {
   sequel?: Sequel
   /** If set, the rule holds only in front of one of these characters. */
   before?: string
+  /** If set, the rule does not hold in front of this. */
+  unless?: RegExp
   /** How `text` is said, where it holds a kanji. */
   said?: string
 }
@@ -31,6 +34,7 @@ export type Rule = {
 export type Stem =
   | "plain" // 書く
   | "negative" // 書か(ない)
+  | "clippedNegative" // 書か(ね), which after 食べ or し would be a stem and a particle
   | "classicalNegative" // 書か(ず), which differs only in する: せ(ず)
   | "continuative" // 書き(ます)
   | "bare" // 書き, with nothing after it
@@ -48,21 +52,38 @@ export function rule(text: string, steps: StepKey[], sequel?: Sequel): Rule {
   return { text, steps, sequel }
 }
 
+/** ない as rough speech has it, after `lead`: ねえ, ねぇ, ねー. */
+export function slurredNegatives(lead: string, steps: StepKey[] = ["negative"]): Rule[] {
+  return lengthened(`${lead}ね`).map((text) => rule(text, steps))
+}
+
+/** The negatives of western Japan have a past and a te-form: 行かへんかった, 行かんで. */
+export function westernNegatives(text: string, steps: StepKey[] = ["negative"]): Rule[] {
+  return [
+    rule(text, steps),
+    rule(`${text}かった`, [...steps, "past"]),
+    rule(`${text}かったら`, [...steps, "tara"]),
+  ]
+}
+
 export const PAST_ENDINGS = [rule("た", ["past"]), rule("たら", ["tara"]), rule("たり", ["tari"])]
 
 export const VERB_ENDINGS: Record<Stem, Rule[]> = {
   plain: [rule("", []), rule("まい", ["mai"])],
   negative: [
     rule("な", ["negative"], "nai"),
-    rule("ねえ", ["negative"]),
-    rule("へん", ["negative"]),
+    ...slurredNegatives(""),
+    ...westernNegatives("へん"),
+    rule("は", ["honorific"], "godanRu"),
     // Set phrases such as なければならない have entries of their own, and start after this stem.
     { text: "", steps: ["negativeStem"], before: "な" },
   ],
+  clippedNegative: [rule("ね", ["negative"])],
   classicalNegative: [
     rule("ず", ["negative"]),
     rule("ぬ", ["negative"]),
-    rule("ん", ["negative"]),
+    ...westernNegatives("ん"),
+    rule("にゃ", ["obligation"]),
     rule("ざる", ["negative", "attributive"]),
     rule("ずに", ["without"]),
     rule("ねば", ["obligation"]),
@@ -80,6 +101,12 @@ export const VERB_ENDINGS: Record<Stem, Rule[]> = {
     rule("そう", ["appearance"]),
     rule("すぎ", ["excess"], "potential"),
     { text: "過ぎ", said: "すぎ", steps: ["excess"], sequel: "potential" },
+    ...lengthened("て").map((text) => rule(text, ["desire"])),
+    rule("やが", ["scorn"], "godanRu"),
+    rule("んさい", ["nasai"]),
+    rule("なはれ", ["nasai"]),
+    rule("まへん", ["polite", "negative"]),
+    rule("まひょ", ["polite", "volitional"]),
     rule("けり", ["classicalPast"]),
   ],
   bare: [rule("", ["stem"])],
@@ -91,9 +118,18 @@ export const VERB_ENDINGS: Record<Stem, Rule[]> = {
     rule("たろう", ["past", "presumptive"]),
     rule("てい", ["progressive"], "ichidan"),
     rule("て", ["progressive"], "contracted"),
-    { text: "てん", steps: ["progressive"], before: "のだじ" },
+    { text: "てん", steps: ["progressive"], before: "のだじかねで" },
     rule("てお", ["progressive"], "godanRu"),
     rule("と", ["progressive"], "godanRu"),
+    rule("ちょ", ["progressive"], "godanRu"),
+    ...["とう", "とー"].map(
+      (text): Rule => ({ text, steps: ["progressive"], before: "とよねけばっ" }),
+    ),
+    rule("ては", ["progressive", "honorific"], "godanRu"),
+    rule("たげ", ["favour"], "potential"),
+    { text: "たる", steps: ["favour"], before: "わでぞかっ!" },
+    rule("てもうた", ["completed", "past"]),
+    rule("てもた", ["completed", "past"]),
     rule("てあ", ["resultant"], "aru"),
     rule("てしま", ["completed"], "godanU"),
     rule("ちゃ", ["completed"], "godanU"),
@@ -134,6 +170,8 @@ export const ADJECTIVE_CORE = [
 export const ADJECTIVE_ENDINGS: Rule[] = [
   ...ADJECTIVE_CORE,
   rule("くな", ["negative"], "nai"),
+  ...slurredNegatives("く"),
+  rule("くね", ["negative"]),
   rule("くありません", ["polite", "negative"]),
   rule("くありませんでした", ["polite", "negative", "past"]),
   rule("からず", ["negative"]),
@@ -164,6 +202,7 @@ export const POLITE_ENDINGS = [
 function negatedCopula(lead: string): Rule[] {
   return [
     rule(`${lead}な`, ["negative"], "nai"),
+    ...slurredNegatives(lead),
     rule(`${lead}ありません`, ["polite", "negative"]),
     rule(`${lead}ありませんでした`, ["polite", "negative", "past"]),
   ]
@@ -176,10 +215,15 @@ export const POLITE_COPULA_ENDINGS = [
 ]
 
 /** The forms of だ that a na-adjective takes too. */
-export const COPULA_ENDINGS = [
+export const COPULA_ENDINGS: Rule[] = [
   ...PAST_ENDINGS.map((ending) => ({ ...ending, text: `だっ${ending.text}` })),
   ...negatedCopula("じゃ"),
   ...negatedCopula("では"),
-  rule("な", ["attributive"]),
+  // Or 心配なし and 心配ない would lose their negative.
+  {
+    text: "な",
+    steps: ["attributive"],
+    unless: /^(し[でにのだ]|[しい](?![ぁ-ゖ])|い[よねわぞで])/,
+  },
   rule("でした", ["polite", "past"]),
 ]

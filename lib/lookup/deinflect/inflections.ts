@@ -11,6 +11,7 @@ export type InflectionGroup = { ending: string; classes: number; inflections: In
 
 /** Longer than any chain in real prose. It keeps a repeated ending from running on. */
 const MOST_STEPS = 8
+const UNLESS_REACH = 2
 
 /** Rules by their first character, and under "" those that have no text. */
 type RuleIndex = Map<string, Rule[]>
@@ -24,8 +25,9 @@ function indexed(rules: Rule[]): RuleIndex {
   return index
 }
 
-const ROOTS = PARADIGMS.map(({ classes, ending, rules }) => ({
+const ROOTS = PARADIGMS.map(({ classes, ending, after, rules }) => ({
   ending,
+  after,
   classes: classes.reduce((bits, wordClass) => bits | classBit(wordClass), 0),
   rules: indexed(rules),
 }))
@@ -51,6 +53,7 @@ function apply(text: string, rule: Rule, soFar: Inflection, found: Inflection[])
   if (!text.startsWith(rule.text, soFar.end)) return
   const end = soFar.end + rule.text.length
   if (rule.before && !rule.before.includes(text[end])) return
+  if (rule.unless?.test(text.slice(end, end + UNLESS_REACH))) return
   if (soFar.steps.length + rule.steps.length > MOST_STEPS) return
   if (rule.sequel && soFar.steps.includes(rule.steps[0]) && rule.steps[0] !== "negative") return
 
@@ -64,8 +67,9 @@ function apply(text: string, rule: Rule, soFar: Inflection, found: Inflection[])
 export function inflectionsAt(text: string, at: number): InflectionGroup[] {
   const groups: InflectionGroup[] = []
   const start = { end: at, steps: [], said: "" }
-  for (const { ending, classes, rules } of ROOTS) {
+  for (const { ending, classes, after, rules } of ROOTS) {
     if (!rules.has(text[at]) && !rules.has("")) continue
+    if (after && !after.test(text.charAt(at - 1))) continue
     const inflections: Inflection[] = []
     follow(text, rules, start, inflections)
     if (inflections.length > 0) groups.push({ ending, classes, inflections })

@@ -1,4 +1,6 @@
 import type { WordClass } from "@/lib/dictionary/word-classes"
+import { KANJI } from "@/lib/japanese/characters"
+import { voiced } from "@/lib/japanese/voicing"
 import {
   ADJECTIVE_CORE,
   ADJECTIVE_ENDINGS,
@@ -9,26 +11,37 @@ import {
   rule,
   type Sequel,
   type Stem,
+  slurredNegatives,
   VERB_ENDINGS,
+  westernNegatives,
 } from "./endings"
+import { lengthened, SLURS } from "./slurs"
 
 /** Words of these classes swap their dictionary ending for the text of one of the rules. */
-type Paradigm = { classes: WordClass[]; ending: string; rules: Rule[] }
+type Paradigm = {
+  classes: WordClass[]
+  ending: string
+  /** If set, the stem's last character must be one of these. */
+  after?: RegExp
+  rules: Rule[]
+}
 
 /** How each stem of a verb ends. Variants are parted by "/", and a missing stem does not exist. */
 type Stems = Partial<Record<Stem, string>>
 
-const VOICED: Record<string, string> = { た: "だ", て: "で", ち: "じ", と: "ど" }
+const AFTER_KANJI = new RegExp(`[${KANJI}]`, "u")
+/** Only these can end the stem of an ichidan verb, whose bare stem would otherwise fit anywhere. */
+const ICHIDAN_STEM_END = new RegExp(`[いきぎしじちにひびみりえけげせぜてでねへべめれ${KANJI}]`, "u")
 
-function withLead(lead: string, ending: Rule, voiced = false): Rule {
-  const joined = (text: string) => lead + (voiced ? VOICED[text[0]] + text.slice(1) : text)
+function withLead(lead: string, ending: Rule, isVoiced = false): Rule {
+  const joined = (text: string) => lead + (isVoiced ? voiced(text).replace("ぢ", "じ") : text)
   return { ...ending, text: joined(ending.text), said: ending.said && joined(ending.said) }
 }
 
-function verb(stems: Stems, { voiced = false } = {}): Rule[] {
+function verb(stems: Stems, { isVoiced = false } = {}): Rule[] {
   return (Object.keys(VERB_ENDINGS) as Stem[]).flatMap((stem) =>
     (stems[stem]?.split("/") ?? []).flatMap((lead) =>
-      VERB_ENDINGS[stem].map((ending) => withLead(lead, ending, voiced && stem === "euphonic")),
+      VERB_ENDINGS[stem].map((ending) => withLead(lead, ending, isVoiced && stem === "euphonic")),
     ),
   )
 }
@@ -39,6 +52,7 @@ function godan(column: string, euphonic: string): Stems {
   return {
     plain: u,
     negative: a,
+    clippedNegative: a,
     classicalNegative: a,
     continuative: i,
     bare: i,
@@ -59,6 +73,7 @@ const GODAN_SU = { ...godan("さしすせそ", "し"), shortCausative: undefined
 const GODAN_RU = godan("らりるれろ", "っ")
 const ARU = verb({
   ...GODAN_RU,
+  clippedNegative: undefined,
   negative: undefined,
   potential: undefined,
   shortCausative: undefined,
@@ -98,7 +113,13 @@ const SURU: Stems = {
 }
 /** The classical plain form, which lives on in すべき. */
 const SU: Rule = { text: "す", steps: [], before: "べま" }
-const SURU_RULES = [...verb(SURU), SU]
+const SURU_RULES = [
+  ...verb(SURU),
+  SU,
+  ...["せえへん", "せーへん", "せへん", "しいひん", "しひん"].flatMap((text) =>
+    westernNegatives(text),
+  ),
+]
 
 const ZURU = verb({
   negative: "じ",
@@ -124,7 +145,7 @@ const KURU = verb({
   potential: "これ",
   passiveOrPotential: "こられ",
   causative: "こさせ",
-})
+}).concat(["けえへん", "こーへん", "きいひん", "きひん"].flatMap((text) => westernNegatives(text)))
 
 /** 来 stands for こ, き or く, as the ending demands. */
 function inKanji(kuru: Rule): Rule {
@@ -142,25 +163,69 @@ function politeNegatives(lead: string): Rule[] {
 /** Speech slurs られない: 信じらんない, やってらんねえ. */
 const CANNOT = [
   rule("らんな", ["potential", "negative"], "nai"),
-  rule("らんねえ", ["potential", "negative"]),
+  ...slurredNegatives("らん", ["potential", "negative"]),
+]
+/** The ら or れ before a negative is slurred too: 分かんない, 知んねえ, くんない. */
+const NASAL_NEGATIVES = [
+  rule("んな", ["negative"], "nai"),
+  ...slurredNegatives("ん"),
+  rule("んね", ["negative"]),
+]
+/** And so is る before の and じゃ: やんの, 入んじゃねえ. */
+const NASAL_PLAIN: Rule = { text: "ん", steps: ["slurred"], before: "のじ" }
+
+const ICHIDAN_RULES = [
+  ...verb(ICHIDAN),
+  ...CANNOT,
+  rule("まい", ["mai"]),
+  rule("りゃ", ["ba"]),
+  ...["ひん", "いひん", "えへん", "ーへん"].flatMap((text) => westernNegatives(text)),
+]
+/** In the west, 買って is 買うて and 言った is 言うた. */
+const GODAN_U_RULES = [
+  ...verb(GODAN_U),
+  ...verb({ euphonic: "う" }).filter(({ text }) => /^う[てた]/.test(text)),
 ]
 
-const ICHIDAN_RULES = [...verb(ICHIDAN), ...CANNOT, rule("まい", ["mai"]), rule("りゃ", ["ba"])]
+function slurredAs(texts: string[]): Rule[] {
+  return texts.map((text) => rule(text, ["slurred"]))
+}
+
+const SLURRED_ADJECTIVES: Paradigm[] = [
+  ...SLURS.map(
+    ({ sound, slurred }): Paradigm => ({
+      classes: ["adj-i"],
+      ending: `${sound}い`,
+      rules: slurredAs(lengthened(slurred)),
+    }),
+  ),
+  // The slurred sound may hide in a kanji, or be spelt after it again: 強ぇ, 痛ってぇ, 関係無ぇ.
+  {
+    classes: ["adj-i"],
+    ending: "い",
+    after: AFTER_KANJI,
+    rules: slurredAs(["", "え", "け", "げ", "て", "って"].flatMap(lengthened)),
+  },
+]
+
 const NOUN_WITH_SURU = [...SURU_RULES, ...verb({ potential: "でき" })].map(asVerb)
 
 export const PARADIGMS: Paradigm[] = [
-  { classes: ["v1", "v1-s"], ending: "る", rules: ICHIDAN_RULES },
-  { classes: ["v5u"], ending: "う", rules: verb(GODAN_U) },
+  { classes: ["v1", "v1-s"], ending: "る", after: ICHIDAN_STEM_END, rules: ICHIDAN_RULES },
+  { classes: ["v1-s"], ending: "れる", rules: NASAL_NEGATIVES },
+  { classes: ["v1"], ending: "える", after: AFTER_KANJI, rules: [rule("ゆる", ["attributive"])] },
+  { classes: ["v1"], ending: "れる", after: AFTER_KANJI, rules: [rule("るる", ["attributive"])] },
+  { classes: ["v5u"], ending: "う", rules: GODAN_U_RULES },
   { classes: ["v5u-s"], ending: "う", rules: verb({ ...GODAN_U, euphonic: "う" }) },
   { classes: ["v5k"], ending: "く", rules: verb(GODAN_KU) },
   { classes: ["v5k-s"], ending: "く", rules: verb({ ...GODAN_KU, euphonic: "っ" }) },
-  { classes: ["v5g"], ending: "ぐ", rules: verb(godan("がぎぐげご", "い"), { voiced: true }) },
+  { classes: ["v5g"], ending: "ぐ", rules: verb(godan("がぎぐげご", "い"), { isVoiced: true }) },
   { classes: ["v5s"], ending: "す", rules: verb(GODAN_SU) },
   { classes: ["v5t"], ending: "つ", rules: verb(godan("たちつてと", "っ")) },
-  { classes: ["v5n"], ending: "ぬ", rules: verb(godan("なにぬねの", "ん"), { voiced: true }) },
-  { classes: ["v5b"], ending: "ぶ", rules: verb(godan("ばびぶべぼ", "ん"), { voiced: true }) },
-  { classes: ["v5m"], ending: "む", rules: verb(godan("まみむめも", "ん"), { voiced: true }) },
-  { classes: ["v5r"], ending: "る", rules: [...verb(GODAN_RU), rule("んな", ["negative"], "nai")] },
+  { classes: ["v5n"], ending: "ぬ", rules: verb(godan("なにぬねの", "ん"), { isVoiced: true }) },
+  { classes: ["v5b"], ending: "ぶ", rules: verb(godan("ばびぶべぼ", "ん"), { isVoiced: true }) },
+  { classes: ["v5m"], ending: "む", rules: verb(godan("まみむめも", "ん"), { isVoiced: true }) },
+  { classes: ["v5r"], ending: "る", rules: [...verb(GODAN_RU), ...NASAL_NEGATIVES, NASAL_PLAIN] },
   { classes: ["v5r-i"], ending: "る", rules: ARU },
   { classes: ["v5r-i"], ending: "ある", rules: [rule("な", ["negative"], "nai")] },
   {
@@ -179,6 +244,7 @@ export const PARADIGMS: Paradigm[] = [
   { classes: ["vz"], ending: "ずる", rules: ZURU },
   { classes: ["vs"], ending: "", rules: NOUN_WITH_SURU },
   { classes: ["adj-i", "adj-ix"], ending: "い", rules: ADJECTIVE_ENDINGS },
+  ...SLURRED_ADJECTIVES,
   {
     classes: ["adj-ix"],
     ending: "いい",

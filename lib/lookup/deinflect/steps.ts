@@ -38,6 +38,10 @@ export const STEPS = {
   attributive: { name: "attributive", meaning: "describes the next noun" },
   noun: { name: "noun form", meaning: "-ness" },
   exclamation: { name: "exclamation", meaning: "how …!" },
+  slurred: { name: "slurred", meaning: "as said in rough speech" },
+  honorific: { name: "Kansai honorific", meaning: "said of someone with respect" },
+  favour: { name: "favour", meaning: "for someone, or to show them" },
+  scorn: { name: "scorn", meaning: "has the nerve to" },
   suru: { name: "with する", meaning: "used as a verb" },
   classicalPast: { name: "classical past", meaning: "did, it turns out" },
 } satisfies Record<string, ConjugationStep>

@@ -12,7 +12,7 @@ test.each([
   ["a suffix", "試合後に", "後", "ご"],
   ["a suffix", "体制下で", "下", "か"],
   ["a suffix", "規制下での営業", "下", "か"],
-  ["a suffix in kun-yomi", "保存袋に入れる", "袋", "ふくろ"],
+  ["a suffix in kun-yomi", "保存袋に入れる", "袋", "ぶくろ"],
   ["a noun alone", "机の下に", "下", "した"],
   ["a noun after a time", "今日家に帰る", "家", "いえ"],
   ["a noun after a time", "毎日水を飲む", "水", "みず"],

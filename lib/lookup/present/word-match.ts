@@ -1,17 +1,20 @@
-import { type Category, categoryOf, ROLE, USAGE } from "@/lib/dictionary/form-features"
+import { type Category, categoryOf, DERIVED, USAGE } from "@/lib/dictionary/form-features"
 import type { Name } from "@/lib/dictionary/names"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
+import type { WordEntry } from "@/lib/dictionary/types"
 import { toHepburn } from "@/lib/japanese/hepburn"
 import { romaniseWord } from "@/lib/japanese/particles"
-import { GAP, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
+import type { SearchText } from "@/lib/japanese/search-text"
+import { NUMBER_ID } from "@/lib/lookup/candidates/numbers"
 import type { Match } from "@/lib/lookup/candidates/search"
-import { NUMERAL_AT_END } from "@/lib/lookup/core/numerals"
 import type { WordMatch } from "@/lib/lookup/core/types"
 import { STEPS } from "@/lib/lookup/deinflect/steps"
-import { countWith } from "./counters"
+import { sayCount } from "./counters"
 import { entryOfName } from "./names"
 import { narrowEntry } from "./narrow-entry"
+import { entryOfNumber, numberBefore } from "./numbers"
 import { senseTestFor } from "./senses"
+import { conjugatedReading, withPrintedKana } from "./spoken-form"
 
 /** The text as it was given and as it was searched, and the word that ends where this one starts. */
 type Setting = { given: string; text: SearchText; previous: Match | undefined }
@@ -21,9 +24,6 @@ const PHRASES: Category[] = ["expression", "verbPhrase", "adjectivePhrase", "con
 /** Phrases that lean on the word before them: について, のです, なければならない. */
 const LEANING_PHRASE = /^(に|と|の|で|だ|ん|かも|かどうか|なければ|なくて|よう|こと[がに])/
 const HONORIFIC = /^[おご]$/
-/** Counters that JMdict marks only as nouns. */
-const UNMARKED_COUNTER = /^(丁目|番地|番線|種類|世帯|段階|[年日][後前])$/
-const LONGEST_NUMERAL = 20
 
 function isGrammatical({ form: { features }, key }: Match, previous: Match | undefined): boolean {
   const category = categoryOf(features)
@@ -33,76 +33,61 @@ function isGrammatical({ form: { features }, key }: Match, previous: Match | und
   return leans && PHRASES.includes(category)
 }
 
-function canCount({ scripts }: SearchText, { start, end, key, form, inflection }: Match): boolean {
-  // The g of 100g is found as a letter of the alphabet, and is not said as one.
-  if (inflection || scripts[start] === SCRIPT.latin || NUMERAL_AT_END.test(key)) return false
-  const isUnit =
-    end - start === 1 || scripts[start] === SCRIPT.katakana || UNMARKED_COUNTER.test(key)
-  return (form.features.roles & (ROLE.counter | ROLE.suffix | (isUnit ? ROLE.noun : 0))) !== 0
-}
-
-/** What comes before a counter, or "" if that is no number: 一 of 唯一 is part of another word. */
-function numberBefore({ text, previous }: Setting, match: Match): string {
-  const last = text.normalised.charAt(match.start - 1)
-  if (!NUMERAL_AT_END.test(last) || !canCount(text, match)) return ""
-  if (previous && !/^第?[\d〇一二三四五六七八九十百千万億]+$/.test(previous.key)) return ""
-  // A space parts two numbers: No.3 500円.
-  const limit = Math.max(0, match.start - LONGEST_NUMERAL)
-  let from = match.start - 1
-  while (from > limit && text.gaps[from] === GAP.none) from--
-  return text.normalised.slice(from, match.start)
-}
-
-function readingAsPrinted(reading: string, { key, stemLength, inflection }: Match): string {
-  if (!inflection) return reading
-  const stem = reading.slice(0, reading.length - (key.length - stemLength))
-  // いい conjugates as よい, also where it is written 良い.
-  const saysYoi = key.endsWith("良い") && reading.endsWith("いい")
-  return (saysYoi ? `${stem.slice(0, -1)}よ` : stem) + inflection.said
-}
-
-export function toWordMatch(setting: Setting, match: Match, word: StoredWord): WordMatch {
-  const { given, text, previous } = setting
-  const number = numberBefore(setting, match)
-  const entry = narrowEntry(word, match, senseTestFor(text, match, previous, number !== ""))
-  const [reading] = entry.readings
-  const { pos } = entry.senses[0]
-  const romaji = romaniseWord(reading, entry.headword, pos)
-
-  const count = countWith(number, entry.headword, reading)
+/** What a row has whatever its entry. Its printed form may start before it, with a number. */
+function rowOf({ given, text }: Setting, match: Match, entry: WordEntry, from = match.start) {
   const end = text.ends[match.end - 1]
-  const surface = given
-    .slice(text.starts[match.start - (count?.numeral.length ?? 0)], end)
-    .replace(/\s/g, "")
-  const surfaceReading = count?.said ?? readingAsPrinted(reading, match)
+  const [reading] = entry.readings
+  const romaji = romaniseWord(reading, entry.headword, entry.senses[0].pos)
   return {
     start: text.starts[match.start],
     end,
-    surface,
+    surface: given.slice(text.starts[from], end).replace(/\s/g, ""),
     entry,
     romaji,
-    surfaceReading,
-    surfaceRomaji: surfaceReading === reading ? romaji : romaniseWord(surfaceReading, surface, pos),
-    steps: match.inflection?.steps.map((step) => STEPS[step]) ?? [],
-    grammatical: isGrammatical(match, previous),
-  }
-}
-
-export function toNameMatch({ given, text }: Setting, match: Match, name: Name): WordMatch {
-  const [start, end] = [text.starts[match.start], text.ends[match.end - 1]]
-  const surface = given.slice(start, end).replace(/\s/g, "")
-  const entry = entryOfName(match.form.wordId, surface.normalize("NFKC"), name)
-  const romaji = toHepburn(name.reading)
-  return {
-    start,
-    end,
-    surface,
-    entry,
-    romaji,
-    surfaceReading: entry.readings[0],
+    surfaceReading: reading,
     surfaceRomaji: romaji,
     steps: [],
     grammatical: false,
-    nameKind: name.kind,
   }
+}
+
+function nameRow(setting: Setting, match: Match, name: Name): WordMatch {
+  const { given, text } = setting
+  const printed = given.slice(text.starts[match.start], text.ends[match.end - 1])
+  const entry = entryOfName(match.form.wordId, printed.replace(/\s/g, "").normalize("NFKC"), name)
+  const romaji = toHepburn(name.reading)
+  return { ...rowOf(setting, match, entry), romaji, surfaceRomaji: romaji, nameKind: name.kind }
+}
+
+function wordRow(setting: Setting, match: Match, word: StoredWord): WordMatch {
+  const { text, previous } = setting
+  const number = numberBefore(text, match, previous)
+  const entry = narrowEntry(word, match, senseTestFor(text, match, previous, number !== undefined))
+  const row = rowOf(setting, match, entry, number?.start)
+  const [reading] = entry.readings
+  const isVoiced = match.form.features.derived === DERIVED.rendaku
+  const said = number
+    ? sayCount(number, entry.headword, reading)
+    : conjugatedReading(isVoiced ? match.form.reading : reading, match)
+  return {
+    ...row,
+    surfaceReading: withPrintedKana(text, match, reading, said),
+    surfaceRomaji:
+      said === reading ? row.romaji : romaniseWord(said, row.surface, entry.senses[0].pos),
+    steps: match.inflection?.steps.map((step) => STEPS[step]) ?? [],
+    grammatical: isGrammatical(match, previous),
+    quantity: number?.figures,
+  }
+}
+
+/** Nothing for a unit whose entry this edition of JMdict lacks. */
+export function toWordMatch(
+  setting: Setting,
+  match: Match,
+  word: StoredWord | undefined,
+): WordMatch | undefined {
+  const { name, wordId } = match.form
+  if (name) return nameRow(setting, match, name)
+  if (wordId === NUMBER_ID) return rowOf(setting, match, entryOfNumber(setting.text, match))
+  return word && wordRow(setting, match, word)
 }

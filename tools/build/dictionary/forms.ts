@@ -3,6 +3,7 @@ import type { forms } from "@/db/dictionary-schema"
 import {
   CATEGORIES,
   type Category,
+  DERIVED,
   type FormFeatures,
   packFeatures,
   ROLE,
@@ -11,13 +12,21 @@ import {
 import { readingFits, sensesFor } from "@/lib/dictionary/stored-word"
 import { classBitsOf } from "@/lib/dictionary/word-classes"
 import { LONGEST_WORD, SCRIPT, toSearchText } from "@/lib/japanese/search-text"
+import { voiced } from "@/lib/japanese/voicing"
 import type { CompoundCounts } from "./compounds"
+import { derivedSpellingsOf } from "./derived-spellings"
+import type { KanjiSounds } from "./furigana"
 import type { SourceSense, SourceWord, SourceWriting } from "./jmdict"
 
 type FormRow = typeof forms.$inferInsert
 
-/** What the rest of the dictionary says about a form. The on-yomi are in hiragana. */
-export type Lexicon = { compounds: CompoundCounts; onyomi: Map<string, string[]> }
+/** What the rest of the dictionary says about a form. */
+export type Lexicon = {
+  compounds: CompoundCounts
+  kanji: Map<string, KanjiSounds>
+  /** Every spelling, alone and with each of its readings: "江戸" and "江戸 えど". */
+  writings: Set<string>
+}
 
 /** The first pattern that fits the first sense's codes decides. */
 const CATEGORY_PATTERNS: [Category, RegExp][] = [
@@ -60,6 +69,8 @@ const BREADTH_STEPS = [2, 3, 5]
 const COMPOUND_STEPS = [1, 3, 10, 30, 100]
 /** JMdict ranks the newspaper's words in 48 groups of 500. */
 const NEWS_GROUP_STEPS = [48, 24, 10, 3]
+/** A word is offered voiced if this many compounds have it so, and this share of all of its. */
+const RENDAKU = { compounds: 3, share: 0.3 }
 
 function stepsReached(count: number, steps: number[]): number {
   return steps.filter((step) => count >= step).length
@@ -104,18 +115,19 @@ function senseFeatures(senses: SourceSense[]) {
 }
 
 /** Judged by the first kanji, whose last sound may double: 学 (ガク) in がっこう. */
-function isReadByOnyomi(spelling: string, reading: string, { onyomi }: Lexicon): boolean {
-  const sounds = onyomi.get(spelling[0]) ?? []
+function isReadByOnyomi(spelling: string, reading: string, { kanji }: Lexicon): boolean {
+  const sounds = kanji.get(spelling[0])?.onyomi ?? []
   if (spelling.length === 1) return sounds.includes(reading)
   const startsWith = (sound: string) =>
     reading.startsWith(sound) || reading.startsWith(`${sound.slice(0, -1)}っ`)
-  return onyomi.has(spelling[1]) && sounds.some(startsWith)
+  return kanji.has(spelling[1]) && sounds.some(startsWith)
 }
 
 /** How a writing may be read, the usual way first. */
 function readingsOf(word: SourceWord, writing: SourceWriting): SourceWriting[] {
   if (!word.spellings.includes(writing)) return [writing]
   const fitting = word.readings.filter((each) => readingFits(each, writing.text))
+  if (fitting.length === 1) return fitting
   return fitting.length > 0
     ? uniqBy(fitting, ({ text }) => toSearchText(text).key)
     : [word.readings[0]]
@@ -139,9 +151,16 @@ function formOf(
   const spelling = word.spellings.includes(writing) ? writing.text : undefined
   const senses = sensesFor(word, spelling, reading.text)
   const { starts, ends } = lexicon.compounds.of(writing.text, reading.text)
+  // Spreading these two into the object would take a third of the whole build's time.
+  const { everyday, newsBand } = priorityFeatures(writing)
+  const { category, roles, breadth, obscure } = senseFeatures(senses)
   const features: FormFeatures = {
-    ...priorityFeatures(writing),
-    ...senseFeatures(senses),
+    everyday,
+    newsBand,
+    category,
+    roles,
+    breadth,
+    obscure,
     usage: usageOf(word, writing, senses),
     katakana: Number(scripts.includes(SCRIPT.katakana)),
     onyomi: Number(isReadByOnyomi(writing.text, reading.text, lexicon)),
@@ -152,21 +171,66 @@ function formOf(
     commonEntry: Number(word.common),
     startsCompounds: stepsReached(starts, COMPOUND_STEPS),
     endsCompounds: stepsReached(ends, COMPOUND_STEPS),
+    derived: DERIVED.no,
   }
   const pos = senses.flatMap((sense) => sense.pos)
   return { key, features, classes: classBitsOf(key, pos), reading: isFirst ? "" : reading.text }
 }
 
+type Form = NonNullable<ReturnType<typeof formOf>>
+
+function formsOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon): Form[] {
+  return readingsOf(word, writing).flatMap(
+    (reading, at) => formOf(word, writing, reading, at === 0, lexicon) ?? [],
+  )
+}
+
+/** The first spelling as it is said after another word, if JMdict's compounds often voice it. */
+function voicedForms(word: SourceWord, form: Form, { compounds, writings }: Lexicon): Form[] {
+  const [{ text }] = word.spellings
+  const [plain] = readingsOf(word, word.spellings[0])
+  const reading = voiced(plain.text)
+  const [count, plainCount] = [reading, plain.text].map((each) => compounds.of(text, each).ends)
+  const isUsual = count >= Math.max(RENDAKU.compounds, RENDAKU.share * (count + plainCount))
+  if (!isUsual || writings.has(`${text} ${reading}`)) return []
+  const features = {
+    ...form.features,
+    derived: DERIVED.rendaku,
+    roles: form.features.roles | ROLE.suffix,
+    laterReading: 1,
+    readingRank: 1,
+    startsCompounds: 0,
+    endsCompounds: stepsReached(count, COMPOUND_STEPS),
+  }
+  return [{ ...form, reading, features }]
+}
+
+/** Forms that JMdict does not list, which take after those of the entry's first spelling. */
+function derivedForms(word: SourceWord, models: Form[], lexicon: Lexicon): Form[] {
+  if (word.spellings.length === 0 || models.length === 0) return []
+  const respelt = derivedSpellingsOf(word, lexicon.kanji)
+    .filter(({ text }) => text.length === 1 || !lexicon.writings.has(text))
+    .flatMap(({ text, derived }) =>
+      models.slice(0, derived === DERIVED.halfKana ? 1 : undefined).map((model) => ({
+        ...model,
+        key: toSearchText(text).key,
+        features: { ...model.features, derived, irregular: 1, usage: USAGE.otherSpelling },
+      })),
+    )
+  return [...respelt, ...voicedForms(word, models[0], lexicon)]
+}
+
 /** A row for each writing with each of its readings. 学 and 學 share theirs. */
 export function formRowsOf(word: SourceWord, lexicon: Lexicon): FormRow[] {
-  const rows = new Map<string, FormRow>()
-  for (const writing of [...word.spellings, ...word.readings]) {
-    readingsOf(word, writing).forEach((reading, at) => {
-      const form = formOf(word, writing, reading, at === 0, lexicon)
-      const identity = `${form?.key} ${form?.features.katakana} ${form?.reading}`
-      if (!form || rows.has(identity)) return
-      rows.set(identity, { ...form, wordId: word.id, features: packFeatures(form.features) })
-    })
-  }
-  return [...rows.values()]
+  const listed = [...word.spellings, ...word.readings].map((each) => formsOf(word, each, lexicon))
+  return uniqBy(
+    [...listed.flat(), ...derivedForms(word, listed[0], lexicon)],
+    ({ key, features, reading }) => `${key} ${features.katakana} ${reading}`,
+  ).map(({ key, features, classes, reading }) => ({
+    key,
+    wordId: word.id,
+    features: packFeatures(features),
+    classes,
+    reading,
+  }))
 }

@@ -1,11 +1,11 @@
 import { readFile } from "node:fs/promises"
 import Sqlite from "libsql"
-import { toHiragana } from "wanakana"
 import { forms, kanji, lookupWeights, names, words } from "@/db/dictionary-schema"
 import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "@/tools/node/command"
 import { CompoundCounts } from "./compounds"
 import { formRowsOf, type Lexicon } from "./forms"
+import { soundsOf } from "./furigana"
 import { readJmdict } from "./jmdict"
 import { readKanjidic } from "./kanjidic"
 import { nameRowsOf, readNamesTable } from "./names"
@@ -17,19 +17,16 @@ const ENTRIES_PER_REPORT = 100_000
 
 async function writeKanji(connection: Sqlite.Database, kanjidic: string) {
   const addKanji = createTable(connection, kanji)
-  const onyomi: Lexicon["onyomi"] = new Map()
+  const sounds: Lexicon["kanji"] = new Map()
   await readKanjidic(kanjidic, (entry) => {
     addKanji(entry)
-    onyomi.set(
-      entry.literal,
-      entry.onyomi.map((sound) => toHiragana(sound)),
-    )
+    sounds.set(entry.literal, soundsOf(entry))
   })
-  if (onyomi.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
-  return onyomi
+  if (sounds.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
+  return sounds
 }
 
-async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: Lexicon["onyomi"]) {
+async function writeWords(connection: Sqlite.Database, jmdict: string, sounds: Lexicon["kanji"]) {
   const addWord = createTable(connection, words)
   const addForm = createTable(connection, forms)
   const compounds = new CompoundCounts()
@@ -43,6 +40,7 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
       senses: packSenses(word.senses),
     })
     compounds.add(word)
+    for (const { text } of word.spellings) writings.add(text)
     for (const reading of word.readings) {
       for (const { text } of [...word.spellings, reading]) writings.add(`${text} ${reading.text}`)
     }
@@ -53,7 +51,8 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, onyomi: L
   // A form's features depend on all the other entries, so the file is read a second time.
   report(`  indexing ${entries} entries`)
   compounds.count()
-  await readJmdict(jmdict, (word) => formRowsOf(word, { compounds, onyomi }).forEach(addForm))
+  const lexicon = { compounds, kanji: sounds, writings }
+  await readJmdict(jmdict, (word) => formRowsOf(word, lexicon).forEach(addForm))
   nameRowsOf(readNamesTable(), writings).forEach(createTable(connection, names))
   return date
 }
