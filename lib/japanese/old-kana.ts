@@ -1,6 +1,16 @@
-/** Spellings that modern text never has. Without one, は and つ are taken to be what they seem. */
-const TELLTALE =
-  /[ゐゑヰヱ]|[あかだなやも]つた(?![えわ])|[^ぁ-ゖ一二三四五六七八九幾\d\s、。]つ[てた](?![えわ])|[^ぁ-ゖ\s、。]ふ(?![ぁ-ゖ])|[いおもらま]ふ(?![ぁ-ゖ])|(?:^|[^ぁ-ゖ])[さか]う[いし云言で]|^けふ|でせう|ませう|[だあ]らう(?![ぁ-ゖ])|やう[なにだでや]|てふてふ/
+import { KANJI } from "./characters"
+
+/** Spellings that modern text seldom has. Without one, は and つ are taken to be what they seem. */
+const TELLTALES = [
+  "[ゐゑヰヱ]",
+  "[あかだなやもらまい]つ[たて](?![えわ])", // あつた
+  `(?![一二三四五六七八九幾])[${KANJI}]つ[たて](?![えわ])`, // 立つて
+  `[${KANJI}いもらま]ふ(?![ぁ-ゖ])`, // 思ふ
+  `[${KANJI}](ひ(ま[すしせ]|ながら|[、。])|へ[るば]|は(れ[るたて]|ず))`, // 思ひます, 考へる, 言はれた
+  `[さか]う[${KANJI}いしでだ]|やう[なにだでや]`, // さういふ
+  "[でま]せう|[だあ]らう(?![ぁ-ゖ])|^けふ",
+]
+const TELLTALE = new RegExp(TELLTALES.join("|"), "u")
 
 export function isInOldKana(text: string): boolean {
   return TELLTALE.test(text)

@@ -23,7 +23,7 @@ const BARE_STEMS = new Set(
 )
 
 /**
- * A kanji is spelt out when it is harder than the rest (充てん, 皮ふ), and in a compound of verbs
+ * A kanji is spelt out when none is harder (充てん, 皮ふ), and in a compound of verbs
  * at the writer's whim (もち帰る, 申しこみ).
  */
 function halfKanaSpellings(ruby: Ruby[], kanji: Map<string, KanjiSounds>): string[] {
@@ -34,7 +34,7 @@ function halfKanaSpellings(ruby: Ruby[], kanji: Map<string, KanjiSounds>): strin
   if (places.length < 2 || places.length > 3) return []
 
   return places.flatMap((place) => {
-    const isHardest = places.every((other) => other === place || gradeAt(other) < gradeAt(place))
+    const isHardest = places.every((other) => other === place || gradeAt(other) <= gradeAt(place))
     const text = ruby.map(({ character, kana }, at) => (at === place ? kana : character)).join("")
     const edges = [/^[ぁ-ゖ]+/, /[ぁ-ゖ]+$/].map((edge) => edge.exec(text)?.[0] ?? "")
     const spelt = place === places[0] ? edges[0] : place === places.at(-1) ? edges[1] : ""
