@@ -3,22 +3,24 @@ import { boxLimitsIn, type Covered, shapeBoxFor } from "@/lib/camera/detection-b
 import { fitBox } from "@/lib/geometry/box"
 import type { Rect, Size } from "@/lib/geometry/rect"
 import { useStoredBox } from "@/stores/detection-box"
+import { useLivePrint } from "@/stores/live-print"
 import { useReadingChoices } from "@/stores/reading-choices"
 
 const setBox = (box: Rect) => useStoredBox.setState({ box })
 
-/** The remembered box, fitted to this preview and turned to suit the chosen direction. */
+/** The remembered box, fitted to this preview. It turns when another direction is chosen. */
 export function useDetectionBox(preview: Size, { top, bottom }: Covered) {
-  const direction = useReadingChoices((choices) => choices.direction)
-  const { box: stored, shapedFor } = useStoredBox()
+  const stored = useStoredBox((state) => state.box)
   const limits = useMemo(() => boxLimitsIn(preview, { top, bottom }), [preview, top, bottom])
-  const box = useMemo(
+  const box = useMemo(() => fitBox(stored, limits), [stored, limits])
+  useEffect(
     () =>
-      fitBox(direction === shapedFor ? stored : shapeBoxFor(direction, stored, preview), limits),
-    [direction, shapedFor, stored, preview, limits],
+      useReadingChoices.subscribe(({ direction }, before) => {
+        if (direction === before.direction) return
+        const lines = useLivePrint.getState().settled?.blocks ?? []
+        setBox(shapeBoxFor(direction, box, preview, lines))
+      }),
+    [box, preview],
   )
-  useEffect(() => {
-    if (direction !== shapedFor) useStoredBox.setState({ box, shapedFor: direction })
-  }, [box, direction, shapedFor])
   return { box, limits, setBox }
 }

@@ -15,6 +15,8 @@ export function showToast(message?: string): void {
     type: "message",
     text1: message,
     props: { offer: standing },
+    // An offer stays by the thumb. There, a plain message would cover the Camera screen's controls.
+    position: standing ? "bottom" : "top",
     visibilityTime: standing ? SHOWN_WITH_OFFER_MS : SHOWN_MS,
     onHide: withdrawOffer,
   })

@@ -6,7 +6,7 @@ const BOX = { x: 0.2, y: 0.1, w: 0.3, h: 0.6 }
 const saved = (state) => JSON.stringify({ state, version: 1 })
 
 test.each([
-  ["a good box is kept", saved({ box: BOX, shapedFor: "sideways" }), BOX],
+  ["a good box is kept", saved({ box: BOX, shapedFor: "auto" }), BOX],
   ["a box out of range is replaced", saved({ box: { ...BOX, w: 40 } }), FIRST_BOX],
   ["a box with a part missing is replaced", saved({ box: { ...BOX, x: null } }), FIRST_BOX],
   ["text that is not JSON is ignored", "{box", FIRST_BOX],
@@ -14,5 +14,5 @@ test.each([
   useStoredBox.setState({ box: FIRST_BOX })
   preferenceStorage.setItem("detection-box", stored)
   await useStoredBox.persist.rehydrate()
-  expect(useStoredBox.getState()).toEqual({ box, shapedFor: "auto" })
+  expect(useStoredBox.getState()).toEqual({ box })
 })

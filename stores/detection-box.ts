@@ -2,7 +2,6 @@ import { z } from "zod/mini"
 import { create } from "zustand"
 import { createJSONStorage, persist } from "zustand/middleware"
 import { FIRST_BOX } from "@/lib/camera/detection-box"
-import { DIRECTIONS } from "@/lib/ocr/core/types"
 import { preferenceStorage } from "@/lib/storage"
 
 const fraction = z.number().check(z.gte(0), z.lte(1))
@@ -11,8 +10,6 @@ const fraction = z.number().check(z.gte(0), z.lte(1))
 const storedBox = z.object({
   /** In fractions of the preview. */
   box: z.catch(z.object({ x: fraction, y: fraction, w: fraction, h: fraction }), FIRST_BOX),
-  /** The box turns when the direction changes, and not again at each launch. */
-  shapedFor: z.catch(z.enum(DIRECTIONS), "auto"),
 })
 
 export const useStoredBox = create<z.infer<typeof storedBox>>()(

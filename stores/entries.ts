@@ -1,7 +1,6 @@
 import { router } from "expo-router"
 import { create } from "zustand"
 import { newId } from "@/lib/ids"
-import type { Span } from "@/lib/lookup/core/types"
 import { LOOKUP_FAILED } from "@/lib/results/lookup-state"
 import type { LookupResult } from "@/lib/saved/item"
 import { showToast } from "@/lib/toast"
@@ -24,8 +23,8 @@ export function openEntry(result: LookupResult, sourceText: string): void {
 }
 
 /** Opens a kanji that belongs to no word. */
-export async function openKanjiAt({ start, end }: Span, sourceText: string): Promise<void> {
-  const rows = await findKanji(sourceText.slice(start, end)).catch(() => null)
-  if (rows) openEntry({ ...rows[0], start, end }, sourceText)
+export async function openKanjiAt(start: number, sourceText: string): Promise<void> {
+  const rows = await findKanji(sourceText.slice(start, start + 2)).catch(() => null)
+  if (rows) openEntry({ ...rows[0], start, end: start + rows[0].end }, sourceText)
   else showToast(LOOKUP_FAILED)
 }

@@ -1,10 +1,9 @@
 import { create } from "zustand"
 import { getDictionary } from "@/db/connection"
 import type { Furigana } from "@/lib/japanese/furigana"
-import type { KanjiRow, Mode } from "@/lib/lookup/core/types"
+import type { KanjiRow, WordRow } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
 import { lookUpWords } from "@/lib/lookup/words"
-import type { Findings } from "@/lib/results/findings"
 import { lookupState } from "@/lib/results/lookup-state"
 import { useReadingChoices } from "./reading-choices"
 
@@ -12,19 +11,18 @@ export async function findKanji(text: string): Promise<KanjiRow[]> {
   return lookUpKanji(await getDictionary(), text)
 }
 
-async function find(text: string, mode: Mode, furigana: Furigana[]): Promise<Findings> {
-  return mode === "word"
-    ? { text, mode, rows: await lookUpWords(await getDictionary(), text, { furigana }) }
-    : { text, mode, rows: await findKanji(text) }
+async function findWords(text: string, furigana?: Furigana[]): Promise<WordRow[]> {
+  return lookUpWords(await getDictionary(), text, { furigana })
 }
 
 /** The first lookup also reads the weights, which can be done while the models load. */
 export async function warmUpLookup(): Promise<void> {
-  await find("本を読む", "word", [])
+  await findWords("本を読む")
 }
 
 function createLookupStore() {
-  const store = create(lookupState({ find, currentMode: () => useReadingChoices.getState().mode }))
+  const currentMode = () => useReadingChoices.getState().mode
+  const store = create(lookupState({ findWords, findKanji, currentMode }))
   useReadingChoices.subscribe(({ mode }, before) => {
     if (mode !== before.mode) store.getState().lookUpAgain()
   })

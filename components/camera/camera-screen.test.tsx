@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native"
 import { openSettings } from "expo-linking"
 import { useIsFocused } from "expo-router"
 import { AppState, Platform } from "react-native"
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { setUpTests } from "react-native-reanimated"
 import sharp from "sharp"
 import CameraScreen from "@/app/index"
@@ -10,6 +11,7 @@ import { CAMERA_PATIENCE_MS } from "@/lib/camera/tuning"
 import ExpoKeepAwake from "@/node_modules/expo-keep-awake/src/ExpoKeepAwake"
 import { importFromGallery, openInEditor } from "@/stores/capture"
 import { useStoredBox } from "@/stores/detection-box"
+import { useLivePrint } from "@/stores/live-print"
 import { useLiveLookup } from "@/stores/lookup"
 import { useReadingChoices } from "@/stores/reading-choices"
 import {
@@ -44,6 +46,11 @@ async function until(happened) {
   expect(happened()).toBeTruthy()
 }
 
+const moveBoxUp = () =>
+  fireEvent(screen.getByLabelText("Detection box"), "accessibilityAction", {
+    nativeEvent: { actionName: "up" },
+  })
+
 async function layOut() {
   await pass(0)
   const viewfinder = screen.queryByTestId("viewfinder")
@@ -75,6 +82,7 @@ beforeEach(async () => {
   useIsFocused.mockReturnValue(true)
   useLiveLookup.getState().reset()
   useReadingChoices.setState({ mode: "word", direction: "auto" })
+  useLivePrint.setState(useLivePrint.getInitialState())
   useStoredBox.setState(useStoredBox.getInitialState())
   answerWith(lineOf("日本語"))
 })
@@ -88,7 +96,7 @@ describe("permission", () => {
     expect(preview()).toBeNull()
     await press("Allow camera")
     await layOut()
-    await until(() => screen.queryByText("にほんご"))
+    await until(() => screen.queryByText("nihongo"))
   })
 
   test("refused for good, it leads to the settings, and a change there is noticed", async () => {
@@ -226,21 +234,64 @@ describe("reading", () => {
     answerWith(FAILURE)
     await until(() => useLiveLookup.getState().status === "error")
     expect(screen.getByText("The text could not be recognised.")).toBeOnTheScreen()
-    expect(screen.getByText("にほんご")).toBeOnTheScreen()
+    expect(screen.getByText("nihongo")).toBeOnTheScreen()
     answerWith(lineOf("日本語"))
     await until(() => useLiveLookup.getState().status === "shown")
+  })
+
+  test("a tap on the print picks its word, and one beside the print lets it go", async () => {
+    answerWith(lineOf("日本語を話す"))
+    await openCamera()
+    await until(shownText)
+    const tapAt = (x, y) =>
+      act(() =>
+        fireGestureHandler(getByGestureTestId("preview-tap"), [
+          { x: x * PREVIEW.width, y: y * PREVIEW.height },
+        ]),
+      )
+    tapAt(0.8, 0.5)
+    expect(screen.getByRole("button", { selected: true })).toHaveTextContent(/^話す/)
+    expect(screen.getByTestId("lit-word", { includeHiddenElements: true })).toBeTruthy()
+    tapAt(0.8, 0.2)
+    expect(screen.queryByRole("button", { selected: true })).toBeNull()
+  })
+
+  test("the next frame is tried at the last one's turn", async () => {
+    answerWith({ ...lineOf("日本語"), turn: 90 })
+    await openCamera()
+    await until(() => recognisePixels.mock.calls.length > 1)
+    expect(recognisePixels.mock.calls.map((call) => call[2].likelyTurn)).toEqual([undefined, 90])
+  })
+
+  test("a slow recognition after the box has moved says so, until it is done", async () => {
+    await openCamera()
+    await until(shownText)
+    expect(screen.queryByText("Reading")).toBeNull()
+    let answer = (_result) => {}
+    answerWith(
+      new Promise((resolve) => {
+        answer = resolve
+      }),
+    )
+    moveBoxUp()
+    await until(() => screen.queryByText("Reading"))
+    expect(screen.queryByTestId("found-line")).toBeNull()
+    answer(lineOf("東京"))
+    await until(() => shownText() === "東京")
+    expect(screen.queryByText("Reading")).toBeNull()
+  })
+
+  test("a launch with Vertical as the default leaves the box as it was left", async () => {
+    useReadingChoices.setState({ direction: "vertical" })
+    await openCamera()
+    await until(shownText)
+    expect(useStoredBox.getState().box).toEqual(useStoredBox.getInitialState().box)
   })
 
   test.each([
     ["mode", () => fireEvent.press(screen.getByRole("radio", { name: "Kanji" }))],
     ["direction", () => fireEvent.press(screen.getByRole("radio", { name: "Horizontal" }))],
-    [
-      "box",
-      () =>
-        fireEvent(screen.getByLabelText("Detection box"), "accessibilityAction", {
-          nativeEvent: { actionName: "up" },
-        }),
-    ],
+    ["box", moveBoxUp],
   ])("a result that arrives after the %s changed is dropped", async (_, change) => {
     let answer = (_result) => {}
     answerWith(

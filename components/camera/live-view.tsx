@@ -1,22 +1,22 @@
 import { useState } from "react"
-import { type ScaledSize, useWindowDimensions, View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
-import { ResultsPanel } from "@/components/results/results-panel"
+import { ResultsPanel, resultsHeight } from "@/components/results/results-panel"
 import { PANEL_LIP, PANEL_REACH, PullUpPanel } from "@/components/ui/pull-up-panel"
 import type { Camera } from "@/hooks/useCamera"
 import { useFingerDown } from "@/hooks/useFingerDown"
-import { useLiveReading } from "@/hooks/useLiveReading"
+import { useLiveRecognition } from "@/hooks/useLiveRecognition"
 import { useModels } from "@/hooks/useModels"
 import { SIDE_PANEL_WIDTH, usePanelBeside } from "@/hooks/usePanelBeside"
 import { useShutter } from "@/hooks/useShutter"
 import type { Framing } from "@/lib/geometry/preview"
 import type { Size } from "@/lib/geometry/rect"
-import { clamp } from "@/lib/numbers"
 import { cn } from "@/lib/theme/cn"
+import { isOutdated, useLivePrint } from "@/stores/live-print"
 import { useLiveLookup } from "@/stores/lookup"
 import { ActionRow } from "./action-row"
-import { PausedCover } from "./paused-cover"
+import { LiveStatus } from "./live-status"
 import { TOP_BAR_HEIGHT } from "./top-bar"
 import { Viewfinder } from "./viewfinder"
 
@@ -24,11 +24,6 @@ const IDLE_MESSAGES = {
   loading: "Getting ready to read…",
   ready: "Put the box on some Japanese text.",
   failed: "Nothing has been read yet.",
-}
-
-/** Room for the text and two rows, and more on a tall screen or under large text. */
-function panelHeight({ height, fontScale }: ScaledSize): number {
-  return clamp(0.28 * height, 172, 320) * clamp(fontScale, 1, 1.2)
 }
 
 /** The preview, the results and the controls. */
@@ -43,8 +38,9 @@ export function LiveView({ camera }: { camera: Camera }) {
   const models = useModels()
   const shutter = useShutter(camera.source, framing)
   const paused = raised && !beside
-  const reading = models.state === "ready" && !paused && !finger.down && !shutter.busy
-  const lines = useLiveReading(reading ? camera.source : null, framing)
+  const active = models.state === "ready" && !paused && !finger.down && !shutter.busy
+  useLiveRecognition(active ? camera.source : null, framing)
+  const outdated = useLivePrint(isOutdated)
 
   return (
     <View className={cn("flex-1 bg-page", beside && "flex-row")}>
@@ -52,21 +48,24 @@ export function LiveView({ camera }: { camera: Camera }) {
         camera={camera}
         preview={preview}
         underPanel={beside ? 0 : PANEL_REACH}
-        lines={lines}
         onSize={setPreview}
         onFraming={setFraming}
       >
-        {paused && <PausedCover onResume={() => setRaised(false)} />}
+        <LiveStatus raised={paused} held={finger.held} onLower={() => setRaised(false)} />
       </Viewfinder>
       <View style={beside && { width: SIDE_PANEL_WIDTH }}>
         <PullUpPanel
           beside={beside}
-          height={panelHeight(screen)}
+          height={resultsHeight(screen)}
           rise={Math.max(0, (preview?.height ?? 0) - aboveRaisedPanel)}
           raised={raised}
           onRaised={setRaised}
         >
-          <View testID="live-results" className="flex-1" {...finger.handlers}>
+          <View
+            testID="live-results"
+            className={cn("flex-1", outdated && "opacity-40")}
+            {...finger.handlers}
+          >
             <ResultsPanel
               lookup={useLiveLookup}
               idleMessage={IDLE_MESSAGES[models.state]}

@@ -8,16 +8,15 @@ import { ZoomButton } from "@/components/ui/zoom-button"
 import type { Camera } from "@/hooks/useCamera"
 import { usePreviewZoom } from "@/hooks/usePreviewZoom"
 import type { Framing } from "@/lib/geometry/preview"
-import type { Rect, Size } from "@/lib/geometry/rect"
+import type { Size } from "@/lib/geometry/rect"
 import { AimingLayer } from "./aiming-layer"
 import { Preview } from "./preview"
-import { TopBar } from "./top-bar"
+import { TOP_BAR_HEIGHT, TopBar } from "./top-bar"
 
 type Props = {
   camera: Camera
   /** How much of its lower edge the panel lies over, in points. */
   underPanel: number
-  lines: Rect[]
   onFraming: (framing: Framing | null) => void
   onSize: (size: Size) => void
   preview: Size | null
@@ -30,7 +29,7 @@ export function Viewfinder({ camera, preview, underPanel, onSize, children, ...a
   const view = useRef<View>(null)
   const zoom = usePreviewZoom(view, camera.source?.zoom)
   const [torch, setTorch] = useState(false)
-  const covered = { top: useSafeAreaInsets().top, bottom: underPanel }
+  const covered = { top: useSafeAreaInsets().top + TOP_BAR_HEIGHT, bottom: underPanel }
 
   function measure({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout

@@ -1,10 +1,10 @@
 import { useIsFocused } from "expo-router"
 import { StatusBar } from "expo-status-bar"
 import { useEffect, useMemo, useState } from "react"
-import { type ScaledSize, useWindowDimensions, View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
-import { ResultsPanel } from "@/components/results/results-panel"
+import { ResultsPanel, resultsHeight } from "@/components/results/results-panel"
 import { PullUpPanel } from "@/components/ui/pull-up-panel"
 import { useBackButton } from "@/hooks/useBackButton"
 import { SIDE_PANEL_WIDTH, usePanelBeside } from "@/hooks/usePanelBeside"
@@ -12,7 +12,6 @@ import { useViewport } from "@/hooks/useViewport"
 import { doubtfulOffsets } from "@/lib/editor/choices"
 import type { Rect } from "@/lib/geometry/rect"
 import { oppositeOf, turnedRect, turnedSize } from "@/lib/geometry/turn"
-import { clamp } from "@/lib/numbers"
 import type { Picture } from "@/lib/pictures/picture"
 import { cn } from "@/lib/theme/cn"
 import type { StillCapture } from "@/stores/capture"
@@ -35,10 +34,8 @@ import { RecognitionProgress } from "./recognition-progress"
 /** The raised panel covers this share of the picture's area, and never the buttons above it. */
 const RISE_SHARE = 0.8
 
-/** A third of the screen, but at least the controls and one result, which grow with the text. */
-function panelHeight({ height, fontScale }: ScaledSize): number {
-  return Math.max(height / 3, 128 + 100 * clamp(fontScale, 1, 1.6))
-}
+/** The mode and the direction stand above the results. */
+const CONTROLS_HEIGHT = 44
 
 type Props = { capture: StillCapture; picture: Picture }
 
@@ -92,7 +89,7 @@ export function StillEditor({ capture, picture }: Props) {
       <View style={beside && { width: SIDE_PANEL_WIDTH }}>
         <PullUpPanel
           beside={beside}
-          height={panelHeight(screen)}
+          height={CONTROLS_HEIGHT + resultsHeight(screen)}
           rise={control.stage.area.h * RISE_SHARE}
           raised={raised && !correcting}
           onRaised={setRaised}

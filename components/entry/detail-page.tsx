@@ -4,7 +4,7 @@ import BookmarkCheck from "lucide-react-native/icons/bookmark-check"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import Copy from "lucide-react-native/icons/copy"
 import { type ReactNode, useState } from "react"
-import { ScrollView, useWindowDimensions, View } from "react-native"
+import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
@@ -13,33 +13,11 @@ import { Text } from "@/components/ui/text"
 import { useIsSaved } from "@/hooks/useIsSaved"
 import { goBack } from "@/lib/navigation"
 import { isKanjiRow } from "@/lib/results/findings"
-import { emsOf } from "@/lib/results/text-lines"
 import type { LookupResult } from "@/lib/saved/item"
 import { copyText } from "@/lib/sharing/copy"
 import { cn } from "@/lib/theme/cn"
 import { saveEntry } from "@/stores/saved"
-
-/** A long headword shrinks to stay on one line, and wraps once it is this small. */
-const HEADWORD_SIZE = { largest: 60, smallest: 28 }
-const MARGIN = 16
-
-function Headword({ text }: { text: string }) {
-  const room = useWindowDimensions().width - 2 * MARGIN
-  const fitting = Math.floor(room / emsOf(text))
-  const fontSize = Math.max(HEADWORD_SIZE.smallest, Math.min(HEADWORD_SIZE.largest, fitting))
-  return (
-    <Text
-      japanese
-      selectable
-      role="heading"
-      maxFontSizeMultiplier={1}
-      className="text-center font-bold text-white"
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
-    >
-      {text}
-    </Text>
-  )
-}
+import { HEADWORD_SIZE, Headword } from "./headword"
 
 type Props = {
   result: LookupResult
@@ -47,11 +25,13 @@ type Props = {
   /** Under the headword. */
   caption?: ReactNode
   tags: string[]
+  /** Makes each kanji of the headword a button. */
+  onKanji?(literal: string): void
   children: ReactNode
 }
 
 /** A banner in the entry's colour, cards that scroll with it, and the actions by the thumb. */
-export function DetailPage({ result, sourceText, caption, tags, children }: Props) {
+export function DetailPage({ result, sourceText, caption, tags, onKanji, children }: Props) {
   const { top, bottom } = useSafeAreaInsets()
   const saved = useIsSaved(result)
   const [scrolledPast, setScrolledPast] = useState(false)
@@ -88,7 +68,7 @@ export function DetailPage({ result, sourceText, caption, tags, children }: Prop
         <View className={cn("absolute inset-x-0 -top-[600px] h-[601px]", accent)} />
         <View className={cn("items-center gap-3 px-4 pb-5", accent)}>
           <View className="items-center">
-            <Headword text={headword} />
+            <Headword text={headword} onKanji={onKanji} />
             {caption}
           </View>
           {labels.length > 0 && (

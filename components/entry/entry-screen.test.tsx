@@ -26,7 +26,8 @@ async function openLastWordOf(text) {
 
 test("a word shows its reading, romaji, senses, part of speech and conjugation", async () => {
   const word = await openLastWordOf("寿司を食べました")
-  expectTexts("食べる", "たべる", "taberu", "to eat", /transitive/i)
+  expect(screen.getByRole("heading", { name: "食べる" })).toBeOnTheScreen()
+  expectTexts("たべる", "taberu", "to eat", /transitive/i)
   expectTexts("食べました", "たべました", "tabemashita", "polite", "past")
 
   await press("Copy")
@@ -50,6 +51,20 @@ test("a kanji in a word opens its own detail, and Back returns to the word", asy
   expect(screen.queryByText("5 strokes")).toBeNull()
 })
 
+test("a kanji of the large headword opens too, and its kana do not", async () => {
+  await openLastWordOf("寿司を食べました")
+  expect(screen.getAllByRole("button", { name: /^Look up/ })).toHaveLength(1)
+  await press("Look up 食")
+  expectTexts("9 strokes")
+})
+
+test("a name says what it names, and the sense meant is marked", async () => {
+  const word = await openLastWordOf("寿司を食べました")
+  expect(screen.getAllByText("Likeliest here")).toHaveLength(1)
+  await act(async () => openEntry({ ...word, nameKind: "station" }, ""))
+  expectTexts("Station")
+})
+
 test("another reading of the same spot is one tap away", async () => {
   await openLastWordOf("私は学生")
   await press(/がくしょう/)
@@ -59,8 +74,9 @@ test("another reading of the same spot is one tap away", async () => {
 
 test("a kanji with no entry still has a page", async () => {
   renderRouter(ROUTES)
-  await act(() => openKanjiAt({ start: 0, end: 1 }, "鿕"))
-  expectTexts("鿕", "The dictionary has no entry for this kanji.")
+  await act(() => openKanjiAt(0, "鿕"))
+  expect(screen.getByRole("heading", { name: "鿕" })).toBeOnTheScreen()
+  expectTexts("The dictionary has no entry for this kanji.")
 })
 
 test("opened with nothing to show, it goes to the camera", () => {

@@ -1,16 +1,19 @@
 import { View } from "react-native"
 import { Card } from "@/components/ui/card"
+import { Tag } from "@/components/ui/tag"
 import { Text } from "@/components/ui/text"
 import { describePartOfSpeech } from "@/lib/dictionary/parts-of-speech"
 import type { Sense } from "@/lib/dictionary/types"
+import { cn } from "@/lib/theme/cn"
 
-/** As in a printed dictionary, a part of speech is named where it changes. */
+/** The sense meant here comes first. As in a printed dictionary, a part of speech is named where it changes. */
 export function SensesCard({ senses }: { senses: Sense[] }) {
   const numbered = senses.map(({ gloss, pos }, index) => ({
     number: index + 1,
     meaning: gloss.join("; "),
     wordClass: [...new Set(pos.map(describePartOfSpeech))].join(" · "),
   }))
+  const isMeant = (number: number) => number === 1 && senses.length > 1
   return (
     <Card title="Meanings">
       {numbered.map(({ number, meaning, wordClass }, index) => (
@@ -20,9 +23,12 @@ export function SensesCard({ senses }: { senses: Sense[] }) {
           )}
           <View className="flex-row gap-1">
             {senses.length > 1 && <Text className="min-w-6 text-muted">{number}.</Text>}
-            <Text selectable className="flex-1">
-              {meaning}
-            </Text>
+            <View className="flex-1 items-start gap-1">
+              <Text selectable className={cn(isMeant(number) && "font-semibold")}>
+                {meaning}
+              </Text>
+              {isMeant(number) && <Tag label="Likeliest here" />}
+            </View>
           </View>
         </View>
       ))}

@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit/array"
+import { upperFirst } from "es-toolkit/string"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { View } from "react-native"
 import { Card } from "@/components/ui/card"
@@ -40,16 +42,23 @@ function Pronunciation({ word: { entry, romaji } }: { word: WordMatch }) {
 type Props = { word: WordRow | WordMatch; sourceText: string }
 
 export function WordDetail({ word, sourceText }: Props) {
-  const { entry, surface, start, end } = word
+  const { entry, surface, start, end, nameKind } = word
   // The printed spelling comes first, as it may have kanji that the headword lacks: 有難う.
   const kanjiRows = useKanjiOf(surface + entry.headword)
   const alternatives = "alternatives" in word ? word.alternatives : []
+
+  function openKanji(literal: string) {
+    const kanji = kanjiRows.find((row) => row.literal === literal)
+    if (kanji) openEntry({ ...kanji, start, end }, sourceText)
+  }
+
   return (
     <DetailPage
       result={word}
       sourceText={sourceText}
       caption={<Pronunciation word={word} />}
-      tags={entry.common ? ["Common word"] : []}
+      tags={compact([nameKind && upperFirst(nameKind), entry.common && "Common word"])}
+      onKanji={openKanji}
     >
       <SensesCard senses={entry.senses} />
       <PrintedFormCard word={word} />
@@ -62,7 +71,7 @@ export function WordDetail({ word, sourceText }: Props) {
                 kanji={kanji}
                 lines={1}
                 trailing={OPENS}
-                onPress={() => openEntry({ ...kanji, start, end }, sourceText)}
+                onPress={() => openKanji(kanji.literal)}
               />
             ))}
           </View>

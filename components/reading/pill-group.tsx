@@ -37,7 +37,7 @@ export function PillGroup<Value extends string>({ label, pills, chosen, onChoose
           >
             <View
               className={cn(
-                "grow items-center justify-center rounded-full px-2 py-1",
+                "grow items-center justify-center rounded-full px-1.5 py-1",
                 checked && (accent ?? "bg-main"),
               )}
             >

@@ -19,7 +19,7 @@ const DIRECTION_PILLS: Pill<Direction>[] = [
 export function ReadingControls() {
   const { mode, direction } = useReadingChoices()
   return (
-    <View className="flex-row flex-wrap gap-x-2 px-3">
+    <View className="flex-row flex-wrap gap-x-1.5 px-2">
       <PillGroup
         label="Look up"
         pills={MODE_PILLS}

@@ -1,65 +1,95 @@
 import { FlashList } from "@shopify/flash-list"
-import { useMemo } from "react"
+import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { BottomFade } from "@/components/ui/bottom-fade"
-import { useItemInView } from "@/hooks/useItemInView"
-import { covers, type Findings, type LookupRow } from "@/lib/results/findings"
-import { piecesOf, type WrappedLine, wrapPieces } from "@/lib/results/text-lines"
-import { type PieceActions, TextPiece, TYPE, widthOf } from "./text-piece"
+import { useScrollAnchor } from "@/hooks/useScrollAnchor"
+import { clamp } from "@/lib/numbers"
+import type { Place } from "@/lib/results/alignment"
+import type { Findings, LookupRow } from "@/lib/results/findings"
+import { type Piece, piecesOf, wrapPieces } from "@/lib/results/text-lines"
+import { cn } from "@/lib/theme/cn"
+import { LARGEST_SCALE, LINE_HEIGHT, type PieceActions, TextPiece, widthOf } from "./text-piece"
 
 /** Of a line: enough to show that the text goes on. */
-const PEEK = 0.4
+const PEEK = 0.35
+const MARGINS = 12 + 4
+const BUTTON = 44
 
 type Props = PieceActions & {
   findings: Findings
   picked: LookupRow | null
-  /** A place in the text to keep in view. */
-  focus: number
+  /** Places in the text of the characters that may have been misread. */
+  doubtful?: ReadonlySet<number>
+  /** Each new one of either is brought into view. */
+  tapped: Place | null
+  topRow: Place | null
   width: number
   /** How tall its whole lines may be. It scrolls to the rest. */
   room: number
+  /** Two round buttons, beside it. */
+  children: ReactNode
 }
 
-/** The text as it was read, with each row's extent marked and the rest greyed. */
-export function RecognisedText({ findings, picked, focus, width, room, ...actions }: Props) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, TYPE.maxScale)
-  const { doubtful } = actions
-  const lines = useMemo(
-    () => wrapPieces(piecesOf(findings), width, (piece) => widthOf(piece, fontScale, doubtful)),
-    [findings, width, fontScale, doubtful],
-  )
-  const list = useItemInView<WrappedLine>(lines.findIndex((line) => covers(line, focus)))
-  const lineHeight = Math.ceil(TYPE.line * fontScale)
-  const linesShown = Math.min(lines.length, Math.max(1, Math.floor(room / lineHeight)))
-  const peek = linesShown < lines.length ? Math.round(PEEK * lineHeight) : 0
+/** The text as it was recognised, with furigana over its kanji and each word's extent marked. */
+export function RecognisedText(props: Props) {
+  const { findings, picked, doubtful, tapped, topRow, width, room, children, ...actions } = props
+  const { text, mode } = findings
+  const scale = clamp(useWindowDimensions().fontScale, 1, LARGEST_SCALE)
+  const lineHeight = LINE_HEIGHT * scale
+  const mostLines = Math.max(1, Math.floor(room / lineHeight))
+  const mayStack = mostLines > 1
+
+  // Beside two lines or more the buttons are stacked, which leaves the text wider.
+  const { lines, stacked } = useMemo(() => {
+    const pieces = piecesOf(findings, doubtful)
+    const measure = (piece: Piece) => widthOf(piece, { mode: findings.mode, scale })
+    const beside = (buttons: number) =>
+      wrapPieces(pieces, width - MARGINS - buttons * BUTTON, measure)
+    const wide = beside(1)
+    if (mayStack && wide.length > 1) return { lines: wide, stacked: true }
+    const narrow = beside(2)
+    const stacked = mayStack && narrow.length > 1
+    return { lines: stacked ? wide : narrow, stacked }
+  }, [findings, doubtful, width, scale, mayStack])
+
+  const { listProps, reveal } = useScrollAnchor({
+    text,
+    items: lines,
+    indexAt: (offset) => lines.findLastIndex(({ start }) => start <= offset),
+  })
+  const bringIntoView = useEffectEvent(reveal)
+  useEffect(() => bringIntoView(topRow), [topRow])
+  useEffect(() => bringIntoView(tapped), [tapped])
+  const peek = lines.length > mostLines ? Math.round(PEEK * lineHeight) : 0
 
   return (
-    <View
-      testID="recognised-text"
-      role="group"
-      aria-label={findings.text}
-      style={{ width, height: linesShown * lineHeight + peek, marginVertical: peek ? 0 : 4 }}
-    >
-      <FlashList
-        ref={list}
-        data={lines}
-        contentContainerStyle={{ paddingBottom: peek }}
-        drawDistance={2 * lineHeight}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <View className="flex-row flex-wrap items-center" style={{ minHeight: lineHeight }}>
-            {item.pieces.map((piece) => (
-              <TextPiece
-                key={piece.start}
-                piece={piece}
-                picked={picked !== null && piece.row === picked}
-                {...actions}
-              />
-            ))}
-          </View>
-        )}
-      />
-      {peek > 0 && <BottomFade height={peek} />}
+    <View className="flex-row border-rule border-b pr-1 pl-3">
+      <View
+        testID="recognised-text"
+        role="group"
+        aria-label={text}
+        className="flex-1 self-center"
+        style={{ height: Math.min(lines.length, mostLines) * lineHeight + (peek || 4) }}
+      >
+        <FlashList
+          {...listProps}
+          contentContainerStyle={{ paddingBottom: peek }}
+          drawDistance={2 * lineHeight}
+          renderItem={({ item }) => (
+            <View className="flex-row" style={{ minHeight: lineHeight }}>
+              {item.pieces.map((piece) => (
+                <TextPiece
+                  key={piece.start - item.start}
+                  {...{ piece, picked, mode, scale }}
+                  {...actions}
+                />
+              ))}
+            </View>
+          )}
+        />
+        {peek > 0 && <BottomFade height={peek} />}
+      </View>
+      <View className={cn(!stacked && "flex-row")}>{children}</View>
     </View>
   )
 }

@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list"
-import type { ReactElement } from "react"
-import { useItemInView } from "@/hooks/useItemInView"
-import type { Findings, LookupRow } from "@/lib/results/findings"
+import { type ReactElement, useEffect, useEffectEvent, useMemo } from "react"
+import { useScrollAnchor } from "@/hooks/useScrollAnchor"
+import type { Place } from "@/lib/results/alignment"
+import { type Findings, keyOf, type LookupRow, listedRows, rowAt } from "@/lib/results/findings"
 import { NoRows } from "./panel-notices"
-import { ResultRow } from "./result-row"
+import { ResultRow, type RowActions } from "./result-row"
 
 const NO_ROWS = {
   word: "No dictionary words found in the selection.",
@@ -14,53 +15,52 @@ const NO_ROWS = {
 const ROOMY_ROW = 100
 const ROOMY_PANEL = 400
 
-const HALF_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 50 }
-const START_AT_THE_TOP = { disabled: true }
-
-type Props = {
+type Props = RowActions & {
   findings: Findings
   picked: LookupRow | null
+  /** Each new one is brought into view. */
+  tapped: Place | null
   panelHeight: number
   header: ReactElement | null
-  onPress(row: LookupRow): void
-  onTopRow(row: LookupRow): void
+  onScrolledTo(place: Place): void
 }
 
-function linesPerMeaning(rowCount: number, panelHeight: number): number {
-  if (rowCount === 1) return 3
-  return panelHeight >= Math.min(ROOMY_PANEL, rowCount * ROOMY_ROW) ? 2 : 1
-}
+export function ResultList(props: Props) {
+  const { findings, picked, tapped, panelHeight, header, onScrolledTo, ...actions } = props
+  const rows = useMemo(() => listedRows(findings, picked), [findings, picked])
 
-export function ResultList({ findings, picked, panelHeight, ...props }: Props) {
-  const rows: LookupRow[] = findings.rows
-  const list = useItemInView<LookupRow>(picked ? rows.indexOf(picked) : -1)
-  const lines = linesPerMeaning(rows.length, panelHeight)
+  function indexAt(offset: number): number {
+    const row = rowAt(findings, offset)
+    const wanted = row && keyOf(row)
+    const own = rows.findIndex(({ key }) => key === wanted)
+    if (own >= 0) return own
+    const next = rows.findIndex(({ start }) => start >= offset)
+    return next >= 0 ? next : rows.length - 1
+  }
+
+  const { text } = findings
+  const { listProps, reveal } = useScrollAnchor({ text, items: rows, indexAt, onScrolledTo })
+  const bringIntoView = useEffectEvent(reveal)
+  useEffect(() => bringIntoView(tapped), [tapped])
+
   if (rows.length === 0) {
     return (
       <>
-        {props.header}
+        {header}
         <NoRows message={NO_ROWS[findings.mode]} />
       </>
     )
   }
+  const roomy = panelHeight >= Math.min(ROOMY_PANEL, rows.length * ROOMY_ROW)
   return (
     <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={(row) => String(row.start)}
-      renderItem={({ item }) => (
-        <ResultRow
-          row={item}
-          sourceText={findings.text}
-          picked={item === picked}
-          lines={item === picked ? Math.max(lines, 2) : lines}
-          onPress={props.onPress}
-        />
+      {...listProps}
+      testID="result-list"
+      keyExtractor={({ key }) => key}
+      renderItem={({ item: { row } }) => (
+        <ResultRow row={row} picked={row === picked} roomy={roomy} {...actions} />
       )}
-      ListHeaderComponent={props.header}
-      maintainVisibleContentPosition={START_AT_THE_TOP}
-      viewabilityConfig={HALF_IN_VIEW}
-      onViewableItemsChanged={({ viewableItems: [top] }) => top && props.onTopRow(top.item)}
+      ListHeaderComponent={header}
     />
   )
 }

@@ -1,13 +1,15 @@
+import { throttle } from "es-toolkit/function"
 import Copy from "lucide-react-native/icons/copy"
 import Share from "lucide-react-native/icons/share"
-import { type ReactNode, useCallback, useState } from "react"
-import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native"
+import { type ReactNode, useMemo, useState } from "react"
+import { type LayoutChangeEvent, type ScaledSize, useWindowDimensions, View } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { usePhraseTranslation } from "@/hooks/usePhraseTranslation"
-import { usePlaceInText } from "@/hooks/usePlaceInText"
-import type { LookupRow } from "@/lib/results/findings"
-import type { Piece } from "@/lib/results/text-lines"
+import { DOUBLE_TAP } from "@/lib/double-tap"
+import { clamp } from "@/lib/numbers"
+import type { Place } from "@/lib/results/alignment"
+import { type LookupRow, rowAt } from "@/lib/results/findings"
 import { copyText } from "@/lib/sharing/copy"
 import { sendText } from "@/lib/sharing/send"
 import { openEntry, openKanjiAt } from "@/stores/entries"
@@ -21,14 +23,21 @@ import { TranslationRow } from "./translation-row"
 
 const NO_TEXT = "No Japanese text detected — try enlarging the box or zooming in."
 
-/** The margins, Copy and Send. */
-const BESIDE_THE_TEXT = 16 + 2 * 44 + 4
-/** The rest of the panel's height is for the rows. */
-const TEXT_SHARE = 0.3
+/** In points: what the text leaves for the rows, which is enough for a picked word's senses. */
+const ROWS_AT_LEAST = 104
+/** In a pulled-up panel, the text takes no more than this share. */
+const TEXT_SHARE = 0.6
 /** While the panel is pulled up, its content is laid out again only at each of these. */
-const HEIGHT_STEP = 20
+const HEIGHT_STEP = 8
 
-type Props = Omit<PieceActions, "onPress"> & {
+/** Four lines of text, which hold a sentence, and a picked row. A small screen gets fewer lines. */
+export function resultsHeight({ height, fontScale }: ScaledSize): number {
+  return clamp(0.45 * height - 72, 200, 328) * clamp(fontScale, 1, 1.15)
+}
+
+type Props = Pick<PieceActions, "onCorrect"> & {
+  /** Places in the text of the characters that may have been misread. */
+  doubtful?: ReadonlySet<number>
   lookup: LookupStore
   /** What to do, shown until there is a first result. */
   idleMessage: string
@@ -36,7 +45,7 @@ type Props = Omit<PieceActions, "onPress"> & {
   idleHelp?: ReactNode
   /** Offered beside a failed recognition. */
   onRetry?(): void
-  /** A tap picks a row, and only a second opens it. */
+  /** A tap on a row picks it, and only a second opens it, as in the text. */
   pickable?: boolean
 }
 
@@ -44,68 +53,82 @@ function usePanelSize() {
   const [width, setWidth] = useState(useWindowDimensions().width)
   const [height, setHeight] = useState(0)
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // In a browser, a screen under another has no size.
+    if (layout.width === 0) return
     setWidth(layout.width)
     setHeight(Math.round(layout.height / HEIGHT_STEP) * HEIGHT_STEP)
   }
   return { width, height, onLayout }
 }
 
+function useActions(lookup: LookupStore, pickable = false) {
+  return useMemo(() => {
+    const now = lookup.getState
+    const text = () => now().findings?.text ?? ""
+    // A quick second tap counts here, since it opens what the first picked, but it opens only once.
+    const once = throttle((open: () => void) => open(), DOUBLE_TAP.ms, { edges: ["leading"] })
+    const onOpen = (row: LookupRow) => once(() => openEntry(row, text()))
+    const pickOrOpen = (row: LookupRow, offset = row.start) =>
+      row === now().picked ? onOpen(row) : now().pickAt(offset)
+    function onPressText(offset: number) {
+      const { findings } = now()
+      const row = findings && rowAt(findings, offset)
+      if (row) pickOrOpen(row, offset)
+      else once(() => openKanjiAt(offset, text()))
+    }
+    return { onPressText, onOpen, onPress: pickable ? pickOrOpen : onOpen, onChoose: now().choose }
+  }, [lookup, pickable])
+}
+
 /** Fills the height that it is given. */
 export function ResultsPanel(props: Props) {
   const { lookup, idleMessage, idleHelp, onRetry, pickable, ...correction } = props
   const findings = lookup((state) => state.findings)
-  const passage = lookup((state) => state.passage)
-  const picked = lookup((state) => (pickable ? state.picked : null))
+  const picked = lookup((state) => state.picked)
+  const tapped = lookup((state) => state.tapped)
   const text = findings?.text ?? ""
   const translation = usePhraseTranslation(text)
   const mayTranslate = useSettings((settings) => settings.onlineTranslation)
   const failed = lookup((state) => state.failure !== null)
   const help = findings ? undefined : idleHelp
   const size = usePanelSize()
-  const { place, onTopRow } = usePlaceInText(passage, picked)
+  const [topRow, setTopRow] = useState<Place | null>(null)
+  const { onPressText, ...rowActions } = useActions(lookup, pickable)
 
-  const choose = useCallback(
-    (row: LookupRow) => {
-      const state = lookup.getState()
-      if (pickable && state.picked !== row) state.pickAt(row.start)
-      else openEntry(row, text)
-    },
-    [lookup, pickable, text],
+  const buttons = (
+    <>
+      <IconButton label="Copy" icon={Copy} disabled={!text} onPress={() => copyText(text)} />
+      <IconButton label="Send" icon={Share} disabled={!text} onPress={() => sendText(text)} />
+    </>
   )
-  const choosePiece = (piece: Piece) => (piece.row ? choose(piece.row) : openKanjiAt(piece, text))
-
   return (
     <View className="flex-1" onLayout={size.onLayout}>
-      <View className="flex-row border-rule border-b pr-1 pl-4">
-        <View className="flex-1 justify-center">
-          {findings?.text ? (
-            <RecognisedText
-              key={passage}
-              findings={findings}
-              picked={picked}
-              focus={place}
-              width={size.width - BESIDE_THE_TEXT}
-              room={size.height * TEXT_SHARE}
-              onPress={choosePiece}
-              {...correction}
-            />
-          ) : (
-            <Text className="text-muted text-sm">{help ? idleMessage : "Recognised text"}</Text>
-          )}
+      {findings?.text ? (
+        <RecognisedText
+          {...{ findings, picked, tapped, topRow }}
+          {...correction}
+          width={size.width}
+          room={Math.min(size.height - ROWS_AT_LEAST, size.height * TEXT_SHARE)}
+          onPress={onPressText}
+        >
+          {buttons}
+        </RecognisedText>
+      ) : (
+        <View className="flex-row items-center border-rule border-b pr-1 pl-4">
+          <Text className="flex-1 text-muted text-sm">
+            {help ? idleMessage : "Recognised text"}
+          </Text>
+          {buttons}
         </View>
-        <IconButton label="Copy" icon={Copy} disabled={!text} onPress={() => copyText(text)} />
-        <IconButton label="Send" icon={Share} disabled={!text} onPress={() => sendText(text)} />
-      </View>
+      )}
       <Failure lookup={lookup} onRetry={onRetry} />
       {findings?.text ? (
         <ResultList
-          key={`${findings.mode} ${passage}`}
-          findings={findings}
-          picked={picked}
+          {...{ findings, picked, tapped }}
+          {...rowActions}
           panelHeight={size.height}
           header={mayTranslate ? <TranslationRow {...translation} /> : null}
-          onPress={choose}
-          onTopRow={onTopRow}
+          onScrolledTo={setTopRow}
         />
       ) : (
         !failed && (help ?? <NoRows message={findings ? NO_TEXT : idleMessage} />)

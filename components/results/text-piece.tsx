@@ -1,122 +1,163 @@
+import { sumBy } from "es-toolkit/math"
 import { View } from "react-native"
 import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
-import { isKanji } from "@/lib/japanese/characters"
-import { isKanjiRow } from "@/lib/results/findings"
-import { emsOf, type Piece } from "@/lib/results/text-lines"
+import type { Mode } from "@/lib/lookup/core/types"
+import { covers, isKanjiRow, type LookupRow } from "@/lib/results/findings"
+import { type Cell, emsOf, type Piece, type RubyGroup } from "@/lib/results/text-lines"
 import { cn } from "@/lib/theme/cn"
 
 /** In points. Lines are wrapped before they are drawn, so drawing and wrapping share these. */
-export const TYPE = {
-  size: 18,
-  line: 30,
-  markPadding: 2,
-  markGap: 1,
-  doubtPadding: 4,
-  maxScale: 1.5,
-}
+const TYPE = { size: 20, line: 28, rubySize: 11, rubyLine: 16, padding: 3 }
+/** A line is a thumb high and a word a thumb wide. A particle takes less, to keep a sentence in view. */
+const TARGET = { word: 44, particle: 28 }
 
-/** Brings a character up to a thumb's size, as far as its neighbours allow. */
-const REACH = 9
+export const LINE_HEIGHT = TYPE.line + TYPE.rubyLine
+export const LARGEST_SCALE = 1.5
+
+/** `scale` is the system's text size, as far as the text follows it. */
+export type TextSetting = { mode: Mode; scale: number }
 
 export type PieceActions = {
-  /** Places in the text of the characters that may have been misread. */
-  doubtful?: ReadonlySet<number>
+  /** Each is given a place in the text. */
+  onPress(offset: number): void
   onCorrect?(offset: number): void
-  onPress(piece: Piece): void
 }
 
-type Run = { start: number; text: string; inDoubt: boolean }
-
-/** Splits a piece so that each doubtful character stands alone. */
-function runsOf(piece: Piece, doubtful?: ReadonlySet<number>): Run[] {
-  const runs: Run[] = []
-  let start = piece.start
-  for (const text of piece.text) {
-    const inDoubt = doubtful?.has(start) ?? false
-    const last = runs.at(-1)
-    if (last && !last.inDoubt && !inDoubt) last.text += text
-    else runs.push({ start, text, inDoubt })
-    start += text.length
-  }
-  return runs
+/** A close call between two readings is shown as one. */
+function rubyOver({ word }: Piece, { kana = "" }: RubyGroup) {
+  const unsure =
+    !!kana && word?.closeCall && word.alternatives[0]?.surfaceReading !== word.surfaceReading
+  return { text: unsure ? `${kana}?` : kana, unsure }
 }
 
-export function widthOf(piece: Piece, fontScale: number, doubtful?: ReadonlySet<number>): number {
-  const doubts = runsOf(piece, doubtful).filter((run) => run.inDoubt).length
-  const padding = doubts * TYPE.doubtPadding + (piece.row ? TYPE.markPadding + TYPE.markGap : 0)
-  return emsOf(piece.text) * TYPE.size * fontScale + 2 * padding
+function frameOf({ word }: Piece, mode: Mode) {
+  if (!word || mode === "kanji") return { minWidth: 0, paddingHorizontal: 0 }
+  const minWidth = word.grammatical ? TARGET.particle : TARGET.word
+  return { minWidth, paddingHorizontal: TYPE.padding }
 }
 
-function coloursOf({ row }: Piece, picked: boolean) {
-  if (!row) return { mark: "", ink: "text-muted" }
-  if (picked) return { mark: isKanjiRow(row) ? "bg-kanji" : "bg-word", ink: "text-white" }
-  if (isKanjiRow(row)) return { mark: "bg-kanji-mark", ink: "text-ink" }
-  return { mark: row.grammatical ? "bg-quiet" : "bg-word-mark", ink: "text-ink" }
+export function widthOf(piece: Piece, { mode, scale }: TextSetting): number {
+  const cellWidth = ({ text, alone }: Cell) =>
+    alone ? TARGET.word : emsOf(text) * TYPE.size * scale
+  const groupWidth = (group: RubyGroup) =>
+    Math.max(
+      sumBy(group.cells, cellWidth),
+      emsOf(rubyOver(piece, group).text) * TYPE.rubySize * scale,
+    )
+  const { minWidth, paddingHorizontal } = frameOf(piece, mode)
+  return Math.max(minWidth, sumBy(piece.groups, groupWidth) + 2 * paddingHorizontal)
 }
 
-function Characters({ text, className }: { text: string; className: string }) {
+/** The fill behind the characters, under their furigana. */
+function Mark({ scale, className }: { scale: number; className: string }) {
+  const top = TYPE.rubyLine * scale - 1
   return (
-    <Text
-      japanese
-      maxFontSizeMultiplier={TYPE.maxScale}
-      className={className}
-      style={{ fontSize: TYPE.size, lineHeight: TYPE.line - 4 }}
-    >
-      {text.replaceAll("\n", "")}
-    </Text>
+    <View className={cn("absolute inset-x-px bottom-0.5 rounded-md", className)} style={{ top }} />
   )
 }
 
-type Props = PieceActions & { piece: Piece; picked: boolean }
+type Props = PieceActions & TextSetting & { piece: Piece; picked: LookupRow | null }
 
-export function TextPiece({ piece, picked, doubtful, onCorrect, onPress }: Props) {
-  const { mark, ink } = coloursOf(piece, picked)
-  const looseKanji = !piece.row && isKanji(piece.text)
+export function TextPiece({ piece, picked, mode, scale, onPress, onCorrect }: Props) {
+  const word = mode === "word" ? piece.word : null
+  const isPicked = word !== null && picked !== null && covers(piece, picked.start)
 
-  function draw({ start, text, inDoubt }: Run) {
-    if (inDoubt) {
+  // Sized here, since a system that enlarges small text more would undo the wrapping.
+  function characters(text: string, ink: string) {
+    const style = {
+      fontSize: TYPE.size * scale,
+      lineHeight: (TYPE.line - 2) * scale,
+      marginTop: (TYPE.rubyLine - 1) * scale,
+    }
+    return (
+      <Text
+        japanese
+        allowFontScaling={false}
+        className={cn("shrink text-center", ink)}
+        style={style}
+      >
+        {text.replaceAll("\n", "")}
+      </Text>
+    )
+  }
+
+  function drawCell({ start, text, alone }: Cell) {
+    if (!alone) {
+      const ink = isPicked ? "text-white" : piece.word ? "text-ink" : "text-muted"
       return (
-        <Pressable
-          repeatable
-          key={start}
-          role="button"
-          aria-label={`Correct ${text}`}
-          hitSlop={REACH}
-          className="rounded bg-page active:opacity-60"
-          style={{ paddingHorizontal: TYPE.doubtPadding }}
-          onPress={() => onCorrect?.(start)}
-        >
-          <Characters text={text} className="text-caution" />
-          <View className="absolute inset-0 rounded border border-caution border-dashed" />
-        </Pressable>
+        <View key={start} className="shrink">
+          {characters(text, ink)}
+        </View>
       )
     }
-    if (!piece.row && !looseKanji) return <Characters key={start} text={text} className={ink} />
+    const lit = picked !== null && isKanjiRow(picked) && picked.literal === text
+    const look = {
+      doubtful: { mark: "border border-caution border-dashed bg-page", ink: "text-caution" },
+      word: { mark: "bg-quiet", ink: "text-muted" },
+      kanji: lit
+        ? { mark: "bg-kanji", ink: "text-white" }
+        : { mark: "bg-kanji-mark", ink: "text-ink" },
+    }[alone === "doubtful" ? alone : mode]
     return (
-      // A word's row is its full-size button, for thumbs and screen readers alike.
       <Pressable
-        repeatable
         key={start}
-        accessible={looseKanji}
-        tabIndex={looseKanji ? 0 : -1}
-        role={looseKanji ? "button" : undefined}
-        aria-label={looseKanji ? `Look up ${text}` : undefined}
-        hitSlop={looseKanji ? REACH : undefined}
-        className="shrink active:opacity-60"
-        onPress={() => onPress(piece)}
+        repeatable
+        role="button"
+        aria-label={`${alone === "doubtful" ? "Correct" : "Look up"} ${text}`}
+        className="active:opacity-60"
+        style={{ width: TARGET.word }}
+        onPress={() => (alone === "doubtful" ? onCorrect?.(start) : onPress(start))}
       >
-        <Characters text={text} className={cn(ink, looseKanji && "underline")} />
+        <Mark scale={scale} className={look.mark} />
+        {characters(text, look.ink)}
       </Pressable>
     )
   }
 
+  function drawGroup(group: RubyGroup) {
+    const { text, unsure } = rubyOver(piece, group)
+    const fontSize = TYPE.rubySize * scale
+    return (
+      <View
+        key={group.start}
+        className="shrink flex-row justify-center"
+        style={{ minWidth: emsOf(text) * fontSize, minHeight: LINE_HEIGHT * scale }}
+      >
+        {group.cells.map(drawCell)}
+        {text !== "" && (
+          <View className="pointer-events-none absolute -inset-x-2 top-px">
+            <Text
+              testID="furigana"
+              allowFontScaling={false}
+              className={cn("text-center", unsure && "text-caution")}
+              style={{ fontSize, lineHeight: (TYPE.rubyLine - 3) * scale }}
+            >
+              {text}
+            </Text>
+          </View>
+        )}
+      </View>
+    )
+  }
+
+  const groups = piece.groups.map(drawGroup)
+  if (!word) return <View className="max-w-full flex-row">{groups}</View>
   return (
-    <View
-      className={cn("my-0.5 max-w-full flex-row rounded", mark)}
-      style={piece.row && { paddingHorizontal: TYPE.markPadding, marginHorizontal: TYPE.markGap }}
+    // A word's row is its button for screen readers.
+    <Pressable
+      repeatable
+      testID="text-word"
+      accessible={false}
+      tabIndex={-1}
+      className="max-w-full flex-row justify-center active:opacity-60"
+      style={frameOf(piece, mode)}
+      onPress={() => onPress(word.start)}
     >
-      {runsOf(piece, doubtful).map(draw)}
-    </View>
+      {(isPicked || !word.grammatical) && (
+        <Mark scale={scale} className={isPicked ? "bg-word" : "bg-word-mark"} />
+      )}
+      {groups}
+    </Pressable>
   )
 }

@@ -19,8 +19,6 @@ const INKS = {
   kanji: { found: "border-kanji/75 bg-kanji/10", picked: "border-kanji bg-kanji/20" },
 }
 
-const keyOf = ({ offset, box }: Outline) => `${offset} ${box.x} ${box.y}`
-
 function shapeOf({ box, vertical }: Outline, frame: Rect, spread = 0) {
   "worklet"
   const { x, y, w, h } = placeInside(frame, box)
@@ -38,7 +36,7 @@ type OutlineProps = {
 }
 
 /** Drawn in screen space, to keep its stroke at any zoom. Its white edge shows on a dark sign. */
-export function PickedOutline({ outline, mode, frame }: OutlineProps & { outline: Outline }) {
+function PickedOutline({ outline, mode, frame }: OutlineProps & { outline: Outline }) {
   const place = useAnimatedStyle(
     () => shapeOf(outline, frame.get(), PICKED_STROKE + PICKED_EDGE).place,
     [outline],
@@ -51,6 +49,14 @@ export function PickedOutline({ outline, mode, frame }: OutlineProps & { outline
       />
     </Animated.View>
   )
+}
+
+export function PickedOutlines({ lit, ...props }: OutlineProps & { lit: Outline[] }) {
+  // By their order, so that a view follows its word from frame to frame.
+  const ordered = lit.map((outline, order) => ({ outline, order }))
+  return ordered.map(({ outline, order }) => (
+    <PickedOutline key={order} outline={outline} {...props} />
+  ))
 }
 
 type SheetProps = OutlineProps & { all: Outline[]; picture: Size }
@@ -72,7 +78,7 @@ const OutlineSheet = memo(function OutlineSheet({ all, mode, picture, frame }: S
         const border = { borderRadius: size * SHAPE.radius, borderWidth: size * SHAPE.stroke }
         return (
           <View
-            key={keyOf(outline)}
+            key={`${place.left} ${place.top}`}
             className={cn("absolute", INKS[mode].found)}
             style={[place, border]}
           />
@@ -84,13 +90,10 @@ const OutlineSheet = memo(function OutlineSheet({ all, mode, picture, frame }: S
 
 /** Every word of a picture, with the picked one lit. */
 export function WordOutlines({ lit, ...sheet }: SheetProps & { lit: Outline[] }) {
-  const { mode, frame } = sheet
   return (
     <>
       <OutlineSheet {...sheet} />
-      {lit.map((outline) => (
-        <PickedOutline key={keyOf(outline)} outline={outline} mode={mode} frame={frame} />
-      ))}
+      <PickedOutlines lit={lit} mode={sheet.mode} frame={sheet.frame} />
     </>
   )
 }

@@ -5,6 +5,8 @@ import type { Offer } from "@/lib/toast"
 import { Pressable } from "./pressable"
 import { Text } from "./text"
 
+/** Clears the round buttons and the headers along a screen's top edge. */
+const TOP_GAP = 60
 /** Clears the main buttons along a screen's bottom edge. */
 const BOTTOM_GAP = 96
 const MESSAGE = "shrink px-4 py-3 text-on-main text-sm"
@@ -38,6 +40,6 @@ const LAYOUTS: ToastConfig = {
 }
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets()
-  return <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + BOTTOM_GAP} />
+  const { top, bottom } = useSafeAreaInsets()
+  return <Toast config={LAYOUTS} topOffset={top + TOP_GAP} bottomOffset={bottom + BOTTOM_GAP} />
 }

@@ -10,7 +10,7 @@ function pictureOf(look) {
 /** A camera and models that the test steers through `scene`, and a log of what they did. */
 function startReading({ read = createLiveReader(), intervalMs = 500, ...start } = {}) {
   const scene = { look: 4, text: "東京", takesMs: 100, ...start }
-  const log = { grabs: [], reads: [], shown: [], failures: [] }
+  const log = { grabs: [], reads: [], changed: [], slides: [], shown: [], failures: [] }
   const run = new AbortController()
   const began = performance.now()
   read({
@@ -21,13 +21,15 @@ function startReading({ read = createLiveReader(), intervalMs = 500, ...start } 
       if (scene.refused) throw new Error("The camera is not ready.")
       return pictureOf(scene.look)
     },
-    async recognise() {
+    async recognise(_, changed) {
+      log.changed.push(changed)
       log.reads.push(performance.now() - began)
       const { text } = scene
       await delay(scene.takesMs)
       if (text instanceof Error) throw text
-      return { text, blocks: [] }
+      return { text, blocks: [], furigana: [] }
     },
+    onSlide: (slide) => log.slides.push(slide),
     onRead: ({ text }, verdict) => verdict === "new" && log.shown.push(text),
     onFailure: (error) => log.failures.push(error),
   })
@@ -47,6 +49,8 @@ test.each([
   await after(4200)
   expect(log.grabs).toHaveLength(frames)
   expect(log.reads).toEqual([0, 2000, 4000])
+  expect(log.changed).toEqual([true, false, false])
+  expect(log.slides).toHaveLength(frames - 1)
   expect(log.shown).toEqual(["東京"])
 })
 

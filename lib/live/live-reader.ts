@@ -1,9 +1,10 @@
 import { delay } from "es-toolkit/promise"
 import { oneAtATime } from "@/lib/async/one-at-a-time"
+import type { Point } from "@/lib/geometry/rect"
 import type { RecognisedText } from "@/lib/ocr/core/types"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { createStabiliser, type Verdict } from "./stabiliser"
-import { hasBlurred, showsTheSame, type Thumbnail, thumbnailOf } from "./thumbnail"
+import { hasBlurred, slideOf, type Thumbnail, thumbnailOf } from "./thumbnail"
 import { LEAST_REST_MS, PAUSE_SHARE, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
 /** One spell of reading, with the same box, zoom, mode and direction throughout. */
@@ -13,8 +14,11 @@ export type LiveRun = {
   signal: AbortSignal
   /** A frame that is refused is passed over; the camera reports its own faults. */
   grab(): Promise<Pixels>
-  recognise(pixels: Pixels): Promise<RecognisedText>
-  onRead(recognised: RecognisedText, verdict: Verdict): void
+  /** `changed` unless the picture is the one that was last read. */
+  recognise(pixels: Pixels, changed: boolean): Promise<RecognisedText>
+  /** The print that was last read has slid this far since, in fractions of the box. */
+  onSlide(slide: Point): void
+  onRead(settled: RecognisedText, verdict: Verdict): void
   onFailure(error: unknown): void
 }
 
@@ -44,12 +48,15 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
     const thumbnail = thumbnailOf(pixels)
     const maySkip =
       last && !stabiliser.awaitsSecondFrame() && !isRereadDue(last, takenAt, run.intervalMs)
-    if (maySkip && showsTheSame(last.thumbnail, thumbnail)) return last
+    const slide = last && slideOf(last.thumbnail, thumbnail)
+    if (slide) run.onSlide(slide)
+    if (maySkip && slide) return last
     try {
-      const recognised = await run.recognise(pixels)
+      const recognised = await run.recognise(pixels, !slide)
       const blurred = last !== null && hasBlurred(last.thumbnail, thumbnail)
-      if (!run.signal.aborted)
-        run.onRead(recognised, stabiliser.judge(recognised.text, { blurred }))
+      if (run.signal.aborted) return null
+      const { settled, verdict } = stabiliser.judge(recognised, { blurred })
+      run.onRead(settled, verdict)
       return { thumbnail, takenAt, finishedAt: performance.now() }
     } catch (error) {
       if (!run.signal.aborted) run.onFailure(error)

@@ -1,52 +1,76 @@
-import { distance } from "fastest-levenshtein"
-import { FAR, NEAR } from "./tuning"
-
-/** 0 for the same text, 1 for nothing in common. */
-function gapBetween(one: string, other: string): number {
-  return distance(one, other) / Math.max(1, one.length, other.length)
-}
+import { isEqual } from "es-toolkit/predicate"
+import type { RecognisedText } from "@/lib/ocr/core/types"
+import {
+  anchorsIn,
+  type Frame,
+  frameOf,
+  type Passage,
+  passageOf,
+  settledTextOf,
+  showWhole,
+  withFrame,
+} from "./passage"
+import { LEAST_AGREEMENT, LINE_OF_CHANGES } from "./tuning"
 
 /**
- * What a frame's text means for the panel: "new" replaces what is shown, "same" is what is shown
- * give or take a character, and "other" is something else that has yet to be seen twice.
+ * What a frame means for the panel: "new" changes its text, "same" is the passage that it shows,
+ * and "other" is something else that has yet to be seen twice.
  */
 export type Verdict = "new" | "same" | "other"
 
-/** Decides when the panel changes, so that it does not flicker. */
+type Judgement = { verdict: Verdict; settled: RecognisedText }
+
+const shownLengthOf = ({ slots }: Passage) => slots.filter(({ shown }) => shown).length
+
+/** The passage with the frame's votes, if the frame has most of it and at least `least` characters. */
+function continued(passage: Passage, frame: Frame, least = 1): Passage | null {
+  const anchors = anchorsIn(passage, frame)
+  const repeats = passage.frame.recognised.text === frame.recognised.text
+  const agrees = anchors.length >= least && 2 * anchors.length > shownLengthOf(passage)
+  return repeats || agrees ? withFrame(passage, frame, anchors) : null
+}
+
+/** Decides what the panel shows, so that it follows the print and does not flicker. */
 export function createStabiliser() {
-  let shown: string | null = null
-  let candidate: string | null = null
+  let shown: { passage: Passage; settled: RecognisedText } | null = null
+  let candidate: Passage | null = null
   let awaiting = false
 
-  function isConfirmed(text: string): boolean {
-    if (shown === null || text === candidate) return true
-    if (candidate === null) return false
-    // A long passage may never read the same twice.
-    const bothFar = gapBetween(text, shown) > FAR && gapBetween(candidate, shown) > FAR
-    return bothFar && gapBetween(text, candidate) <= NEAR
+  function passageWith(frame: Frame): Passage | null {
+    if (!shown) return passageOf(frame)
+    const same = continued(shown.passage, frame)
+    if (same) return same
+    const confirmed = candidate && continued(candidate, frame, LEAST_AGREEMENT)
+    return confirmed && showWhole(confirmed)
   }
 
   /** The next frame does not follow on from the last. */
   function breakRun(): void {
     candidate = null
     awaiting = false
+    for (const slot of shown?.passage.slots ?? []) slot.last = { text: slot.shown, confidence: 0 }
   }
 
   return {
-    judge(text: string, { blurred = false } = {}): Verdict {
-      // Two blurred frames can agree on the same misreading of what is shown.
-      if (blurred && shown && gapBetween(text, shown) <= NEAR) {
+    judge(recognised: RecognisedText, { blurred = false } = {}): Judgement {
+      const frame = frameOf(recognised, blurred)
+      const passage = passageWith(frame)
+      const before = shown?.settled
+      if (!passage) {
         breakRun()
-        return "same"
+        candidate = passageOf(frame)
+        awaiting = true
+        return { verdict: "other", settled: before ?? recognised }
       }
-      const confirmed = text !== shown && isConfirmed(text)
-      if (confirmed) shown = text
-      const near = gapBetween(text, shown ?? "") <= NEAR
-      candidate = text === shown ? null : text
-      // A second frame that is only one more reading of the passage shown does not call for a third.
-      awaiting = candidate !== null && !(awaiting && near)
-      if (confirmed) return "new"
-      return near ? "same" : "other"
+      const settled = settledTextOf(passage)
+      shown = { passage, settled }
+      candidate = null
+      // A passage may never read the same twice, so a few characters call for just one more frame.
+      const pending = passage.slots.filter((slot) => slot.last.text !== slot.shown)
+      const crossing = pending.filter((slot) => !slot.last.text || !slot.shown)
+      awaiting = crossing.length >= LINE_OF_CHANGES || (pending.length > 0 && !awaiting)
+      const same = settled.text === before?.text && isEqual(settled.furigana, before.furigana)
+      return { verdict: same ? "same" : "new", settled }
     },
     awaitsSecondFrame: () => awaiting,
     breakRun,

@@ -2,7 +2,7 @@ import fc from "fast-check"
 import sharp from "sharp"
 import { photograph, printPage } from "@/tests/browser/pages/printed-frames"
 import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
-import { showsTheSame, thumbnailOf } from "./thumbnail"
+import { slideOf, thumbnailOf } from "./thumbnail"
 
 const BOX = { width: 520, height: 340 }
 const TALL_BOX = { width: 340, height: 520 }
@@ -18,6 +18,8 @@ async function thumbnail(printed, flaws) {
     .toBuffer()
   return thumbnailOf({ ...size, data: rgba })
 }
+
+const showsTheSame = (before, after) => slideOf(before, after) !== null
 
 const shake = fc.integer({ min: -5, max: 5 })
 const handHeld = fc.record({
@@ -85,4 +87,14 @@ test("pictures of any size can be compared", () => {
     }),
     { seed: 6 },
   )
+})
+
+test("the slide of the same print is measured, in fractions of the box", async () => {
+  const printed = await page(FIRST_PAGE)
+  const moved = await thumbnail(printed, { shift: { x: 8, y: -6 } })
+  const { x, y } = slideOf(await thumbnail(printed, {}), moved)
+  expect([x * BOX.width, y * BOX.height]).toEqual([
+    expect.closeTo(8, -0.5),
+    expect.closeTo(-6, -0.5),
+  ])
 })

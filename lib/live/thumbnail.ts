@@ -135,24 +135,27 @@ export function hasBlurred(before: Thumbnail, after: Thumbnail): boolean {
 }
 
 /**
- * Whether reading `after` would only repeat `before`. Shake, noise and exposure are no change;
- * other print is, and so is a picture that has come into focus.
+ * How far the print has slid, in fractions, or null if `after` is worth reading. Shake, noise and
+ * exposure are no change; other print is, and so is a picture that has come into focus.
  */
-export function showsTheSame(before: Thumbnail, after: Thumbnail): boolean {
+export function slideOf(before: Thumbnail, after: Thumbnail): Point | null {
   const { width, height, shake } = before
-  if (after.width !== width || after.height !== height) return false
-  if (after.sharpness > SHARPER * before.sharpness + NOISE_LEVEL) return false
+  if (after.width !== width || after.height !== height) return null
+  if (after.sharpness > SHARPER * before.sharpness + NOISE_LEVEL) return null
   const slide = {
     x: slideBetween(before.columns, after.columns, shake),
     y: slideBetween(before.rows, after.rows, shake),
   }
   const overlap = Math.min(width - Math.abs(slide.x), height - Math.abs(slide.y))
   const side = Math.min(PATCH_CELLS * CELL_SAMPLES, overlap - 2 * PLAY)
-  if (side < CELL_SAMPLES) return false
+  if (side < CELL_SAMPLES) return null
   const mostChange = hasBlurred(before, after) ? BLURRED_PATCH_CHANGE : PATCH_CHANGE
   const slides = NUDGES.map(({ x, y }) => ({ x: slide.x + x, y: slide.y + y }))
   const matches = (corner: Point) =>
     slides.some((nudged) => patchChange(before, after, corner, nudged, side) <= mostChange)
   const lefts = patchStarts(width, slide.x, side)
-  return patchStarts(height, slide.y, side).every((y) => lefts.every((x) => matches({ x, y })))
+  const same = patchStarts(height, slide.y, side).every((y) =>
+    lefts.every((x) => matches({ x, y })),
+  )
+  return same ? { x: slide.x / width, y: slide.y / height } : null
 }

@@ -9,10 +9,23 @@ export const LEAST_REST_MS = 1000
 /** Timers are a little off, which must not move a re-reading by a whole frame. */
 export const TIMER_SLACK_MS = 50
 
-/** Two texts nearly agree up to this edit distance, as a share of the longer: 1 character in 7. */
-export const NEAR = 0.15
-/** Beyond this share they are different texts, and not two readings of one. */
-export const FAR = 0.35
+/** The screen says that it is reading once the panel has been this far behind the picture. */
+export const SLOW_AFTER_MS = 1000
+
+/** Two frames of a new text agree if they are the same, or share most of it and this many characters. */
+export const LEAST_AGREEMENT = 6
+/** This many characters coming or going are a line at the box's edge, and not a misreading. */
+export const LINE_OF_CHANGES = 4
+
+/** A frame's vote for a character weighs its confidence, 0–1. */
+export const VOTE = {
+  /** The share of their weight that earlier votes keep at each frame. */
+  memory: 0.9,
+  /** Two frames in a row that are this sure overrule all before them: the print has changed. */
+  sure: 0.9,
+  /** What is left of a vote from a frame that has just gone out of focus. */
+  blurred: 0.3,
+}
 
 /** A frame is thinned to about this many grey samples before it is compared. */
 export const THUMBNAIL_SAMPLES = 100_000

@@ -6,12 +6,19 @@ import { lookupState } from "./lookup-state"
 function setUp() {
   const choices = { mode: "word" }
   const asked = []
-  const find = (text, mode) =>
+  const rowsOf = (text) =>
+    [...text].map((id, start) => ({ start, end: start + 1, entry: { id, readings: [] } }))
+  const findWords = (text) =>
     new Promise((resolve, reject) => {
-      const rows = [...text].map((_, start) => ({ start, end: start + 1 }))
-      asked.push({ answer: () => resolve({ text, mode, rows }), refuse: reject })
+      asked.push({ answer: () => resolve(rowsOf(text)), refuse: reject })
     })
-  const store = createStore(lookupState({ find, currentMode: () => choices.mode }))
+  const findKanji = async (text) =>
+    [...text.matchAll(/\p{sc=Han}/gu)].map(({ 0: literal, index }) => ({
+      literal,
+      start: index,
+      end: index + 1,
+    }))
+  const store = createStore(lookupState({ findWords, findKanji, currentMode: () => choices.mode }))
   const answered = (lookup) => {
     asked.at(-1).answer()
     return lookup
@@ -117,20 +124,46 @@ test("reset drops a lookup that is still running", async () => {
   expect(now()).toMatchObject({ status: "idle", findings: null })
 })
 
-test("a pick survives a corrected character but not another text", async () => {
+test("a pick follows its print as the text drifts, and waits for it to come back", async () => {
+  const { now, shown } = setUp()
+  await shown("東京へ行く電車")
+  now().pickAt(3)
+  const { tapped } = now()
+  await shown("へ往く電車に乗る")
+  expect(now().picked).toBe(now().findings.rows[1])
+  await shown("大阪で会う")
+  expect(now().picked).toBeNull()
+  await shown("京へ往く電車に")
+  expect(now().picked).toBe(now().findings.rows[2])
+  expect(now().tapped).toBe(tapped)
+})
+
+test("a pick outlasts a mode that has no row for it", async () => {
+  const { now, choices, shown, asked } = setUp()
+  await shown("東京へ行く")
+  now().pickAt(2)
+  for (const [mode, picked] of [
+    ["kanji", null],
+    ["word", now().picked],
+  ]) {
+    choices.mode = mode
+    await now().lookUpAgain()
+    expect(now().picked).toBe(picked)
+  }
+  expect(asked).toHaveLength(1)
+})
+
+test("a second tap on the picked word asks for it to be shown again", async () => {
   const { now, shown } = setUp()
   await shown("東京へ行く")
   now().pickAt(3)
-  const { passage } = now()
-  await shown("東京へ往く")
-  expect(now().picked).toBe(now().findings.rows[3])
-  expect(now().passage).toBe(passage)
-  await shown("大阪で会う")
-  expect(now()).toMatchObject({ picked: null, passage: passage + 1 })
+  const { tapped } = now()
+  now().pickAt(3)
+  expect(now().tapped).not.toBe(tapped)
 })
 
 test("a lone row is picked by itself", async () => {
   const { now, shown } = setUp()
   await shown("生")
-  expect(now().picked).toEqual({ start: 0, end: 1 })
+  expect(now().picked).toMatchObject({ start: 0, end: 1 })
 })

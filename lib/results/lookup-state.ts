@@ -1,8 +1,9 @@
-import { distance } from "fastest-levenshtein"
 import type { StateCreator } from "zustand"
 import type { Furigana } from "@/lib/japanese/furigana"
-import type { Mode } from "@/lib/lookup/core/types"
-import { type Findings, type LookupRow, rowAt } from "./findings"
+import type { KanjiRow, Mode, WordMatch, WordRow } from "@/lib/lookup/core/types"
+import { follow, type Place } from "./alignment"
+import { choiceOf, choicesIn, type WordChoice, withChoices } from "./choices"
+import { covers, type Findings, type LookupRow, listedRows, occurrencesOf, rowAt } from "./findings"
 
 const RECOGNITION_FAILED = "The text could not be recognised."
 export const LOOKUP_FAILED = "The dictionary could not be read."
@@ -14,8 +15,8 @@ type OnScreen = {
   findings: Findings | null
   failure: string | null
   picked: LookupRow | null
-  /** Counts different texts. One with a character corrected is the same, and keeps its place. */
-  passage: number
+  /** The last place that the user picked, as a new object each time: it is brought into view. */
+  tapped: Place | null
 }
 
 export type LookupState = OnScreen & {
@@ -30,17 +31,23 @@ export type LookupState = OnScreen & {
   fail(message?: string): void
   /** For when recognition works again and has found the text that is already shown. */
   dismissFailure(): void
-  /** Picks the row that covers a place in the text, if there is one. */
+  /** Picks the row that covers a place in the text, if there is one. It follows its print. */
   pickAt(offset: number | null): void
+  /** Takes one of a row's alternatives for the word meant, and picks it. */
+  choose(word: WordMatch): Promise<void>
   reset(): void
 }
 
 type Sources = {
   currentMode(): Mode
-  find(text: string, mode: Mode, furigana: Furigana[]): Promise<Findings>
+  findWords(text: string, furigana?: Furigana[]): Promise<WordRow[]>
+  findKanji(text: string): Promise<KanjiRow[]>
 }
 
-const NOTHING: OnScreen = { findings: null, failure: null, picked: null, passage: 0 }
+/** `words` is kept, so that a change of mode or a choice need not find them again. */
+type Query = { text: string; furigana: Furigana[]; words?: WordRow[] }
+
+const NOTHING: OnScreen = { findings: null, failure: null, picked: null, tapped: null }
 
 export function failedInLookup({ failure }: OnScreen): boolean {
   return failure === LOOKUP_FAILED
@@ -52,37 +59,60 @@ function statusOf({ findings, failure }: OnScreen): LookupStatus {
   return findings.text ? "shown" : "noText"
 }
 
-function showing(findings: Findings, before: OnScreen): OnScreen {
-  const samePassage = before.findings !== null && distance(before.findings.text, findings.text) <= 1
-  const stillPicked = samePassage && before.picked ? rowAt(findings, before.picked.start) : null
-  return {
-    findings,
-    // An answer from the dictionary does not mend a failed recognition.
-    failure: failedInLookup(before) ? null : before.failure,
-    picked: findings.rows.length === 1 ? findings.rows[0] : stillPicked,
-    passage: before.passage + (samePassage ? 0 : 1),
-  }
+/** The word or the kanji at an offset. */
+function placeAt(findings: Findings, offset: number): Place | null {
+  const row = rowAt(findings, offset)
+  const span = row && occurrencesOf(findings, row).find((span) => covers(span, offset))
+  return span ? { text: findings.text, start: span.start, end: span.end } : null
 }
 
-export function lookupState({ currentMode, find }: Sources): StateCreator<LookupState> {
+/** The first row in the place: in Kanji mode, the 茶 of お茶. A lone row is picked by itself. */
+function pickedIn(findings: Findings, place: Place | null): LookupRow | null {
+  for (let offset = place?.start ?? 0; place && covers(place, offset); offset++) {
+    const row = rowAt(findings, offset)
+    if (row) return row
+  }
+  const listed = listedRows(findings, null)
+  return listed.length === 1 ? listed[0].row : null
+}
+
+export function lookupState(sources: Sources): StateCreator<LookupState> {
   return (set, get) => {
-    let latest: { text: string; furigana: Furigana[]; answered: boolean } | null = null
+    let latest: { query: Query; answered: boolean } | null = null
+    /** Kept while its print is out of the box, for when it comes back. */
+    let pick: Place | null = null
+    let choices: WordChoice[] = []
 
     function rest(change: Partial<OnScreen> = {}) {
       const waiting = latest?.answered === false && !change.failure
       set({ ...change, status: waiting ? "lookingUp" : statusOf({ ...get(), ...change }) })
     }
 
-    async function lookUp(text: string, furigana: Furigana[]) {
-      const request = { text, furigana, answered: false }
+    async function find(query: Query, mode: Mode): Promise<Findings> {
+      const { text, furigana } = query
+      if (!text) return { text, mode, words: [], rows: [] }
+      query.words ??= await sources.findWords(text, furigana)
+      choices = choicesIn(choices, text)
+      const words = await withChoices(query.words, choices, text, sources.findWords)
+      if (mode === "word") return { text, mode, words, rows: words }
+      return { text, mode, words, rows: await sources.findKanji(text) }
+    }
+
+    function showing(findings: Findings): Partial<OnScreen> {
+      const place = pick && follow(pick, findings.text)
+      pick = place ?? pick
+      // An answer from the dictionary does not mend a failed recognition.
+      const failure = failedInLookup(get()) ? null : get().failure
+      return { findings, failure, picked: pickedIn(findings, place) }
+    }
+
+    async function lookUp(query: Query) {
+      const request = { query, answered: false }
       latest = request
-      const mode = currentMode()
-      const findings = text
-        ? await find(text, mode, furigana).catch(() => null)
-        : { text, mode, rows: [] }
+      const findings = await find(query, sources.currentMode()).catch(() => null)
       if (latest !== request) return
       request.answered = true
-      set(findings ? showing(findings, get()) : { failure: LOOKUP_FAILED })
+      set(findings ? showing(findings) : { failure: LOOKUP_FAILED })
       // Otherwise a newer recognition is running, or has failed.
       if (get().status === "lookingUp") rest()
     }
@@ -94,21 +124,31 @@ export function lookupState({ currentMode, find }: Sources): StateCreator<Lookup
       settle: () => rest(),
       show(text, furigana = []) {
         set({ status: "lookingUp", failure: null })
-        return lookUp(text.trim() ? text : "", furigana)
+        return lookUp({ text: text.trim() ? text : "", furigana })
       },
       async lookUpAgain() {
         if (!latest) return
         if (get().status !== "recognising") set({ status: "lookingUp" })
-        await lookUp(latest.text, latest.furigana)
+        await lookUp(latest.query)
       },
       fail: (message = RECOGNITION_FAILED) => rest({ failure: message }),
       dismissFailure: () => rest(failedInLookup(get()) ? {} : { failure: null }),
       pickAt(offset) {
         const { findings } = get()
-        set({ picked: findings && offset !== null ? rowAt(findings, offset) : null })
+        pick = findings && offset !== null ? placeAt(findings, offset) : null
+        set({ picked: findings && pick && rowAt(findings, pick.start), tapped: pick })
+      },
+      async choose(word) {
+        const { findings, pickAt, lookUpAgain } = get()
+        if (!findings) return
+        choices = [...choices, choiceOf(word, findings.text)]
+        pickAt(word.start)
+        await lookUpAgain()
       },
       reset() {
         latest = null
+        pick = null
+        choices = []
         rest(NOTHING)
       },
     }

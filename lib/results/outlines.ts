@@ -1,7 +1,9 @@
 import { minBy } from "es-toolkit/array"
 import { around, type Point, placeInside, type Rect } from "@/lib/geometry/rect"
 import type { Span } from "@/lib/lookup/core/types"
-import type { RecognisedText } from "@/lib/ocr/core/types"
+import type { OcrBlock, RecognisedText } from "@/lib/ocr/core/types"
+import { follower } from "./alignment"
+import { type Findings, type LookupRow, occurrencesOf } from "./findings"
 
 /** In points. A tap this near to a word takes it, so that small print is still a thumb's target. */
 const TAP_REACH = 22
@@ -12,13 +14,22 @@ export type RecognisedCrop = { crop: Rect; result: RecognisedText }
 /** Where some of the text stands, in fractions of the picture. `offset` is where it starts. */
 export type Outline = { offset: number; box: Rect; vertical: boolean }
 
+/** As it lies in the picture: on a sideways one, a row of print runs down. */
+function runsDown({ characters, vertical }: OcrBlock): boolean {
+  if (characters.length < 2) return vertical
+  const [first, last] = [characters[0].box, characters[characters.length - 1].box]
+  return Math.abs(last.y - first.y) / first.h > Math.abs(last.x - first.x) / first.w
+}
+
 /** One outline for each span, or one on each line where a word runs on to the next. */
 export function outlinesOf({ crop, result }: RecognisedCrop, spans: Span[]): Outline[] {
   const spanAt = new Map<number, Span>()
   for (const span of spans) {
     for (let offset = span.start; offset < span.end; offset++) spanAt.set(offset, span)
   }
-  return result.blocks.flatMap(({ characters, vertical }) => {
+  return result.blocks.flatMap((block) => {
+    const { characters } = block
+    const vertical = runsDown(block)
     const boxes = new Map<Span, Rect>()
     for (const { offset, box } of characters) {
       const span = spanAt.get(offset)
@@ -30,6 +41,30 @@ export function outlinesOf({ crop, result }: RecognisedCrop, spans: Span[]): Out
       vertical,
     }))
   })
+}
+
+/**
+ * Wherever the rows are printed. Until its lookup answers, `findings` is of the text before, whose
+ * offsets the outlines then keep.
+ */
+export function rowOutlines(
+  found: RecognisedCrop,
+  findings: Findings,
+  rows: LookupRow[],
+): Outline[] {
+  const moved = follower(findings.text, found.result.text)
+  const offsets = new Map<number, number>()
+  const spans = rows
+    .flatMap((row) => occurrencesOf(findings, row))
+    .flatMap((span) => {
+      const now = moved(span)
+      if (now) offsets.set(now.start, span.start)
+      return now ?? []
+    })
+  return outlinesOf(found, spans).map((outline) => ({
+    ...outline,
+    offset: offsets.get(outline.offset) ?? outline.offset,
+  }))
 }
 
 export function characterOutlines({ crop, result }: RecognisedCrop): Outline[] {

@@ -7,10 +7,10 @@ function wordsIn(marked) {
   let text = ""
   const rows = []
   for (const [part, word] of marked.matchAll(/\[(.+?)\]|./gsu)) {
-    if (word) rows.push({ start: text.length, end: text.length + word.length })
+    if (word) rows.push({ start: text.length, end: text.length + word.length, surface: "" })
     text += word ?? part
   }
-  return { mode: "word", text, rows }
+  return { mode: "word", text, rows, words: rows }
 }
 
 const wrap = (findings, ems) => wrapPieces(piecesOf(findings), ems, ({ text }) => emsOf(text))
@@ -25,12 +25,16 @@ test("takes a word along rather than start a line with a full stop", () => {
   expect(linesOf("[本][を][読む]。", 4)).toEqual(["本|を", "読む|。"])
 })
 
-test("a kanji is marked wherever it is printed, and each place leads to its one row", () => {
+test("in Kanji mode each kanji is tapped by itself, under its word's furigana", () => {
+  const word = { start: 0, end: 4, surface: "日曜日に", surfaceReading: "にちようびに" }
   const row = { literal: "日", start: 0, end: 1, entry: null }
-  const findings = { mode: "kanji", text: "日ごと日に", rows: [row] }
-  expect(piecesOf(findings).map((piece) => piece.row)).toEqual([row, null, null, row, null])
-  expect(rowAt(findings, 3)).toBe(row)
-  expect(rowAt(findings, 4)).toBeNull()
+  const findings = { mode: "kanji", text: "日曜日に", words: [word], rows: [row] }
+  const [{ groups }] = piecesOf(findings, new Set([1]))
+  expect(groups.map(({ kana, cells }) => [kana, ...cells.map(({ alone }) => alone)])).toEqual([
+    ["にちようび", "kanji", "doubtful", "kanji"],
+    [undefined, undefined],
+  ])
+  expect([rowAt(findings, 2), rowAt(findings, 3)]).toEqual([row, null])
 })
 
 test("every character is drawn once, in order, and only a lone piece overflows", () => {

@@ -66,6 +66,12 @@ test("a finger moves and resizes the box, and what is in it is what is read", as
     expect(panel.y - (y + h)).toBeCloseTo(46, 0)
   })
 
+  await test.step("its top corners stay clear of the buttons", async () => {
+    await slideBoxTo(page, { x: 389, y: 1 })
+    const settings = await placeOf(buttonNamed(page, "Settings"))
+    expect((await boxOf(page)).y).toBeGreaterThan(settings.y + settings.h)
+  })
+
   await test.step("it shrinks to the smallest size and no further", async () => {
     const preview = await placeOf(page.locator("video"))
     await moveFingers(page, { from: await boxOf(page), to: { x: 389, y: 840 } })

@@ -1,4 +1,10 @@
-import { buttonNamed, importPicture, recognisedText } from "@/tests/browser/pages/editor"
+import {
+  buttonNamed,
+  importPicture,
+  recognisedText,
+  restingPlaceOf,
+} from "@/tests/browser/pages/editor"
+import { liveResults, placeOf } from "@/tests/browser/pages/live-screen"
 import { printPage, toJpeg } from "@/tests/browser/pages/printed-frames"
 import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
 import { acceptanceFrame, acceptancePath, expect, test } from "./app"
@@ -28,6 +34,11 @@ test("acceptance check 7: Copy", async ({ openApp }) => {
   await expect(recognisedText(page)).toHaveAccessibleName("食べました")
   await buttonNamed(page, "Copy").tap()
   await expect(shown(page, "Copied")).toBeVisible()
+  const [toast, panel] = [
+    await restingPlaceOf(shown(page, "Copied")),
+    await placeOf(liveResults(page)),
+  ]
+  expect(toast.y + toast.h).toBeLessThan(panel.y)
   expect(await pastedElsewhere(page)).toBe("食べました")
 
   await test.step("Send copies and says so where there is no share sheet", async () => {
@@ -90,7 +101,7 @@ test("a row opens its word, and a kanji in the word opens that kanji", async ({ 
   }
   expect(page.url()).toMatch(/\/entry\?visit=[\w-]+$/)
 
-  await buttonNamed(page, /^食 eat/).tap()
+  await buttonNamed(page, "Look up 食").tap()
   await expect(heading(page, "食")).toBeVisible()
   for (const text of ["9 strokes", "ショク", "た.べる"])
     await expect(shown(page, text)).toBeVisible()
@@ -112,7 +123,7 @@ test("a page of text draws few rows, and keeps its place under a detail", async 
   await expect(festival).toHaveCount(0)
   expect(await rows(page).count()).toBeLessThan(25)
 
-  const word = recognisedText(page).getByText("祭り")
+  const word = recognisedText(page).getByTestId("text-word").filter({ hasText: "祭" })
   await expect(async () => {
     await recognisedText(page).hover()
     await page.mouse.wheel(0, 60)

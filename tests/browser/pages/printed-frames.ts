@@ -1,6 +1,7 @@
 import path from "node:path"
 import sharp from "sharp"
-import type { Point, Size } from "@/lib/geometry/rect"
+import type { Point, Rect, Size } from "@/lib/geometry/rect"
+import type { Pixels } from "@/lib/pictures/pixels"
 import { PROJECT } from "@/tools/node/paths"
 
 const FONT = path.join(
@@ -37,21 +38,28 @@ function stamp(page: Grey, ink: Grey, centre: Point): void {
   })
 }
 
+/** Each character of the print in reading order, and where it stands in the frame. */
+export function glyphsOf({ lines, size, vertical, at }: Print, frame = HD) {
+  const { x, y } = at ?? { x: frame.width / 2, y: frame.height / 2 }
+  return lines.flatMap((line, row) =>
+    [...line].map((character, place) => {
+      const corner = CORNER_MARKS.includes(character) ? 0.28 : 0
+      const along = (place - (lines[0].length - 1) / 2 - corner) * size
+      const across = (row - (lines.length - 1) / 2) * size * LINE_PITCH
+      const centre = vertical
+        ? { x: x - across + corner * size, y: y + along }
+        : { x: x + along, y: y + across + corner * size }
+      return { character, centre }
+    }),
+  )
+}
+
 /** Sets print on blank paper in the app's own font, so that no system font is needed. */
 export async function printPage(prints: Print[], frame = HD): Promise<Grey> {
   const page = { ...frame, data: new Uint8Array(frame.width * frame.height).fill(PAPER) }
-  for (const { lines, size, vertical, at } of prints) {
-    const { x, y } = at ?? { x: frame.width / 2, y: frame.height / 2 }
-    for (const [row, line] of lines.entries()) {
-      for (const [place, character] of [...line].entries()) {
-        const corner = CORNER_MARKS.includes(character) ? 0.28 : 0
-        const along = (place - (lines[0].length - 1) / 2 - corner) * size
-        const across = (row - (lines.length - 1) / 2) * size * LINE_PITCH
-        const centre = vertical
-          ? { x: x - across + corner * size, y: y + along }
-          : { x: x + along, y: y + across + corner * size }
-        stamp(page, await inkOf(character, size), centre)
-      }
+  for (const print of prints) {
+    for (const { character, centre } of glyphsOf(print, frame)) {
+      stamp(page, await inkOf(character, print.size), centre)
     }
   }
   return page
@@ -62,6 +70,13 @@ const sharpOf = ({ data, width, height }: Grey) =>
 
 export function toJpeg(picture: Grey): Promise<Buffer> {
   return sharpOf(picture).toColourspace("srgb").jpeg({ quality: 85 }).toBuffer()
+}
+
+/** What a box, given in pixels, takes from a frame. */
+export async function windowOn(picture: Grey, box: Rect): Promise<Pixels> {
+  const [left, top, width, height] = [box.x, box.y, box.w, box.h].map(Math.round)
+  const crop = sharpOf(picture).extract({ left, top, width, height }).toColourspace("srgb")
+  return { width, height, data: await crop.ensureAlpha().raw().toBuffer() }
 }
 
 /** How a frame is spoilt: moved in pixels, blurred by a sigma, and brightened by a factor. */
