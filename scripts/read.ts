@@ -1,3 +1,4 @@
+import { readInParts } from "@/lib/ocr/layout/parts"
 import { createPipeline } from "@/lib/ocr/pipeline"
 import { checkModels } from "@/tools/build/models/check"
 import { prepareModels } from "@/tools/build/models/prepare"
@@ -6,7 +7,7 @@ import { parseReadArguments, USAGE } from "@/tools/cli/read-arguments"
 import { predict, readCases } from "@/tools/cli/read-cases"
 import { command, print } from "@/tools/node/command"
 import { nodeRuntime } from "@/tools/node/model-runtime"
-import { cropPicture, decodePicture } from "@/tools/node/pictures"
+import { asPicture, decodePicture } from "@/tools/node/pictures"
 
 const NO_TEXT = "No Japanese text detected."
 
@@ -19,10 +20,15 @@ command(async () => {
   const { threads, job } = parseReadArguments(process.argv.slice(2))
   if (!job) return print(USAGE)
   if ("image" in job) {
-    const pixels = await cropPicture(await decodePicture(job.image), job.box)
+    const picture = asPicture(await decodePicture(job.image))
     const pipeline = await openPipeline(threads)
-    const recognised = await pipeline(pixels, job.direction)
-    const entries = await findEntries(await openDictionary(), recognised.text, job.mode)
+    const recognised = await readInParts(pipeline, picture, job.box, job.direction)
+    const entries = await findEntries(
+      await openDictionary(),
+      recognised.text,
+      job.mode,
+      recognised.furigana,
+    )
     if (job.json) console.log(JSON.stringify({ ...recognised, entries }))
     else if (!recognised.text) console.log(NO_TEXT)
     else console.log(`${recognised.text}\n\n${describeEntries(entries, job.mode)}`)

@@ -3,17 +3,17 @@ import { z } from "zod"
 import { command } from "@/tools/node/command"
 import { userPath } from "@/tools/node/paths"
 import { SPLIT } from "@/tools/train/scenes/fonts"
-import { KIND_MIX } from "@/tools/train/scenes/scene"
+import { KIND_NAMES } from "@/tools/train/scenes/scene"
 import { writeScenes } from "@/tools/train/scenes/scene-set"
 
 const USAGE = `Usage: npm run scenes -- FOLDER [--split training|held-out] [--count N] [--seed N] [--kind KIND]...
-Kinds: ${[...new Set(KIND_MIX)].join(", ")}`
+Kinds: ${KIND_NAMES.join(", ")}`
 
 const OPTIONS = z.object({
   split: SPLIT.default("training"),
   count: z.coerce.number().int().positive().default(1000),
   seed: z.coerce.number().int().positive().default(1),
-  kind: z.array(z.enum(KIND_MIX)).optional(),
+  kind: z.array(z.enum(KIND_NAMES)).optional(),
 })
 
 command(async () => {

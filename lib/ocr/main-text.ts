@@ -3,15 +3,13 @@ import { median } from "@/lib/numbers"
 import { stopIfCancelled } from "./core/cancellation"
 import { elongationOf, type Line } from "./core/line"
 import { neighboursAmong } from "./core/neighbours"
-import { standsOver } from "./core/position"
 import { glyphsOf, type TextLine } from "./core/text-line"
-import { FURIGANA } from "./core/tuning"
 import type { RecogniseOptions } from "./core/types"
 import { detectAgain } from "./detect/detector"
 import type { MapJob } from "./detect/probability-map"
 import { RETRY } from "./detect/tuning"
 import { evidenceOf, isCredible, readsBadly } from "./filter/confidence"
-import { isFurigana } from "./filter/furigana"
+import { type SeparatedLines, separateMainText } from "./filter/main-text"
 import { withoutOverlaps } from "./filter/overlaps"
 import { mainThickness } from "./filter/slivers"
 import type { ReadJob } from "./recognise/decode-line"
@@ -21,12 +19,9 @@ import { settleLines } from "./settle"
 
 export type Job = MapJob & ReadJob & RecogniseOptions
 
-/** Reads the lines, and leaves out furigana, emphasis dots and whatever is not print. */
-export async function readMainText(lines: Line[], job: Job): Promise<TextLine[]> {
-  const credible = withoutOverlaps(await readCredible(lines, job))
-  const main = mainThickness(credible)
-  const near = neighboursAmong(credible)
-  return credible.filter((line) => !isFurigana(line, near(line, FURIGANA.reach), main, job.pixels))
+/** Reads the lines, leaves out whatever is not print, and sets furigana and slivers aside. */
+export async function readMainText(lines: Line[], job: Job): Promise<SeparatedLines> {
+  return separateMainText(withoutOverlaps(await readCredible(lines, job)), job.pixels)
 }
 
 async function readCredible(lines: Line[], job: Job): Promise<TextLine[]> {
@@ -36,20 +31,11 @@ async function readCredible(lines: Line[], job: Job): Promise<TextLine[]> {
   const work = sumBy(lines, elongationOf)
   const readings = new Map<Line, TextLine[]>()
   let done = 0
-  let furiganaSeen = 0
 
-  // Largest first, so that a line has been read by the time that its furigana comes up.
   for (const line of [...lines].sort((a, b) => b.thickness - a.thickness)) {
     job.onProgress?.(done / work)
     done += elongationOf(line)
-    const bases = near(line, FURIGANA.reach).flatMap((other) => readings.get(other) ?? [])
-    const needsNoReading =
-      furiganaSeen >= FURIGANA.enoughSeen &&
-      bases.some((base) => standsOver(line, base, FURIGANA.size.unread))
-    if (needsNoReading) continue
-
     const first = await read(line, job)
-    if (isFurigana(first, bases, main, job.pixels)) furiganaSeen++
     const isThick = line.thickness > RETRY.thickerBy * usual
     const isDoubtful = isThick
       ? readsBadly(first) || (glyphsOf(first).length === 1 && lines.length > RETRY.fewGlyphs)

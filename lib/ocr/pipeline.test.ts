@@ -63,8 +63,8 @@ describe("direction", () => {
     ["columns", { lines: ["南秋夜", "西夏昼", "東春朝"], vertical: true }],
   ])("a grid set in %s is read whichever way is chosen", async (_, print) => {
     const grid = await picture([{ ...print, size: 40 }], 220, 220)
-    expect(await textIn(grid, "horizontal")).toBe("東西南春夏秋朝昼夜")
-    expect(await textIn(grid, "vertical")).toBe("南秋夜西夏昼東春朝")
+    expect(await textIn(grid, "horizontal")).toMatch(/^東西南\s?春夏秋\s?朝昼夜$/)
+    expect(await textIn(grid, "vertical")).toMatch(/^南秋夜\s?西夏昼\s?東春朝$/)
   })
 })
 
@@ -122,6 +122,8 @@ describe("what is left out", () => {
     expect(await recognise(await picture([{ lines: ["OPEN24"], size: 30 }], 240, 80))).toEqual({
       text: "",
       blocks: [],
+      turn: 0,
+      furigana: [],
     })
   })
 

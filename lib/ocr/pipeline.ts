@@ -5,11 +5,8 @@ import type { Direction, Pipeline } from "./core/types"
 import { detectFromAfar, detectLines } from "./detect/detector"
 import { RETRY } from "./detect/tuning"
 import { holdsJapanese, readsBadly } from "./filter/confidence"
-import { assemble } from "./layout/assemble"
-import { groupLines } from "./layout/groups"
-import { orderGroups } from "./layout/xy-cut"
+import { layOut } from "./layout/lay-out"
 import { type Job, readMainText } from "./main-text"
-import { readInContext } from "./recognise/in-context"
 import { openLanguageModel } from "./recognise/language-model"
 import { openLineModel } from "./recognise/line-model"
 import { orient, recut, runAcrossTheGrain } from "./refine/direction"
@@ -27,22 +24,18 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
   const readUpright: Pipeline = async (pixels, direction, { signal, onProgress } = {}) => {
     const job = { detector, lineModel, language, pixels, signal }
     const found = await detectLines(job)
-    let lines = await readPieces(orient(found, direction), { ...job, onProgress })
+    let text = await readPieces(orient(found, direction), { ...job, onProgress })
 
-    if (mayBeOneLargeGlyph(lines)) {
+    if (mayBeOneLargeGlyph(text.main)) {
       const distant = await readPieces(orient(await detectFromAfar(job), direction), job)
-      if (holdsJapanese(distant) && !distant.some(readsBadly)) lines = distant
+      if (holdsJapanese(distant.main) && !distant.main.some(readsBadly)) text = distant
     }
-    const vertical = wantedDirection(lines, direction)
-    if (vertical !== undefined && lines.some((line) => line.vertical !== vertical)) {
-      lines = await readPieces(recut(lines, vertical), job)
+    const vertical = wantedDirection(text.main, direction)
+    if (vertical !== undefined && text.main.some((line) => line.vertical !== vertical)) {
+      text = await readPieces(recut(text.main, vertical), job)
     }
     onProgress?.(1)
-    const groups = holdsJapanese(lines) ? orderGroups(groupLines(lines)) : []
-    return assemble(
-      groups.map((group) => readInContext(group, language)),
-      pixels,
-    )
+    return layOut(holdsJapanese(text.main) ? text : { main: [], aside: [] }, { ...job, direction })
   }
 
   return async (pixels, direction, options = {}) => {
@@ -51,7 +44,7 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
   }
 }
 
-function readPieces(pieces: Line[], job: Job): Promise<TextLine[]> {
+function readPieces(pieces: Line[], job: Job) {
   return readMainText(settleLines(job.pixels, pieces), job)
 }
 

@@ -5,7 +5,8 @@ import { newId } from "@/lib/ids"
 import { openPicture } from "@/lib/pictures/open-picture"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { stopIfCancelled } from "./core/cancellation"
-import type { Direction, OcrResult, RecogniseOptions } from "./core/types"
+import type { Direction, OcrResult, Pipeline, RecognisedText, RecogniseOptions } from "./core/types"
+import { readInParts } from "./layout/parts"
 import { createPipeline } from "./pipeline"
 import { platformRuntime } from "./runtime/platform"
 
@@ -33,14 +34,13 @@ export async function loadModels(): Promise<void> {
 const inTurn = oneAtATime()
 
 function read(
-  getPixels: () => Promise<Pixels>,
-  direction: Direction,
+  run: (pipeline: Pipeline, options: RecogniseOptions) => Promise<RecognisedText>,
   { captureId = newId(), ...options }: Options = {},
 ): Promise<OcrResult> {
   return inTurn(async () => {
     const pipeline = await getPipeline()
     stopIfCancelled(options.signal)
-    const recognised = await pipeline(await getPixels(), direction, options)
+    const recognised = await run(pipeline, options)
     return { ...recognised, captureId, recognisedAt: Date.now() }
   })
 }
@@ -50,7 +50,7 @@ export function recognisePixels(
   direction: Direction,
   options?: Options,
 ): Promise<OcrResult> {
-  return read(async () => pixels, direction, options)
+  return read((pipeline, given) => pipeline(pixels, direction, given), options)
 }
 
 /** Reads the part of a picture that `rect` covers, in fractions of the upright picture. */
@@ -62,7 +62,10 @@ export async function recognise(
 ): Promise<OcrResult> {
   const picture = await openPicture(imageUri)
   try {
-    return await read(() => picture.crop(rect), direction, options)
+    return await read(
+      (pipeline, given) => readInParts(pipeline, picture, rect, direction, given),
+      options,
+    )
   } finally {
     picture.release()
   }

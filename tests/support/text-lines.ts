@@ -12,6 +12,7 @@ export function lineOf(text, x, y, { vertical = false, size = SIZE, confidence =
       h: size,
     },
     confidence,
+    posteriors: new Map([[character, confidence]]),
     runnersUp: [],
   }))
   const centre = vertical

@@ -1,4 +1,5 @@
 import type { Dictionary } from "@/lib/dictionary/dictionary"
+import type { Furigana } from "@/lib/japanese/furigana"
 import type { KanjiRow, Mode, WordRow } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
 import { lookUpWords } from "@/lib/lookup/words"
@@ -20,8 +21,11 @@ export function findEntries(
   dictionary: Dictionary,
   text: string,
   mode: Mode,
+  furigana?: Furigana[],
 ): Promise<(WordRow | KanjiRow)[]> {
-  return mode === "word" ? lookUpWords(dictionary, text) : lookUpKanji(dictionary, text)
+  return mode === "word"
+    ? lookUpWords(dictionary, text, { furigana })
+    : lookUpKanji(dictionary, text)
 }
 
 function describeWord({ entry, romaji, surface, surfaceReading, steps, alternatives }: WordRow) {

@@ -2,8 +2,9 @@ import path from "node:path"
 import { z } from "zod"
 import { messageOf } from "@/lib/errors"
 import type { Pipeline } from "@/lib/ocr/core/types"
+import { readInParts } from "@/lib/ocr/layout/parts"
 import { readJsonLines } from "@/tools/node/json-lines"
-import { cropPicture, decodePicture } from "@/tools/node/pictures"
+import { asPicture, decodePicture } from "@/tools/node/pictures"
 import { isInsidePicture } from "./read-arguments"
 
 const caseSchema = z.object({
@@ -30,7 +31,7 @@ export async function predict(pipeline: Pipeline, { id, image, rect }: Case): Pr
     }
     const picture = await decodePicture(image)
     const start = performance.now()
-    const { text } = await pipeline(await cropPicture(picture, rect), "auto")
+    const { text } = await readInParts(pipeline, asPicture(picture), rect, "auto")
     return { id, text, ms: Number((performance.now() - start).toFixed(1)) }
   } catch (error) {
     return { id, text: "", error: messageOf(error) }

@@ -4,6 +4,7 @@ import { imageSize } from "image-size"
 import sharp, { type Sharp } from "sharp"
 import { messageOf } from "@/lib/errors"
 import { type Rect, toPixelRect } from "@/lib/geometry/rect"
+import type { Picture } from "@/lib/pictures/picture"
 import { type Pixels, sizeForRecognition } from "@/lib/pictures/pixels"
 import { PictureRefused, refuseIfTooLarge } from "@/lib/pictures/refusal"
 import { flattenTransparency } from "@/lib/pictures/transparency"
@@ -39,6 +40,11 @@ function reasonFor(failure: unknown, bytes: Uint8Array): string {
   return !format || DECODED_FORMATS.includes(format)
     ? "The file is damaged, or is not a picture."
     : `${format.toUpperCase()} cannot be decoded here: save it as JPEG.`
+}
+
+/** As the app holds an opened file. */
+export function asPicture(pixels: Pixels): Pick<Picture, "size" | "crop"> {
+  return { size: pixels, crop: (rect) => cropPicture(pixels, rect) }
 }
 
 /** Crops before scaling down, so that a small box on a large photo keeps all its detail. */

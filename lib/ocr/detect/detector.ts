@@ -3,7 +3,7 @@ import { grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
 import { boundsOf, edgesIn, type Line, likenessOf, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
-import { cutSidesOf, standsOver } from "@/lib/ocr/core/position"
+import { cutSidesOf, mayBeFurigana } from "@/lib/ocr/core/position"
 import { FURIGANA } from "@/lib/ocr/core/tuning"
 import { areaOf, connectedComponents } from "./components"
 import { fitLine } from "./fit-line"
@@ -83,7 +83,7 @@ function sortByClearness(crop: Size, lines: Line[], scale: number) {
   const willDo = (line: Line) =>
     isClear(line) ||
     nearClear(line, FURIGANA.reach).some(
-      (base) => standsOver(line, base, FURIGANA.size.hiragana) || cutSidesOf(line, crop).length > 0,
+      (base) => mayBeFurigana(line, [base]) || cutSidesOf(line, crop).length > 0,
     )
   const views = lines.filter((line) => !willDo(line)).map((line) => closerViewOf(line, scale))
   return { found: lines.filter(willDo), views }

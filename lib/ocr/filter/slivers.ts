@@ -1,7 +1,8 @@
 import { sumBy } from "es-toolkit/math"
-import type { Size } from "@/lib/geometry/rect"
-import { isElongated, type Line } from "@/lib/ocr/core/line"
-import { cutSidesOf, runsOutside } from "@/lib/ocr/core/position"
+import { clamp } from "@/lib/numbers"
+import { elongationOf, type Line, pointIn } from "@/lib/ocr/core/line"
+import { cutSidesOf } from "@/lib/ocr/core/position"
+import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
 import { SLIVER } from "./tuning"
 
 /** The thickness of the print that has most ink. */
@@ -16,14 +17,39 @@ export function mainThickness(lines: Line[]): number {
   return 0
 }
 
-/** Drops what the box's edge has sliced off a neighbouring line, and specks too small to be words. */
-export function withoutSlivers(lines: Line[], crop: Size): Line[] {
+/**
+ * How busy the box's edge is beside the line, against the line's middle: about 1 where the edge
+ * runs through its glyphs, and about 0 where it only runs close by.
+ */
+export function inkAtEdge(line: Line, pixels: Pixels): number {
+  const sides = cutSidesOf(line, pixels)
+  if (sides.length === 0) return 0
+  const { width, height } = pixels
+  const colours = coloursOf(pixels)
+  const samples = Math.ceil(Math.min(elongationOf(line), SLIVER.mostGlyphs) * SLIVER.samples)
+  const variationAt = (across: number) => {
+    let [total, last] = [0, 0]
+    for (let sample = 0; sample <= samples; sample++) {
+      const { x, y } = pointIn(
+        line,
+        (sample / samples - 0.5) * line.length,
+        across * line.thickness,
+      )
+      const at = (clamp(y, 0, height - 1) | 0) * width + (clamp(x, 0, width - 1) | 0)
+      const lightness = lightnessOf(colours[at])
+      if (sample > 0) total += (lightness - last) ** 2
+      last = lightness
+    }
+    return Math.sqrt(total)
+  }
+  const edge = Math.max(...sides.map((side) => variationAt(side * SLIVER.edgeTrack)))
+  return edge / (Math.max(variationAt(-0.15), variationAt(0.15)) + 1)
+}
+
+/** Saves reading what is plainly sliced off a neighbouring line. The rest is judged once read. */
+export function withoutSlivers(lines: Line[], pixels: Pixels): Line[] {
   const main = mainThickness(lines)
-  const isSliver = (line: Line) =>
-    line.thickness < main &&
-    cutSidesOf(line, crop).some((side) =>
-      runsOutside(line, side * (SLIVER.visible * main - line.thickness / 2), crop),
-    )
-  const isSpeck = (line: Line) => !isElongated(line) && line.thickness < SLIVER.speck * main
-  return lines.filter((line) => !isSliver(line) && !isSpeck(line))
+  return lines.filter(
+    (line) => line.thickness > SLIVER.thickest * main || inkAtEdge(line, pixels) < SLIVER.inkAtEdge,
+  )
 }

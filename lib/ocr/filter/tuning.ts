@@ -1,11 +1,14 @@
 // Lengths are in thicknesses of the line at hand, which is about one character.
 
 export const SLIVER = {
-  /** The share of a line's thickness that must lie inside the box. */
-  visible: 0.66,
   leastPixels: 6,
-  /** A lone near-square piece under this share of the main print. */
-  speck: 0.55,
+  /** A line goes unread if it is this thin against the main print, with this much ink at the edge. */
+  thickest: 0.45,
+  inkAtEdge: 0.9,
+  /** The edge is sampled this far from the line's middle, so often a glyph, for so many glyphs. */
+  edgeTrack: 0.75,
+  samples: 7,
+  mostGlyphs: 16,
 }
 
 /** The mean confidence that a line needs, and what the whole box needs to count as Japanese. */

@@ -2,7 +2,7 @@ import { median, stepsOf } from "@/lib/numbers"
 import { elongationOf, likenessOf, placeIn, refitted } from "@/lib/ocr/core/line"
 import { centreOf, glyphPlacesOf, glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
 import { offsetBetween } from "@/lib/ocr/refine/join"
-import { GROUP, GUTTER } from "./tuning"
+import { GUTTER } from "./tuning"
 
 /** A rule in the gutter is sometimes read as one of these. */
 const LIKE_A_RULE = /[一\-―_|]/
@@ -21,7 +21,7 @@ export function isGutter(line: TextLine, from: number, to: number, near: TextLin
   const beside = near.filter(
     (other) =>
       other.vertical === line.vertical &&
-      likenessOf(line, other) > GROUP.likeness &&
+      likenessOf(line, other) > GUTTER.likeness &&
       offsetBetween(line, other) > 1,
   )
   const clearance = GUTTER.clearance * line.thickness

@@ -1,62 +1,70 @@
-import { minBy } from "es-toolkit/array"
+import { sumBy } from "es-toolkit/math"
+import TREES from "@/assets/trained/layout-trees.json"
 import { clustersOf } from "@/lib/clusters"
-import { edgesIn, likenessOf, placeIn, sharedLength } from "@/lib/ocr/core/line"
+import { around } from "@/lib/geometry/rect"
+import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { placeIn, pointIn } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
-import type { TextLine } from "@/lib/ocr/core/text-line"
-import { commonTilt } from "@/lib/ocr/refine/direction"
-import { offsetBetween } from "@/lib/ocr/refine/join"
-import { JOIN } from "@/lib/ocr/refine/tuning"
-import { isGutter, splitAtGutters } from "./gutters"
-import { isPrice, withoutLeaders } from "./prices"
+import { glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
+import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
+import { type Gap, gapsAmong } from "./gaps"
+import { splitAtGutters } from "./gutters"
+import { withoutLeaders } from "./prices"
 import { GUTTER, ROW } from "./tuning"
 
 /** The pieces of one printed line, in reading order: 親子丼 and its price, say. */
 export type Row = TextLine[]
-type Link = [TextLine, TextLine]
 
-/** Parts lines at gutters, and puts together what only a space parts. */
-export function rowsOf(readLines: TextLine[]): Row[] {
-  const nearUncut = neighboursAmong(readLines)
-  const lines = readLines.flatMap((line) => splitAtGutters(line, nearUncut(line, GUTTER.reach)))
+/** Parts lines at gutters, and puts together what only a gap parts. */
+export function rowsOf(readLines: TextLine[], language: LanguageModel): Row[] {
+  const near = neighboursAmong(readLines)
+  const lines = readLines.flatMap((line) => splitAtGutters(line, near(line, GUTTER.reach)))
+  const likeliestFirst = gapsAmong(lines, language)
+    .map((gap) => ({ ...gap, probability: probabilityOf(TREES.sameRow as Tree[], gap.features) }))
+    .filter(({ probability }) => probability > 0.5)
+    .sort((a, b) => b.probability - a.probability)
+  const gapAfter = new Map<TextLine, Gap>()
+  const followers = new Set<TextLine>()
+  for (const gap of likeliestFirst) {
+    if (gapAfter.has(gap.line) || followers.has(gap.next)) continue
+    gapAfter.set(gap.line, gap)
+    followers.add(gap.next)
+  }
+
+  const links = [...gapAfter.values()].map(({ line, next }): [TextLine, TextLine] => [line, next])
+  return clustersOf(lines, links).map((row) => {
+    row.sort((a, b) => -placeIn(a, b.centre).along)
+    return withoutLeaders(row).map((line, index) => {
+      const gap = gapAfter.get(row[index])
+      const isSpace = gap && probabilityOf(TREES.space as Tree[], gap.features) > 0.5
+      return isSpace ? withSpace(line) : line
+    })
+  })
+}
+
+function withSpace(line: TextLine): TextLine {
+  const box = { ...pointIn(line, line.length / 2, 0), w: 0, h: 0 }
+  const space = { text: " ", box, posteriors: new Map([[" ", 1]]), confidence: 1, runnersUp: [] }
+  return { ...line, characters: [...line.characters, space] }
+}
+
+/**
+ * A character by itself has no direction, though り looks like a column and 一 like a row. It takes
+ * that of the lines near it, or the one in which such characters are strung out: の　り　ば.
+ */
+export function withLoneGlyphsFaced(lines: TextLine[]): TextLine[] {
+  const isLone = (line: TextLine) => glyphsOf(line).length === 1
+  if (lines.length < 2 || !lines.some(isLone)) return lines
   const near = neighboursAmong(lines)
-
-  const links = lines.flatMap((line): Link[] => {
-    const others = near(line, GUTTER.reach)
-    const dish = isPrice(line) && dishOf(line, near(line, ROW.priceReach))
-    const earlier = dish ? [dish] : others.filter((other) => runsOn(other, line, others))
-    return earlier.map((other) => [other, line])
+  return lines.map((line) => {
+    if (!isLone(line)) return line
+    const side = Math.max(line.length, line.thickness)
+    const square = { ...line, length: side, thickness: side }
+    const others = near(square, ROW.loneReach).filter((other) => other !== line)
+    const guides = others.filter((other) => !isLone(other))
+    const { w, h } = around([line, ...others].map(({ centre }) => ({ ...centre, w: 0, h: 0 })))
+    const leaning =
+      guides.length > 0 ? sumBy(guides, (each) => (each.vertical ? 1 : -1) * each.length) : h - w
+    return { ...square, vertical: leaning > 0, curve: undefined }
   })
-  return clustersOf(lines, links).map((row) =>
-    withoutLeaders(row.sort((a, b) => -placeIn(a, b.centre).along)),
-  )
-}
-
-function runsOn(line: TextLine, next: TextLine, near: TextLine[]): boolean {
-  const { start } = edgesIn(line, next)
-  const [end, half] = [line.length / 2, line.thickness / 2]
-  return (
-    line.vertical === next.vertical &&
-    start > 0 &&
-    start - end < ROW.widestSpace * line.thickness &&
-    offsetBetween(line, next) < JOIN.offset &&
-    likenessOf(line, next) > ROW.likeness &&
-    !isGutter(line, end - half, start + half, near)
-  )
-}
-
-/** On a tilted menu, a price can be level with the wrong dish, so the tilt is followed. */
-function dishOf(price: TextLine, near: TextLine[]): TextLine | undefined {
-  const candidates = near.flatMap((dish) => {
-    const ray = { ...dish, curve: undefined, angle: commonTilt([dish, price]) }
-    const { along, across } = placeIn(ray, price.centre)
-    const offset = Math.abs(across) / dish.thickness
-    const fits =
-      dish.vertical === price.vertical &&
-      along > dish.length / 2 &&
-      offset < ROW.priceOffset &&
-      dish.thickness > ROW.leastDishSize * price.thickness
-    const gap = -sharedLength(dish, price) / dish.thickness
-    return fits ? [{ dish, cost: offset + ROW.gapCost * gap }] : []
-  })
-  return minBy(candidates, ({ cost }) => cost)?.dish
 }

@@ -5,6 +5,7 @@ export const GUTTER = {
   leastLines: 2,
   leastLength: 6,
   reach: 4,
+  likeness: 0.72,
   /** From the middle of a character on one side to that of one on the other. */
   clearance: 1.6,
   /** Perspective slants a gutter against the lines. */
@@ -14,15 +15,42 @@ export const GUTTER = {
 }
 
 export const ROW = {
-  widestSpace: 2.5,
-  likeness: 0.5,
+  /** A piece may go on from one this far behind it, and this far aside, with more for each step. */
+  reach: 30,
+  offset: 1.2,
+  drift: 0.06,
+  /** A piece hides those behind it that are this nearly in line with it. */
+  lane: 0.5,
+  flush: 0.6,
+  loneReach: 5,
   longestPrice: 16,
-  priceReach: 30,
-  priceOffset: 0.8,
-  leastDishSize: 0.6,
-  gapCost: 0.1,
 }
 
-export const GROUP = { likeness: 0.72, gap: 1.5 }
+export const GROUP = {
+  gap: 1.5,
+  /** A false break splits a word, while a false join rarely makes one, so less than even odds do. */
+  runsOn: 0.1,
+}
+
+/** In thicknesses of the furigana's base. */
+export const SPANS = {
+  /** From the middle of a kana to that of the nearest kanji, and from one kana to the next. */
+  overhang: 1.25,
+  widestStep: 1.4,
+  /** How much further off kanji may lie if the kana spell them. */
+  speltBonus: 1.2,
+  /** For every kana of furigana that does not spell its kanji. */
+  leastConfidence: 0.9,
+}
 
 export const XY_CUT = { slant: 0.08, mostInset: 0.25, headline: 1.4 }
+
+export const PARTS = {
+  /** A crop up to this many times as long as it is wide is scaled down whole, as a photo is. */
+  longestPhoto: 2,
+  /** In pixels. */
+  longestCrop: 100_000,
+  /** In a part's lengths: how far it reaches past a seam, and the earliest place for the next. */
+  margin: 0.05,
+  leastOwn: 0.8,
+}

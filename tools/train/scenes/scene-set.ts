@@ -3,7 +3,7 @@ import path from "node:path"
 import { WHOLE } from "@/lib/geometry/rect"
 import { report } from "@/tools/node/command"
 import type { Split } from "./fonts"
-import { KIND_MIX, type Kind, makeScene } from "./scene"
+import { KIND_MIX, type Kind, photograph, stageScene } from "./scene"
 import { loadMaterials } from "./studio"
 
 export type SceneSet = { split: Split; count: number; seed?: number; kinds?: Kind[] }
@@ -13,12 +13,18 @@ const SCENES_A_SEED = 1_000_000
 const KIND_STRIDE = 17
 
 /** A longer set begins with the scenes of a shorter one. */
-export async function* scenesOf({ split, count, seed = 1, kinds = KIND_MIX }: SceneSet) {
+export async function* stagedScenesOf({ split, count, seed = 1, kinds = KIND_MIX }: SceneSet) {
   const materials = await loadMaterials(split)
   for (let index = 0; index < count; index++) {
     const kind = kinds[(index * KIND_STRIDE) % kinds.length]
-    const scene = await makeScene(kind, materials, seed * SCENES_A_SEED + index)
-    yield { id: `${kind}-${index}`, kind, ...scene }
+    const staged = stageScene(kind, materials, seed * SCENES_A_SEED + index)
+    yield { id: `${kind}-${index}`, kind, ...staged }
+  }
+}
+
+export async function* scenesOf(set: SceneSet) {
+  for await (const { id, kind, design, view, random } of stagedScenesOf(set)) {
+    yield { id, kind, ...(await photograph(design, view, random)) }
   }
 }
 

@@ -3,6 +3,7 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import { Random } from "@/tools/train/random"
 import { draw } from "./draw"
 import { empty } from "./kinds/empty"
+import * as layouts from "./kinds/layouts"
 import * as pages from "./kinds/pages"
 import * as signs from "./kinds/signs"
 import * as tables from "./kinds/tables"
@@ -12,11 +13,12 @@ import { type Truth, truthOf } from "./truth"
 import { MissingGlyph } from "./typeset"
 import { chooseView, type Design, type View, visibleShareOf } from "./view"
 
-const KINDS = { ...signs, ...tables, ...pages, empty }
+const KINDS = { ...signs, ...tables, ...pages, ...layouts, empty }
 export type Kind = keyof typeof KINDS
+export const KIND_NAMES = Object.keys(KINDS) as Kind[]
 
-/** How many of every 50 scenes are of each kind. */
-const SHARES: Record<Kind, number> = {
+/** How many of every 50 scenes are of each kind. The others are made only when asked for. */
+const SHARES: Partial<Record<Kind, number>> = {
   banner: 7,
   packet: 6,
   glossed: 2,
@@ -38,9 +40,11 @@ const SHARES: Record<Kind, number> = {
   empty: 5,
 }
 
-export const KIND_MIX = (Object.keys(SHARES) as Kind[]).flatMap((kind) =>
-  Array<Kind>(SHARES[kind]).fill(kind),
-)
+export const KIND_MIX = kindsIn(SHARES)
+
+export function kindsIn(shares: Partial<Record<Kind, number>>): Kind[] {
+  return Object.entries(shares).flatMap(([kind, share]) => Array(share).fill(kind))
+}
 
 /** The whole picture is the detection box. */
 export type Photograph = Truth & { jpeg: Buffer }
@@ -48,12 +52,8 @@ export type Photograph = Truth & { jpeg: Buffer }
 /** With more of a neighbour's glyph in the box, it is unclear whether it belongs to the text. */
 const MOST_OF_A_SLIVER = 0.38
 
-/** The same kind, materials and seed give the same scene. */
-export async function makeScene(
-  kind: Kind,
-  materials: Materials,
-  seed: number,
-): Promise<Photograph> {
+/** A scene that is not drawn yet. The same kind, materials and seed give the same one. */
+export function stageScene(kind: Kind, materials: Materials, seed: number) {
   const random = randomFrom(seed)
   const studio = new Studio(materials, random)
   for (;;) {
@@ -64,7 +64,7 @@ export async function makeScene(
         .filter(({ role }) => role === "sliver")
         .flatMap(({ glyphs }) => glyphs)
       if (slivers.every((glyph) => visibleShareOf(glyph, view) < MOST_OF_A_SLIVER)) {
-        return await photograph(design, view, random)
+        return { design, view, random }
       }
     } catch (error) {
       if (!(error instanceof MissingGlyph)) throw error

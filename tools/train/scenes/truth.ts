@@ -9,6 +9,7 @@ import { inkCornersOf, type View, visibleShareOf } from "./view"
 export type TrueLine = {
   text: string
   role: Role
+  joint: PrintedLine["joint"]
   line: Line
   /** Its start's top corner first, then clockwise. */
   quad: Point[]
@@ -56,7 +57,10 @@ function textOf(glyphs: Glyph[]): string {
   return glyphs.map(({ text, afterSpace }) => (afterSpace ? ` ${text}` : text)).join("")
 }
 
-function trueLineOf({ glyphs, role, vertical, size }: PrintedLine, { project }: View): TrueLine {
+function trueLineOf(
+  { glyphs, role, joint, vertical, size }: PrintedLine,
+  { project }: View,
+): TrueLine {
   const alongs = glyphs.map(({ x, y }) => (vertical ? y : x))
   const full = glyphs.filter(({ width, height }) => Math.max(width, height) > size * 0.85)
   const axis = mean((full.length > 0 ? full : glyphs).map(({ x, y }) => (vertical ? -x : y)))
@@ -87,5 +91,5 @@ function trueLineOf({ glyphs, role, vertical, size }: PrintedLine, { project }: 
   const corner = (along: number, across: number) =>
     pointIn(line, along * line.length, across * thickness)
   const quad = [corner(-0.5, -0.5), corner(0.5, -0.5), corner(0.5, 0.5), corner(-0.5, 0.5)]
-  return { text: textOf(glyphs), role, line, quad, centres: glyphs.map(project) }
+  return { text: textOf(glyphs), role, joint, line, quad, centres: glyphs.map(project) }
 }

@@ -4,37 +4,15 @@ import {
   asNeighbour,
   extentOf,
   inLine,
-  joinedBy,
   merged,
-  move,
-  offsetOf,
   ovalOutline,
   type PrintedLine,
   stacked,
 } from "../artwork"
+import { paragraph, prose } from "../compose"
 import type { Studio } from "../studio"
-import type { Lettering, Run } from "../typeset"
 import type { Design } from "../view"
 import { plain, wrapped } from "../writer"
-
-/** Lines that run on into one another, `pitch` ems apart. */
-function paragraph(studio: Studio, lines: Run[][], lettering: Lettering, pitch: number): Artwork[] {
-  return lines.map((runs, index) =>
-    move(
-      joinedBy(index > 0 ? "" : "\n", studio.set(runs, lettering)),
-      offsetOf(0, index * pitch * lettering.size, lettering.vertical),
-    ),
-  )
-}
-
-/** Running text in which this share of the words keeps its furigana. */
-function prose({ writer, random }: Studio, lines: number, cells: number, glossed: number): Run[][] {
-  const runs: Run[] = []
-  while (runs.map(({ text }) => text).join("").length < (lines + 1) * cells)
-    runs.push(...writer.sentence())
-  const printed = runs.map((run) => (random.chance(glossed) ? run : { text: run.text }))
-  return wrapped(printed, () => cells).slice(0, lines)
-}
 
 /** A few whole lines, perhaps under a heading. */
 export function notice(studio: Studio): Design {

@@ -1,0 +1,67 @@
+import { textOf } from "@/lib/ocr/core/text-line"
+import { lineOf } from "@/tests/support/text-lines"
+import { spellingOf } from "./kanji-readings"
+import { separateMainText } from "./main-text"
+import { withoutSlivers } from "./slivers"
+
+const SMALL = { size: 10 }
+
+/** White paper, with strokes in the rows from `inkFrom` down. */
+function paper(width, height, inkFrom = height) {
+  const data = new Uint8Array(width * height * 4).fill(255)
+  for (let at = inkFrom * width; at < width * height; at++) {
+    if ((at % width) % 7 < 3) data.fill(0, at * 4, at * 4 + 3)
+  }
+  return { width, height, data }
+}
+
+const asideOf = (lines, pixels) => separateMainText(lines, pixels).aside.map(textOf)
+
+function centredOver(text, base) {
+  const lines = [
+    lineOf(text, 60 - text.length * 5, 5, SMALL),
+    lineOf(base, 60 - base.length * 10, 16),
+  ]
+  return asideOf(lines, paper(120, 42))
+}
+
+test.each([
+  ["かんじ", "漢字"],
+  ["がっこう", "学校"],
+  ["うけつけ", "受付"],
+])("%s over %s is furigana", (text, base) => expect(centredOver(text, base)).toEqual([text]))
+
+test.each([
+  ["株式会社", "山田建設"],
+  ["スタンプ", "ためる"],
+  ["おかえりなさい", "駅前"],
+  ["できたて", "お弁当です"],
+])("%s over %s is small print", (text, base) => expect(centredOver(text, base)).toEqual([]))
+
+test("furigana stands right of a column, and small print left of it", () => {
+  const base = lineOf("漢字", 20, 5, { vertical: true })
+  const at = (x) =>
+    asideOf([base, lineOf("かんじ", x, 10, { ...SMALL, vertical: true })], paper(60, 50))
+  expect([at(41), at(7)]).toEqual([["かんじ"], []])
+})
+
+test("the furigana of a line below the box is set aside", () => {
+  const lines = [lineOf("きのうは雨が降っていたので、", 4, 4), lineOf("としょ", 90, 31, SMALL)]
+  expect(asideOf(lines, paper(290, 42))).toEqual(["としょ"])
+})
+
+test("small print at the box's edge goes unread only if the edge runs through its ink", () => {
+  const lines = [lineOf("今日は晴れです", 0, 0), { ...lineOf("明日は雨", 0, 26), thickness: 8 }]
+  expect(withoutSlivers(lines, paper(140, 40, 32))).toEqual([lines[0]])
+  expect(withoutSlivers(lines, paper(140, 40))).toEqual(lines)
+})
+
+test.each([
+  ["学校", "がっこう", 1],
+  ["人々", "ひとびと", 1],
+  ["東京", "トウキヨウ", 1],
+  ["東京", "きょうとう", 0.5],
+  ["薔薇", "ねこ", 0],
+])("of %s, %s spells this share: %d", (kanji, kana, share) => {
+  expect(spellingOf([...kanji], kana).kanji).toBe(share)
+})

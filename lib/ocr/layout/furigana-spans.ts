@@ -1,0 +1,88 @@
+import { minBy } from "es-toolkit/array"
+import { KANA_TWIN_OF } from "@/lib/japanese/characters"
+import { type Line, placeIn } from "@/lib/ocr/core/line"
+import { neighboursAmong } from "@/lib/ocr/core/neighbours"
+import { basesOf } from "@/lib/ocr/core/position"
+import { centreOf, glyphsOf, type ReadCharacter, type TextLine } from "@/lib/ocr/core/text-line"
+import { FURIGANA } from "@/lib/ocr/core/tuning"
+import { takesFurigana } from "@/lib/ocr/filter/furigana"
+import { spellingOf } from "@/lib/ocr/filter/kanji-readings"
+import { SPANS } from "./tuning"
+
+/** Kana, and the kanji of one line that they are printed for. */
+export type FuriganaSpan = { kanji: ReadCharacter[]; kana: string }
+
+/** `along` is in thicknesses of the base. */
+type Placed = { glyph: ReadCharacter; along: number }
+
+const ALL_KANA = /^[ぁ-ゖァ-ヺー]+$/
+
+/** Finds what each piece of furigana spells. Slivers, dots and doubtful kana give nothing. */
+export function furiganaSpansOf(aside: TextLine[], main: TextLine[]): FuriganaSpan[] {
+  const near = neighboursAmong(main)
+  const beside = new Map<TextLine, { frame: Line; glyphs: ReadCharacter[] }>()
+  for (const line of aside) {
+    for (const { line: base, frame } of basesOf(line, near(line, FURIGANA.reach))) {
+      const glyphs = [...(beside.get(base)?.glyphs ?? []), ...glyphsOf(line)]
+      beside.set(base, { frame, glyphs })
+    }
+  }
+
+  return [...beside].flatMap(([base, { frame, glyphs }]) => {
+    const placed = (glyph: ReadCharacter) => ({
+      glyph,
+      along: placeIn(frame, centreOf(glyph)).along / frame.thickness,
+    })
+    const words = splitWhere(base.characters.map(placed), (...pair) =>
+      pair.some(({ glyph }) => !takesFurigana(glyph)),
+    ).filter(([{ glyph }]) => takesFurigana(glyph))
+    const distance = (word: Placed[], kana: Placed) =>
+      Math.min(...word.map(({ along }) => Math.abs(along - kana.along)))
+    const kana = glyphs
+      .map(placed)
+      .sort((a, b) => a.along - b.along)
+      .map((each) => ({ ...each, word: minBy(words, (word) => distance(word, each)) }))
+      .filter((each) => each.word && distance(each.word, each) < SPANS.overhang)
+    return splitWhere(
+      kana,
+      (one, next) => one.word !== next.word || next.along - one.along > SPANS.widestStep,
+    ).flatMap((run) => spanOf(run, run[0].word ?? []))
+  })
+}
+
+function splitWhere<Item>(items: Item[], parts: (one: Item, next: Item) => boolean): Item[][] {
+  const runs: Item[][] = []
+  items.forEach((item, index) => {
+    if (index === 0 || parts(items[index - 1], item)) runs.push([])
+    runs[runs.length - 1].push(item)
+  })
+  return runs
+}
+
+/** Furigana may be for part of a compound only, so it takes the kanji that suit it best. */
+function spanOf(run: Placed[], word: Placed[]): FuriganaSpan[] {
+  const kana = run.map(({ glyph: { text } }) => KANA_TWIN_OF[text] ?? text).join("")
+  if (!ALL_KANA.test(kana)) return []
+  const [first, last] = [run[0].along, run[run.length - 1].along]
+  const close = word.filter(({ along }) => along > first - 1 && along < last + 1)
+  const candidates = close.flatMap((from, start) =>
+    close.slice(start).map((to, more) => {
+      const kanji = close.slice(start, start + more + 1).map(({ glyph }) => glyph)
+      const spelling = spellingOf(
+        kanji.map(({ text }) => text),
+        kana,
+      )
+      const isSpelt = spelling.kana === 1 && spelling.kanji === 1
+      const offset = Math.abs(first - from.along) + Math.abs(last - to.along)
+      return { kanji, isSpelt, cost: offset - Number(isSpelt) * SPANS.speltBonus }
+    }),
+  )
+  const best = minBy(candidates, ({ cost }) => cost)
+  if (!best) return []
+
+  // A name's furigana matters most and spells nothing, so it counts if it is clear and centred.
+  const isClear =
+    run.every(({ glyph }) => glyph.confidence > SPANS.leastConfidence) &&
+    kana.length >= best.kanji.length
+  return best.isSpelt || isClear ? [{ kanji: best.kanji, kana }] : []
+}

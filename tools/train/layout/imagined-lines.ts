@@ -1,0 +1,70 @@
+import { type Line, placeIn, refitted } from "@/lib/ocr/core/line"
+import type { TextLine } from "@/lib/ocr/core/text-line"
+import type { Random } from "@/tools/train/random"
+import type { TrueLine } from "@/tools/train/scenes/truth"
+
+/** `joint` is what stands before it in the scene's text. */
+export type Piece = TextLine & { joint: TrueLine["joint"]; startsLine: boolean }
+
+/** Deviations, in thicknesses of the line. */
+const ERROR = { thickness: 0.08, across: 0.05, ends: 0.1, along: 0.07, angle: 0.1 }
+/** The share of lines that take in their furigana or lose an edge, and of glyphs that end a piece. */
+const MISHAP = { thickness: 0.06, break: 0.006, breakAfterStop: 0.12 }
+
+/**
+ * The main lines as the detector might give them, in reading order: broken at wide gaps and now and
+ * then elsewhere, and a little out of place. Drawing and reading the scenes would take hours.
+ */
+export function imaginePieces(truth: TrueLine[], random: Random): Piece[] {
+  const widestStep = random.between(1.5, 2.6)
+  return truth
+    .filter(({ role }) => role === "main")
+    .flatMap(({ text, centres, line, joint }) => {
+      const cells = text.match(/ ?[^ ]/gu) ?? []
+      const places = centres.map((centre) => placeIn(line, centre).along)
+      const starts = [...cells.keys()].filter(
+        (index) =>
+          index === 0 ||
+          places[index] - places[index - 1] > widestStep * line.thickness ||
+          random.chance(/[、。]/.test(cells[index - 1]) ? MISHAP.breakAfterStop : MISHAP.break),
+      )
+      return starts.map((from, index) => {
+        const to = starts[index + 1] ?? cells.length
+        const inner = cells[from].startsWith(" ") ? " " : ""
+        const characters = cells.slice(from, to).flatMap((cell, at) => {
+          const { x, y } = centres[from + at]
+          const stray = () => random.spread(ERROR.along) * line.thickness
+          const box = { x: x + stray(), y: y + stray(), w: 0, h: 0 }
+          return [...asRead(at === 0 ? cell.trim() : cell)].map((text) => {
+            return { text, box, posteriors: new Map([[text, 1]]), confidence: 1, runnersUp: [] }
+          })
+        })
+        const half = line.thickness / 2
+        const start = from === 0 ? -line.length / 2 : places[from] - half
+        const end = to === cells.length ? line.length / 2 : places[to - 1] + half
+        const found = misplaced(refitted(line, { start, end }), random)
+        const startsLine = from === 0
+        return { ...found, characters, joint: startsLine ? joint : inner, startsLine } as const
+      })
+    })
+    .filter(({ characters }) => characters.length > 0)
+}
+
+/** The recogniser gives ｶ as カ and １ as 1. */
+function asRead(cell: string): string {
+  return cell.replace(/[ﾞﾟ]/, "").replace(/[ｦ-ﾝ０-９Ａ-Ｚａ-ｚ]/, (each) => each.normalize("NFKC"))
+}
+
+function misplaced(line: Line, random: Random): Line {
+  const { length, thickness } = line
+  const error = (deviation: number) => random.spread(deviation) * thickness
+  const mishap = random.chance(MISHAP.thickness) ? random.between(-0.25, 0.5) * thickness : 0
+  const [middle, half] = [error(ERROR.across), (thickness + error(ERROR.thickness)) / 2]
+  const moved = refitted(line, {
+    start: Math.min(-1, -length / 2 + error(ERROR.ends)),
+    end: Math.max(1, length / 2 + error(ERROR.ends)),
+    top: middle - half - mishap,
+    bottom: middle + half,
+  })
+  return { ...moved, angle: line.angle + error(ERROR.angle) / Math.max(length, 2 * thickness) }
+}

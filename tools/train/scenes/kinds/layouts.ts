@@ -1,0 +1,148 @@
+// Kinds for learning how lines belong together. They are no part of the usual mix.
+import { toKatakana } from "wanakana"
+import {
+  type Artwork,
+  asNeighbour,
+  inLine,
+  joinedBy,
+  merged,
+  move,
+  offsetOf,
+  stacked,
+} from "../artwork"
+import { paragraph, prose, tabulated } from "../compose"
+import type { Studio } from "../studio"
+import type { Lettering, Run } from "../typeset"
+import type { Design } from "../view"
+import { plain, wrapped } from "../writer"
+
+const times = <Item>(count: number, make: (index: number) => Item) =>
+  Array.from({ length: count }, (_, index) => make(index))
+
+/** A novel's or a comic's lines, with emphasis dots and with furigana that no dictionary gives. */
+export function story(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const lettering = studio.textLettering(surface.colour, random.chance(0.7))
+  const dot = random.pick([..."・・﹅●"])
+  const fancied = (run: Run): Run => {
+    if (!run.furigana || random.chance(0.55)) return run
+    if (random.chance(0.3)) return { ...run, furigana: dot.repeat(run.text.length) }
+    const kana = writer.word().reading.slice(0, 2 * run.text.length + 2)
+    return { ...run, furigana: random.chance(0.5) ? toKatakana(kana) : kana }
+  }
+  const count = random.whole(1, 3)
+  const texts = prose(studio, count + 2, random.whole(4, 11), random.pick([0.5, 1]))
+  const runs = texts.map((line) => line.map(fancied))
+  const lines = paragraph(studio, runs, lettering, random.between(1.5, 1.9))
+  asNeighbour(merged([lines[0], lines[count + 1]]))
+  return { ...merged(lines), surface, tilt: 1.5, margin: 1.3 }
+}
+
+/** Paragraphs with indents and short last lines, cut to `count` lines. */
+function body(studio: Studio, lettering: Lettering, count: number, cells: number, pitch: number) {
+  const { random, writer } = studio
+  const lines: Run[][] = []
+  while (lines.length < count) {
+    const sentences = times(random.whole(1, 4), () => plain(writer.sentence())).flat()
+    lines.push(...wrapped([{ text: random.chance(0.6) ? "　" : "" }, ...sentences], () => cells))
+  }
+  return merged(paragraph(studio, lines.slice(0, count), lettering, pitch))
+}
+
+/** A newspaper's tiers or a leaflet's columns, perhaps under a heading. */
+export function page(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const lettering = studio.textLettering(surface.colour, random.chance(0.55))
+  const { vertical } = lettering
+  const [count, cells, pitch] = [random.whole(2, 8), random.whole(9, 22), random.between(1.3, 2.1)]
+  const blocks = times(random.whole(1, 3), () => {
+    const block = body(
+      studio,
+      lettering,
+      random.chance(0.7) ? count : random.whole(2, 8),
+      cells,
+      pitch,
+    )
+    return move(block, offsetOf(0, random.chance(0.8) ? 0 : random.next(), vertical))
+  })
+  const text = inLine(blocks, { vertical, gap: random.between(0.9, 3), align: 0 })
+  const heading = times(random.whole(0, 1), () =>
+    studio.set(plain(writer.label()), { ...lettering, size: random.between(1.4, 2.5) }),
+  )
+  const whole = stacked([...heading, text], { vertical, gap: random.between(0.5, 1.5) })
+  return { ...whole, surface, tilt: 2, bend: random.chance(0.2) ? "curl" : undefined }
+}
+
+/** Things side by side that are read one after the other: two menus, two signs or two bubbles. */
+export function board(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const lettering = studio.textLettering(surface.colour, random.chance(0.3))
+  const { vertical } = lettering
+  const [count, form, size] = [random.whole(2, 4), random.next(), random.between(0.45, 0.7)]
+  const grid = {
+    vertical,
+    pitch: random.between(1.3, 2),
+    gap: random.between(1, 3),
+    aligns: [0, 1],
+  }
+  const dish = () =>
+    [plain(writer.label()), writer.price(form)].map((text) => studio.set(text, lettering))
+  const menu = () => tabulated(times(count, dish), grid)
+  const sign = () => {
+    const caption = random.pick([() => writer.english(), () => plain(writer.label())])()
+    const lines = [
+      studio.set(writer.word().text, lettering),
+      studio.set(caption, { ...lettering, size }),
+    ]
+    return stacked(lines, { vertical, gap: 0.3, align: form < 0.5 ? 0 : 0.5 })
+  }
+  const speech = () => {
+    const lines = wrapped(plain(writer.speech()), () => random.whole(4, 9)).slice(0, 4)
+    return merged(paragraph(studio, lines, lettering, random.between(1.15, 1.6)))
+  }
+  const part: () => Artwork = random.pick(
+    vertical ? [speech, speech, sign] : [menu, menu, sign, speech],
+  )
+  const arrangement = {
+    vertical,
+    gap: random.between(1.2, 4),
+    align: part === speech ? random.next() : 0,
+  }
+  return { ...inLine([part(), part()], arrangement), surface }
+}
+
+/** The back of a packet: headings such as 原材料名, each with a value that may take several lines. */
+export function particulars(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const lettering = studio.textLettering(surface.colour, false)
+  const [cells, pitch, gap] = [
+    random.whole(9, 20),
+    random.between(1.15, 1.5),
+    random.between(0.8, 2),
+  ]
+  const evened = random.chance(0.5)
+  const rows = times(random.whole(2, 5), () => {
+    const { text } = writer.word((word) => word.text.length > 1 && word.text.length < 6)
+    // 名　　称 is spread to the width of the longest heading.
+    const tracking = evened ? (5 - text.length) / (text.length - 1) : 0
+    const value = random.pick([
+      () => plain(writer.label()),
+      () => [{ text: writer.amount() }],
+      () => plain(writer.sentence()),
+      () => [{ text: times(random.whole(3, 9), () => writer.word().text).join("、") }],
+    ])()
+    const lines = merged(
+      paragraph(studio, wrapped(value, () => cells).slice(0, 3), lettering, pitch),
+    )
+    return merged([
+      studio.set(text, { ...lettering, tracking }),
+      move(joinedBy(" ", lines), { x: 5 + gap, y: 0 }),
+    ])
+  })
+  const table = stacked(rows, { vertical: false, gap: pitch - 1 + random.between(0, 0.4) })
+  return { ...table, surface, bend: random.chance(0.15) ? "curl" : undefined }
+}
