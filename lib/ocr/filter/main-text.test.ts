@@ -34,9 +34,13 @@ test.each([
 test.each([
   ["株式会社", "山田建設"],
   ["スタンプ", "ためる"],
-  ["おかえりなさい", "駅前"],
   ["できたて", "お弁当です"],
 ])("%s over %s is small print", (text, base) => expect(centredOver(text, base)).toEqual([]))
+
+test("a greeting that spells nothing of the name under it is text", () => {
+  const lines = [lineOf("おかえり", 4, 4, { size: 12 }), lineOf("商店街", 4, 20)]
+  expect(asideOf(lines, paper(120, 46))).toEqual([])
+})
 
 test("furigana stands right of a column, and small print left of it", () => {
   const base = lineOf("漢字", 20, 5, { vertical: true })

@@ -10,13 +10,13 @@ import {
   ovalOutline,
   roundedOutline,
   stacked,
-} from "../artwork"
-import { anyColour, contrasting, plainInk } from "../colours"
-import type { Studio } from "../studio"
-import type { Lettering, Run } from "../typeset"
-import type { Design } from "../view"
-import { withFurigana } from "../vocabulary"
-import { plain } from "../writer"
+} from "./artwork"
+import { anyColour, contrasting, plainInk } from "./colours"
+import type { Studio } from "./studio"
+import type { Lettering, Run } from "./typeset"
+import type { Design } from "./view"
+import { withFurigana } from "./vocabulary"
+import { plain } from "./writer"
 
 /** Sometimes with its kana smaller than its kanji, as display lettering has them. */
 function headline({ writer, random }: Studio, furiganaShare = 0.06): Run[] {

@@ -9,12 +9,12 @@ import {
   move,
   offsetOf,
   stacked,
-} from "../artwork"
-import { paragraph, prose, tabulated } from "../compose"
-import type { Studio } from "../studio"
-import type { Lettering, Run } from "../typeset"
-import type { Design } from "../view"
-import { plain, wrapped } from "../writer"
+} from "./artwork"
+import { paragraph, prose, tabulated } from "./compose"
+import type { Studio } from "./studio"
+import type { Lettering, Run } from "./typeset"
+import type { Design } from "./view"
+import { plain, wrapped } from "./writer"
 
 const times = <Item>(count: number, make: (index: number) => Item) =>
   Array.from({ length: count }, (_, index) => make(index))

@@ -1,9 +1,9 @@
 import { toKatakana } from "wanakana"
-import { inLine, joinedBy, stacked } from "../artwork"
-import { tabulated } from "../compose"
-import type { Studio } from "../studio"
-import type { Design } from "../view"
-import { plain, toHalfWidth } from "../writer"
+import { inLine, joinedBy, stacked } from "./artwork"
+import { tabulated } from "./compose"
+import type { Studio } from "./studio"
+import type { Design } from "./view"
+import { plain, toHalfWidth } from "./writer"
 
 /** Dishes and their prices, in rows or in columns. */
 export function menu(studio: Studio): Design {

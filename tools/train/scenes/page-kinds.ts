@@ -8,11 +8,11 @@ import {
   ovalOutline,
   type PrintedLine,
   stacked,
-} from "../artwork"
-import { paragraph, prose } from "../compose"
-import type { Studio } from "../studio"
-import type { Design } from "../view"
-import { plain, wrapped } from "../writer"
+} from "./artwork"
+import { paragraph, prose } from "./compose"
+import type { Studio } from "./studio"
+import type { Design } from "./view"
+import { plain, wrapped } from "./writer"
 
 /** A few whole lines, perhaps under a heading. */
 export function notice(studio: Studio): Design {

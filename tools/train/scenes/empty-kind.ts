@@ -1,9 +1,9 @@
 import type { Rect } from "@/lib/geometry/rect"
 import type { Random } from "@/tools/train/random"
-import { cornersOf, ovalOutline, roundedOutline, type Shape } from "../artwork"
-import { contrasting } from "../colours"
-import type { Studio } from "../studio"
-import type { Design } from "../view"
+import { cornersOf, ovalOutline, roundedOutline, type Shape } from "./artwork"
+import { contrasting } from "./colours"
+import type { Studio } from "./studio"
+import type { Design } from "./view"
 
 /** Things that stand in rows as glyphs do. Each gives its outlines within a cell. */
 const MOTIFS: ((cell: Rect, random: Random) => Shape["points"][])[] = [
