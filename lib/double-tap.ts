@@ -1,9 +1,7 @@
-import type { Point } from "@/lib/geometry/rect"
-
 /** From one lift of the finger to the next, and how far it may land from the first, in points. */
 export const DOUBLE_TAP = { ms: 450, reach: 32 }
 
-export type Tap = Point & { at: number; target: string }
+export type Tap = { x: number; y: number; at: number; target: string }
 
 let last: Tap | undefined
 
