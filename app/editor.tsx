@@ -1,8 +1,7 @@
 import { Redirect } from "expo-router"
 import { useEffect } from "react"
-import { OpeningPicture } from "@/components/editor/opening-picture"
-import { RefusedPicture } from "@/components/editor/refused-picture"
 import { StillEditor } from "@/components/editor/still-editor"
+import { OpeningPicture, RefusedPicture } from "@/components/editor/without-picture"
 import { closeStill, useCapture } from "@/stores/capture"
 
 export default function EditorScreen() {

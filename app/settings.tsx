@@ -4,13 +4,29 @@ import Gauge from "lucide-react-native/icons/gauge"
 import Move from "lucide-react-native/icons/move"
 import { ScrollView } from "react-native"
 import { About } from "@/components/settings/about"
-import { ChoiceRow } from "@/components/settings/choice-row"
-import { DIRECTION_CHOICES, LIVE_RATE_CHOICES, MODE_CHOICES } from "@/components/settings/choices"
 import { ClearSavedRow } from "@/components/settings/clear-saved-row"
-import { SettingGroup, SwitchRow } from "@/components/settings/setting-row"
-import { TranslationRow } from "@/components/settings/translation-row"
+import { ChoiceRow, SettingGroup, SwitchRow } from "@/components/settings/setting-row"
+import { TranslationSetting } from "@/components/settings/translation-setting"
+import type { Choice } from "@/components/ui/choice-sheet"
 import { Screen } from "@/components/ui/screen"
+import type { Settings } from "@/stores/settings"
 import { changeSettings, useSettings } from "@/stores/settings"
+
+const MODE_CHOICES: Choice<Settings["defaultMode"]>[] = [
+  { value: "word", label: "Word", description: "Whole words, with readings and meanings." },
+  { value: "kanji", label: "Kanji", description: "Each kanji, with its on-yomi and kun-yomi." },
+]
+
+const DIRECTION_CHOICES: Choice<Settings["defaultDirection"]>[] = [
+  { value: "auto", label: "Auto", description: "Told from the print itself." },
+  { value: "horizontal", label: "Horizontal", description: "Lines, from top to bottom." },
+  { value: "vertical", label: "Vertical", description: "Columns, from right to left." },
+]
+
+const LIVE_RATE_CHOICES: Choice<Settings["liveRate"]>[] = [
+  { value: "normal", label: "Normal", description: "About twice a second." },
+  { value: "saver", label: "Battery saver", description: "Once a second." },
+]
 
 export default function SettingsScreen() {
   const settings = useSettings()
@@ -47,7 +63,7 @@ export default function SettingsScreen() {
           />
         </SettingGroup>
         <SettingGroup title="Your data">
-          <TranslationRow />
+          <TranslationSetting />
           <ClearSavedRow />
         </SettingGroup>
         <SettingGroup title="About">

@@ -1,7 +1,7 @@
 import { TimeoutError } from "es-toolkit/error"
 import { withTimeout } from "es-toolkit/promise"
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync } from "expo-sqlite"
-import { DownloadFailed, download } from "@/lib/async/download.web"
+import { DownloadFailed, fetchFile } from "@/lib/async/download.web"
 import { rememberSuccess } from "@/lib/async/remember-success"
 import { messageOf } from "@/lib/errors"
 import { dictionaryAsset, EDITION } from "./bundled-dictionary"
@@ -52,7 +52,7 @@ export const deviceFiles: DatabaseFiles = {
   async copyDictionary(name, onProgress) {
     // Asks the browser not to clear the saved items when it runs short of room.
     navigator.storage.persist().catch(() => {})
-    const bytes = await download(dictionaryAsset().uri, (received) =>
+    const bytes = await fetchFile(dictionaryAsset().uri, (received) =>
       onProgress(Math.min(1, received / EDITION.bytes)),
     )
     const address = URL.createObjectURL(new Blob([bytes]))

@@ -1,13 +1,13 @@
-import { useMemo } from "react"
+import { useCallback, useMemo } from "react"
 import type { Rect } from "@/lib/geometry/rect"
 import { type Turn, turnedRect } from "@/lib/geometry/turn"
 import type { RecognisedText } from "@/lib/ocr/core/types"
-import { type LookupRow, occurrencesOf } from "@/lib/results/findings"
+import type { LookupRow } from "@/lib/results/findings"
 import {
   characterOutlines,
   type Outline,
-  outlinesOf,
   type RecognisedCrop,
+  rowOutlines,
 } from "@/lib/results/outlines"
 import { useEditor } from "@/stores/editor"
 import { useEditorLookup } from "@/stores/lookup"
@@ -36,14 +36,10 @@ export function useOutlines() {
   )
   const picked = useEditorLookup((state) => state.picked)
 
-  const outline = useMemo(() => {
-    if (!shown || !findings) return () => NONE
-    return (rows: LookupRow[]) =>
-      outlinesOf(
-        shown,
-        rows.flatMap((row) => occurrencesOf(findings, row)),
-      )
-  }, [shown, findings])
+  const outline = useCallback(
+    (rows: LookupRow[]) => (shown && findings ? rowOutlines(shown, findings, rows) : NONE),
+    [shown, findings],
+  )
 
   return {
     mode: findings?.mode ?? "word",

@@ -1,4 +1,4 @@
-import { exportSite } from "@/tools/browser/export-site"
+import { exportSite } from "@/tools/browser/site"
 import { command } from "@/tools/node/command"
 
 command(() => exportSite("dist"))

@@ -3,7 +3,7 @@ import { createPipeline } from "@/lib/ocr/pipeline"
 import { checkModels } from "@/tools/build/models/check"
 import { prepareModels } from "@/tools/build/models/prepare"
 import { describeEntries, findEntries, openDictionary } from "@/tools/cli/entries"
-import { parseReadArguments, USAGE } from "@/tools/cli/read-arguments"
+import { parseReadArguments, READ_USAGE } from "@/tools/cli/read-arguments"
 import { predict, readCases } from "@/tools/cli/read-cases"
 import { command, print } from "@/tools/node/command"
 import { nodeRuntime } from "@/tools/node/model-runtime"
@@ -18,7 +18,7 @@ async function openPipeline(threads: number) {
 
 command(async () => {
   const { threads, job } = parseReadArguments(process.argv.slice(2))
-  if (!job) return print(USAGE)
+  if (!job) return print(READ_USAGE)
   if ("image" in job) {
     const picture = asPicture(await decodePicture(job.image))
     const pipeline = await openPipeline(threads)

@@ -1,4 +1,4 @@
-import { installChromium } from "@/tools/browser/install-chromium"
+import { installChromium } from "@/tools/browser/chromium"
 import { findModelSources, HubOutOfReach } from "@/tools/build/downloads/model-sources"
 import { command, report } from "@/tools/node/command"
 import { runProgram } from "@/tools/node/run-program"

@@ -1,8 +1,9 @@
 import { router } from "expo-router"
 import { create } from "zustand"
+import type { Rect } from "@/lib/geometry/rect"
 import { WHOLE } from "@/lib/geometry/rect"
 import { newId } from "@/lib/ids"
-import type { Capture } from "@/lib/ocr/core/capture"
+import type { Direction } from "@/lib/ocr/core/types"
 import { discardFile } from "@/lib/pictures/files"
 import { pickFromGallery } from "@/lib/pictures/gallery"
 import { takeSharedPicture } from "@/lib/pictures/inbound-share"
@@ -10,6 +11,19 @@ import { openPicture } from "@/lib/pictures/open-picture"
 import type { Picture } from "@/lib/pictures/picture"
 import { PictureRefused } from "@/lib/pictures/refusal"
 import { useReadingChoices } from "./reading-choices"
+
+/** One picture to be read. It lives in memory only. */
+type Capture = {
+  id: string
+  source: "live" | "photo" | "import"
+  /** A live frame has no file. */
+  imageUri: string | null
+  /** In fractions of the upright picture. */
+  cropRect: Rect
+  direction: Direction
+  /** 1–8. */
+  zoom: number
+}
 
 export type StillCapture = Capture & { imageUri: string }
 type NewCapture = Omit<StillCapture, "id" | "direction">

@@ -7,7 +7,9 @@ import { PROJECT } from "@/tools/node/paths"
 const LAYERS = ["app", "components", "hooks", "stores", "db", "lib"]
 
 const SOURCES = [...LAYERS, "scripts", "tools"]
-  .flatMap((top) => readdirSync(path.join(PROJECT, top), { recursive: true }).map((name) => `${top}/${name}`))
+  .flatMap((top) =>
+    readdirSync(path.join(PROJECT, top), { recursive: true }).map((name) => `${top}/${name}`),
+  )
   .filter((file) => /\.tsx?$/.test(file) && !file.includes(".test."))
 
 function folderOf(target) {
@@ -21,13 +23,15 @@ const IMPORTS = SOURCES.flatMap((file) =>
     .filter((name) => /^(@\/|\.)/.test(name))
     .map((name) => (name[0] === "@" ? name.slice(2) : path.join(path.dirname(file), name)))
     .map((target) => ({ file, from: path.dirname(file), to: folderOf(target) })),
-).filter(({ from, to }) => from !== to && to !== ".")
+).filter(({ from, to }) => from !== to && to !== "." && !to.startsWith("assets"))
 
 const describeImport = ({ file, to }) => `${file} imports ${to}/`
 
 test("the app imports only from lower layers", () => {
   const layerOf = (folder) => LAYERS.indexOf(folder.split("/")[0])
-  const upwards = IMPORTS.filter(({ from, to }) => layerOf(from) >= 0 && layerOf(to) < layerOf(from))
+  const upwards = IMPORTS.filter(
+    ({ from, to }) => layerOf(from) >= 0 && layerOf(to) < layerOf(from),
+  )
   expect(upwards.map(describeImport)).toEqual([])
 })
 

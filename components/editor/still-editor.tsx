@@ -1,11 +1,16 @@
 import { useIsFocused } from "expo-router"
 import { StatusBar } from "expo-status-bar"
+import Pencil from "lucide-react-native/icons/pencil"
+import Pointer from "lucide-react-native/icons/pointer"
+import ZoomIn from "lucide-react-native/icons/zoom-in"
 import { useEffect, useMemo, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { ScrollView, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ReadingControls } from "@/components/reading/reading-controls"
 import { ResultsPanel, resultsHeight } from "@/components/results/results-panel"
+import { Icon } from "@/components/ui/icon"
 import { PullUpPanel } from "@/components/ui/pull-up-panel"
+import { Text } from "@/components/ui/text"
 import { useBackButton } from "@/hooks/useBackButton"
 import { SIDE_PANEL_WIDTH, usePanelBeside } from "@/hooks/usePanelBeside"
 import { useViewport } from "@/hooks/useViewport"
@@ -26,7 +31,6 @@ import {
 import { useEditorLookup } from "@/stores/lookup"
 import { CorrectionTray } from "./correction-tray"
 import { EditorActions } from "./editor-actions"
-import { EditorTips } from "./editor-tips"
 import { EditorTopBar } from "./editor-top-bar"
 import { PictureStage } from "./picture-stage"
 import { RecognitionProgress } from "./recognition-progress"
@@ -108,5 +112,25 @@ export function StillEditor({ capture, picture }: Props) {
         <EditorActions busy={busy} onRecognise={recognise} />
       </View>
     </View>
+  )
+}
+
+const TIPS = [
+  { icon: ZoomIn, tip: "Pinch to zoom, and drag to look around." },
+  { icon: Pointer, tip: "Once it is read, tap a word on the picture." },
+  { icon: Pencil, tip: "Hold a misread character to fix it." },
+]
+
+/** The gestures that no button shows. */
+function EditorTips() {
+  return (
+    <ScrollView contentContainerClassName="gap-3 p-4">
+      {TIPS.map(({ icon, tip }) => (
+        <View key={tip} className="flex-row items-center gap-3">
+          <Icon icon={icon} size={18} colour="muted" />
+          <Text className="flex-1 text-muted text-sm">{tip}</Text>
+        </View>
+      ))}
+    </ScrollView>
   )
 }

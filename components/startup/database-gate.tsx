@@ -1,12 +1,14 @@
 import BookOpen from "lucide-react-native/icons/book-open"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { type ReactNode, useEffect, useState } from "react"
 import { ActivityIndicator, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { Button } from "@/components/ui/button"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Notice } from "@/components/ui/notice"
 import { ProgressBar } from "@/components/ui/progress-bar"
-import { useDatabaseStatus } from "@/db/connection"
+import { openDatabase, startAfresh, useDatabaseStatus } from "@/db/connection"
 import { usePalette } from "@/hooks/usePalette"
-import { DatabaseFailureNotice } from "./database-failure-notice"
 
 /** An ordinary launch opens the database sooner than this, and so shows nothing in between. */
 const PATIENCE_MS = 700
@@ -54,6 +56,35 @@ function Installing({ fraction }: { fraction: number }) {
       <View className="w-full max-w-64 pt-2">
         <ProgressBar label="Setting up the dictionary" fraction={fraction} />
       </View>
+    </Notice>
+  )
+}
+
+type DatabaseFailureNoticeProps = { message: string; itemsUnreadable: boolean }
+
+function DatabaseFailureNotice({ message, itemsUnreadable }: DatabaseFailureNoticeProps) {
+  const [confirming, setConfirming] = useState(false)
+  return (
+    <Notice
+      failed
+      icon={TriangleAlert}
+      title="The dictionary could not be opened"
+      message={message}
+    >
+      <Button label="Retry" className="min-w-40" onPress={openDatabase} />
+      {itemsUnreadable && (
+        <Button variant="borderless" label="Start afresh" onPress={() => setConfirming(true)} />
+      )}
+      {confirming && (
+        <ConfirmDialog
+          destructive
+          title="Start afresh?"
+          message="The damaged file is deleted, with the saved items in it. Your settings are kept."
+          confirmLabel="Delete"
+          onConfirm={startAfresh}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
     </Notice>
   )
 }

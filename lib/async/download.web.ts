@@ -9,7 +9,7 @@ export class DownloadFailed extends Error {
 }
 
 /** One of the site's own files. Rejects with `DownloadFailed` if it is cut off or stalls. */
-export async function download(address: string, onProgress?: (bytes: number) => void) {
+export async function fetchFile(address: string, onProgress?: (bytes: number) => void) {
   const stall = new AbortController()
   let timer: ReturnType<typeof setTimeout> | undefined
   let received = 0

@@ -4,7 +4,7 @@ import { liveText } from "@/tests/browser/pages/live-screen"
 import { launchPhoneBrowser } from "@/tests/browser/pages/phone-browser"
 import { serveSite } from "@/tools/browser/site"
 import { PROJECT } from "@/tools/node/paths"
-import { METRO_WORKERS } from "@/tools/node/workers"
+import { METRO_WORKERS } from "@/tools/node/run-program"
 import { acceptanceFrame, expect, test } from "./app"
 
 const FIRST_BUNDLE_MS = 420_000

@@ -166,9 +166,11 @@ test("one column is cropped at 1×, and read whole with its ends out of view", a
 }) => {
   const page = await openApp()
   await importPicture(page, acceptancePath("three-columns"))
-  await cropTo(page, { x: 0.48, y: 0.2, w: 0.04, h: 0.6 })
-  for (const _ of [1, 2, 3]) await zoomButton(page).tap({ delay: 400 })
-  await expect(zoomButton(page)).toHaveText("8×")
+  await cropTo(page, { x: 0.48, y: 0.3, w: 0.04, h: 0.4 })
+  for (const stop of ["2×", "4×", "8×"]) {
+    await zoomButton(page).tap()
+    await expect(zoomButton(page)).toHaveText(stop)
+  }
   await recognise(page, "夏は海で泳ぐ")
 })
 

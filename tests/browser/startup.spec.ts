@@ -54,21 +54,27 @@ test("each way that installing can fail is named, and Retry recovers", async ({ 
   const page = await launchApp()
   const failure = page.getByRole("alert")
   const limitStorage = await storageLimiter(page)
-  await reinstall(page, async () => {
-    await limitStorage(10_000_000)
-    await page.route("**/worker-*.js", (route) => route.abort(), { times: 1 })
-    await page.route(DICTIONARY, (route) => route.fulfill({ body: "x".repeat(9000) }), { times: 1 })
-    await page.route(DICTIONARY, (route) => route.fulfill({ status: 503 }), { times: 1 })
-    await page.route(DICTIONARY, (route) => route.abort(), { times: 1 })
-    // Emscripten makes a second attempt of its own.
-    await page.route("**/wa-sqlite*.wasm", (route) => route.abort(), { times: 2 })
-  })
-
-  for (const cause of [CUT_OFF, CUT_OFF, CUT_OFF, "HTTP 503", "damaged", "free storage"]) {
+  const cutOff = (route) => route.abort()
+  const faults = [
+    ["**/worker-*.js", cutOff, CUT_OFF],
+    ["**/wa-sqlite*.wasm", cutOff, CUT_OFF],
+    [DICTIONARY, cutOff, CUT_OFF],
+    [DICTIONARY, (route) => route.fulfill({ status: 503 }), "HTTP 503"],
+    [DICTIONARY, (route) => route.fulfill({ body: "x".repeat(9000) }), "damaged"],
+  ]
+  for (const [at, [address, answer, cause]] of faults.entries()) {
+    await page.route(address, answer)
+    const requested = page.waitForRequest(address)
+    if (at === 0) await reinstall(page, () => limitStorage(10_000_000))
+    else await tapAfresh(retry(page))
+    await requested
     await expect(failure).toContainText(cause)
-    if (cause === "free storage") await limitStorage()
-    await tapAfresh(retry(page))
+    await page.unroute(address)
   }
+  await tapAfresh(retry(page))
+  await expect(failure).toContainText("free storage")
+  await limitStorage()
+  await tapAfresh(retry(page))
   await expect(camera(page)).toBeVisible()
 })
 

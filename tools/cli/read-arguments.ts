@@ -4,7 +4,7 @@ import { MODES } from "@/lib/lookup/core/types"
 import { DIRECTIONS } from "@/lib/ocr/core/types"
 import { userPath } from "@/tools/node/paths"
 
-export const USAGE = `Usage:
+export const READ_USAGE = `Usage:
   npm run -s read -- IMAGE [--box x,y,w,h] [--direction auto|horizontal|vertical] [--mode word|kanji] [--json]
   npm run -s read -- --cases FILE [--threads N]`
 
@@ -33,11 +33,11 @@ export function parseReadArguments(args: string[]) {
   if (values.help) return { threads }
   if (values.cases) {
     if (positionals.length > 0 || values.box || values.direction || values.mode) {
-      throw new Error(USAGE)
+      throw new Error(READ_USAGE)
     }
     return { threads, job: { cases: userPath(values.cases) } }
   }
-  if (positionals.length !== 1) throw new Error(USAGE)
+  if (positionals.length !== 1) throw new Error(READ_USAGE)
   const job = {
     image: userPath(positionals[0]),
     box: values.box === undefined ? WHOLE : parseBox(values.box),

@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test"
 import { rememberSuccess } from "@/lib/async/remember-success"
 import { launchPhoneBrowser, type PhoneOptions } from "@/tests/browser/pages/phone-browser"
-import { exportSite } from "@/tools/browser/export-site"
-import { serveSite, TEST_SITE } from "@/tools/browser/site"
+import { exportSite, serveSite, TEST_SITE } from "@/tools/browser/site"
 import { runProgram } from "@/tools/node/run-program"
 
 const exportOnce = rememberSuccess(async () => {

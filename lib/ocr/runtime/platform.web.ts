@@ -1,5 +1,5 @@
 import { withTimeout } from "es-toolkit/promise"
-import { download, STALL_MS } from "@/lib/async/download.web"
+import { fetchFile, STALL_MS } from "@/lib/async/download.web"
 import { rememberSuccess } from "@/lib/async/remember-success"
 import { modelAsset } from "./model-assets"
 import type { ModelFile, ModelRuntime } from "./model-runtime"
@@ -21,7 +21,7 @@ function runScript(address: string): Promise<unknown> {
 
 const loadRuntime = rememberSuccess(async () => {
   // Left to fetch its own binary, ONNX Runtime never notices a stall and never tries again.
-  const binary = await download(`${RUNTIME_FOLDER}ort-wasm-simd-threaded.wasm`)
+  const binary = await fetchFile(`${RUNTIME_FOLDER}ort-wasm-simd-threaded.wasm`)
   await withTimeout(() => runScript(`${RUNTIME_FOLDER}ort.wasm.min.js`), STALL_MS)
   ort.env.wasm.wasmBinary = binary
   ort.env.wasm.wasmPaths = RUNTIME_FOLDER
@@ -30,7 +30,7 @@ const loadRuntime = rememberSuccess(async () => {
 })
 
 async function readBytes(file: ModelFile): Promise<Uint8Array> {
-  return new Uint8Array(await download(modelAsset(file).uri))
+  return new Uint8Array(await fetchFile(modelAsset(file).uri))
 }
 
 export const platformRuntime: ModelRuntime = {

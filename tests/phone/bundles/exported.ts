@@ -2,8 +2,7 @@ import { readFile } from "node:fs/promises"
 import type { SourceMapPayload } from "node:module"
 import path from "node:path"
 import { PROJECT } from "@/tools/node/paths"
-import { runProgram } from "@/tools/node/run-program"
-import { METRO_WORKERS } from "@/tools/node/workers"
+import { METRO_WORKERS, runProgram } from "@/tools/node/run-program"
 
 const FOLDER = ".cache/phone"
 

@@ -4,7 +4,7 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { changeSettings, useSettings } from "@/stores/settings"
 import { SwitchRow } from "./setting-row"
 
-export function TranslationRow() {
+export function TranslationSetting() {
   const on = useSettings((settings) => settings.onlineTranslation)
   const [disclosing, setDisclosing] = useState(false)
 
