@@ -41,9 +41,10 @@ async function startCamera(setUp, screen = PHONE) {
 }
 
 /** The colours of the corners, clockwise from the top left, and the share of each in the whole. */
-function coloursOf({ width, height, data }) {
+function coloursOf({ width, height, data, blueFirst }) {
+  const channels = blueFirst ? [2, 1, 0] : [0, 1, 2]
   const colourAt = (pixel) =>
-    [...data.subarray(4 * pixel, 4 * pixel + 3)].map((level) => Math.round(level / 255)).join("")
+    channels.map((channel) => Math.round(data[4 * pixel + channel] / 255)).join("")
   const all = Array.from({ length: width * height }, (_, pixel) => colourAt(pixel))
   const corners = [0, width - 1, all.length - 1, all.length - width].map(colourAt)
   const shares = corners.map((colour) => all.filter((one) => one === colour).length / all.length)

@@ -5,10 +5,11 @@ import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
 import { slideOf, thumbnailOf } from "./thumbnail"
 
 const BOX = { width: 520, height: 340 }
+const PHONE_BOX = { width: 864, height: 336 }
 const TALL_BOX = { width: 340, height: 520 }
 
-const page = (lines, { vertical = false, size = 34 } = {}) =>
-  printPage(lines.length ? [{ lines, size, vertical }] : [], vertical ? TALL_BOX : BOX)
+const page = (lines, { vertical = false, size = 34, box = vertical ? TALL_BOX : BOX } = {}) =>
+  printPage(lines.length ? [{ lines, size, vertical }] : [], box)
 
 async function thumbnail(printed, flaws) {
   const { data, ...size } = await photograph(printed, flaws)
@@ -43,6 +44,7 @@ test.each([
   ["a passage", FIRST_PAGE, {}],
   ["columns", FIRST_PAGE, { vertical: true }],
   ["small print", FIRST_PAGE, { size: 16 }],
+  ["a passage in a phone's box", FIRST_PAGE, { size: 40, box: PHONE_BOX }],
   ["one large word", ["日本語"], { size: 110 }],
   ["a blank wall", [], {}],
 ])("shake, noise and exposure do not change %s", async (_, lines, setting) => {
@@ -55,6 +57,7 @@ test.each([
   ["other columns", FIRST_PAGE, SECOND_PAGE, { vertical: true }],
   ["another page of small print", FIRST_PAGE, SECOND_PAGE, { size: 16 }],
   ["one different character", ["日本語"], ["日本人"], {}],
+  ["the same in a phone's box", ["日本語"], ["日本人"], { size: 50, box: PHONE_BOX }],
   ["a small word on a blank wall", [], ["生"], { size: 20 }],
   ["the print going away", ["日本語"], [], {}],
 ])("%s is a change", async (_, before, after, setting) => {

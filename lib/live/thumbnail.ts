@@ -3,11 +3,11 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import {
   BLURRED,
   BLURRED_PATCH_CHANGE,
-  CELL_SAMPLES,
   FAINT_SHARE,
   NOISE_LEVEL,
-  PATCH_CELLS,
   PATCH_CHANGE,
+  PATCH_PIXELS,
+  PATCH_SAMPLES,
   SHAKE_PIXELS,
   SHAKE_SHARE,
   SHARPER,
@@ -26,39 +26,47 @@ export type Thumbnail = Size & {
   faint: number
   /** How far a shaking hand may move it, in samples. */
   shake: number
+  /** The side of a patch, in samples. */
+  patch: number
 }
 
-export function thumbnailOf(pixels: Pixels): Thumbnail {
-  const step = Math.ceil(Math.sqrt((pixels.width * pixels.height) / THUMBNAIL_SAMPLES))
-  const width = Math.floor(pixels.width / step)
-  const height = Math.floor(pixels.height / step)
+export function thumbnailOf({ data, ...picture }: Pixels): Thumbnail {
+  const step = Math.ceil(Math.sqrt((picture.width * picture.height) / THUMBNAIL_SAMPLES))
+  const width = Math.floor(picture.width / step)
+  const height = Math.floor(picture.height / step)
   const grey = new Uint8Array(width * height)
   const columns = new Float32Array(width)
   const rows = new Float32Array(height)
-  // Each sample averages the diagonal of its square, so that no thin stroke falls between two.
-  const diagonal = (pixels.width + 1) * 4
+  // A sample is four bytes along the diagonal of its square, so that no thin stroke falls between
+  // two. They are of the channels in turn, green twice: a whole pixel would take thrice as long.
+  const [first, second, third, fourth] = [1, 0, 1, 2].map(
+    (channel, tap) => Math.floor((tap * step) / 4) * (picture.width + 1) * 4 + channel,
+  )
+  const stride = step * 4
   let steps = 0
   let darkest = 255
   let lightest = 0
   for (let y = 0, sample = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, sample++) {
-      let sum = 0
-      let at = (y * pixels.width + x) * step * 4
-      for (let count = 0; count < step; count++, at += diagonal) {
-        sum += pixels.data[at] + pixels.data[at + 1] + pixels.data[at + 2]
-      }
-      const value = sum / (3 * step)
-      grey[sample] = value
-      columns[x] += value / height
-      rows[y] += value / width
+    let at = y * picture.width * stride
+    let row = 0
+    let last = 0
+    for (let x = 0; x < width; x++, at += stride) {
+      const value =
+        (data[at + first] + data[at + second] + data[at + third] + data[at + fourth]) >> 2
+      grey[sample++] = value
+      columns[x] += value
+      row += value
       if (value < darkest) darkest = value
       if (value > lightest) lightest = value
-      if (x > 0) steps += (value - grey[sample - 1]) ** 2
+      if (x > 0) steps += (value - last) * (value - last)
+      last = value
     }
+    rows[y] = row
   }
-  const shake = Math.max(SHAKE_PIXELS, SHAKE_SHARE * Math.max(pixels.width, pixels.height)) / step
+  const shake = Math.max(SHAKE_PIXELS, SHAKE_SHARE * Math.max(picture.width, picture.height)) / step
+  const patch = Math.max(PATCH_SAMPLES, Math.floor(PATCH_PIXELS / step))
   const faint = Math.max(NOISE_LEVEL, FAINT_SHARE * (lightest - darkest))
-  return { width, height, grey, columns, rows, sharpness: steps / grey.length, faint, shake }
+  return { width, height, grey, columns, rows, sharpness: steps / grey.length, faint, shake, patch }
 }
 
 /** How far `after` has slid along from `before`, whatever the change in exposure. */
@@ -81,13 +89,8 @@ function slideBetween(before: Float32Array, after: Float32Array, shake: number):
   return best.slide
 }
 
-function cellAt({ grey, width }: Thumbnail, left: number, top: number): number {
-  let sum = 0
-  for (let y = top; y < top + CELL_SAMPLES; y++) {
-    for (let x = left; x < left + CELL_SAMPLES; x++) sum += grey[y * width + x]
-  }
-  return sum / CELL_SAMPLES ** 2
-}
+/** Samples are compared in cells of two by two, which forgive a slide of part of a sample. */
+const CELL = 2
 
 /** 0 where both show the same shapes or nothing at all, and 1 where they are unrelated. */
 function patchChange(
@@ -97,25 +100,31 @@ function patchChange(
   slide: Point,
   side: number,
 ) {
-  let count = 0
+  const { width, grey: old } = before
+  const { grey } = after
+  const shift = slide.y * width + slide.x
+  const cells = Math.floor(side / CELL)
   let sumBefore = 0
   let sumAfter = 0
   let squares = 0
   let products = 0
-  for (let y = corner.y; y + CELL_SAMPLES <= corner.y + side; y += CELL_SAMPLES) {
-    for (let x = corner.x; x + CELL_SAMPLES <= corner.x + side; x += CELL_SAMPLES) {
-      const was = cellAt(before, x, y)
-      const is = cellAt(after, x + slide.x, y + slide.y)
-      count++
+  for (let row = 0; row < cells; row++) {
+    const start = (corner.y + row * CELL) * width + corner.x
+    for (let at = start, end = start + cells * CELL; at < end; at += CELL) {
+      const moved = at + shift
+      const was = old[at] + old[at + 1] + old[at + width] + old[at + width + 1]
+      const is = grey[moved] + grey[moved + 1] + grey[moved + width] + grey[moved + width + 1]
       sumBefore += was
       sumAfter += is
       squares += was * was + is * is
       products += was * is
     }
   }
+  const count = cells * cells
   const contrast = squares - (sumBefore ** 2 + sumAfter ** 2) / count
   const shared = 2 * (products - (sumBefore * sumAfter) / count)
-  return (contrast - shared) / (contrast + count * (before.faint ** 2 + after.faint ** 2))
+  const grain = count * CELL ** 4 * (before.faint ** 2 + after.faint ** 2)
+  return (contrast - shared) / (contrast + grain)
 }
 
 /** A slight twist of the hand moves each patch by a sample more or less than the whole. */
@@ -147,8 +156,8 @@ export function slideOf(before: Thumbnail, after: Thumbnail): Point | null {
     y: slideBetween(before.rows, after.rows, shake),
   }
   const overlap = Math.min(width - Math.abs(slide.x), height - Math.abs(slide.y))
-  const side = Math.min(PATCH_CELLS * CELL_SAMPLES, overlap - 2 * PLAY)
-  if (side < CELL_SAMPLES) return null
+  const side = Math.min(before.patch, overlap - 2 * PLAY)
+  if (side < CELL) return null
   const mostChange = hasBlurred(before, after) ? BLURRED_PATCH_CHANGE : PATCH_CHANGE
   const slides = NUDGES.map(({ x, y }) => ({ x: slide.x + x, y: slide.y + y }))
   const matches = (corner: Point) =>

@@ -28,19 +28,19 @@ export const VOTE = {
 }
 
 /** A frame is thinned to about this many grey samples before it is compared. */
-export const THUMBNAIL_SAMPLES = 100_000
+export const THUMBNAIL_SAMPLES = 48_000
 /** How far a hand may shake the picture, in pixels, and as a share of the box's longer side. */
 export const SHAKE_PIXELS = 12
 export const SHAKE_SHARE = 0.03
-/** Samples are compared in cells this wide, and cells in patches about the size of a character. */
-export const CELL_SAMPLES = 2
-export const PATCH_CELLS = 10
+/** Frames are compared in patches about the size of a character, of at least so many samples. */
+export const PATCH_PIXELS = 40
+export const PATCH_SAMPLES = 12
 /** Contrast below this many grey levels is sensor noise or the grain of the paper. */
 export const NOISE_LEVEL = 6
 /** So is this share of the whole picture's contrast: the edge of a stroke in the next patch. */
 export const FAINT_SHARE = 0.08
 /** A patch has changed above this: 0 is the same, and 1 unrelated. */
-export const PATCH_CHANGE = 0.25
+export const PATCH_CHANGE = 0.22
 /** A blurred frame is forgiven more, since it would not read better. */
 export const BLURRED_PATCH_CHANGE = 0.55
 /** A picture is blurred when it has lost this share of its fine contrast. */

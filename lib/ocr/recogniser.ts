@@ -2,6 +2,7 @@ import { oneAtATime } from "@/lib/async/one-at-a-time"
 import { rememberSuccess } from "@/lib/async/remember-success"
 import type { Rect } from "@/lib/geometry/rect"
 import { newId } from "@/lib/ids"
+import { toRgba } from "@/lib/pictures/channel-order"
 import { openPicture } from "@/lib/pictures/open-picture"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { stopIfCancelled } from "./core/cancellation"
@@ -50,7 +51,7 @@ export function recognisePixels(
   direction: Direction,
   options?: Options,
 ): Promise<OcrResult> {
-  return read((pipeline, given) => pipeline(pixels, direction, given), options)
+  return read(async (pipeline, given) => pipeline(await toRgba(pixels), direction, given), options)
 }
 
 /** Reads the part of a picture that `rect` covers, in fractions of the upright picture. */

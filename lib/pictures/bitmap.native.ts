@@ -7,7 +7,7 @@ import {
 } from "expo-image-manipulator"
 import { NitroModules } from "react-native-nitro-modules"
 import { type Rect, type Size, toPixelRect, WHOLE } from "@/lib/geometry/rect"
-import { toRgba } from "./channel-order"
+import { pixelsOf, toRgba } from "./channel-order"
 import { discardFile } from "./files"
 import type { Picture, PictureTraits } from "./picture"
 import { type Pixels, sizeForRecognition } from "./pixels"
@@ -65,7 +65,7 @@ async function readPixels(uri: string): Promise<Pixels> {
   const { Images }: typeof import("react-native-nitro-image") = require("react-native-nitro-image")
   const image = await Images.loadFromFileAsync(uri)
   try {
-    return toRgba(await image.toRawPixelDataAsync())
+    return await pixelsOf(await image.toRawPixelDataAsync())
   } finally {
     image.dispose()
   }
@@ -98,7 +98,7 @@ export async function decodePicture(uri: string, { opaque }: PictureTraits): Pro
       size: { width: image.width, height: image.height },
       previewUri,
       async crop(rect) {
-        const pixels = await cropToPixels(image, rect, file)
+        const pixels = await toRgba(await cropToPixels(image, rect, file))
         return opaque ? pixels : flattenTransparency(pixels)
       },
       release() {

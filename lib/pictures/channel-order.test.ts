@@ -1,4 +1,4 @@
-import { toRgba } from "./channel-order"
+import { pixelsOf, toRgba } from "./channel-order"
 
 const PIXELS = [
   { R: 10, G: 20, B: 30, A: 40, X: 0 },
@@ -10,9 +10,14 @@ function raw(pixelFormat, layout = pixelFormat) {
   return { buffer: Uint8Array.from(bytes).buffer, width: 2, height: 1, pixelFormat }
 }
 
-test.each(["RGBA", "BGRA", "ARGB", "ABGR"])("%s keeps its colours and its alpha", (format) => {
-  expect([...toRgba(raw(format)).data]).toEqual([10, 20, 30, 40, 50, 60, 70, 80])
-})
+const bytesOf = async (given) => [...(await toRgba(await pixelsOf(given))).data]
+
+test.each(["RGBA", "BGRA", "ARGB", "ABGR"])(
+  "%s keeps its colours and its alpha",
+  async (format) => {
+    expect(await bytesOf(raw(format))).toEqual([10, 20, 30, 40, 50, 60, 70, 80])
+  },
+)
 
 test.each([
   ["RGBX", "RGBX"],
@@ -22,10 +27,21 @@ test.each([
   ["RGB", "RGB"],
   ["BGR", "BGR"],
   ["RGB", "RGBX"],
-])("%s laid out as %s comes out opaque", (format, layout) => {
-  expect([...toRgba(raw(format, layout)).data]).toEqual([10, 20, 30, 255, 50, 60, 70, 255])
+])("%s laid out as %s comes out opaque", async (format, layout) => {
+  expect(await bytesOf(raw(format, layout))).toEqual([10, 20, 30, 255, 50, 60, 70, 255])
 })
 
-test("an unknown format is an error, not a picture in the wrong colours", () => {
-  expect(() => toRgba(raw("unknown", "RGBA"))).toThrow("pixel format")
+test("an unknown format is an error, not a picture in the wrong colours", async () => {
+  await expect(pixelsOf(raw("unknown", "RGBA"))).rejects.toThrow("pixel format")
 })
+
+test.each(["BGRA", "BGR"])(
+  "a large picture in %s is put right to its last pixel",
+  async (order) => {
+    const [width, height] = [401, 301]
+    const bytes = new Uint8Array(width * height * order.length)
+    bytes.set([3, 2, 1], bytes.length - order.length)
+    const given = { buffer: bytes.buffer, width, height, pixelFormat: order }
+    expect((await bytesOf(given)).slice(-4, -1)).toEqual([1, 2, 3])
+  },
+)

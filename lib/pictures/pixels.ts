@@ -1,7 +1,11 @@
 import type { Size } from "@/lib/geometry/rect"
 
 /** An upright, opaque picture: four bytes a pixel in RGBA order, row by row with no padding. */
-export type Pixels = Size & { data: Uint8Array }
+export type Pixels = Size & {
+  data: Uint8Array
+  /** iOS's order, BGRA. It is put right only for recognition, which most live frames skip. */
+  blueFirst?: true
+}
 
 /** A crop longer than this on either side is scaled down before recognition. */
 export const LONGEST_CROP_SIDE = 4096

@@ -1,21 +1,34 @@
+import { inPieces } from "@/lib/async/time-slices"
 import type { Pixels } from "./pixels"
 
 const OPAQUE = 255
 
-function hasTransparency(data: Uint8Array): boolean {
-  for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha] !== OPAQUE) return true
+function hasTransparency(bytes: Uint8Array): boolean {
+  for (let alpha = 3, end = bytes.length; alpha < end; alpha += 4) {
+    if (bytes[alpha] !== OPAQUE) return true
+  }
   return false
 }
 
-/** Judged by green, which carries most of a colour's brightness. */
-function isMostlyLight(data: Uint8Array): boolean {
-  let light = 0
-  let cover = 0
-  for (let at = 0; at < data.length; at += 4) {
-    light += Math.min(data[at + 1], data[at + 3])
-    cover += data[at + 3]
+/** Positive if what shows is mostly light. Green carries most of a colour's brightness. */
+function lightOverDark(bytes: Uint8Array): number {
+  let balance = 0
+  for (let at = 0, end = bytes.length; at < end; at += 4) {
+    balance += 2 * Math.min(bytes[at + 1], bytes[at + 3]) - bytes[at + 3]
   }
-  return light > cover / 2
+  return balance
+}
+
+function layOn(bytes: Uint8Array, white: boolean): void {
+  for (let at = 0, end = bytes.length; at < end; at += 4) {
+    const alpha = bytes[at + 3]
+    if (alpha === OPAQUE) continue
+    const backdrop = white ? OPAQUE - alpha : 0
+    bytes[at] = Math.min(bytes[at], alpha) + backdrop
+    bytes[at + 1] = Math.min(bytes[at + 1], alpha) + backdrop
+    bytes[at + 2] = Math.min(bytes[at + 2], alpha) + backdrop
+    bytes[at + 3] = OPAQUE
+  }
 }
 
 /**
@@ -25,17 +38,16 @@ function isMostlyLight(data: Uint8Array): boolean {
  * Android premultiplies colours by alpha, browsers do not, and iOS does either without saying
  * which. The lesser of colour and alpha is right for the first, and close for the second.
  */
-export function flattenTransparency(pixels: Pixels): Pixels {
-  const { data } = pixels
-  if (!hasTransparency(data)) return pixels
-  const onWhite = !isMostlyLight(data)
-  for (let at = 0; at < data.length; at += 4) {
-    const alpha = data[at + 3]
-    const backdrop = onWhite ? OPAQUE - alpha : 0
-    data[at] = Math.min(data[at], alpha) + backdrop
-    data[at + 1] = Math.min(data[at + 1], alpha) + backdrop
-    data[at + 2] = Math.min(data[at + 2], alpha) + backdrop
-    data[at + 3] = OPAQUE
-  }
+export async function flattenTransparency(pixels: Pixels): Promise<Pixels> {
+  let transparent = false
+  await inPieces(pixels.data, (piece) => {
+    transparent ||= hasTransparency(piece)
+  })
+  if (!transparent) return pixels
+  let balance = 0
+  await inPieces(pixels.data, (piece) => {
+    balance += lightOverDark(piece)
+  })
+  await inPieces(pixels.data, (piece) => layOn(piece, balance <= 0))
   return pixels
 }
