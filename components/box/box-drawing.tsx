@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   shade: { position: "absolute", backgroundColor: "#00000073" },
   outline: {
     position: "absolute",
-    inset: -0.5,
+    inset: -1,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: "#fffc",

@@ -144,7 +144,7 @@ test("where the track has a zoom, it is used up to its maximum", async ({ openAp
   await page.reload()
   await expect(buttonNamed(page, "Shutter")).toBeEnabled()
   const preview = await placeOf(page.locator("video"))
-  await pinch(page, centreOf(await boxOf(page)), 5)
+  for (const factor of [3, 3]) await pinch(page, centreOf(await boxOf(page)), factor)
   await expect(zoomButton(page)).toHaveText("3×")
   await expect.poll(() => page.evaluate(() => window.trackZoom)).toBe(3)
   expect(await placeOf(page.locator("video"))).toEqual(preview)
