@@ -7,6 +7,7 @@ export const DICTIONARY = path.join(PROJECT, "generated", "dictionary")
 export const DICTIONARY_FILE = path.join(DICTIONARY, "dictionary.db")
 export const TRAINED = path.join(PROJECT, "assets", "trained")
 export const LOOKUP_WEIGHTS = path.join(TRAINED, "lookup-weights.bin")
+export const UNLISTED_WORDS = path.join(TRAINED, "unlisted-words.tsv")
 export const NAMES_TABLE = path.join(TRAINED, "names.tsv.gz")
 export const FIXTURES = path.join(PROJECT, "tests", "fixtures")
 

@@ -15,7 +15,7 @@ import { LONGEST_WORD, SCRIPT, toSearchText } from "@/lib/japanese/search-text"
 import { voiced } from "@/lib/japanese/voicing"
 import type { CompoundCounts } from "./compounds"
 import { derivedSpellingsOf } from "./derived-spellings"
-import type { KanjiSounds } from "./furigana"
+import type { KanjiFacts } from "./furigana"
 import type { SourceSense, SourceWord, SourceWriting } from "./jmdict"
 
 type FormRow = typeof forms.$inferInsert
@@ -23,7 +23,7 @@ type FormRow = typeof forms.$inferInsert
 /** What the rest of the dictionary says about a form. */
 export type Lexicon = {
   compounds: CompoundCounts
-  kanji: Map<string, KanjiSounds>
+  kanji: Map<string, KanjiFacts>
   /** Every spelling, alone and with each of its readings: "江戸" and "江戸 えど". */
   writings: Set<string>
 }

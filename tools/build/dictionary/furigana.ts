@@ -3,12 +3,18 @@ import type { KanjiEntry } from "@/lib/dictionary/types"
 import { hasKanji } from "@/lib/japanese/characters"
 import { voiced } from "@/lib/japanese/voicing"
 
-/** A kanji's school grade, and the sounds that KANJIDIC gives it, in hiragana without okurigana. */
-export type KanjiSounds = { grade: number | null; onyomi: string[]; kunyomi: string[] }
+/** A kanji's school grade, first meaning and sounds, in hiragana without okurigana. */
+export type KanjiFacts = {
+  grade: number | null
+  meaning: string
+  onyomi: string[]
+  kunyomi: string[]
+}
 
-export function soundsOf({ grade, onyomi, kunyomi }: KanjiEntry): KanjiSounds {
+export function factsOf({ grade, meanings, onyomi, kunyomi }: KanjiEntry): KanjiFacts {
   return {
     grade,
+    meaning: meanings[0] ?? "?",
     onyomi: onyomi.map((sound) => toHiragana(sound)),
     kunyomi: kunyomi.map((sound) => sound.replace(/-|\..*/g, "")),
   }
@@ -27,7 +33,7 @@ function variantsOf(sound: string): string[] {
 export function alignReading(
   characters: string[],
   reading: string,
-  kanji: Map<string, KanjiSounds>,
+  kanji: Map<string, KanjiFacts>,
 ): Ruby[] | undefined {
   if (characters.length === 0) return reading === "" ? [] : undefined
   const [character, ...rest] = characters

@@ -10,6 +10,7 @@ import {
   LOOKUP_WEIGHTS,
   NAMES_TABLE,
   PROJECT,
+  UNLISTED_WORDS,
 } from "@/tools/node/paths"
 import { writeDictionary } from "./write-dictionary"
 
@@ -17,6 +18,7 @@ import { writeDictionary } from "./write-dictionary"
 const BUILT_WITH = [
   LOOKUP_WEIGHTS,
   NAMES_TABLE,
+  UNLISTED_WORDS,
   path.join(PROJECT, "tools", "build", "dictionary"),
   path.join(PROJECT, "lib", "japanese"),
   path.join(PROJECT, "lib", "dictionary"),

@@ -5,11 +5,12 @@ import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "@/tools/node/command"
 import { CompoundCounts } from "./compounds"
 import { formRowsOf, type Lexicon } from "./forms"
-import { soundsOf } from "./furigana"
-import { readJmdict } from "./jmdict"
+import { factsOf } from "./furigana"
+import { readJmdict, type SourceWord } from "./jmdict"
 import { readKanjidic } from "./kanjidic"
 import { nameRowsOf, readNamesTable } from "./names"
 import { createTable } from "./tables"
+import { unlistedEntries } from "./unlisted-words"
 
 export type DictionaryInputs = { jmdict: string; kanjidic: string; weights: string }
 
@@ -17,28 +18,33 @@ const ENTRIES_PER_REPORT = 100_000
 
 async function writeKanji(connection: Sqlite.Database, kanjidic: string) {
   const addKanji = createTable(connection, kanji)
-  const sounds: Lexicon["kanji"] = new Map()
+  const facts: Lexicon["kanji"] = new Map()
   await readKanjidic(kanjidic, (entry) => {
     addKanji(entry)
-    sounds.set(entry.literal, soundsOf(entry))
+    facts.set(entry.literal, factsOf(entry))
   })
-  if (sounds.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
-  return sounds
+  if (facts.size === 0) throw new Error(`${kanjidic} holds no kanji.`)
+  return facts
 }
 
-async function writeWords(connection: Sqlite.Database, jmdict: string, sounds: Lexicon["kanji"]) {
+function wordRowOf({ id, common, spellings, readings, senses }: SourceWord) {
+  return {
+    id,
+    common,
+    spellings: packWritings(spellings),
+    readings: packWritings(readings),
+    senses: packSenses(senses),
+  }
+}
+
+async function writeWords(connection: Sqlite.Database, jmdict: string, facts: Lexicon["kanji"]) {
   const addWord = createTable(connection, words)
   const addForm = createTable(connection, forms)
   const compounds = new CompoundCounts()
   const writings = new Set<string>()
   let entries = 0
   const date = await readJmdict(jmdict, (word) => {
-    addWord({
-      ...word,
-      spellings: packWritings(word.spellings),
-      readings: packWritings(word.readings),
-      senses: packSenses(word.senses),
-    })
+    addWord(wordRowOf(word))
     compounds.add(word)
     for (const { text } of word.spellings) writings.add(text)
     for (const reading of word.readings) {
@@ -51,8 +57,13 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, sounds: L
   // A form's features depend on all the other entries, so the file is read a second time.
   report(`  indexing ${entries} entries`)
   compounds.count()
-  const lexicon = { compounds, kanji: sounds, writings }
+  const lexicon = { compounds, kanji: facts, writings }
   await readJmdict(jmdict, (word) => formRowsOf(word, lexicon).forEach(addForm))
+  for (const word of unlistedEntries(lexicon)) {
+    addWord(wordRowOf(word))
+    // Nobody writes these in kana.
+    addForm(formRowsOf(word, lexicon)[0])
+  }
   nameRowsOf(readNamesTable(), writings).forEach(createTable(connection, names))
   return date
 }

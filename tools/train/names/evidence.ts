@@ -13,6 +13,8 @@ export type Evidence = Listed & {
   /** How many well-known people, or postcodes, bear it. */
   bearers: number
   english: string
+  /** A place that is a town without its suffix: 下関. */
+  isTown: boolean
 }
 
 /** Old and new forms of a kanji count as one name: 澤田 and 沢田. */
@@ -40,6 +42,7 @@ export class EvidenceTable {
       cost: Math.min(known?.cost ?? UNLISTED_COST, found.cost ?? UNLISTED_COST),
       confirmed: Boolean(known?.confirmed || found.confirmed),
       bearers: (known?.bearers ?? 0) + (found.bearers ?? 0),
+      isTown: Boolean(known?.isTown || found.isTown),
       english: known?.english || (found.english ?? ""),
     })
   }

@@ -3,8 +3,8 @@ import type { NameKind } from "@/lib/dictionary/names"
 import { hasKanji } from "@/lib/japanese/characters"
 import { type Evidence, EvidenceTable, pairOf } from "./evidence"
 import { isProper, MOZC_CLASS, type MozcWord } from "./mozc"
-import type { JmnedictName, Listed, readAddresses } from "./sources"
-import { LONGEST_DISTRICT } from "./tuning"
+import { type JmnedictName, type Listed, type readAddresses, readCompanies } from "./sources"
+import { LISTED_COMPANY, LONGEST_DISTRICT } from "./tuning"
 
 export type Sources = {
   mozc: MozcWord[]
@@ -53,7 +53,9 @@ function stationOf(name: Listed): Listed | undefined {
 /** Only a foreign name or a translated one needs its English. The rest is made from the reading. */
 function englishOf({ spelling, gloss }: JmnedictName, kind: NameKind): string {
   const isTranslated = kind === "company" || kind === "organisation" || kind === "name"
-  return isTranslated || !(hasKanji(spelling) || /^[ぁ-ゖ]+$/.test(spelling)) ? gloss : ""
+  return isTranslated || !(hasKanji(spelling) || /^[ぁ-ゖ]+$/.test(spelling))
+    ? gloss.replace(/^\(.*?\) /, "")
+    : ""
 }
 
 function addJmnedict(table: EvidenceTable, names: JmnedictName[]): void {
@@ -104,7 +106,8 @@ function addAddresses(table: EvidenceTable, { addresses, mozc }: Sources): void 
   for (const town of uniqBy(towns, ({ spelling, reading }) => spelling + reading)) {
     const stem = withoutSuffix(TOWN_SUFFIX, town)
     table.add("town", town, listed(town, 1))
-    if (stem && stem.spelling.length > 1) table.add("place", stem, listed(stem, 1))
+    if (stem && stem.spelling.length > 1)
+      table.add("place", stem, { ...listed(stem, 1), isTown: true })
   }
   for (const { district } of addresses) {
     const { length } = district.spelling
@@ -144,6 +147,9 @@ function countBearers(table: EvidenceTable): void {
 /** Every name of every source, with what each of them says of it. */
 export function gatherEvidence(sources: Sources): Evidence[] {
   const table = new EvidenceTable()
+  for (const company of readCompanies()) {
+    table.add("company", company, { english: company.english, confirmed: true, ...LISTED_COMPANY })
+  }
   addJmnedict(table, sources.jmnedict)
   addMozc(table, sources.mozc)
   addAddresses(table, sources)

@@ -14,6 +14,8 @@ export type MozcWord = {
 
 /** The numbers of Mozc's classes in the pinned edition. */
 export const MOZC_CLASS = {
+  suruNoun: 1841,
+  noun: 1851,
   proper: 1920,
   person: 1921,
   givenName: 1922,

@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs"
+import path from "node:path"
 import Sqlite from "libsql"
 import { toHiragana } from "wanakana"
 
@@ -33,6 +35,18 @@ export function readJmnedict(file: string): JmnedictName[] {
       gloss,
     }),
   )
+}
+
+export const COMPANIES = path.join(__dirname, "companies.txt")
+
+export function readCompanies(): (Listed & { english: string })[] {
+  const lines = readFileSync(COMPANIES, "utf8").matchAll(/^([^#\s]+) (\S+) (.+)$/gm)
+  return Array.from(lines, ([, spelling, reading, english]) => ({ spelling, reading, english }))
+}
+
+/** The package has the JMdict of its day too. */
+export function readJmdictSpellings(file: string): string[] {
+  return rowsOf<[string]>(file, "select text from Kanji").flat()
 }
 
 /** Japan Post writes a town after its county, and a ward after its city: 上川郡愛別町. The

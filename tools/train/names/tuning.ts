@@ -37,3 +37,12 @@ export const COMMONNESS_STEPS = [6500, 5500, 4500, 3600, 2700]
 
 /** Longer districts are a town and a quarter run together, and are found in two parts. */
 export const LONGEST_DISTRICT = 6
+
+/** A compound that JMdict lacks is kept below this cost. */
+export const UNLISTED_WORD_BELOW = 8200
+
+/** What the project's own list of companies counts as. */
+export const LISTED_COMPANY = { cost: 4500, bearers: 3 }
+
+/** A place is at least this much rarer than the town or station that is spelt alike: 下関, 小倉. */
+export const OVERSHADOWED = { by: 900, ifBelow: 5500 }
