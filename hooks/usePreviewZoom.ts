@@ -25,8 +25,15 @@ export function usePreviewZoom(view: RefObject<View | null>, camera?: CameraZoom
     () => shown.get(),
     (factor) => zoomCamera && scheduleOnRN(zoomCamera, factor),
   )
-  // A camera starts without zoom, also when the user comes back to it.
-  useEffect(() => zoomCamera?.(shown.get()), [zoomCamera, shown])
+  // A camera starts without zoom, and its maximum was unknown while it started.
+  useEffect(() => {
+    const factor = Math.min(max, shown.get())
+    if (factor < shown.get()) {
+      shown.set(factor)
+      setSettled(factor)
+    }
+    zoomCamera?.(factor)
+  }, [zoomCamera, shown, max])
 
   const pinch = Gesture.Pinch()
     .withTestId("preview-pinch")

@@ -178,6 +178,13 @@ describe("the camera", () => {
     await moveApp("background")
     await moveApp("active")
     expect(preview().props.zoom).toBe(2)
+
+    await moveApp("background")
+    await press(/^Zoom/)
+    await pass(1000)
+    await moveApp("active")
+    await pass(1000)
+    expect(button("Zoom, 3×")).toBeOnTheScreen()
   })
 
   test("without the patch, reads silent photos of one size and enlarges the preview", async () => {
