@@ -31,6 +31,7 @@ const UNITS: [symbol: string, wordId: number, usage?: number][] = [
   ["cm", 1075070], // センチメートル
   ["mm", 1131930], // ミリメートル
   ["m", 1132570], // メートル
+  ["h", 1315920, USAGE.mainSpelling], // 時間
   ["%", 1100610], // パーセント
   ["°C", 1445160, USAGE.mainSpelling], // 度
   ["kW", 1042660], // キロワット
@@ -42,7 +43,9 @@ const UNITS: [symbol: string, wordId: number, usage?: number][] = [
   ["F", 1203020, USAGE.mainSpelling], // 階
   ["[ケヶ](?![月所国年条日ァ-ー])", 1264740, USAGE.mainSpelling], // 個
 ]
-const UNIT = new RegExp(`^(?:${UNITS.map(([symbol]) => `(${symbol})`).join("|")})(?![A-Za-z])`)
+const UNIT = new RegExp(
+  `^(?:${UNITS.map(([symbol]) => `(${symbol})`).join("|")})(?!(?<!%)[A-Za-z])`,
+)
 const LONGEST_UNIT = 5
 
 const EVERYDAY = { ...unpackFeatures(0), commonEntry: 1, everyday: 1 }
@@ -88,7 +91,7 @@ export function withWholeNumbers(text: SearchText, matches: Match[]): Match[] {
   const numerals = numeralsOf(text)
   if (numerals.length === 0) return matches
 
-  const listed = spansOf(matches, (features) => categoryOf(features) === "number")
+  const listed = spansOf(matches, (features) => categoryOf(features) !== "name")
   const counters = spansOf(matches, ({ roles }) => roles & ROLE.counter)
   const taken = new Set<number>()
   const added: Match[] = []

@@ -31,7 +31,7 @@ const DRAWN_OUT = /[ーぁぃぅぇぉ]/g
 /** How each vowel is lengthened in ordinary spelling: おはよー is おはよう. */
 const LENGTHENED: Record<string, string> = { a: "あ", i: "い", u: "う", e: "え", o: "う" }
 /** Before た, て, ち and と, っ is nearly always grammar. */
-const STRESS = /っ(?=[か-そぱ-ぽ])/g
+const STRESS = /っ(?=[か-ぞだでどは-ぽま-も])/g
 const STRESSED: Category[] = ["adjective", "naAdjective", "adverb"]
 const SHORTEST_STRESSED = 3
 
@@ -57,6 +57,18 @@ const IN_SPEECH: Rewrite[] = [
       change.end < end &&
       key.length >= SHORTEST_STRESSED &&
       STRESSED.includes(categoryOf(form.features)),
+  },
+  // うっま is うまっ.
+  {
+    pattern: /っ[か-ぞだでどは-ぽま-も]$/g,
+    spell: (_text, _at, printed) => `${printed[1]}っ`,
+    allows: ({ end, form }, change) =>
+      end === change.end && categoryOf(form.features) === "adjective",
+  },
+  // ヤダッ
+  {
+    pattern: /っ$/g,
+    spell: ({ scripts }, at) => (scripts[at] === SCRIPT.katakana ? "" : undefined),
   },
 ]
 

@@ -28,6 +28,8 @@ test.each([
   ["重てえ", "重い"],
   ["長ぇ", "長い"],
   ["来ねー", "来る"],
+  ["さっむ", "寒い"],
+  ["行かんといて", "行く"],
   ["たっかい", "高い"],
   ["食べへんかった", "食べる"],
   ["言うた", "言う"],
@@ -60,6 +62,8 @@ test.each([
   ["30％", "パーセント", "さんじゅっパーセント", "30"],
   ["25㎡", "平方メートル", "にじゅうごへいほうメートル", "25"],
   ["3ケ", "個", "さんこ", "3"],
+  ["何千本", "本", "なんぜんぼん", "thousands"],
+  ["七五三", "七五三", "しちごさん", undefined],
   ["何匹", "匹", "なんびき", "how many"],
   ["三百五十八", "三百五十八", "さんびゃくごじゅうはち", undefined],
 ])("%s is one row", async (text, headword, said, quantity) => {
@@ -67,6 +71,10 @@ test.each([
   expect(rows.map((row) => [row.entry.headword, row.surfaceReading, row.quantity])).toEqual([
     [headword, said, quantity],
   ])
+})
+
+test("a percentage may run into letters", async () => {
+  expect((await rowsOf("20%OFF"))[0].surfaceReading).toBe("にじゅっパーセント")
 })
 
 test("gives old kana as it is printed, with today's sound", async () => {

@@ -74,6 +74,7 @@ export const VERB_ENDINGS: Record<Stem, Rule[]> = {
     rule("な", ["negative"], "nai"),
     ...slurredNegatives(""),
     ...westernNegatives("へん"),
+    rule("なあかん", ["obligation"]),
     rule("は", ["honorific"], "godanRu"),
     // Set phrases such as なければならない have entries of their own, and start after this stem.
     { text: "", steps: ["negativeStem"], before: "な" },
@@ -83,6 +84,7 @@ export const VERB_ENDINGS: Record<Stem, Rule[]> = {
     rule("ず", ["negative"]),
     rule("ぬ", ["negative"]),
     ...westernNegatives("ん"),
+    rule("んといて", ["negative", "request"]),
     rule("にゃ", ["obligation"]),
     rule("ざる", ["negative", "attributive"]),
     rule("ずに", ["without"]),
@@ -102,6 +104,7 @@ export const VERB_ENDINGS: Record<Stem, Rule[]> = {
     rule("すぎ", ["excess"], "potential"),
     { text: "過ぎ", said: "すぎ", steps: ["excess"], sequel: "potential" },
     ...lengthened("て").map((text) => rule(text, ["desire"])),
+    rule("とうな", ["desire", "negative"], "nai"),
     rule("やが", ["scorn"], "godanRu"),
     rule("んさい", ["nasai"]),
     rule("なはれ", ["nasai"]),

@@ -196,7 +196,10 @@ const SLURRED_ADJECTIVES: Paradigm[] = [
     ({ sound, slurred }): Paradigm => ({
       classes: ["adj-i"],
       ending: `${sound}い`,
-      rules: slurredAs(lengthened(slurred)),
+      rules: [
+        ...slurredAs(lengthened(slurred)),
+        { text: `${slurred}っ`, steps: ["slurred"], unless: /^[ぁ-ゖ]/ },
+      ],
     }),
   ),
   // The slurred sound may hide in a kanji, or be spelt after it again: 強ぇ, 痛ってぇ, 関係無ぇ.

@@ -8,7 +8,18 @@ import type { WordMatch } from "@/lib/lookup/core/types"
 /** Counters that JMdict marks only as nouns. */
 const UNMARKED_COUNTER =
   /^(丁目|番地|番線|種類|世帯|段階|時間|週間|[年日分][後前間]|[年月日]頃|世紀|人前)$/
-const HOW_MANY = { value: Number.NaN, figures: "how many", said: "なん" }
+/** Words that take a counter as a number does, with what they amount to. */
+const VAGUE_NUMBERS = new Map([
+  ["何", ["なん", "how many"]],
+  ["何十", ["なんじゅう", "dozens"]],
+  ["何百", ["なんびゃく", "hundreds"]],
+  ["何千", ["なんぜん", "thousands"]],
+  ["何万", ["なんまん", "tens of thousands"]],
+  ["数十", ["すうじゅう", "dozens"]],
+  ["数百", ["すうひゃく", "hundreds"]],
+  ["数千", ["すうせん", "thousands"]],
+  ["数万", ["すうまん", "tens of thousands"]],
+])
 
 function canCount({ scripts }: SearchText, { start, end, key, form, inflection }: Match): boolean {
   if (inflection || NUMERALS.includes(key[0])) return false
@@ -26,10 +37,13 @@ export function numberBefore(
   match: Match,
   previous: Match | undefined,
 ): Numeral | undefined {
-  if (previous?.key === "何") {
+  const [said, figures] = VAGUE_NUMBERS.get(previous?.key ?? "") ?? []
+  if (previous && said) {
     const isCounter = match.form.features.roles & ROLE.counter && canCount(text, match)
     const isCounted = isCounter && text.scripts[match.start] !== SCRIPT.hiragana
-    return isCounted ? { ...HOW_MANY, start: previous.start, end: previous.end } : undefined
+    return isCounted
+      ? { start: previous.start, end: previous.end, value: Number.NaN, said, figures }
+      : undefined
   }
   const numeral = numeralsOf(text).find(({ end }) => end === match.start)
   if (!numeral || !canCount(text, match)) return undefined

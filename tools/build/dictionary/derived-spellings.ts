@@ -43,11 +43,12 @@ function halfKanaSpellings(ruby: Ruby[], kanji: Map<string, KanjiFacts>): string
   })
 }
 
-/** Forms and signs leave the okurigana out of compound nouns: 申込, 乗場. */
-function bareSpellings(text: string, isCommonNoun: boolean): string[] {
+/** Forms and signs leave the okurigana out of compounds, but for a verb's last: 乗場, 取替える. */
+function bareSpellings(text: string, isCommon: boolean, isVerb: boolean): string[] {
   if (BARE_STEMS.has(text)) return [text[0]]
   const bare = text.replace(OKURIGANA, "")
-  return isCommonNoun && bare.length > 1 && !/[ぁ-ゖ]/.test(bare) ? [bare] : []
+  const isCompound = bare.length > 1 && (isVerb || !/[ぁ-ゖ]/.test(bare))
+  return isCommon && isCompound && bare !== text ? [bare] : []
 }
 
 /** Spellings that print has and JMdict may lack, made from an entry's first. */
@@ -66,7 +67,7 @@ export function derivedSpellingsOf(
   const halfKana = ruby ? halfKanaSpellings(ruby, kanji) : []
   return [
     ...halfKana.map((each) => ({ text: each, derived: DERIVED.halfKana })),
-    ...bareSpellings(text, isNoun && common).map((each) => ({
+    ...bareSpellings(text, common && (isNoun || isVerb), isVerb).map((each) => ({
       text: each,
       derived: DERIVED.noOkurigana,
     })),
