@@ -60,6 +60,8 @@ export const DERIVED = {
   unitSymbol: 4,
 } as const
 
+export const FREQUENCY_LEVELS = 8
+
 /** Each feature of a form, with the number of values that it can take. */
 const RANGES = {
   usage: 7,
@@ -80,6 +82,8 @@ const RANGES = {
   readingRank: 4,
   /** 1 if its first gloss has a capital, as the places and peoples in JMdict do. */
   proper: 2,
+  /** 1 for two kanji that mean one thing and another, as 左右 does. */
+  pair: 2,
   /** 1 if every sense is archaic, rare or slang. */
   obscure: 2,
   /** How many other entries end with this spelling and reading, on a scale of 0 to 5. */
@@ -93,6 +97,8 @@ const RANGES = {
   newsBand: 5,
   /** A DERIVED. */
   derived: 5,
+  /** How often the web has it, from 0 for hardly ever. In kana, that is its entry's in any script. */
+  frequency: FREQUENCY_LEVELS,
 }
 
 export type FormFeatures = Record<keyof typeof RANGES, number>

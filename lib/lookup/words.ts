@@ -1,45 +1,68 @@
+import { uniq } from "es-toolkit/array"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
+import type { Furigana } from "@/lib/japanese/furigana"
 import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
 import { type Match, searchEach } from "./candidates/search"
+import { overlap } from "./core/spans"
 import { LONGEST_TEXT } from "./core/tuning"
 import type { LookupOptions, WordRow } from "./core/types"
+import { rubiesIn, weighFurigana } from "./furigana/furigana"
 import { chooseWords } from "./lattice/viterbi"
-import { alternativesTo } from "./present/alternatives"
+import { type Spot, spotOf } from "./present/alternatives"
 import { withoutCountedNumbers } from "./present/numbers"
 import { toWordMatch } from "./present/word-match"
 import { sentenceBatchesOf } from "./sentences"
 
-/** For each word of a sentence, its match and then the alternatives. */
-function spotsIn(text: SearchText, matches: Match[], weights: Int32Array): Match[][] {
-  return chooseWords(text, matches, weights).flatMap(({ chosen, rivals }) =>
-    chosen.match ? [[chosen.match, ...alternativesTo(chosen.match, rivals)]] : [],
-  )
-}
-
-function rowsOf(given: string, text: SearchText, spots: Match[][], words: Map<number, StoredWord>) {
-  return spots.map((spot, at): WordRow => {
-    const last = spots[at - 1]?.[0]
-    const setting = { given, text, previous: last?.end === spot[0].start ? last : undefined }
-    const [first, ...alternatives] = spot.flatMap(
+function rowsOf(given: string, text: SearchText, spots: Spot[], words: Map<number, StoredWord>) {
+  return spots.map(({ matches, ...doubt }, at): WordRow => {
+    const last = spots[at - 1]?.matches[0]
+    const setting = { given, text, previous: last?.end === matches[0].start ? last : undefined }
+    const [first, ...alternatives] = matches.flatMap(
       (match) => toWordMatch(setting, match, words.get(match.form.wordId)) ?? [],
     )
-    return { ...first, alternatives, confidence: 1, closeCall: false }
+    return { ...first, alternatives, ...doubt }
   })
+}
+
+function wordsOf(dictionary: Dictionary, matches: Match[]): Promise<Map<number, StoredWord>> {
+  return dictionary.findWords(uniq(matches.flatMap(({ form }) => (form.name ? [] : form.wordId))))
+}
+
+/** Only a sentence with furigana needs its entries before it is read, to compare their readings. */
+async function spotsIn(
+  dictionary: Dictionary,
+  text: SearchText,
+  found: Match[],
+  furigana: Furigana[],
+): Promise<Spot[]> {
+  const rubies = rubiesIn(text, furigana)
+  const under = found.filter((match) => rubies.some((ruby) => overlap(ruby, match)))
+  const { matches, bonuses } =
+    under.length > 0
+      ? weighFurigana(text, found, rubies, await wordsOf(dictionary, under))
+      : { matches: found }
+  return chooseWords(text, matches, await dictionary.readWeights(), bonuses).flatMap(
+    ({ chosen, rivals }) => (chosen.match ? [spotOf(chosen.match, rivals)] : []),
+  )
 }
 
 async function lookUpBatch(
   dictionary: Dictionary,
   given: string,
   texts: SearchText[],
+  furigana: Furigana[],
 ): Promise<WordRow[]> {
   const matches = await searchEach(dictionary, texts)
   if (matches.every(({ length }) => length === 0)) return []
 
-  const weights = await dictionary.readWeights()
-  const spots = texts.map((text, at) => spotsIn(text, matches[at], weights))
-  const ids = new Set(spots.flat(2).map(({ form }) => form.wordId))
-  const words = await dictionary.findWords(Array.from(ids))
+  const spots: Spot[][] = []
+  for (const [at, text] of texts.entries())
+    spots.push(await spotsIn(dictionary, text, matches[at], furigana))
+  const words = await wordsOf(
+    dictionary,
+    spots.flat().flatMap((spot) => spot.matches),
+  )
   return texts.flatMap((text, at) => rowsOf(given, text, spots[at], words))
 }
 
@@ -47,14 +70,14 @@ async function lookUpBatch(
 export async function lookUpWords(
   dictionary: Dictionary,
   given: string,
-  _options: LookupOptions = {},
+  { furigana = [] }: LookupOptions = {},
 ): Promise<WordRow[]> {
   if (given.length > LONGEST_TEXT) {
     throw new Error(`The text is too long to look up: the limit is ${LONGEST_TEXT} characters.`)
   }
   const rows: WordRow[][] = []
   for (const batch of sentenceBatchesOf(toSearchText(given))) {
-    rows.push(await lookUpBatch(dictionary, given, batch))
+    rows.push(await lookUpBatch(dictionary, given, batch, furigana))
   }
   return withoutCountedNumbers(rows.flat())
 }

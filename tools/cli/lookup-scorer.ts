@@ -26,6 +26,7 @@ export type Sentence = z.infer<typeof sentence>
 
 type Figures = { first: number; firstContent: number; reading: number; errorRate: number }
 export type Scores = Figures & {
+  misses: object[]
   conjugation: { accuracy: number; first: number }
 }
 type Scorer = (run: {
@@ -41,4 +42,16 @@ export function readSentences(file: string): Promise<Sentence[]> {
 /** The scorer that comes with the cases in `folder`. */
 export async function loadScorer(folder: string): Promise<Scorer> {
   return (await import(pathToFileURL(path.join(folder, "score.mjs")).href)).score
+}
+
+export type ReadingScores = {
+  sets: Record<string, { reading: number; meaning: number; texts: number }>
+  misses: object[]
+}
+
+/** The scorer of the readings benchmark, whose folder is in `cases`. */
+export async function loadReadingScorer(
+  cases: string,
+): Promise<(labelled: object[], predictions: object[]) => ReadingScores> {
+  return (await import(pathToFileURL(path.join(cases, "readings", "score.mjs")).href)).score
 }

@@ -25,12 +25,16 @@ function surfaceStart(text: string, { start, end, surface }: WordRow): number {
 }
 
 /** One line of the readings scorer's input: the reading and the meaning that each row shows. */
-export async function predictShown(dictionary: Dictionary, text: string) {
-  const words = (await lookUpWords(dictionary, text)).map((row) => ({
+export function shownOf(text: string, rows: WordRow[]) {
+  const words = rows.map((row) => ({
     start: surfaceStart(text, row),
     end: row.end,
     reading: row.surfaceReading,
     meaning: meaningsOf(row.entry),
   }))
   return { text, words }
+}
+
+export async function predictShown(dictionary: Dictionary, text: string) {
+  return shownOf(text, await lookUpWords(dictionary, text))
 }

@@ -8,6 +8,7 @@ export const DICTIONARY_FILE = path.join(DICTIONARY, "dictionary.db")
 export const TRAINED = path.join(PROJECT, "assets", "trained")
 export const LOOKUP_WEIGHTS = path.join(TRAINED, "lookup-weights.bin")
 export const UNLISTED_WORDS = path.join(TRAINED, "unlisted-words.tsv")
+export const FREQUENCY_TABLE = path.join(TRAINED, "word-frequencies.tsv.gz")
 export const NAMES_TABLE = path.join(TRAINED, "names.tsv.gz")
 export const FIXTURES = path.join(PROJECT, "tests", "fixtures")
 

@@ -8,11 +8,10 @@ export const UNKNOWN = {
   character: 0,
   katakana: 1,
   katakanaPart: 2,
-  name: 3,
-  titledName: 4,
-  cutEnding: 5,
-  place: 6,
-  number: 7,
+  titledName: 3,
+  cutEnding: 4,
+  place: 5,
+  number: 6,
 } as const
 
 /** Characters that may be left without an entry, and which UNKNOWN kind they are. */

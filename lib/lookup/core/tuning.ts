@@ -5,13 +5,15 @@ export const LONGEST_TEXT = 20_000
 export const BATCH_LENGTH = 120
 
 /** Of the entries that match the same characters, this many go on to be scored in context. */
-export const RIVALS_KEPT = { inKana: 6, inKanji: 10 }
+export const RIVALS_KEPT = { inKana: 6, inKanji: 12, names: 4 }
 
 /**
  * A candidate is weighed if, by the priors, a path through it is within this of the best. Priors
  * come in tenths, so this lies between two of them, where rounding decides nothing.
  */
 export const CONTENDER_MARGIN = 5.95
+/** The same for a name between two such candidates. Its prior knows nothing of さん or 駅. */
+export const NAME_MARGIN = 8.95
 
 /** Other readings offered for one word. */
 export const MOST_ALTERNATIVES = 6
@@ -21,11 +23,15 @@ export const MOST_ALTERNATIVES = 6
  * rivals are kept, and it stands alone where the training sentences have nothing to teach.
  */
 export const PRIOR = {
-  word: -6,
+  word: -6.4,
+  name: -7.5,
+  perCommonness: 0.4,
+  perNameRank: -1,
   perCharacter: 0.1,
   commonForm: 1,
   commonEntry: 0.4,
   perNewsBand: 0.1,
+  perFrequency: 0.1,
   /** For each level of how often it was seen or, against another word, forms compounds. */
   perFamiliarity: 0.4,
   functionWordInKana: 1.2,
@@ -42,8 +48,30 @@ export const PRIOR = {
   /** By GAP: a word may wrap over a line's end, and signs space their letters out. */
   acrossGap: [0, -1, -2.5],
   /** By UNKNOWN, in its order. */
-  unknown: [-10, -8, -8, -8, -8, -2, -8, -6],
+  unknown: [-10, -8, -8, -8, -2, -8, -6],
 } as const
 
-/** A homograph in kana that scores this far below the best is not worth a tap. */
-export const HOMOGRAPH_MARGIN = 12
+/** Another word for the same kana is not worth a tap below this share of the best one's probability. */
+export const HOMOPHONE_SHARE = 1e-4
+
+export const DOUBT = {
+  /** Training with a margin spreads the scores. Divided by this, they give honest probabilities. */
+  temperature: 1.5,
+  /** A runner-up with this share of the chosen word's probability makes a close call. */
+  closeShare: 0.1,
+  /** A name needs this probability to be offered in place of a word. */
+  leastForName: 0.01,
+}
+
+export const FURIGANA = {
+  /** What a match gains for each kanji that it reads as printed: more than any weights can undo. */
+  perKanji: 50,
+  perEdit: -25,
+  /** The edit distance that is allowed for lost marks and sizes, and for a misread kana besides. */
+  blurred: 0.6,
+  misread: 1.25,
+  leastToMisread: 3,
+  mostPerKanji: 6,
+  /** Enough to beat the listed readings of a name, and too little to make a word a name. */
+  unlistedName: 3,
+}

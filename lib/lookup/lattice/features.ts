@@ -1,24 +1,13 @@
-import { isCommon, ROLE } from "@/lib/dictionary/form-features"
+import { DERIVED, isCommon, ROLE } from "@/lib/dictionary/form-features"
 import { SCRIPT } from "@/lib/japanese/search-text"
 import { STEPS } from "@/lib/lookup/deinflect/steps"
-import { OUTSIDE, type Surroundings } from "./context"
+import { flanksOf, OUTSIDE, SPACING, type Surroundings, spacingOf, topicsAround } from "./context"
 import type { Candidate, UnknownCandidate, WordCandidate } from "./lattice"
+import { nameFeatures } from "./name-features"
 import { hasScript, isInOtherScript } from "./priors"
+import { EDGE_FEATURES, type Features, feature, headOf, TEMPLATE as T, tailOf } from "./templates"
 import { hashOf, mix } from "./weights"
 
-// Any change here needs the weights to be trained again: `npm run train:lookup`.
-
-/**
- * What the weights know about a candidate, as hashes. `general` features carry over to words that
- * training never met, and `lexical` ones name the entry. Two neighbours have one feature for each
- * index: the first one's `tail` mixed with the second one's `head`.
- */
-type Features = { general: number[]; lexical: number[]; head: number[]; tail: number[] }
-
-/** One side of a candidate, as its neighbour sees it. */
-type Side = { identity: number; kind: number; shape: number; sound: number }
-
-const EDGE: Side = { identity: -1, kind: -1, shape: -1, sound: -1 }
 const STEP_HASHES = Object.fromEntries(Object.keys(STEPS).map((step) => [step, hashOf(step)]))
 const LONGEST_LENGTH = 6
 const SHORT = 3
@@ -27,32 +16,10 @@ const NO_ROLE = 0xff
 /** From this seen level on, a word's neighbours know it by name. */
 const FAMILIAR = 2
 
-/** A feature: its template's number, a hash, a character's code at most, and two small values. */
-function feature(template: number, a: number, b = 0, c = 0, d = 0): number {
-  return mix(mix(template * 0x10001, a), b | (c << 16) | (d << 24))
-}
-
-function headOf({ identity, kind, shape, sound }: Side): number[] {
-  return [
-    mix(1, kind),
-    mix(2, identity),
-    mix(3, kind),
-    mix(4, identity),
-    mix(5, shape),
-    mix(6, kind),
-    mix(7, sound),
-    mix(8, identity),
-  ]
-}
-
-function tailOf({ identity, kind, shape, sound }: Side): number[] {
-  return [kind, kind, identity, identity, kind, shape, sound, sound]
-}
-
 /** The few values that the templates below combine. */
-function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
-  const { start, end, match, position } = candidate
-  const { wordId, features } = match.form
+function describe(around: Surroundings, candidate: WordCandidate) {
+  const { match, position } = candidate
+  const { wordId, features: form } = match.form
   const steps = match.inflection?.steps ?? []
   const lastStep = STEP_HASHES[steps[steps.length - 1]] ?? 0
   const inKanji = Number(hasScript(candidate.scripts, SCRIPT.kanji))
@@ -60,150 +27,194 @@ function describe({ kinds, codes }: Surroundings, candidate: WordCandidate) {
   const length = Math.min(match.key.length, LONGEST_LENGTH)
   return {
     candidate,
-    features,
+    form,
     steps,
     lastStep,
     inKanji,
     print,
     shape: print * 8 + length,
     shortLength: Math.min(length, SHORT),
-    common: isCommon(features) ? 2 : features.commonEntry,
+    common: isCommon(form) ? 2 : form.commonEntry,
     inflected: Number(steps.length > 0),
-    form: lastStep || features.category + 1,
+    kind: lastStep || form.category + 1,
     word: mix(wordId, inKanji + position),
-    asSuffix: features.roles & (ROLE.suffix | ROLE.counter | ROLE.noun),
-    kindBefore: kinds[start - 1] ?? OUTSIDE,
-    kindAfter: kinds[end] ?? OUTSIDE,
-    before: codes[start - 1] ?? 0,
-    after: codes[end] ?? 0,
+    asSuffix: form.roles & (ROLE.suffix | ROLE.counter | ROLE.noun),
+    flanks: flanksOf(around, candidate),
+    spacing: spacingOf(around, candidate),
+    register: around.register[candidate.start],
+    topics: candidate.isAmbiguous ? topicsAround(around, candidate) : [],
   }
 }
 
 type Description = ReturnType<typeof describe>
 
-/** What the dictionary and the conjugation say, wherever the word stands. */
 function ownFeatures(description: Description): number[] {
-  const { candidate, features, steps, lastStep, print, shape, shortLength, common } = description
-  const { match, seen } = candidate
-  return [
-    feature(1, shape, features.category, description.inflected),
-    feature(2, print, features.usage, Number(isInOtherScript(match, candidate.scripts)), common),
-    feature(3, print, features.newsBand, features.everyday, features.commonEntry),
-    feature(4, shape, common, features.usage),
-    feature(5, print, features.irregular, features.obscure, features.laterReading),
-    feature(6, print, features.breadth, shortLength),
-    feature(7, shape, seen),
-    feature(8, features.usage, candidate.seenOtherwise, Number(seen > 0)),
-    feature(16, print, candidate.rank, shortLength),
-    feature(21, lastStep, print, Math.min(match.stemLength, SHORT), common),
-    feature(31, hashOf(match.inflection?.said ?? ""), description.inKanji),
-    feature(32, lastStep, features.roles, features.category),
-    ...steps.map((step, at) =>
-      feature(23, mix(STEP_HASHES[step], STEP_HASHES[steps[at - 1]] ?? 0)),
-    ),
+  const { candidate, form, steps, lastStep, print, shape, shortLength, common, spacing } =
+    description
+  const { match, seen, seenOtherwise } = candidate
+  const inOtherScript = Number(isInOtherScript(match, candidate.scripts))
+  const features = [
+    feature(T.shapeAndCategory, shape, form.category, description.inflected, form.proper),
+    feature(T.usageInScript, print, form.usage, inOtherScript, common),
+    feature(T.priority, print, form.newsBand, form.everyday, form.commonEntry),
+    feature(T.frequency, print, form.frequency, shortLength, Number(seen + seenOtherwise > 0)),
+    feature(T.frequencyByCategory, form.category, form.frequency, description.inKanji),
+    feature(T.frequencyBehind, print, candidate.frequencyBehind, shortLength),
+    feature(T.shapeAndUsage, shape, common, form.usage),
+    feature(T.oddness, print, form.irregular, form.obscure, form.laterReading),
+    feature(T.breadth, print, form.breadth, shortLength),
+    feature(T.seen, shape, seen),
+    feature(T.seenInOtherScript, form.usage, seenOtherwise, Number(seen > 0)),
+    feature(T.rankByPrior, print, candidate.rank, shortLength),
+    feature(T.lastStep, lastStep, print, Math.min(match.stemLength, SHORT), common),
+    feature(T.ending, hashOf(match.inflection?.said ?? ""), description.inKanji),
+    feature(T.stepAndRoles, lastStep, form.roles, form.category),
   ]
+  if (form.readingRank > 0)
+    features.push(feature(T.readingRank, print, form.readingRank, shortLength))
+  if (form.derived !== DERIVED.no) {
+    const { kindBefore, kindAfter } = description.flanks
+    features.push(
+      feature(T.derived, form.derived, shortLength, form.category),
+      feature(T.derivedBetweenScripts, form.derived, kindBefore, kindAfter),
+    )
+  }
+  if (inOtherScript) features.push(feature(T.otherScriptByFrequency, shape, form.frequency))
+  if (spacing !== SPACING.none)
+    features.push(
+      feature(T.spacing, spacing, shortLength, common),
+      feature(T.spacingOfPair, form.pair),
+    )
+  for (let at = 0; at < steps.length; at++) {
+    features.push(feature(T.stepPair, mix(STEP_HASHES[steps[at]], STEP_HASHES[steps[at - 1]] ?? 0)))
+  }
+  return features
 }
 
-/** How a word of this kind fits the characters around it. */
 function contextFeatures(around: Surroundings, description: Description): number[] {
-  const { features, inKanji, shape, common, inflected, form } = description
-  const { kindBefore, kindAfter, before, after } = description
-  const { start, end, match, position, seen } = description.candidate
-  const { category, roles } = features
+  const { form, inKanji, shape, common, inflected, kind, register } = description
+  const { kindBefore, kindAfter, before, after } = description.flanks
+  const { start, end, match, position, seen, seenOtherwise } = description.candidate
+  const { category, roles } = form
   const { kinds, codes } = around
   const lastKana = kinds[end - 1] === SCRIPT.hiragana ? codes[end - 1] : 0
   const runsOn = Number(kindAfter === kinds[end - 1])
-  return [
-    feature(9, shape, category, kindBefore),
-    feature(10, shape, category, kindAfter, inflected),
-    feature(11, shape, kindBefore, kindAfter, common),
-    feature(12, shape, description.asSuffix, kindBefore),
-    feature(13, shape, roles & (ROLE.prefix | ROLE.noun), kindAfter),
-    feature(14, shape, features.endsCompounds, kindBefore),
-    feature(15, shape, features.startsCompounds, kindAfter),
-    feature(17, form, after),
-    feature(18, category, before, inKanji, inflected),
-    feature(19, category, inKanji ? 0 : codes[start], kindBefore, common),
-    feature(20, category, lastKana, inflected, inKanji),
-    feature(22, kinds[start], kindBefore, Number(match.respelt)),
-    feature(24, shape, around.intoRun[start], around.leftInRun[end - 1]),
-    feature(25, category, around.particles[start], roles & ROLE.transitive, inflected),
-    feature(26, mix(form, codes[end + 1] ?? 0), after),
-    feature(27, shape, seen, Number(kindBefore === kinds[start]), runsOn),
-    feature(28, inKanji + position, features.newsBand, features.everyday, around.formality[start]),
-    feature(29, shape, features.onyomi, kindBefore, kindAfter),
-    feature(30, form, inKanji, around.formality[start], features.onyomi),
+  const features = [
+    feature(T.scriptBefore, shape, category, kindBefore),
+    feature(T.scriptAfter, shape, category, kindAfter, inflected),
+    feature(T.scriptsAround, shape, kindBefore, kindAfter, common),
+    feature(T.suffixRole, shape, description.asSuffix, kindBefore),
+    feature(T.prefixRole, shape, roles & (ROLE.prefix | ROLE.noun), kindAfter),
+    feature(T.endsCompounds, shape, form.endsCompounds, kindBefore),
+    feature(T.startsCompounds, shape, form.startsCompounds, kindAfter),
+    feature(T.characterAfter, kind, after),
+    feature(T.twoCharactersAfter, mix(kind, codes[end + 1] ?? 0), after),
+    feature(T.characterBefore, category, before, inKanji, inflected),
+    feature(T.firstKana, category, inKanji ? 0 : codes[start], kindBefore, common),
+    feature(T.lastKana, category, lastKana, inflected, inKanji),
+    feature(T.firstScript, kinds[start], kindBefore, Number(match.respelt)),
+    feature(T.placeInRun, shape, around.intoRun[start], around.leftInRun[end - 1]),
+    feature(T.caseParticle, category, around.particles[start], roles & ROLE.transitive, inflected),
+    feature(T.seenInRun, shape, seen, Number(kindBefore === kinds[start]), runsOn),
+    feature(T.priorityInRegister, inKanji + position, form.newsBand, form.everyday, register),
+    feature(T.usageInRegister, form.usage, seenOtherwise, common, register),
+    feature(T.onyomiBetweenScripts, shape, form.onyomi, kindBefore, kindAfter),
+    feature(T.formInRegister, kind, inKanji, register, form.onyomi),
   ]
+  if (kindBefore === OUTSIDE && start > 1) {
+    features.push(feature(T.characterBeforeGap, category, codes[start - 2], inflected))
+  }
+  return features
 }
 
 function lexicalFeatures(around: Surroundings, description: Description): number[] {
-  const { word, before, after } = description
+  const { word, register, spacing, topics } = description
+  const { kindBefore, kindAfter, before, after } = description.flanks
   const { start, end, match, position } = description.candidate
+  const { wordId, reading } = match.form
   const { codes } = around
   const kindTwoBack = around.kinds[start - 2] ?? OUTSIDE
-  return [
-    feature(40, match.form.wordId, position),
-    feature(41, mix(match.form.wordId, hashOf(match.key)), description.print),
-    feature(42, mix(word, description.lastStep)),
-    feature(43, word, before),
-    feature(44, word, after),
-    feature(45, word, description.kindBefore),
-    feature(46, word, description.kindAfter),
-    feature(47, mix(word, codes[start - 2] ?? 0), before),
-    feature(48, mix(word, codes[end + 1] ?? 0), after),
-    feature(49, before, codes[start]),
-    feature(50, word, around.particles[start]),
-    feature(51, word, around.formality[start]),
-    feature(52, word, before, kindTwoBack),
-    feature(53, word, around.intoRun[start - 2] ?? 0, kindTwoBack),
-    feature(54, word, around.governed[start]),
+  const features = [
+    feature(T.entry, wordId, position),
+    feature(T.entrySpelling, mix(wordId, hashOf(match.key)), description.print),
+    feature(T.entryStep, mix(word, description.lastStep)),
+    feature(T.entryBefore, word, before),
+    feature(T.entryAfter, word, after),
+    feature(T.entryScriptBefore, word, kindBefore),
+    feature(T.entryScriptAfter, word, kindAfter),
+    feature(T.entryTwoBefore, mix(word, codes[start - 2] ?? 0), before),
+    feature(T.entryTwoAfter, mix(word, codes[end + 1] ?? 0), after),
+    feature(T.entryBeforeAndScript, word, before, kindTwoBack),
+    feature(T.entryRunBefore, word, around.intoRun[start - 2] ?? 0, kindTwoBack),
+    feature(T.entryParticle, word, around.particles[start]),
+    feature(T.entryGoverned, word, around.governed[start]),
+    feature(T.entryRegister, word, register),
+    feature(T.joint, before, codes[start]),
   ]
+  if (spacing > SPACING.wrapped) features.push(feature(T.entrySpacing, word))
+  for (const topic of topics) features.push(feature(T.entryTopic, mix(wordId, topic)))
+  if (!reading) return features
+
+  const said = mix(wordId, hashOf(reading))
+  return features.concat(
+    feature(T.reading, mix(said, hashOf(match.key)), position),
+    feature(T.readingBefore, said, before),
+    feature(T.readingAfter, said, after),
+    feature(T.readingTwoAfter, mix(said, codes[end + 1] ?? 0), after),
+    feature(T.readingScripts, said, kindBefore, kindAfter),
+    feature(T.readingRegister, said, register),
+    topics.map((topic) => feature(T.readingTopic, mix(said, topic))),
+  )
 }
 
 function wordFeatures(around: Surroundings, candidate: WordCandidate): Features {
   const description = describe(around, candidate)
-  const { features, shape, inflected, word, inKanji } = description
-  const identity = candidate.seen >= FAMILIAR ? word : mix(features.category, inKanji)
-  const sound = feature(0, shape, features.onyomi, inflected)
-  const leads = inflected ? NO_ROLE : features.roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)
+  const { form, shape, inflected, word, inKanji } = description
+  const identity = candidate.seen >= FAMILIAR ? word : mix(form.category, inKanji)
+  const sound = feature(T.side, shape, form.onyomi, inflected)
+  const leads = inflected ? NO_ROLE : form.roles & (ROLE.prefix | ROLE.adverb | ROLE.suru)
   return {
     general: ownFeatures(description).concat(contextFeatures(around, description)),
     lexical: lexicalFeatures(around, description),
     head: headOf({
       identity,
-      kind: features.category + 1,
-      shape: feature(0, shape, features.endsCompounds, description.asSuffix),
+      kind: form.category + 1,
+      shape: feature(T.side, shape, form.endsCompounds, description.asSuffix),
       sound,
     }),
     tail: tailOf({
       identity: mix(identity, description.lastStep),
-      kind: description.form,
-      shape: feature(0, shape, features.startsCompounds, leads),
+      kind: description.kind,
+      shape: feature(T.side, shape, form.startsCompounds, leads),
       sound,
     }),
   }
 }
 
-function unknownFeatures(
-  { kinds, codes }: Surroundings,
-  { start, end, kind }: UnknownCandidate,
-): Features {
-  const type = feature(60, kind, kinds[start])
+function unknownFeatures(around: Surroundings, candidate: UnknownCandidate): Features {
+  const { kinds, codes } = around
+  const { start, end, kind } = candidate
+  if (kinds[start] === OUTSIDE) return EDGE_FEATURES
+
+  const { kindBefore, kindAfter, after } = flanksOf(around, candidate)
+  const type = feature(T.unknown, kind, kinds[start])
   const general = [
     type,
-    feature(61, type, Math.min(end - start, 2 * LONGEST_LENGTH)),
-    feature(62, type, kinds[start - 1] ?? OUTSIDE, kinds[end] ?? OUTSIDE),
-    feature(63, type, codes[end] ?? 0),
+    feature(T.unknownLength, type, Math.min(end - start, 2 * LONGEST_LENGTH)),
+    feature(T.unknownScriptsAround, type, kindBefore, kindAfter),
+    feature(T.unknownAfter, type, after),
   ]
-  const lexical = [feature(64, type, codes[start]), feature(65, type, codes[end - 1])]
+  const lexical = [
+    feature(T.unknownFirst, type, codes[start]),
+    feature(T.unknownLast, type, codes[end - 1]),
+  ]
   const identity = kinds[start] === SCRIPT.none ? mix(type, codes[start]) : type
-  const side = kinds[start] === OUTSIDE ? EDGE : { identity, kind: type, shape: type, sound: type }
+  const side = { identity, kind: type, shape: type, sound: type }
   return { general, lexical, head: headOf(side), tail: tailOf(side) }
 }
 
 export function featuresOf(around: Surroundings, candidate: Candidate): Features {
-  return candidate.match ? wordFeatures(around, candidate) : unknownFeatures(around, candidate)
+  if (!candidate.match) return unknownFeatures(around, candidate)
+  const { name } = candidate.match.form
+  return name ? nameFeatures(around, candidate, name) : wordFeatures(around, candidate)
 }
-
-/** How the text's two ends look to their neighbours. */
-export const TEXT_EDGE = { head: headOf(EDGE), tail: tailOf(EDGE) }

@@ -1,9 +1,19 @@
 import { categoryOf, isCommon, ROLE, USAGE } from "@/lib/dictionary/form-features"
+import type { Name } from "@/lib/dictionary/names"
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
 import { AFFIX_POSITION } from "@/lib/lookup/core/affix-position"
 import { PRIOR } from "@/lib/lookup/core/tuning"
 import type { Span } from "@/lib/lookup/core/types"
+
+/** The parts of a candidate that its prior goes by. */
+type Placed = {
+  match: Match
+  scripts: number
+  position: number
+  seen: number
+  seenOtherwise: number
+}
 
 const OBJECT_IN_KANA = /^[ぁ-ゖ]{3,}を/
 const MOST_FAMILIAR = 5
@@ -31,32 +41,28 @@ function buriesNoun({ key, form: { features } }: Match): boolean {
 }
 
 /** How used the word is to this position, from 0 to 5: on its own, or against a neighbour. */
-function familiarityOf({ form: { features } }: Match, position: number, seen: number): number {
+function familiarityOf({ match, position, seen, seenOtherwise, scripts }: Placed): number {
+  const { features } = match.form
   if (position === AFFIX_POSITION.suffix) return features.endsCompounds
   if (position === AFFIX_POSITION.prefix) return features.startsCompounds
-  return position === AFFIX_POSITION.counter && features.roles & ROLE.counter ? MOST_FAMILIAR : seen
+  if (position === AFFIX_POSITION.counter && features.roles & ROLE.counter) return MOST_FAMILIAR
+  // いぬ is likelier for how often 犬 was met.
+  const isInKana = match.stemLength > 1 && !hasScript(scripts, SCRIPT.kanji)
+  return isInKana ? Math.max(seen, Math.ceil(seenOtherwise / 2)) : seen
 }
 
-/** A match's score before any trained weight. The last three are those of its candidate. */
-export function priorOf(
-  text: SearchText,
-  match: Match,
-  scripts: number,
-  position: number,
-  seen: number,
-): number {
+function wordPrior(placed: Placed): number {
+  const { match, scripts } = placed
   const { features } = match.form
   const isFunctionWord = features.roles & ROLE.helper && features.usage >= USAGE.usuallyKana
   return (
     PRIOR.word +
-    gapCost(text, match) +
-    (match.form.name ? 0.5 * match.form.name.commonness - match.form.name.rank - 1 : 0) +
-    PRIOR.perFamiliarity * familiarityOf(match, position, seen) +
-    PRIOR.perCharacter * (match.end - match.start) +
+    PRIOR.perFamiliarity * familiarityOf(placed) +
     PRIOR.readingRank[features.readingRank] +
     PRIOR.usage[features.usage] +
     PRIOR.commonEntry * features.commonEntry +
     PRIOR.perNewsBand * features.newsBand +
+    PRIOR.perFrequency * features.frequency +
     PRIOR.irregular * features.irregular +
     PRIOR.obscure * features.obscure +
     (isCommon(features) ? PRIOR.commonForm : 0) +
@@ -65,5 +71,19 @@ export function priorOf(
     (match.inflection ? PRIOR.perStep : 0) +
     (buriesNoun(match) ? PRIOR.buriedNoun : 0) +
     (match.respelt ? PRIOR.respelt : 0)
+  )
+}
+
+function namePrior({ commonness, rank }: Name): number {
+  return PRIOR.name + PRIOR.perCommonness * commonness + PRIOR.perNameRank * rank
+}
+
+/** A match's score before any trained weight. */
+export function priorOf(text: SearchText, placed: Placed): number {
+  const { match } = placed
+  return (
+    (match.form.name ? namePrior(match.form.name) : wordPrior(placed)) +
+    gapCost(text, match) +
+    PRIOR.perCharacter * (match.end - match.start)
   )
 }

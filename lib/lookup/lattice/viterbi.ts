@@ -1,17 +1,31 @@
 import type { SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
+import { DOUBT } from "@/lib/lookup/core/tuning"
 import { surroundingsOf } from "./context"
-import { featuresOf, TEXT_EDGE } from "./features"
-import { buildLattice, type Candidate, contendersIn, type SeenLevel } from "./lattice"
+import { featuresOf } from "./features"
+import { bestPath, type Graph, graphOf, marginalsOf } from "./graph"
+import { type Bonuses, buildLattice, type Candidate, type Lattice, type SeenLevel } from "./lattice"
+import { prune } from "./prune"
+import { EDGE_FEATURES, type Features } from "./templates"
 import { mix, seenFeature, weightOf } from "./weights"
 
-/** A candidate, with the score of the best path from the text's start through it, if it was weighed. */
-type Scored = { candidate: Candidate; score: number }
+/** A candidate with its marginal probability, which is 0 if it was pruned. */
+export type Rival = { candidate: Candidate; probability: number }
 
 /** One piece of the best path, and everything that starts where it does. */
-export type Choice = { chosen: Candidate; rivals: Scored[] }
+export type Choice = { chosen: Candidate; rivals: Rival[] }
 
-type Path = { score: number; tail: number[]; last?: Candidate; previous?: Path }
+/** What decoding and training both work on. `priors` and `features` go by the graph's nodes. */
+export function featuredGraphOf(text: SearchText, lattice: Lattice) {
+  const { contenders, topics } = prune(lattice)
+  const around = surroundingsOf(text, topics)
+  return {
+    contenders,
+    graph: graphOf(contenders, lattice.length),
+    priors: [0, ...contenders.map(({ prior }) => prior), 0],
+    features: [EDGE_FEATURES, ...contenders.map((each) => featuresOf(around, each)), EDGE_FEATURES],
+  }
+}
 
 function sumOf(weights: Int32Array, features: number[]): number {
   let sum = 0
@@ -19,46 +33,43 @@ function sumOf(weights: Int32Array, features: number[]): number {
   return sum
 }
 
-function bestLeadingTo(head: number[], paths: Path[], weights: Int32Array) {
-  let previous = paths[0]
-  let best = Number.NEGATIVE_INFINITY
-  for (const path of paths) {
-    let { score } = path
-    for (let at = 0; at < head.length; at++) {
-      score += weightOf(weights, mix(head[at], path.tail[at]))
+/** Each link's score includes that of the node which it leads to. */
+function linkScoresOf(graph: Graph, priors: number[], features: Features[], weights: Int32Array) {
+  const scores = new Float64Array(graph.linkFrom.length)
+  features.forEach(({ general, lexical, head }, node) => {
+    const own = priors[node] + sumOf(weights, general) + sumOf(weights, lexical)
+    for (let link = graph.firstLink[node]; link < graph.firstLink[node + 1]; link++) {
+      const { tail } = features[graph.linkFrom[link]]
+      let score = own
+      for (let at = 0; at < head.length; at++) score += weightOf(weights, mix(head[at], tail[at]))
+      scores[link] = score
     }
-    if (score > best) {
-      best = score
-      previous = path
-    }
-  }
-  return { previous, score: best }
+  })
+  return scores
 }
 
 /** Reads the whole text as the chain of words and unknown characters that scores highest. */
-export function chooseWords(text: SearchText, matches: Match[], weights: Int32Array): Choice[] {
+export function chooseWords(
+  text: SearchText,
+  matches: Match[],
+  weights: Int32Array,
+  bonuses?: Bonuses,
+): Choice[] {
   const seenLevel: SeenLevel = (wordId, inKanji) => weightOf(weights, seenFeature(wordId, inKanji))
-  const lattice = buildLattice(text, matches, seenLevel)
-  const around = surroundingsOf(text)
-  const pathsTo: Path[][] = [[{ score: 0, tail: TEXT_EDGE.tail }], ...lattice.map(() => [])]
-
-  const scores = new Map<Candidate, number>()
-  for (const candidate of contendersIn(lattice)) {
-    const { general, lexical, head, tail } = featuresOf(around, candidate)
-    const { previous, score: before } = bestLeadingTo(head, pathsTo[candidate.start], weights)
-    const score = before + candidate.prior + sumOf(weights, general) + sumOf(weights, lexical)
-    pathsTo[candidate.end].push({ score, tail, last: candidate, previous })
-    scores.set(candidate, score)
-  }
-
-  const choices: Choice[] = []
-  const whole = bestLeadingTo(TEXT_EDGE.head, pathsTo[lattice.length], weights).previous
-  for (let path: Path | undefined = whole; path?.last; path = path.previous) {
-    const rivals = lattice[path.last.start].map((candidate) => ({
+  const lattice = buildLattice(text, matches, seenLevel, bonuses)
+  const { contenders, graph, priors, features } = featuredGraphOf(text, lattice)
+  const scores = linkScoresOf(graph, priors, features, weights)
+  const { nodes } = marginalsOf(
+    graph,
+    scores.map((score) => score / DOUBT.temperature),
+  )
+  const probabilities = new Map(contenders.map((candidate, at) => [candidate, nodes[at + 1]]))
+  return bestPath(graph, scores).map((node) => {
+    const chosen = contenders[node - 1]
+    const rivals = lattice[chosen.start].map((candidate) => ({
       candidate,
-      score: scores.get(candidate) ?? Number.NEGATIVE_INFINITY,
+      probability: probabilities.get(candidate) ?? 0,
     }))
-    choices.push({ chosen: path.last, rivals })
-  }
-  return choices.reverse()
+    return { chosen, rivals }
+  })
 }

@@ -15,6 +15,7 @@ import { LONGEST_WORD, SCRIPT, toSearchText } from "@/lib/japanese/search-text"
 import { voiced } from "@/lib/japanese/voicing"
 import type { CompoundCounts } from "./compounds"
 import { derivedSpellingsOf } from "./derived-spellings"
+import { type Frequencies, frequencyKey } from "./frequencies"
 import type { KanjiFacts } from "./furigana"
 import type { SourceSense, SourceWord, SourceWriting } from "./jmdict"
 
@@ -26,6 +27,7 @@ export type Lexicon = {
   kanji: Map<string, KanjiFacts>
   /** Every spelling, alone and with each of its readings: "江戸" and "江戸 えど". */
   writings: Set<string>
+  frequencies: Frequencies
 }
 
 /** The first pattern that fits the first sense's codes decides. */
@@ -138,6 +140,24 @@ function rankOfLater({ irregular, priorities }: SourceWriting): number {
   return priorities.length > 0 ? 1 : 2
 }
 
+/** Homophones share their kana, so its frequency is only that of a word that is written so. */
+function frequencyOf(
+  word: SourceWord,
+  writing: SourceWriting,
+  reading: SourceWriting,
+  usage: number,
+  { frequencies }: Lexicon,
+): number {
+  const inKanji = writing === reading ? word.spellings.filter(({ irregular }) => !irregular) : []
+  const own = usage === USAGE.readingOfKanjiWord || usage === USAGE.sometimesKana ? [] : [writing]
+  return Math.max(
+    0,
+    ...[...inKanji, ...own].map(
+      ({ text }) => frequencies.get(frequencyKey(text, reading.text)) ?? 0,
+    ),
+  )
+}
+
 function formOf(
   word: SourceWord,
   writing: SourceWriting,
@@ -151,6 +171,7 @@ function formOf(
   const spelling = word.spellings.includes(writing) ? writing.text : undefined
   const senses = sensesFor(word, spelling, reading.text)
   const { starts, ends } = lexicon.compounds.of(writing.text, reading.text)
+  const usage = usageOf(word, writing, senses)
   // Spreading these two into the object would take a third of the whole build's time.
   const { everyday, newsBand } = priorityFeatures(writing)
   const { category, roles, breadth, obscure } = senseFeatures(senses)
@@ -161,13 +182,15 @@ function formOf(
     roles,
     breadth,
     obscure,
-    usage: usageOf(word, writing, senses),
+    usage,
+    frequency: frequencyOf(word, writing, reading, usage, lexicon),
     katakana: Number(scripts.includes(SCRIPT.katakana)),
     onyomi: Number(isReadByOnyomi(writing.text, reading.text, lexicon)),
     irregular: Number(writing.irregular),
     laterReading: Number(reading !== word.readings[0]),
     readingRank: isFirst ? 0 : rankOfLater(reading),
     proper: Number(/^[A-Z][a-z]/.test(senses[0].gloss[0] ?? "")),
+    pair: Number(key.length === 2 && /^\w+ (and|or) \w+/.test(senses[0].gloss[0] ?? "")),
     commonEntry: Number(word.common),
     startsCompounds: stepsReached(starts, COMPOUND_STEPS),
     endsCompounds: stepsReached(ends, COMPOUND_STEPS),

@@ -3,10 +3,12 @@ import { readFile, stat, writeFile } from "node:fs/promises"
 import path from "node:path"
 import { findDictionarySources } from "@/tools/build/downloads/dictionary-sources"
 import { buildIfChanged, sha256Of } from "@/tools/build/downloads/files"
+import type { TrainingInput } from "@/tools/build/manifest"
 import { report } from "@/tools/node/command"
 import {
   DICTIONARY,
   DICTIONARY_FILE,
+  FREQUENCY_TABLE,
   LOOKUP_WEIGHTS,
   NAMES_TABLE,
   PROJECT,
@@ -16,6 +18,7 @@ import { writeDictionary } from "./write-dictionary"
 
 /** Everything besides the EDRDG's files that decides what lands in `generated/dictionary`. */
 const BUILT_WITH = [
+  FREQUENCY_TABLE,
   LOOKUP_WEIGHTS,
   NAMES_TABLE,
   UNLISTED_WORDS,
@@ -43,9 +46,19 @@ async function buildIfNeeded(forPhone = false): Promise<void> {
   })
 }
 
+async function readEdition(): Promise<{ source: string; date: string }> {
+  return JSON.parse(await readFile(path.join(DICTIONARY, EDITION), "utf8"))
+}
+
+/** The built dictionary, as an input of what is trained against it. */
+export async function dictionaryInput(): Promise<TrainingInput> {
+  const { date } = await readEdition()
+  return { name: "JMdict (EDRDG)", source: "npm run setup", version: date, licence: "CC BY-SA 4.0" }
+}
+
 export async function prepareDictionary({ forPhone = false } = {}): Promise<void> {
   await buildIfNeeded(forPhone)
-  const { source, date } = JSON.parse(await readFile(path.join(DICTIONARY, EDITION), "utf8"))
+  const { source, date } = await readEdition()
   report(`The dictionary is JMdict of ${date}, from ${source}.`)
 }
 

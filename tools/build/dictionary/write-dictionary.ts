@@ -5,6 +5,7 @@ import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "@/tools/node/command"
 import { CompoundCounts } from "./compounds"
 import { formRowsOf, type Lexicon } from "./forms"
+import { readFrequencies } from "./frequencies"
 import { factsOf } from "./furigana"
 import { readJmdict, type SourceWord } from "./jmdict"
 import { readKanjidic } from "./kanjidic"
@@ -57,7 +58,7 @@ async function writeWords(connection: Sqlite.Database, jmdict: string, facts: Le
   // A form's features depend on all the other entries, so the file is read a second time.
   report(`  indexing ${entries} entries`)
   compounds.count()
-  const lexicon = { compounds, kanji: facts, writings }
+  const lexicon = { compounds, kanji: facts, writings, frequencies: readFrequencies() }
   await readJmdict(jmdict, (word) => formRowsOf(word, lexicon).forEach(addForm))
   for (const word of unlistedEntries(lexicon)) {
     addWord(wordRowOf(word))

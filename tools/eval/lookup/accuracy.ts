@@ -5,6 +5,7 @@ import { loadScorer, readSentences } from "@/tools/cli/lookup-scorer"
 import { predictWords } from "@/tools/cli/predictions"
 import type { AccuracySuite } from "@/tools/eval/suite"
 import { readJsonLines } from "@/tools/node/json-lines"
+import { flaggedShares, judgeEntries } from "./doubt"
 
 const conjugation = z.looseObject({ surface: z.string() })
 const pitfall = z.object({ text: z.string(), start: z.number(), entryIds: z.array(z.number()) })
@@ -29,6 +30,8 @@ export const lookupAccuracy: AccuracySuite = async (cases) => {
   }
   const scores = (await loadScorer(file("")))({ predictions, sentences, conjugations })
 
+  const flagged = flaggedShares(await judgeEntries(db, sentences))
+
   let missed = 0
   for (const { text, start, entryIds } of pitfalls) {
     const word = (await predictWords(db, text)).words.find((each) => each.start === start)
@@ -41,5 +44,7 @@ export const lookupAccuracy: AccuracySuite = async (cases) => {
     { name: "lookup: reading right %", value: scores.reading, atLeast: 97.7 },
     { name: "lookup: conjugated forms right %", value: scores.conjugation.accuracy, atLeast: 99.4 },
     { name: "lookup: pitfalls missed", value: missed, atMost: 0 },
+    { name: "lookup: wrong rows that are close calls %", value: flagged.wrong, atLeast: 0 },
+    { name: "lookup: right rows that are close calls %", value: flagged.right, atMost: 10 },
   ]
 }

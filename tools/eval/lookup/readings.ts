@@ -1,19 +1,19 @@
 import path from "node:path"
-import { pathToFileURL } from "node:url"
 import { z } from "zod"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { openDictionary } from "@/tools/cli/entries"
+import { loadReadingScorer, type ReadingScores } from "@/tools/cli/lookup-scorer"
 import { predictShown } from "@/tools/cli/predictions"
 import type { AccuracySuite } from "@/tools/eval/suite"
 import { readJsonLines } from "@/tools/node/json-lines"
+import { flaggedShares, judgeReadings } from "./doubt"
 
-const READING_CASE = z.looseObject({ set: z.string(), text: z.string() })
+const READING_CASE = z.looseObject({
+  set: z.string(),
+  text: z.string(),
+  words: z.array(z.looseObject({ start: z.number(), end: z.number() })),
+})
 type ReadingCase = z.infer<typeof READING_CASE>
-
-type ReadingScores = {
-  sets: Record<string, { reading: number; meaning: number; texts: number }>
-  misses: object[]
-}
 
 /** The scored cases of the readings benchmark, whose folder is in `cases`. */
 export async function readReadingCases(cases: string): Promise<ReadingCase[]> {
@@ -30,12 +30,14 @@ export async function scoreShown(
 ): Promise<ReadingScores> {
   const predictions = []
   for (const { text } of labelled) predictions.push(await predictShown(dictionary, text))
-  const { score } = await import(pathToFileURL(path.join(cases, "readings", "score.mjs")).href)
-  return score(labelled, predictions)
+  return (await loadReadingScorer(cases))(labelled, predictions)
 }
 
 export const readingsAccuracy: AccuracySuite = async (cases) => {
-  const { sets } = await scoreShown(await openDictionary(), cases, await readReadingCases(cases))
+  const dictionary = await openDictionary()
+  const labelled = await readReadingCases(cases)
+  const { sets } = await scoreShown(dictionary, cases, labelled)
+  const flagged = flaggedShares(await judgeReadings(dictionary, cases, labelled))
   const { everyday, prose, stations, towns, surnames } = sets
   return [
     { name: "readings: everyday reading right %", value: everyday.reading, atLeast: 91.4 },
@@ -45,5 +47,7 @@ export const readingsAccuracy: AccuracySuite = async (cases) => {
     { name: "readings: stations right %", value: stations.reading, atLeast: 15 },
     { name: "readings: towns right %", value: towns.reading, atLeast: 9 },
     { name: "readings: surnames right %", value: surnames.reading, atLeast: 13 },
+    { name: "readings: misread rows that are close calls %", value: flagged.wrong, atLeast: 0 },
+    { name: "readings: right rows that are close calls %", value: flagged.right, atMost: 10 },
   ]
 }

@@ -18,6 +18,8 @@ export type EverydayWord = Sentence["words"][number] & {
   keywords: string[]
   /** The reading is labelled, and not merely the entry's first. */
   isReadingGiven: boolean
+  /** It is in kana and has no label, so its entry is only a guess. */
+  isGuessed: boolean
 }
 
 /** A labelled sentence as the lookup benchmark has them, with its names and senses too. */
@@ -66,6 +68,7 @@ function wordOf(token: Token, meant: Found[], longer: Found[]): EverydayWord {
     said: given && hint && isVoiced(given, hint) ? hint : saidAs(first, given ?? readings[0]),
     content: !FUNCTION_WORDS.includes(categoryOf(first.match.form.features)),
     keywords,
+    isGuessed: !hint && keywords.length === 0 && !hasKanji(token.written),
     isReadingGiven: given !== undefined,
   }
 }

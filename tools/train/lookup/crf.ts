@@ -1,30 +1,14 @@
+import { marginalsOf } from "@/lib/lookup/lattice/graph"
 import { type Example, LINK_FEATURES } from "./example"
 import { TRAINING } from "./tuning"
 
-/** How likely each link is, over all paths. `gains` has e to the score of each link and its node. */
-function linkChances({ linkFrom, linkTo, priors }: Example, gains: Float64Array): Float64Array {
-  const last = priors.length - 1
-  const upTo = new Float64Array(last + 1)
-  const onFrom = new Float64Array(last + 1)
-  upTo[0] = 1
-  onFrom[last] = 1
-  for (let link = 0; link < gains.length; link++)
-    upTo[linkTo[link]] += upTo[linkFrom[link]] * gains[link]
-  for (let link = gains.length - 1; link >= 0; link--) {
-    onFrom[linkFrom[link]] += onFrom[linkTo[link]] * gains[link]
-  }
-  return gains.map(
-    (gain, link) => (upTo[linkFrom[link]] * gain * onFrom[linkTo[link]]) / upTo[last],
-  )
-}
-
 /**
- * A conditional random field over lattices, trained by AdaGrad with a margin. Several paths may be
- * right, and training raises their share of the probability.
+ * A conditional random field over lattices, trained by AdaGrad on the softmax-margin loss. Several
+ * paths may be right, and training raises their share of the probability.
  */
 export class Crf {
   private readonly weights: Float32Array
-  private readonly squares: Float32Array
+  private readonly accumulators: Float32Array
   private readonly gradient: Float32Array
   /** Each change times the step that made it, from which the average over all steps follows. */
   private readonly timedChanges: Float64Array
@@ -33,33 +17,24 @@ export class Crf {
 
   constructor(features: number) {
     this.weights = new Float32Array(features)
-    this.squares = new Float32Array(features).fill(TRAINING.initialAccumulator)
+    this.accumulators = new Float32Array(features).fill(TRAINING.initialAccumulator)
     this.gradient = new Float32Array(features)
     this.timedChanges = new Float64Array(features)
   }
 
   learnFrom(example: Example): void {
-    const { linkTo, isRight, featureStarts, nodeFeatures, linkFeatures } = example
-    const gains = this.gainsOf(example)
-    const wanted = linkChances(
-      example,
-      gains.map((gain, link) => gain * isRight[linkTo[link]]),
-    )
-    const lead = Math.exp(TRAINING.margin)
-    const given = linkChances(
-      example,
-      gains.map((gain, link) => (isRight[linkTo[link]] ? gain : gain * lead)),
-    )
-
-    const nodeSlopes = new Float64Array(isRight.length)
-    for (let link = 0; link < gains.length; link++) {
-      const slope = wanted[link] - given[link]
-      nodeSlopes[linkTo[link]] += slope
-      this.addSlope(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES, slope)
+    const { firstFeature, nodeFeatures, linkFeatures } = example
+    const { onRightPaths, withMargin } = this.linkScoresOf(example)
+    const wanted = marginalsOf(example, onRightPaths)
+    const given = marginalsOf(example, withMargin)
+    for (let link = 0; link < given.links.length; link++) {
+      const gradient = wanted.links[link] - given.links[link]
+      this.addGradient(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES, gradient)
     }
-    nodeSlopes.forEach((slope, node) => {
-      this.addSlope(nodeFeatures, featureStarts[node], featureStarts[node + 1], slope)
-    })
+    for (let node = 0; node < given.nodes.length; node++) {
+      const gradient = wanted.nodes[node] - given.nodes[node]
+      this.addGradient(nodeFeatures, firstFeature[node], firstFeature[node + 1], gradient)
+    }
     this.step()
   }
 
@@ -73,33 +48,44 @@ export class Crf {
     return sum
   }
 
-  private gainsOf({ priors, featureStarts, nodeFeatures, linkTo, linkFeatures }: Example) {
-    const nodeScores = priors.map(
-      (prior, node) =>
-        prior + this.sumOf(nodeFeatures, featureStarts[node], featureStarts[node + 1]),
-    )
-    return new Float64Array(linkTo).map((to, link) =>
-      Math.exp(
-        nodeScores[to] + this.sumOf(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES),
-      ),
-    )
+  private linkScoresOf({
+    priors,
+    isRight,
+    firstFeature,
+    nodeFeatures,
+    firstLink,
+    linkFrom,
+    linkFeatures,
+  }: Example) {
+    const onRightPaths = new Float64Array(linkFrom.length)
+    const withMargin = new Float64Array(linkFrom.length)
+    for (let node = 1; node < priors.length; node++) {
+      const own =
+        priors[node] + this.sumOf(nodeFeatures, firstFeature[node], firstFeature[node + 1])
+      for (let link = firstLink[node]; link < firstLink[node + 1]; link++) {
+        const score =
+          own + this.sumOf(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES)
+        onRightPaths[link] = isRight[node] ? score : Number.NEGATIVE_INFINITY
+        withMargin[link] = isRight[node] ? score : score + TRAINING.margin
+      }
+    }
+    return { onRightPaths, withMargin }
   }
 
-  private addSlope(features: Int32Array, from: number, to: number, slope: number): void {
-    // Also false for the NaN of a text so long that its chances underflow.
-    if (!(Math.abs(slope) >= TRAINING.leastGradient)) return
+  private addGradient(features: Int32Array, from: number, to: number, gradient: number): void {
+    if (Math.abs(gradient) < TRAINING.leastGradient) return
     for (let at = from; at < to; at++) {
-      this.gradient[features[at]] += slope
-      this.touched.push(features[at])
+      if (this.gradient[features[at]] === 0) this.touched.push(features[at])
+      this.gradient[features[at]] += gradient
     }
   }
 
   private step(): void {
     for (const feature of this.touched) {
-      const slope = this.gradient[feature]
+      const gradient = this.gradient[feature]
       this.gradient[feature] = 0
-      this.squares[feature] += slope * slope
-      const change = (TRAINING.learningRate * slope) / Math.sqrt(this.squares[feature])
+      this.accumulators[feature] += gradient * gradient
+      const change = (TRAINING.learningRate * gradient) / Math.sqrt(this.accumulators[feature])
       this.weights[feature] += change
       this.timedChanges[feature] += change * this.steps
     }

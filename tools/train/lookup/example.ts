@@ -1,71 +1,77 @@
-import { surroundingsOf } from "@/lib/lookup/lattice/context"
-import { featuresOf, TEXT_EDGE } from "@/lib/lookup/lattice/features"
-import { buildLattice, contendersIn } from "@/lib/lookup/lattice/lattice"
-import { maxMarginalGapsOf } from "@/lib/lookup/lattice/max-marginals"
+import type { Graph } from "@/lib/lookup/lattice/graph"
+import { buildLattice } from "@/lib/lookup/lattice/lattice"
+import { maxMarginalGapsOf } from "@/lib/lookup/lattice/prune"
+import { EDGE_FEATURES } from "@/lib/lookup/lattice/templates"
+import { featuredGraphOf } from "@/lib/lookup/lattice/viterbi"
 import { mix } from "@/lib/lookup/lattice/weights"
-import type { Exercise } from "./exercise"
-import type { FeatureIndex } from "./feature-index"
+import type { LabelledText } from "./labelled-text"
 import type { Memory } from "./vocabulary"
 
-export const LINK_FEATURES = TEXT_EDGE.head.length
+export const LINK_FEATURES = EDGE_FEATURES.head.length
+const SLOTS = 2 ** 24
+const ROUNDING = 1e-3
 
-/**
- * A lattice in typed arrays, since all of them stay in memory. Its first and last nodes are the
- * text's two ends, and its links are in the order of the nodes that they lead to.
- */
-export type Example = {
+/** Numbers the features in the order in which they are met. There are too many for a Map. */
+export class FeatureIndex {
+  readonly features = new Int32Array(SLOTS * 0.75)
+  count = 0
+  /** For each slot, a feature and its number plus one, side by side so that one read finds both. */
+  private readonly slots = new Int32Array(2 * SLOTS)
+
+  numberOf(feature: number): number {
+    let at = feature & (SLOTS - 1)
+    for (; this.slots[2 * at + 1] !== 0; at = (at + 1) & (SLOTS - 1)) {
+      if (this.slots[2 * at] === feature) return this.slots[2 * at + 1] - 1
+    }
+    if (this.count === this.features.length) throw new Error("There are too many features.")
+    this.features[this.count] = feature
+    this.slots[2 * at] = feature
+    this.slots[2 * at + 1] = ++this.count
+    return this.count - 1
+  }
+}
+
+/** A lattice in typed arrays, built once and kept in memory for every pass. */
+export type Example = Graph & {
   priors: Float32Array
   isRight: Uint8Array
-  /** Node n has the features from `featureStarts[n]` up to `featureStarts[n + 1]`. */
-  featureStarts: Int32Array
+  /** Node n has the features from `firstFeature[n]` up to `firstFeature[n + 1]`. */
+  firstFeature: Int32Array
   nodeFeatures: Int32Array
-  linkFrom: Uint16Array
-  linkTo: Uint16Array
   linkFeatures: Int32Array
 }
 
-export function toExample(exercise: Exercise, memory: Memory, index: FeatureIndex): Example {
-  const { text, matches, faultsOf } = exercise
-  const { length } = text.key
-  const candidates = contendersIn(buildLattice(text, matches, memory.seenLevel))
-  const merits = faultsOf(candidates).map((fault) => -fault)
-  const isRight = maxMarginalGapsOf(candidates, merits, length).map((gap) => gap === 0)
-  const around = surroundingsOf(text)
-  const edge = { ...TEXT_EDGE, own: [] }
-  const inner = candidates.map((candidate) => {
-    const { general, lexical, head, tail } = featuresOf(around, candidate)
-    const forgotten = candidate.match && memory.isForgotten(candidate.match.form.wordId)
-    const own = forgotten ? general : general.concat(lexical)
-    return { head, tail, own, start: candidate.start, end: candidate.end }
-  })
-  const nodes = [
-    { ...edge, start: -1, end: 0 },
-    ...inner,
-    { ...edge, start: length, end: length + 1 },
-  ]
+export function toExample(labelled: LabelledText, memory: Memory, index: FeatureIndex): Example {
+  const { text, matches, lossesOf } = labelled
+  const lattice = buildLattice(text, matches, memory.seenLevel)
+  const { contenders, graph, priors, features } = featuredGraphOf(text, lattice)
+  const gains = lossesOf(contenders).map((loss) => -loss)
+  const isRight = maxMarginalGapsOf(contenders, gains, lattice.length).map((gap) => gap < ROUNDING)
 
-  const endingAt = Array.from({ length: length + 2 }, (): number[] => [])
-  const featureStarts = [0]
-  const [nodeFeatures, linkFrom, linkTo, linkFeatures]: number[][] = [[], [], [], []]
-  nodes.forEach(({ start, end, head, own }, to) => {
-    for (const feature of own) nodeFeatures.push(index.numberOf(feature))
-    featureStarts.push(nodeFeatures.length)
-    for (const from of endingAt[start] ?? []) {
-      linkFrom.push(from)
-      linkTo.push(to)
+  const firstFeature = [0]
+  const nodeFeatures: number[] = []
+  const linkFeatures = new Int32Array(graph.linkFrom.length * LINK_FEATURES)
+  features.forEach(({ general, lexical, head }, node) => {
+    const form = contenders[node - 1]?.match?.form
+    for (const feature of general) nodeFeatures.push(index.numberOf(feature))
+    if (!form || !memory.isForgotten(form)) {
+      for (const feature of lexical) nodeFeatures.push(index.numberOf(feature))
+    }
+    firstFeature.push(nodeFeatures.length)
+    for (let link = graph.firstLink[node]; link < graph.firstLink[node + 1]; link++) {
+      const { tail } = features[graph.linkFrom[link]]
       for (let at = 0; at < LINK_FEATURES; at++) {
-        linkFeatures.push(index.numberOf(mix(head[at], nodes[from].tail[at])))
+        linkFeatures[link * LINK_FEATURES + at] = index.numberOf(mix(head[at], tail[at]))
       }
     }
-    endingAt[end].push(to)
   })
   return {
-    priors: Float32Array.from([0, ...candidates.map(({ prior }) => prior), 0]),
-    isRight: Uint8Array.from([1, ...isRight.map(Number), 1]),
-    featureStarts: new Int32Array(featureStarts),
+    firstLink: new Int32Array(graph.firstLink),
+    linkFrom: new Int32Array(graph.linkFrom),
+    priors: new Float32Array(priors),
+    isRight: new Uint8Array([1, ...isRight.map(Number), 1]),
+    firstFeature: new Int32Array(firstFeature),
     nodeFeatures: new Int32Array(nodeFeatures),
-    linkFrom: new Uint16Array(linkFrom),
-    linkTo: new Uint16Array(linkTo),
-    linkFeatures: new Int32Array(linkFeatures),
+    linkFeatures,
   }
 }

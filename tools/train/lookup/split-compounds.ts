@@ -1,49 +1,38 @@
-import { toHiragana } from "wanakana"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
-import { toSearchText } from "@/lib/japanese/search-text"
-import { type Match, searchDictionary } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/search"
 import { isTrusted } from "@/lib/lookup/candidates/unknown-words"
 import type { Span } from "@/lib/lookup/core/types"
-import type { Sentence } from "@/tools/cli/lookup-scorer"
+import { dictionaryReadingOf, soundOf } from "@/lib/lookup/furigana/readings"
 import type { Random } from "@/tools/train/random"
+import { searchText } from "./labelled-text"
+import type { TrainingSentence, TrainingWord } from "./sentence-loss"
 
-type Word = Sentence["words"][number]
-
-/** A sentence with the stretches, if any, whose own entries are kept out of its lattice. */
-export type Lesson = Sentence & { hidden?: Span[] }
-
-const COMPOUND = /^(?:[一-鿿]{3,}|[一-鿿ァ-ー]{5,})$/
+const COMPOUND = /^(?:\p{Script=Han}{3,}|[\p{Script=Han}ァ-ー]{5,})$/u
+const KANJI_PAIR = /^\p{Script=Han}{2}$/u
 const KATAKANA = /^[ァ-ー]+$/
-
-function soundOf(kana: string): string {
-  return toHiragana(kana, { convertLongVowelMark: false })
-}
 
 /** The two words that a compound is made of, if only one cut gives its reading. */
 async function halvesOf(
   dictionary: Dictionary,
   spelling: string,
-  word: Word,
-): Promise<Word[] | undefined> {
-  const matches = (await searchDictionary(dictionary, toSearchText(spelling))).filter(
+  word: TrainingWord,
+): Promise<TrainingWord[] | undefined> {
+  const searched = await searchText(dictionary, spelling)
+  const matches = searched.matches.filter(
     (match) =>
       !match.inflection &&
+      !match.form.name &&
       (!KATAKANA.test(spelling.slice(match.start, match.end)) || isTrusted(match)),
   )
-  const entries = await dictionary.findWords(matches.map(({ form }) => form.wordId))
-  const soundsOf = ({ form }: Match) =>
-    entries.get(form.wordId)?.readings.map(({ text }) => soundOf(text)) ?? []
+  const saidAs = (match: Match) => dictionaryReadingOf(match, searched.words.get(match.form.wordId))
   const pairs = matches
-    .flatMap((first) => matches.map((second) => [first, second]))
-    .filter(
-      ([first, second]) =>
-        first.start === 0 && first.end === second.start && second.end === spelling.length,
+    .filter(({ start }) => start === 0)
+    .flatMap((first) =>
+      matches
+        .filter(({ start, end }) => start === first.end && end === spelling.length)
+        .map((second) => [first, second]),
     )
-    .filter(([first, second]) =>
-      soundsOf(first).some((lead) =>
-        soundsOf(second).some((rest) => lead + rest === soundOf(word.reading)),
-      ),
-    )
+    .filter(([first, second]) => saidAs(first) + saidAs(second) === soundOf(word.reading))
   if (new Set(pairs.map(([first]) => first.end)).size !== 1) return undefined
 
   return pairs[0].map(({ start, end, form }, half) => ({
@@ -53,25 +42,29 @@ async function halvesOf(
     entryId: form.wordId,
     otherIds: pairs.map((pair) => pair[half].form.wordId),
     headword: spelling.slice(start, end),
-    reading: "",
+    reading: saidAs(pairs[0][half]),
+    isReadingGiven: true,
     content: true,
   }))
 }
 
 /**
  * The sentence as if the dictionary lacked its compounds: 加盟国 becomes 加盟 and 国 (こく). The
- * training sentences have few compounds that JMdict lacks, and newspapers have many.
+ * training sentences have few compounds that JMdict lacks, and newspapers have many. A few words of
+ * two kanji are split too, since a pair that JMdict lacks is read alike: both by their on-yomi.
  */
 export async function withCompoundsSplit(
   dictionary: Dictionary,
-  sentence: Sentence,
-): Promise<Lesson | undefined> {
+  sentence: TrainingSentence,
+  splitsPair: () => boolean,
+): Promise<TrainingSentence | undefined> {
   const hidden: Span[] = []
-  const words: Word[] = []
+  const words: TrainingWord[] = []
   for (const word of sentence.words) {
     const span = { start: word.start, end: word.minEnd ?? word.end }
     const spelling = sentence.text.slice(span.start, span.end)
-    const halves = COMPOUND.test(spelling) ? await halvesOf(dictionary, spelling, word) : undefined
+    const isSplit = COMPOUND.test(spelling) || (KANJI_PAIR.test(spelling) && splitsPair())
+    const halves = isSplit ? await halvesOf(dictionary, spelling, word) : undefined
     if (halves) hidden.push(span)
     words.push(
       ...(halves ? [halves[0], { ...halves[1], minEnd: span.end, end: word.end }] : [word]),
@@ -84,8 +77,11 @@ export async function withCompoundsSplit(
  * The sentence as if the dictionary lacked one of two katakana words that touch, so that the other
  * is still found beside a name.
  */
-export function withKatakanaUnknown(lesson: Lesson, random: Random): Lesson | undefined {
-  const { text, words, hidden = [] } = lesson
+export function withKatakanaUnknown(
+  sentence: TrainingSentence,
+  random: Random,
+): TrainingSentence | undefined {
+  const { text, words, hidden = [] } = sentence
   const loanwords = words.filter(({ start, end, minEnd = end }) =>
     KATAKANA.test(text.slice(start, minEnd)),
   )
@@ -96,7 +92,7 @@ export function withKatakanaUnknown(lesson: Lesson, random: Random): Lesson | un
   const lost = random.pick(touching)
   const span = { start: lost.start, end: lost.minEnd ?? lost.end }
   return {
-    text,
+    ...sentence,
     words: words.filter((word) => word !== lost),
     expressions: [],
     hidden: [...hidden, span],

@@ -1,65 +1,116 @@
 import type { Dictionary } from "@/lib/dictionary/dictionary"
-import type { Candidate } from "@/lib/lookup/lattice/lattice"
+import { covers } from "@/lib/lookup/core/spans"
 import { toWeightSlots } from "@/lib/lookup/lattice/weights"
-import type { Sentence } from "@/tools/cli/lookup-scorer"
 import { report } from "@/tools/node/command"
 import { Random } from "@/tools/train/random"
+import { augmented } from "./augment"
+import type { Corpora, ReadText } from "./corpora"
 import { Crf } from "./crf"
-import { type Example, toExample } from "./example"
-import { FeatureIndex } from "./feature-index"
-import { lessonsFrom, searchLesson } from "./lessons"
-import { phraseExercise } from "./phrase-faults"
-import { drawPhrases } from "./phrase-templates"
-import { sentenceFaults } from "./sentence-faults"
+import { type Example, FeatureIndex, toExample } from "./example"
+import { givenSpanOf, type LabelledText, searchText } from "./labelled-text"
+import { phraseLosses } from "./phrase-loss"
+import { drawPhrases, type Phrase, slotsFrom } from "./phrase-templates"
+import { readingLosses } from "./reading-loss"
+import { sentenceLosses, type TrainingSentence } from "./sentence-loss"
 import { TRAINING } from "./tuning"
-import { memoryOf, seenLevelOf, type Vocabulary, vocabularyOf } from "./vocabulary"
+import { type Memory, memoryOf, seenLevelOf, type Vocabulary, vocabularyOf } from "./vocabulary"
 
-function heaviest(index: FeatureIndex, weights: Float32Array): [number, number][] {
-  const weighted: [number, number][] = []
-  weights.forEach((weight, at) => {
-    if (weight !== 0) weighted.push([index.features[at], weight])
-  })
-  return weighted.sort((a, b) => Math.abs(b[1]) - Math.abs(a[1])).slice(0, TRAINING.mostWeights)
+const SOURCES = ["tanaka", "everyday", "prose", "phrases"] as const
+
+type TrainingSet = {
+  examples: Record<(typeof SOURCES)[number], Example[]>
+  index: FeatureIndex
+  vocabulary: Vocabulary
 }
 
-async function examplesFrom(dictionary: Dictionary, sentences: Sentence[], vocabulary: Vocabulary) {
-  const random = new Random(1)
+async function labelSentence(
+  dictionary: Dictionary,
+  sentence: TrainingSentence,
+  vocabulary: Vocabulary,
+): Promise<LabelledText> {
+  const searched = await searchText(dictionary, sentence.text)
+  const { hidden = [] } = sentence
+  return {
+    ...searched,
+    matches: searched.matches.filter(
+      (match) => !hidden.some((span) => covers(givenSpanOf(searched.text, match), span)),
+    ),
+    lossesOf: (candidates) => sentenceLosses({ ...searched, sentence, vocabulary }, candidates),
+  }
+}
+
+async function labelProse(
+  dictionary: Dictionary,
+  { text, words }: ReadText,
+): Promise<LabelledText> {
+  const searched = await searchText(dictionary, text)
+  const labels = words.map((word) => ({ ...word, isName: word.kind === "name" }))
+  return { ...searched, lossesOf: (candidates) => readingLosses(searched, labels, candidates) }
+}
+
+async function labelPhrase(dictionary: Dictionary, phrase: Phrase): Promise<LabelledText> {
+  const searched = await searchText(dictionary, phrase.text)
+  return { ...searched, lossesOf: (candidates) => phraseLosses(searched, phrase, candidates) }
+}
+
+/** Every text's lattice with its features. Building them takes far longer than fitting does. */
+export async function trainingSetOf(
+  dictionary: Dictionary,
+  corpora: Corpora,
+): Promise<TrainingSet> {
+  const vocabulary = vocabularyOf([...corpora.tanaka, ...corpora.everyday])
   const index = new FeatureIndex()
-  const examples: Example[] = []
-  for (const whole of sentences) {
-    for (const sentence of await lessonsFrom(dictionary, whole, random)) {
-      const { text, matches } = await searchLesson(dictionary, sentence)
-      const faultsOf = (candidates: Candidate[]) =>
-        sentenceFaults({ sentence, text, vocabulary }, candidates)
-      const memory = memoryOf(vocabulary, [whole], random.pick(TRAINING.forgottenCounts))
-      examples.push(toExample({ text, matches, faultsOf }, memory, index))
+  const examples: TrainingSet["examples"] = { tanaka: [], everyday: [], prose: [], phrases: [] }
+  // Each source draws on its own, so that a change to one leaves the others' variations as they were.
+  for (const [seed, source] of (["tanaka", "everyday"] as const).entries()) {
+    report(`Building the lattices: ${source}`)
+    const random = new Random(seed + 1)
+    const { rounds, ...shares } = TRAINING.augmentation[source]
+    for (const whole of corpora[source].flatMap((sentence) => Array(rounds).fill(sentence))) {
+      for (const sentence of await augmented(dictionary, whole, shares, random)) {
+        const memory = memoryOf(vocabulary, [whole], random.pick(TRAINING.forgottenCounts))
+        examples[source].push(
+          toExample(await labelSentence(dictionary, sentence, vocabulary), memory, index),
+        )
+      }
     }
   }
+  report("Building the lattices: prose and phrases")
   const memory = memoryOf(vocabulary, [], 0)
-  for (const phrase of drawPhrases(sentences, new Random(3))) {
-    examples.push(toExample(await phraseExercise(dictionary, phrase), memory, index))
+  for (const text of corpora.prose)
+    examples.prose.push(toExample(await labelProse(dictionary, text), memory, index))
+  // A drawn name stands for all the others, so it is not learnt by heart.
+  const withoutNames: Memory = { ...memory, isForgotten: ({ name }) => name !== undefined }
+  for (const phrase of drawPhrases(slotsFrom(corpora.tanaka), new Random(3))) {
+    examples.phrases.push(toExample(await labelPhrase(dictionary, phrase), withoutNames, index))
   }
-  return { examples, index }
+  return { examples, index, vocabulary }
 }
 
-/** The same sentences, phrases and dictionary always give the same weights. */
-export async function trainWeights(
-  dictionary: Dictionary,
-  sentences: Sentence[],
-): Promise<Int32Array> {
-  const vocabulary = vocabularyOf(sentences)
-  const { examples, index } = await examplesFrom(dictionary, sentences, vocabulary)
-  report(`${examples.length} examples, ${index.count} features`)
+function heaviest(index: FeatureIndex, weights: Float32Array): [number, number][] {
+  const sizes = weights.map(Math.abs).sort().reverse()
+  const weighted: [number, number][] = []
+  weights.forEach((weight, at) => {
+    if (Math.abs(weight) > sizes[TRAINING.mostWeights]) weighted.push([index.features[at], weight])
+  })
+  // The heaviest go in first, and so are found at the first try.
+  return weighted.sort((a, b) => Math.abs(b[1]) - Math.abs(a[1]))
+}
 
-  const random = new Random(2)
-  const field = new Crf(index.count)
-  for (let pass = 1; pass <= TRAINING.passes; pass++) {
-    report(`Pass ${pass} of ${TRAINING.passes}`)
-    for (const example of random.shuffled(examples)) field.learnFrom(example)
+/** The same texts, templates and dictionary always give the same weights. */
+export function fitWeights({ examples, index, vocabulary }: TrainingSet): Int32Array {
+  const perPass = SOURCES.flatMap((source) =>
+    Array(TRAINING.repeats[source]).fill(examples[source]).flat(),
+  )
+  report(`Fitting ${index.count} features to ${perPass.length} examples`)
+  const random = new Random(4)
+  const crf = new Crf(index.count)
+  for (let pass = 0; pass < TRAINING.passes; pass++) {
+    for (const example of random.shuffled(perPass)) crf.learnFrom(example)
   }
   const seen = [...vocabulary.counts].map(([feature, count]): [number, number] => [
     feature,
     seenLevelOf(count),
   ])
-  return toWeightSlots([...seen, ...heaviest(index, field.averagedWeights())], TRAINING.weightSlots)
+  return toWeightSlots([...seen, ...heaviest(index, crf.averagedWeights())], TRAINING.weightSlots)
 }

@@ -1,10 +1,18 @@
-/** Try a change on the held-out tenth of the training sentences: `--held-out`. */
+/** The share of sentences that are also shown in each of the ways of `augment.ts`. */
+export type Augmentation = Record<
+  "fragment" | "wordInKana" | "wordInKatakana" | "inKana" | "spreadOut" | "pairSplit",
+  number
+>
+
+/** Try a change on the held-out tenths: `--held-out`. */
 export const TRAINING = {
   passes: 4,
+  /** How often a pass goes through each source. */
+  repeats: { tanaka: 1, everyday: 1, prose: 1, phrases: 1 },
   learningRate: 0.17,
-  /** AdaGrad's starting sum of squares. It keeps the first sight of a feature from deciding it. */
+  /** It keeps the first sight of a feature from deciding it. */
   initialAccumulator: 0.3,
-  /** How far a right reading is pushed ahead, for each wrong word of a rival reading. */
+  /** How far a right path is pushed ahead, for each wrong word of a rival path. */
   margin: 1.5,
   /** Gradients below this are not applied, so that most features never get a weight. */
   leastGradient: 0.002,
@@ -15,18 +23,35 @@ export const TRAINING = {
    * and menus are full of words that the training sentences lack.
    */
   forgottenCounts: [0, 0, 0, 20, 200],
-  /** The share of sentences that are also shown cut short, as a camera's box cuts them. */
-  fragmentShare: 0.3,
-  /** The share of sentences that are also shown with a noun in kana. */
-  kanaShare: 0.2,
-  /** A sentence with this many kanji in compounds is formal prose, which is shown twice. */
-  formalKanji: 6,
+  /** `rounds` is how often each sentence is taken. The everyday texts are few, and matter most. */
+  augmentation: {
+    tanaka: {
+      rounds: 1,
+      fragment: 0.3,
+      wordInKana: 0.15,
+      wordInKatakana: 0.03,
+      inKana: 0.3,
+      spreadOut: 0.05,
+      pairSplit: 0.03,
+    },
+    everyday: {
+      rounds: 2,
+      fragment: 0.3,
+      wordInKana: 0.15,
+      wordInKatakana: 0.06,
+      inKana: 0.15,
+      spreadOut: 0.05,
+      pairSplit: 0.03,
+    },
+  },
   /** A word is frequent if the sentences have it this often. */
   frequentCount: 50,
   /** How many phrases are drawn from a template: at least, for each variant, and if it is fixed. */
   drawsPerTemplate: 30,
-  drawsPerVariant: 6,
+  drawsPerVariant: 3,
   drawsWithoutSlots: 2,
-  mostWeights: 160_000,
-  weightSlots: 360_007,
+  /** How much more often a name is drawn, by its commonness. */
+  drawsByCommonness: [0, 1, 2, 5, 10, 20],
+  mostWeights: 240_000,
+  weightSlots: 500_009,
 }

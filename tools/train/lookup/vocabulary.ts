@@ -1,4 +1,5 @@
-import { SCRIPT, toSearchText } from "@/lib/japanese/search-text"
+import type { Form } from "@/lib/dictionary/dictionary"
+import { hasKanji } from "@/lib/japanese/characters"
 import type { SeenLevel } from "@/lib/lookup/lattice/lattice"
 import { seenFeature } from "@/lib/lookup/lattice/weights"
 import type { Sentence } from "@/tools/cli/lookup-scorer"
@@ -13,7 +14,7 @@ export type Vocabulary = {
 }
 
 /** What one example knows of the words. */
-export type Memory = { seenLevel: SeenLevel; isForgotten: (wordId: number) => boolean }
+export type Memory = { seenLevel: SeenLevel; isForgotten: (form: Form) => boolean }
 
 function tally(items: number[]): Map<number, number> {
   const counts = new Map<number, number>()
@@ -24,10 +25,9 @@ function tally(items: number[]): Map<number, number> {
 function countWords(sentences: Sentence[]): Map<number, number> {
   return tally(
     sentences.flatMap(({ text, words }) =>
-      words.map(({ start, end, minEnd = end, entryId }) => {
-        const { scripts } = toSearchText(text.slice(start, minEnd))
-        return seenFeature(entryId, scripts.includes(SCRIPT.kanji))
-      }),
+      words.map(({ start, end, minEnd = end, entryId }) =>
+        seenFeature(entryId, hasKanji(text.slice(start, minEnd))),
+      ),
     ),
   )
 }
@@ -57,9 +57,9 @@ export function memoryOf({ counts }: Vocabulary, own: Sentence[], least: number)
     const feature = seenFeature(wordId, inKanji)
     return (counts.get(feature) ?? 0) - (ownCounts.get(feature) ?? 0)
   }
-  const isForgotten = (wordId: number) =>
+  const isRare = (wordId: number) =>
     least > 0 && countOf(wordId, true) + countOf(wordId, false) < least
   const seenLevel: SeenLevel = (wordId, inKanji) =>
-    isForgotten(wordId) ? 0 : seenLevelOf(countOf(wordId, inKanji))
-  return { isForgotten, seenLevel }
+    isRare(wordId) ? 0 : seenLevelOf(countOf(wordId, inKanji))
+  return { isForgotten: ({ wordId }) => isRare(wordId), seenLevel }
 }

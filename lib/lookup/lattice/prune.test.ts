@@ -1,4 +1,4 @@
-import { maxMarginalGapsOf } from "./max-marginals"
+import { maxMarginalGapsOf } from "./prune"
 
 test("measures each span against the best path", () => {
   const spans = [
