@@ -43,7 +43,7 @@ export function useScrollAnchor<Item extends { start: number }>(content: Content
   function hold({ again = false } = {}) {
     const { anchor, asked } = state
     const item = anchor && layoutOf(indexAt(anchor.place.start))
-    const offset = anchor && item ? Math.max(0, item.top + anchor.inset) : 0
+    const offset = anchor && item ? Math.max(0, Math.floor(item.top + anchor.inset)) : 0
     if (!again && Math.abs(offset - (asked.at(-1) ?? state.offset)) < SLACK) return
     state.asked = [...asked, offset]
     list.current?.scrollToOffset({ offset, animated: false })
