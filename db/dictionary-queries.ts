@@ -1,11 +1,11 @@
-import { inArray, sql } from "drizzle-orm"
+import { eq, inArray, sql } from "drizzle-orm"
 import type { Dictionary, Form } from "@/lib/dictionary/dictionary"
 import { unpackFeatures } from "@/lib/dictionary/form-features"
 import { type Name, unpackNames } from "@/lib/dictionary/names"
 import { type StoredWord, unpackSenses, unpackWritings } from "@/lib/dictionary/stored-word"
 import type { KanjiEntry } from "@/lib/dictionary/types"
 import { type Database, jsonRows, selectAsOne } from "./database"
-import { forms, kanji, lookupWeights, names, words } from "./dictionary-schema"
+import { forms, kanji, lookupWeights, names, TRAINED_ROW, words } from "./dictionary-schema"
 
 async function findForms(db: Database, keys: string[]): Promise<Map<string, Form[]>> {
   const rows = await selectAsOne<[number, number, number, number, string]>(
@@ -64,18 +64,20 @@ async function findKanji(db: Database, literals: string[]): Promise<Map<string, 
   return new Map(rows.map((entry) => [entry.literal, entry]))
 }
 
-async function readWeights(db: Database): Promise<Int32Array> {
-  const [{ slots }] = await db.select().from(lookupWeights)
+async function readTrained(db: Database, id: number): Promise<Int32Array> {
+  const [{ slots }] = await db.select().from(lookupWeights).where(eq(lookupWeights.id, id))
   return new Int32Array(slots.buffer)
 }
 
 export function dictionaryOver(db: Database): Dictionary {
   let weights: Int32Array | undefined
+  let senseModel: Int32Array | undefined
   return {
     findForms: (keys) => findForms(db, keys),
     findNames: (keys) => findNames(db, keys),
     findWords: (ids) => findWords(db, ids),
     findKanji: (literals) => findKanji(db, literals),
-    readWeights: async () => (weights ??= await readWeights(db)),
+    readWeights: async () => (weights ??= await readTrained(db, TRAINED_ROW.lattice)),
+    readSenseModel: async () => (senseModel ??= await readTrained(db, TRAINED_ROW.senses)),
   }
 }

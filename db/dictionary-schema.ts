@@ -43,7 +43,10 @@ export const kanji = sqliteTable("kanji", {
   grade: integer("grade"),
 })
 
-/** One row: the trained weights, as a hash table that is used without being parsed. */
+/** The ids of the rows of `lookup_weights`. */
+export const TRAINED_ROW = { lattice: 1, senses: 2 }
+
+/** A row for each trained model, which is used without being parsed. */
 export const lookupWeights = sqliteTable("lookup_weights", {
   id: integer("id").primaryKey(),
   slots: bytes("slots").notNull(),

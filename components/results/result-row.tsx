@@ -8,7 +8,7 @@ import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import type { WordMatch, WordRow } from "@/lib/lookup/core/types"
 import { identityOf, isKanjiRow, type LookupRow } from "@/lib/results/findings"
-import { readingOf } from "@/lib/results/wording"
+import { readingOf, shortGlossOf } from "@/lib/results/wording"
 import { cn } from "@/lib/theme/cn"
 
 /** For a picked kanji's meanings, and for each kind of its readings. */
@@ -30,7 +30,7 @@ type AlternativeProps = { word: WordMatch; close: boolean; onPress(): void }
 
 function Alternative({ word, close, onPress }: AlternativeProps) {
   const name = [word.entry.headword, readingOf(word.entry)].filter(Boolean).join(" ")
-  const [meaning] = word.entry.senses[0].gloss
+  const meaning = shortGlossOf(word.entry.senses[0], word.entry.readings[0])
   return (
     <Pressable
       role="button"

@@ -23,4 +23,6 @@ export type Dictionary = {
   findKanji(literals: string[]): Promise<Map<string, KanjiEntry>>
   /** The lattice's trained weights. Only the first call reads them. */
   readWeights(): Promise<Int32Array>
+  /** The file of the model that orders senses, likewise. */
+  readSenseModel(): Promise<Int32Array>
 }

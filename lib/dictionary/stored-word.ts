@@ -11,6 +11,10 @@ export type StoredSense = {
   gloss: string[]
   pos: string[]
   usuallyKana: boolean
+  /** JMdict's marks of usage, field and dialect: vulg, food. Kept only where senses compete. */
+  tags: string[]
+  /** The Japanese in its notes and cross-references: 生ビール for a sense of 生. Kept likewise. */
+  related: string[]
   /** The spellings and readings that have this sense. Empty for all of them. */
   only: string[]
 }
@@ -58,16 +62,33 @@ export function unpackWritings(packed: string): Writing[] {
 }
 
 export function packSenses(senses: StoredSense[]): string {
-  return pack(senses.map((sense) => [sense.gloss, sense.pos, flag(sense.usuallyKana), sense.only]))
+  return pack(
+    senses.map(({ gloss, pos, usuallyKana, only, tags, related }) => [
+      gloss,
+      pos,
+      flag(usuallyKana),
+      only,
+      ...(senses.length > 1 ? [tags, related] : []),
+    ]),
+  )
 }
 
 export function unpackSenses(packed: string): StoredSense[] {
-  return unpack(packed).map(([gloss, pos, usuallyKana, only]) => ({
+  return unpack(packed).map(([gloss, pos, usuallyKana, only, tags, related]) => ({
     gloss: itemsOf(gloss),
     pos: itemsOf(pos),
     usuallyKana: Boolean(usuallyKana),
+    tags: itemsOf(tags),
+    related: itemsOf(related),
     only: itemsOf(only),
   }))
+}
+
+const OBSCURE_TAG = /^(vulg|X|derog|sens|arch|obs|obsc|rare|dated)$/
+
+/** Vulgar, archaic or rare. */
+export function isObscure({ tags = [] }: { tags?: string[] }): boolean {
+  return tags.some((tag) => OBSCURE_TAG.test(tag))
 }
 
 export function readingFits(reading: Writing, spelling: string): boolean {

@@ -1,4 +1,11 @@
-export type Sense = { gloss: string[]; pos: string[] }
+export type Sense = {
+  gloss: string[]
+  pos: string[]
+  /** JMdict's marks of usage, field and dialect: vulg, food. */
+  tags?: string[]
+  /** The Japanese in its notes and cross-references. */
+  related?: string[]
+}
 
 export type WordEntry = {
   /** JMdict's sequence number. */

@@ -12,6 +12,8 @@ import { chooseWords } from "./lattice/viterbi"
 import { type Spot, spotOf } from "./present/alternatives"
 import { withoutCountedNumbers } from "./present/numbers"
 import { toWordMatch } from "./present/word-match"
+import { unpackSenseModel } from "./senses/model"
+import { orderSenses } from "./senses/order"
 import { sentenceBatchesOf } from "./sentences"
 
 function rowsOf(given: string, text: SearchText, spots: Spot[], words: Map<number, StoredWord>) {
@@ -63,7 +65,8 @@ async function lookUpBatch(
     dictionary,
     spots.flat().flatMap((spot) => spot.matches),
   )
-  return texts.flatMap((text, at) => rowsOf(given, text, spots[at], words))
+  const rows = texts.flatMap((text, at) => rowsOf(given, text, spots[at], words))
+  return orderSenses(unpackSenseModel(await dictionary.readSenseModel()), given, rows)
 }
 
 /** Word mode: a row for each word of the text, in order. Unmatched characters get none. */

@@ -1,17 +1,45 @@
-import type { KanjiEntry, WordEntry } from "@/lib/dictionary/types"
+import { uniq } from "es-toolkit/array"
+import { isObscure } from "@/lib/dictionary/stored-word"
+import type { KanjiEntry, Sense, WordEntry } from "@/lib/dictionary/types"
+import { toHepburn } from "@/lib/japanese/hepburn"
 import type { WordMatch } from "@/lib/lookup/core/types"
 
 const SUMMARY_SENSES = 3
-const SUMMARY_GLOSSES = 3
+/** With the space before them, and any pair inside them: " (Canis (lupus) familiaris)". */
+const BRACKETS = / ?\((?:[^()]|\([^()]*\))*\)/g
+const LONGEST_BRACKETS = 16
+const LATIN_NAME = /\([A-Z][a-z]+ [a-z]{3,}\.?\)/
 
 export const NO_KANJI_ENTRY = "The dictionary has no entry for this kanji."
 
-/** A few glosses from each of the first senses, so that one wordy sense hides no other. */
-export function meaningsOf({ senses }: WordEntry): string {
-  return senses
-    .slice(0, SUMMARY_SENSES)
-    .map(({ gloss }) => gloss.slice(0, SUMMARY_GLOSSES).join(", "))
-    .join("; ")
+export function withoutLongBrackets(gloss: string): string {
+  const short = gloss.replace(BRACKETS, (brackets) =>
+    brackets.length > LONGEST_BRACKETS || LATIN_NAME.test(brackets) ? "" : brackets,
+  )
+  return short.trim() || gloss
+}
+
+/** Macrons, doubled vowels and hyphens aside: yakitori, daishō. */
+function soundOf(romaji: string): string {
+  return romaji
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[^a-z]/g, "")
+    .replace(/([ou])[ou]/g, "$1")
+}
+
+/** A sense in a few words. A gloss that only spells the word out needs the next: "nori, laver". */
+export function shortGlossOf({ gloss }: Sense, reading: string): string {
+  const [first, second] = gloss.slice(0, 2).map(withoutLongBrackets)
+  const onlySpells = second && soundOf(first) === soundOf(toHepburn(reading))
+  return onlySpells ? `${first}, ${second}` : first
+}
+
+/** The row's text: the sense meant here, then the next likeliest. Obscure ones are left to the detail. */
+export function meaningsOf({ senses, readings }: WordEntry): string {
+  const shown = senses.filter((sense, rank) => rank === 0 || !isObscure(sense))
+  const glosses = shown.slice(0, SUMMARY_SENSES).map((sense) => shortGlossOf(sense, readings[0]))
+  return uniq(glosses).join("; ")
 }
 
 /** Nothing for a word in kana, which is its own reading. */

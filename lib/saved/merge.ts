@@ -1,4 +1,5 @@
 import { intersection, uniq } from "es-toolkit/array"
+import { withoutLongBrackets } from "@/lib/results/wording"
 import { READING_SEPARATOR, trimGlosses } from "./draft"
 import type { SavedItem, Summary } from "./item"
 
@@ -48,7 +49,7 @@ export function holds(item: Summary, result: Summary): boolean {
   if (item.kind !== result.kind || item.key !== result.key) return false
   if (item.kind === "kanji") return true
   // Format 1 items list several glosses for a sense, of which today's summary has the first.
-  const glosses = entriesOf(item).flatMap((senses) => senses.flatMap((each) => each.split(", ")))
+  const glosses = withoutLongBrackets(item.glossSummary).split(/, |; | \/ /)
   const [leading] = entriesOf(result)[0]?.[0].split(", ") ?? []
   return readingsOf(item).includes(result.reading) && glosses.includes(leading)
 }

@@ -2,7 +2,8 @@ import { createHash } from "node:crypto"
 import { readFileSync, writeFileSync } from "node:fs"
 import path from "node:path"
 import { z } from "zod"
-import { TRAINED } from "@/tools/node/paths"
+import { filesIn } from "@/tools/build/downloads/files"
+import { PROJECT, TRAINED } from "@/tools/node/paths"
 
 const INPUT = z.object({
   name: z.string(),
@@ -63,4 +64,10 @@ export function checkTrained(file: string, madeFor: unknown): void {
   if (manifest.madeFor !== hashOf(JSON.stringify(madeFor))) {
     refuse("was made for other features or classes")
   }
+}
+
+/** A file or a folder of the project, as an input. */
+export async function projectInput(name: string, place: string): Promise<TrainingInput> {
+  const contents = (await filesIn(place)).map((file) => readFileSync(file))
+  return { name, source: path.relative(PROJECT, place), sha256: hashOf(Buffer.concat(contents)) }
 }

@@ -10,6 +10,7 @@ export const LOOKUP_WEIGHTS = path.join(TRAINED, "lookup-weights.bin")
 export const UNLISTED_WORDS = path.join(TRAINED, "unlisted-words.tsv")
 export const FREQUENCY_TABLE = path.join(TRAINED, "word-frequencies.tsv.gz")
 export const NAMES_TABLE = path.join(TRAINED, "names.tsv.gz")
+export const SENSE_MODEL = path.join(TRAINED, "sense-model.bin")
 export const FIXTURES = path.join(PROJECT, "tests", "fixtures")
 
 /** Where the scored cases, their scorers and the training sentences are looked for by default. */

@@ -1,9 +1,14 @@
 import { isSpelling, USAGE } from "@/lib/dictionary/form-features"
-import { readingFits, type StoredWord, sensesFor, type Writing } from "@/lib/dictionary/stored-word"
+import {
+  isObscure,
+  readingFits,
+  type StoredWord,
+  sensesFor,
+  type Writing,
+} from "@/lib/dictionary/stored-word"
 import type { WordEntry } from "@/lib/dictionary/types"
 import { toSearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
-import type { SenseTest } from "./senses"
 
 const KATAKANA = /[ァ-ヺ]/
 
@@ -42,17 +47,17 @@ function fromReading(word: StoredWord, match: Match) {
   return { headword, reading: printed, readings: word.readings, senses }
 }
 
-/** The entry as it applies to the printed word, with the senses that `fits` approves of first. */
-export function narrowEntry(word: StoredWord, match: Match, fits: SenseTest): WordEntry {
+/** The entry as it applies to the printed word, with its obscure senses last. */
+export function narrowEntry(word: StoredWord, match: Match): WordEntry {
   const narrow = isSpelling(match.form.features) ? fromSpelling : fromReading
   const { headword, reading, readings, senses } = narrow(word, match)
   const otherReadings = readings.filter((other) => other !== reading && !other.irregular)
-  const ordered = [...senses.filter(fits), ...senses.filter((sense) => !fits(sense))]
+  const ordered = [...senses.filter((sense) => !isObscure(sense)), ...senses.filter(isObscure)]
   return {
     id: word.id,
     headword: headword.text,
     readings: [reading, ...otherReadings].map(({ text }) => text),
-    senses: ordered.map(({ gloss, pos }) => ({ gloss, pos })),
+    senses: ordered.map(({ gloss, pos, tags, related }) => ({ gloss, pos, tags, related })),
     common: word.common,
   }
 }

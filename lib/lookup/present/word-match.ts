@@ -13,7 +13,6 @@ import { sayCount } from "./counters"
 import { entryOfName } from "./names"
 import { narrowEntry } from "./narrow-entry"
 import { entryOfNumber, numberBefore } from "./numbers"
-import { senseTestFor } from "./senses"
 import { conjugatedReading, withPrintedKana } from "./spoken-form"
 
 /** The text as it was given and as it was searched, and the word that ends where this one starts. */
@@ -62,7 +61,7 @@ function nameRow(setting: Setting, match: Match, name: Name): WordMatch {
 function wordRow(setting: Setting, match: Match, word: StoredWord): WordMatch {
   const { text, previous } = setting
   const number = numberBefore(text, match, previous)
-  const entry = narrowEntry(word, match, senseTestFor(text, match, previous, number !== undefined))
+  const entry = narrowEntry(word, match)
   const row = rowOf(setting, match, entry, number?.start)
   const [reading] = entry.readings
   const isVoiced = match.form.features.derived === DERIVED.rendaku

@@ -12,6 +12,7 @@ export type SourceWord = Pick<StoredWord, "id" | "common"> & {
 }
 
 const IRREGULAR_MARKS = ["iK", "ik", "io", "oK", "ok", "rK", "rk", "sK", "sk"]
+const JAPANESE_RUN = /[ぁ-ヺー\p{Script=Han}]+/gu
 const COMMON_PRIORITIES = ["news1", "ichi1", "spec1", "spec2", "gai1"]
 
 function writingOf(element: XmlElement, prefix: "ke" | "re"): SourceWriting {
@@ -37,7 +38,13 @@ function sensesOf(entry: XmlElement): SourceSense[] {
       .map(({ text }) => text.replace(/\s+/g, " "))
     const misc = textsOf(sense, "misc")
     const only = [...textsOf(sense, "stagk"), ...textsOf(sense, "stagr")]
-    return gloss.length > 0 ? [{ gloss, pos, misc, only, usuallyKana: misc.includes("uk") }] : []
+    const tags = [...misc, ...textsOf(sense, "field"), ...textsOf(sense, "dial")]
+    const related = [
+      ...textsOf(sense, "xref").map((reference) => reference.split("・")[0]),
+      ...textsOf(sense, "s_inf").flatMap((note) => note.match(JAPANESE_RUN) ?? []),
+    ]
+    const usuallyKana = misc.includes("uk")
+    return gloss.length > 0 ? [{ gloss, pos, misc, only, usuallyKana, tags, related }] : []
   })
 }
 

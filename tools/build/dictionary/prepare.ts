@@ -1,9 +1,10 @@
 import { existsSync } from "node:fs"
 import { readFile, stat, writeFile } from "node:fs/promises"
 import path from "node:path"
+import { MODEL_MADE_FOR } from "@/lib/lookup/senses/features"
 import { findDictionarySources } from "@/tools/build/downloads/dictionary-sources"
 import { buildIfChanged, sha256Of } from "@/tools/build/downloads/files"
-import type { TrainingInput } from "@/tools/build/manifest"
+import { checkTrained, type TrainingInput } from "@/tools/build/manifest"
 import { report } from "@/tools/node/command"
 import {
   DICTIONARY,
@@ -12,6 +13,7 @@ import {
   LOOKUP_WEIGHTS,
   NAMES_TABLE,
   PROJECT,
+  SENSE_MODEL,
   UNLISTED_WORDS,
 } from "@/tools/node/paths"
 import { writeDictionary } from "./write-dictionary"
@@ -21,6 +23,7 @@ const BUILT_WITH = [
   FREQUENCY_TABLE,
   LOOKUP_WEIGHTS,
   NAMES_TABLE,
+  SENSE_MODEL,
   UNLISTED_WORDS,
   path.join(PROJECT, "tools", "build", "dictionary"),
   path.join(PROJECT, "lib", "japanese"),
@@ -57,6 +60,7 @@ export async function dictionaryInput(): Promise<TrainingInput> {
 }
 
 export async function prepareDictionary({ forPhone = false } = {}): Promise<void> {
+  checkTrained(SENSE_MODEL, MODEL_MADE_FOR)
   await buildIfNeeded(forPhone)
   const { source, date } = await readEdition()
   report(`The dictionary is JMdict of ${date}, from ${source}.`)

@@ -1,8 +1,9 @@
 import { readFile } from "node:fs/promises"
 import Sqlite from "libsql"
-import { forms, kanji, lookupWeights, names, words } from "@/db/dictionary-schema"
+import { forms, kanji, lookupWeights, names, TRAINED_ROW, words } from "@/db/dictionary-schema"
 import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "@/tools/node/command"
+import { SENSE_MODEL } from "@/tools/node/paths"
 import { CompoundCounts } from "./compounds"
 import { formRowsOf, type Lexicon } from "./forms"
 import { readFrequencies } from "./frequencies"
@@ -78,7 +79,9 @@ export async function writeDictionary(
   try {
     connection.exec("pragma synchronous = off; pragma cache_size = -65536; begin")
     const date = await writeWords(connection, jmdict, await writeKanji(connection, kanjidic))
-    createTable(connection, lookupWeights)({ id: 1, slots: await readFile(weights) })
+    const addTrained = createTable(connection, lookupWeights)
+    addTrained({ id: TRAINED_ROW.lattice, slots: await readFile(weights) })
+    addTrained({ id: TRAINED_ROW.senses, slots: await readFile(SENSE_MODEL) })
     connection.exec("commit; vacuum")
     return date
   } finally {

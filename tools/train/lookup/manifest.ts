@@ -1,21 +1,12 @@
-import { createHash } from "node:crypto"
-import { readFile } from "node:fs/promises"
 import path from "node:path"
 import { WEIGHTS_MADE_FOR } from "@/lib/lookup/lattice/templates"
 import { dictionaryInput } from "@/tools/build/dictionary/prepare"
-import { filesIn, sha256Of } from "@/tools/build/downloads/files"
-import { recordTrained, type TrainingInput } from "@/tools/build/manifest"
-import { FREQUENCY_TABLE, LOOKUP_WEIGHTS, NAMES_TABLE, PROJECT } from "@/tools/node/paths"
+import { sha256Of } from "@/tools/build/downloads/files"
+import { projectInput, recordTrained, type TrainingInput } from "@/tools/build/manifest"
+import { FREQUENCY_TABLE, LOOKUP_WEIGHTS, NAMES_TABLE } from "@/tools/node/paths"
 import { EVERYDAY_TEXTS } from "@/tools/train/everyday/notation"
 import { CORPUS_FILES } from "./corpora"
 import { PHRASES } from "./phrase-templates"
-
-/** A file or a folder of the project. */
-async function projectInput(name: string, place: string): Promise<TrainingInput> {
-  const hash = createHash("sha256")
-  for (const file of await filesIn(place)) hash.update(await readFile(file))
-  return { name, source: path.relative(PROJECT, place), sha256: hash.digest("hex") }
-}
 
 export async function inputsOf(folder: string): Promise<TrainingInput[]> {
   return [

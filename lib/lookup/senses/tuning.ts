@@ -1,0 +1,9 @@
+export const SENSES = {
+  /** How many rows on either side make up the rest of the box. */
+  reach: 8,
+  /** How much each of a neighbour's first senses says of it. */
+  neighbourShares: [1, 0.5, 0.25],
+  /** Cosines differ little between senses, and would be learnt slowly as they are. */
+  similarityScale: 3,
+  profilesKept: 4000,
+}
