@@ -39,7 +39,8 @@ export function saidAs({ match }: Found, reading: string): string {
 
 /** The reading with its first sound voiced, as 口 is in 東口. */
 export function isVoiced(reading: string, hint: string): boolean {
-  return hint.normalize("NFD").replace(/^(.)[\u3099\u309a]/, "$1") === reading.normalize("NFD")
+  const unvoiced = hint.normalize("NFD").replace(/^(.)[\u3099\u309a]/, "$1")
+  return hint !== reading && unvoiced === reading.normalize("NFD")
 }
 
 /** 行った may be given as いく or as いった. */
