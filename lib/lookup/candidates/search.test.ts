@@ -43,6 +43,7 @@ test.each([
   ["で来る", "車で来る", "出来る"],
   ["かは", "何かはある", "川"],
   ["安全な", "安全なし", "安全"],
+  ["とセム", "ハムとセム", "とする"],
   ["千円", "8千円", "千円"],
 ])("%s in %s is not %s", async (word, text, entry) => {
   expect(await entriesFor(word, text)).not.toContain(entry)

@@ -110,9 +110,17 @@ function followsWord({ key, scripts }: SearchText, at: number): boolean {
   return STEM_END.test(key[at - 1])
 }
 
+/** Only a drawn-out sound is put in katakana after hiragana: とセム is no form of とする. */
+function endsInKatakana({ normalised, scripts }: SearchText, { start, end, inflection }: Match) {
+  return (
+    inflection && scripts[start] === SCRIPT.hiragana && /[カ-チツ-ン]/.test(normalised[end - 1])
+  )
+}
+
 function fits(text: SearchText, match: Match): boolean {
   const { name, features } = match.form
   if (name) return nameFits(text, match, name)
+  if (endsInKatakana(text, match)) return false
   return features.derived !== DERIVED.rendaku || followsWord(text, match.start)
 }
 

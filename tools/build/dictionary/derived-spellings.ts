@@ -17,9 +17,11 @@ const OKURIGANA = new RegExp(
 
 /** Stems that signs and menus print as a bare kanji after another word: 東京行, 空有, 天ぷら盛. */
 const BARE_STEMS = new Set(
-  "行き 空き 有り 無し 込み 付き 入り 焼き 揚げ 盛り 漬け 巻き 割り 和え 炒め 蒸し 干し 止め 止まり 引き 向け 向き 済み 切れ 抜き 建て 払い 売り 生まれ 預かり 釣り 貸し 控え 届け 残り 回り 締め 増し 通り 造り 織り 塗り".split(
-    " ",
-  ),
+  `行き:いき 空き:あき 有り:あり 無し:なし 込み:こみ 付き:つき 入り:いり 焼き:やき 揚げ:あげ 盛り:もり
+  漬け:づけ 巻き:まき 割り:わり 和え:あえ 炒め:いため 蒸し:むし 干し:ほし 止め:どめ 止まり:とまり 引き:ひき
+  向け:むけ 向き:むき 済み:すみ 済み:ずみ 切れ:きれ 抜き:ぬき 建て:だて 払い:はらい 売り:うり 生まれ:うまれ
+  預かり:あずかり 釣り:つり 貸し:かし 控え:ひかえ 届け:とどけ 残り:のこり 回り:まわり 締め:しめ 増し:まし
+  通り:とおり 造り:つくり 織り:おり 塗り:ぬり`.split(/\s+/),
 )
 
 /**
@@ -45,7 +47,6 @@ function halfKanaSpellings(ruby: Ruby[], kanji: Map<string, KanjiFacts>): string
 
 /** Forms and signs leave the okurigana out of compounds, but for a verb's last: 乗場, 取替える. */
 function bareSpellings(text: string, isCommon: boolean, isVerb: boolean): string[] {
-  if (BARE_STEMS.has(text)) return [text[0]]
   const bare = text.replace(OKURIGANA, "")
   const isCompound = bare.length > 1 && (isVerb || !/[ぁ-ゖ]/.test(bare))
   return isCommon && isCompound && bare !== text ? [bare] : []
@@ -65,9 +66,12 @@ export function derivedSpellingsOf(
 
   const ruby = (common || isVerb) && alignReading(Array.from(text), readings[0].text, kanji)
   const halfKana = ruby ? halfKanaSpellings(ruby, kanji) : []
+  const bare = readings.some((reading) => BARE_STEMS.has(`${text}:${reading.text}`))
+    ? [text[0]]
+    : bareSpellings(text, common && (isNoun || isVerb), isVerb)
   return [
     ...halfKana.map((each) => ({ text: each, derived: DERIVED.halfKana })),
-    ...bareSpellings(text, common && (isNoun || isVerb), isVerb).map((each) => ({
+    ...bare.map((each) => ({
       text: each,
       derived: DERIVED.noOkurigana,
     })),

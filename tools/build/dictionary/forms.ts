@@ -11,6 +11,7 @@ import {
 } from "@/lib/dictionary/form-features"
 import { readingFits, sensesFor } from "@/lib/dictionary/stored-word"
 import { classBitsOf } from "@/lib/dictionary/word-classes"
+import { hasKanji } from "@/lib/japanese/characters"
 import { LONGEST_WORD, SCRIPT, toSearchText } from "@/lib/japanese/search-text"
 import { voiced } from "@/lib/japanese/voicing"
 import type { CompoundCounts } from "./compounds"
@@ -208,13 +209,17 @@ function formsOf(word: SourceWord, writing: SourceWriting, lexicon: Lexicon): Fo
   )
 }
 
-/** The first spelling as it is said after another word, if JMdict's compounds often voice it. */
-function voicedForms(word: SourceWord, form: Form, { compounds, writings }: Lexicon): Form[] {
-  const [{ text }] = word.spellings
-  const [plain] = readingsOf(word, word.spellings[0])
+/** A spelling as it is said after another word, if JMdict's compounds often voice it. */
+function voicedForms(word: SourceWord, at: number, form: Form, lexicon: Lexicon): Form[] {
+  const { compounds, writings } = lexicon
+  const { text } = word.spellings[at]
+  const [plain] = readingsOf(word, word.spellings[at])
   const reading = voiced(plain.text)
   const [count, plainCount] = [reading, plain.text].map((each) => compounds.of(text, each).ends)
-  const isUsual = count >= Math.max(RENDAKU.compounds, RENDAKU.share * (count + plainCount))
+  // A verb's stem is voiced by what it means in the compound, so one example will do.
+  const isUsual = hasKanji(text.slice(-1))
+    ? count >= Math.max(RENDAKU.compounds, RENDAKU.share * (count + plainCount))
+    : count > 0
   if (!isUsual || writings.has(`${text} ${reading}`)) return []
   const features = {
     ...form.features,
@@ -229,7 +234,8 @@ function voicedForms(word: SourceWord, form: Form, { compounds, writings }: Lexi
 }
 
 /** Forms that JMdict does not list, which take after those of the entry's first spelling. */
-function derivedForms(word: SourceWord, models: Form[], lexicon: Lexicon): Form[] {
+function derivedForms(word: SourceWord, listed: Form[][], lexicon: Lexicon): Form[] {
+  const [models] = listed
   if (word.spellings.length === 0 || models.length === 0) return []
   const respelt = derivedSpellingsOf(word, lexicon.kanji)
     .filter(({ text }) => text.length === 1 || !lexicon.writings.has(text))
@@ -240,14 +246,20 @@ function derivedForms(word: SourceWord, models: Form[], lexicon: Lexicon): Form[
         features: { ...model.features, derived, irregular: 1, usage: USAGE.otherSpelling },
       })),
     )
-  return [...respelt, ...voicedForms(word, models[0], lexicon)]
+  const voicedOnes = word.spellings.map(({ irregular }, at) =>
+    irregular || !listed[at][0] ? [] : voicedForms(word, at, listed[at][0], lexicon),
+  )
+  // A bare stem is voiced as the full one is: 通行止.
+  const stem = respelt.find(({ key }) => key.length === 1)
+  const voicedStems = stem ? voicedOnes[0].map((form) => ({ ...form, key: stem.key })) : []
+  return [...respelt, ...voicedOnes.flat(), ...voicedStems]
 }
 
 /** A row for each writing with each of its readings. 学 and 學 share theirs. */
 export function formRowsOf(word: SourceWord, lexicon: Lexicon): FormRow[] {
   const listed = [...word.spellings, ...word.readings].map((each) => formsOf(word, each, lexicon))
   return uniqBy(
-    [...listed.flat(), ...derivedForms(word, listed[0], lexicon)],
+    [...listed.flat(), ...derivedForms(word, listed, lexicon)],
     ({ key, features, reading }) => `${key} ${features.katakana} ${reading}`,
   ).map(({ key, features, classes, reading }) => ({
     key,

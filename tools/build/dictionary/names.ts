@@ -12,7 +12,7 @@ import { NAMES_TABLE } from "@/tools/node/paths"
 export type ListedName = Omit<Name, "katakana"> & { spelling: string }
 
 /** Names of these kinds give way to JMdict's entry, whose gloss says more: 江戸, 気象庁. */
-const YIELDING: NameKind[] = ["place", "line", "person", "company", "organisation", "name"]
+const YIELDING: NameKind[] = ["place", "person", "company", "organisation", "name"]
 /** One sound, written three ways between kanji: 市ヶ谷, 市ケ谷, 自由が丘. */
 const LINKING_GA = new RegExp(`(?<=[${KANJI}])[ゖけが](?=[${KANJI}])`, "gu")
 
