@@ -46,16 +46,13 @@ export function useLiveRecognition(source: FrameSource | null, framing: Framing 
         return recognisePixels(pixels, choices.direction, { signal, likelyTurn })
       },
       onSlide: (slide) => print().strayed || setPrint({ slide }),
-      onRead(settled, verdict) {
+      onRead({ settled, verdict, behind }) {
         if (verdict === "new") lookup.show(settled.text, settled.furigana)
         else lookup.dismissFailure()
-        if (verdict === "other") {
-          setPrint({ strayed: true })
-          fallBehind()
-        } else {
-          setPrint({ settled, framing, slide: NO_SLIDE, strayed: false })
-          catchUp()
-        }
+        if (verdict === "other") setPrint({ strayed: true })
+        else setPrint({ settled, framing, slide: NO_SLIDE, strayed: false })
+        if (behind) fallBehind()
+        else catchUp()
       },
       onFailure(error) {
         lookup.fail(error instanceof TooMuchText ? error.message : undefined)

@@ -14,7 +14,7 @@ function Sign({ paused }: { paused: boolean }) {
       className="pointer-events-none absolute inset-x-0 h-11 items-center justify-center"
       style={{ top: useSafeAreaInsets().top + 8 }}
     >
-      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-black/60 px-3">
+      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-black/80 px-3">
         {paused ? (
           <Icon icon={Pause} size={16} colour="white" />
         ) : (

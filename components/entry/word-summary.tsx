@@ -39,8 +39,16 @@ export function WordSummary({ word, meaningLines, senseCount, ...button }: Props
   return (
     <EntryFrame variant={grammatical ? "quiet" : "word"} headword={entry.headword} {...button}>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        {reading ? <Text className="shrink leading-[22px]">{reading}</Text> : null}
-        {romaji ? <Text className="shrink text-muted text-sm">{romaji}</Text> : null}
+        {reading ? (
+          <Text numberOfLines={2} className="shrink leading-[22px]">
+            {reading}
+          </Text>
+        ) : null}
+        {romaji ? (
+          <Text numberOfLines={1} className="shrink text-muted text-sm">
+            {romaji}
+          </Text>
+        ) : null}
         {nameKind ? <Tag label={nameKind} /> : null}
       </View>
       {senseCount ? (

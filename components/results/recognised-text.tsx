@@ -11,7 +11,7 @@ import { cn } from "@/lib/theme/cn"
 import { LARGEST_SCALE, LINE_HEIGHT, type PieceActions, TextPiece, widthOf } from "./text-piece"
 
 /** Of a line: enough to show that the text goes on. */
-const PEEK = 0.35
+const PEEK = 0.3
 const MARGINS = 12 + 4
 const BUTTON = 44
 

@@ -32,7 +32,7 @@ const HEIGHT_STEP = 8
 
 /** Four lines of text, which hold a sentence, and a picked row. A small screen gets fewer lines. */
 export function resultsHeight({ height, fontScale }: ScaledSize): number {
-  return clamp(0.45 * height - 72, 200, 328) * clamp(fontScale, 1, 1.15)
+  return Math.max(200, Math.min(0.45 * height - 68, 328) * clamp(fontScale, 1, 1.1))
 }
 
 type Props = Pick<PieceActions, "onCorrect"> & {

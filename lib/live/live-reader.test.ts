@@ -30,7 +30,7 @@ function startReading({ read = createLiveReader(), intervalMs = 500, ...start } 
       return { text, blocks: [], furigana: [] }
     },
     onSlide: (slide) => log.slides.push(slide),
-    onRead: ({ text }, verdict) => verdict === "new" && log.shown.push(text),
+    onRead: ({ settled, verdict }) => verdict === "new" && log.shown.push(settled.text),
     onFailure: (error) => log.failures.push(error),
   })
   return { scene, log, read, stop: () => run.abort() }

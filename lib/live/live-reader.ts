@@ -3,7 +3,7 @@ import { oneAtATime } from "@/lib/async/one-at-a-time"
 import type { Point } from "@/lib/geometry/rect"
 import type { RecognisedText } from "@/lib/ocr/core/types"
 import type { Pixels } from "@/lib/pictures/pixels"
-import { createStabiliser, type Verdict } from "./stabiliser"
+import { createStabiliser, type Judgement } from "./stabiliser"
 import { hasBlurred, slideOf, type Thumbnail, thumbnailOf } from "./thumbnail"
 import { LEAST_REST_MS, PAUSE_SHARE, REREAD_MS, TIMER_SLACK_MS } from "./tuning"
 
@@ -18,7 +18,7 @@ export type LiveRun = {
   recognise(pixels: Pixels, changed: boolean): Promise<RecognisedText>
   /** The print that was last read has slid this far since, in fractions of the box. */
   onSlide(slide: Point): void
-  onRead(settled: RecognisedText, verdict: Verdict): void
+  onRead(judgement: Judgement): void
   onFailure(error: unknown): void
 }
 
@@ -55,8 +55,7 @@ export function createLiveReader(): (run: LiveRun) => Promise<void> {
       const recognised = await run.recognise(pixels, !slide)
       const blurred = last !== null && hasBlurred(last.thumbnail, thumbnail)
       if (run.signal.aborted) return null
-      const { settled, verdict } = stabiliser.judge(recognised, { blurred })
-      run.onRead(settled, verdict)
+      run.onRead(stabiliser.judge(recognised, { blurred }))
       return { thumbnail, takenAt, finishedAt: performance.now() }
     } catch (error) {
       if (!run.signal.aborted) run.onFailure(error)

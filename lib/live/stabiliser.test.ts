@@ -113,7 +113,10 @@ describe.each([false, true])("a box that cuts the page (columns: %s)", (vertical
   test("takes a line in and lets one go within two frames, however long it was held", () => {
     const frames = [...Array(20).fill(at(0, { count: 9 })), ...Array(2).fill(at(1, { count: 9 }))]
     expect(shownFor(frames)).toEqual([frames[0].text, frames.at(-1).text])
-    expect(judged(frames).at(-2).awaits).toBe(true)
+    expect(judged(frames).slice(-2)).toMatchObject([
+      { awaits: true, behind: true },
+      { behind: false },
+    ])
   })
 
   test("keeps up with a drift in which no two frames are alike", () => {

@@ -16,9 +16,14 @@ import { LEAST_AGREEMENT, LINE_OF_CHANGES } from "./tuning"
  * What a frame means for the panel: "new" changes its text, "same" is the passage that it shows,
  * and "other" is something else that has yet to be seen twice.
  */
-export type Verdict = "new" | "same" | "other"
+type Verdict = "new" | "same" | "other"
 
-type Judgement = { verdict: Verdict; settled: RecognisedText }
+export type Judgement = {
+  verdict: Verdict
+  settled: RecognisedText
+  /** The frame has much that the panel has not, or lacks much: a line or more. */
+  behind: boolean
+}
 
 const shownLengthOf = ({ slots }: Passage) => slots.filter(({ shown }) => shown).length
 
@@ -60,7 +65,7 @@ export function createStabiliser() {
         breakRun()
         candidate = passageOf(frame)
         awaiting = true
-        return { verdict: "other", settled: before ?? recognised }
+        return { verdict: "other", settled: before ?? recognised, behind: true }
       }
       const settled = settledTextOf(passage)
       shown = { passage, settled }
@@ -68,9 +73,10 @@ export function createStabiliser() {
       // A passage may never read the same twice, so a few characters call for just one more frame.
       const pending = passage.slots.filter((slot) => slot.last.text !== slot.shown)
       const crossing = pending.filter((slot) => !slot.last.text || !slot.shown)
-      awaiting = crossing.length >= LINE_OF_CHANGES || (pending.length > 0 && !awaiting)
+      const behind = crossing.length >= LINE_OF_CHANGES
+      awaiting = behind || (pending.length > 0 && !awaiting)
       const same = settled.text === before?.text && isEqual(settled.furigana, before.furigana)
-      return { verdict: same ? "same" : "new", settled }
+      return { verdict: same ? "same" : "new", settled, behind }
     },
     awaitsSecondFrame: () => awaiting,
     breakRun,

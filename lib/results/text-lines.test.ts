@@ -21,8 +21,9 @@ test("wraps between words, and at the text's own line breaks", () => {
   expect(linesOf("[東京][へ][行った]\n𠮷[です]", 5)).toEqual(["東京|へ", "行った", "𠮷|です"])
 })
 
-test("takes a word along rather than start a line with a full stop", () => {
+test("takes a word along rather than start a line with a full stop or end one with 「", () => {
   expect(linesOf("[本][を][読む]。", 4)).toEqual(["本|を", "読む|。"])
+  expect(linesOf("[本][に]「[星]」", 3)).toEqual(["本|に", "「|星|」"])
 })
 
 test("in Kanji mode each kanji is tapped by itself, under its word's furigana", () => {

@@ -16,7 +16,8 @@ export type Piece = Span & { text: string; word: WordRow | null; groups: RubyGro
 
 export type WrappedLine = Span & { pieces: Piece[] }
 
-/** No line starts with one of these, as in print. */
+/** As in print, no line ends with an opening mark or starts with a closing one. */
+const OPENING_MARK = /^[（(「『【〈《]$/
 const CLOSING_MARK = /^[、。，．,.・：；！？!?）)」』】〉》…]$/
 const NARROW = /[\u0020-\u024f\uff61-\uff9f]/
 const NARROW_EMS = 0.65
@@ -95,8 +96,9 @@ export function wrapPieces(
     if (piece.text === "\n") lines.push([])
     else if (fits([...line, piece])) line.push(piece)
     else {
-      const takesWordAlong = CLOSING_MARK.test(piece.text) && fits([...line.slice(-1), piece])
-      lines.push(takesWordAlong ? [...line.splice(-1), piece] : [piece])
+      const isBound = CLOSING_MARK.test(piece.text) || OPENING_MARK.test(line.at(-1)?.text ?? "")
+      const takesLastAlong = isBound && fits([...line.slice(-1), piece])
+      lines.push(takesLastAlong ? [...line.splice(-1), piece] : [piece])
     }
   }
   return lines
