@@ -1,5 +1,5 @@
 import { useEffect } from "react"
-import { OpeningPicture } from "@/components/editor/refused-picture"
+import { OpeningPicture } from "@/components/editor/without-picture"
 import { importFromShare } from "@/stores/capture"
 
 export default function ShareScreen() {
