@@ -1,15 +1,23 @@
 import { sumBy } from "es-toolkit/math"
 import { grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
-import { clamp } from "@/lib/numbers"
-import { boundsOf, edgesIn, type Line, likenessOf, sharedLength } from "@/lib/ocr/core/line"
+import { clamp, median } from "@/lib/numbers"
+import {
+  boundsOf,
+  edgesIn,
+  elongationOf,
+  type Line,
+  likenessOf,
+  sharedLength,
+} from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { cutSidesOf, mayBeFurigana } from "@/lib/ocr/core/position"
+import { refuseIfPastLimits } from "@/lib/ocr/core/too-much-text"
 import { FURIGANA } from "@/lib/ocr/core/tuning"
 import { areaOf, connectedComponents } from "./components"
 import { fitLine } from "./fit-line"
 import { type Grid, type MapJob, mapText } from "./probability-map"
 import { gather, unexplainedAreas, type View } from "./scales"
-import { LOOKS, MAP, RETRY } from "./tuning"
+import { DENSE, LOOKS, MAP, RETRY } from "./tuning"
 
 /** Finds lines of any size: a first look at the whole crop, then closer ones where they are needed. */
 export function detectLines(job: MapJob): Promise<Line[]> {
@@ -50,6 +58,13 @@ async function search(job: MapJob, view: View, known: Line[], looksLeft: number)
   const lines = withoutRepeats(linesIn(probabilities), known)
   if (looksLeft === 0 || scale * LOOKS.leastZoom > LOOKS.largestScale) return lines
 
+  if (looksLeft === LOOKS.closerLooks && isCoveredInDetail(job.pixels, detail)) {
+    const small = await searchDensePrint(job, scale)
+    const nearSmall = small.length > 0 && neighboursAmong(small)
+    // Only headlines were seen well enough at first.
+    if (nearSmall) return [...small, ...lines.filter((line) => nearSmall(line, 0).length === 0)]
+  }
+
   const { found, views } = sortByClearness(job.pixels, lines, scale)
   if (scale < LOOKS.finestScale) {
     const closer = Math.max(2 * scale, LOOKS.finestScale)
@@ -62,6 +77,27 @@ async function search(job: MapJob, view: View, known: Line[], looksLeft: number)
     found.push(...(await search(job, next, inView, looksLeft - 1)))
   }
   return found
+}
+
+/** Where a page is full of small print, no patch of it stands out for a closer look. */
+function isCoveredInDetail({ width, height }: Size, detail: Grid): boolean {
+  return width * height > DENSE.leastPixels && median(detail.values) >= LOOKS.leastDetail
+}
+
+/** Samples tell print from gravel, and give its size. With too much of it, the page is refused. */
+async function searchDensePrint(job: MapJob, seenAt: number): Promise<Line[]> {
+  const whole = wholeOf(job.pixels)
+  for (const place of DENSE.places) {
+    const area = grown({ x: place * whole.w, y: place * whole.h, w: 0, h: 0 }, DENSE.side / 2)
+    const sample = await search(job, { area, scale: 1 }, [], 0)
+    if (sample.length < DENSE.leastLines) continue
+    // At least half the page is as detailed as the sample.
+    const samplesInHalf = (whole.w * whole.h) / DENSE.side ** 2 / 2
+    refuseIfPastLimits(0, sumBy(sample, elongationOf) * samplesInHalf)
+    const scale = Math.min(1, DENSE.size / median(sample.map(({ thickness }) => thickness)))
+    return scale > LOOKS.leastZoom * seenAt ? search(job, { area: whole, scale }, [], 1) : []
+  }
+  return []
 }
 
 function linesIn(probabilities: Grid): Line[] {

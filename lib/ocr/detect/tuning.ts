@@ -57,6 +57,18 @@ export const RETRY = {
   fewGlyphs: 4,
 }
 
+/** A page that is full of small print. */
+export const DENSE = {
+  /** More than a live frame has, so that gravel costs Live nothing. */
+  leastPixels: 1_500_000,
+  /** Samples are squares of so many pixels, at these shares of the page's diagonal. */
+  side: 190,
+  places: [0.5, 0.25, 0.75],
+  leastLines: 3,
+  /** In points: the size at which its print is then looked for. */
+  size: 13,
+}
+
 /** The detector marks only a line's core. */
 export const CORE = {
   /** The core's share of the thickness, less `blur` points, as measured on typeset lines. */
