@@ -43,7 +43,7 @@ module.exports = {
       displayName: "logic",
       testEnvironment,
       testMatch: ["<rootDir>/**/*.test.ts"],
-      moduleNameMapper: projectRoot,
+      moduleNameMapper: { "^fontkit$": "<rootDir>/tests/support/fontkit.js", ...projectRoot },
     },
     phoneProject("android"),
     phoneProject("ios"),

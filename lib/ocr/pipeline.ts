@@ -35,7 +35,7 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
       text = await readPieces(recut(text.main, vertical), job)
     }
     onProgress?.(1)
-    return layOut(holdsJapanese(text.main) ? text : { main: [], aside: [] }, { ...job, direction })
+    return layOut(holdsJapanese(text.main) ? text.main : [], { ...job, direction })
   }
 
   return async (pixels, direction, options = {}) => {

@@ -36,7 +36,7 @@ export function mayBeFurigana(line: Line, near: Line[]): boolean {
 }
 
 /** Whether most of a track beside the line, this far across from its middle, is outside the crop. */
-function runsOutside(line: Line, across: number, { width, height }: Size): boolean {
+export function runsOutside(line: Line, across: number, { width, height }: Size): boolean {
   const outside = PROBES.map((along) => pointIn(line, along * line.length, across)).filter(
     ({ x, y }) => x < 0 || y < 0 || x > width || y > height,
   )

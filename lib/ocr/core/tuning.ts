@@ -18,3 +18,6 @@ export const FURIGANA = {
   /** The greatest elongation of one character together with its furigana. */
   glyphWithFurigana: 2.5,
 }
+
+/** A track is sampled this often a glyph, for this many glyphs. */
+export const VARIATION = { samples: 7, mostGlyphs: 16, ownTracks: [-0.15, 0.15] }

@@ -1,8 +1,8 @@
 import { sumBy } from "es-toolkit/math"
-import { clamp } from "@/lib/numbers"
-import { elongationOf, type Line, pointIn } from "@/lib/ocr/core/line"
+import type { Line } from "@/lib/ocr/core/line"
 import { cutSidesOf } from "@/lib/ocr/core/position"
-import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
+import { variationAlong, variationWithin } from "@/lib/ocr/core/variation"
+import type { Pixels } from "@/lib/pictures/pixels"
 import { SLIVER } from "./tuning"
 
 /** The thickness of the print that has most ink. */
@@ -24,26 +24,8 @@ export function mainThickness(lines: Line[]): number {
 export function inkAtEdge(line: Line, pixels: Pixels): number {
   const sides = cutSidesOf(line, pixels)
   if (sides.length === 0) return 0
-  const { width, height } = pixels
-  const colours = coloursOf(pixels)
-  const samples = Math.ceil(Math.min(elongationOf(line), SLIVER.mostGlyphs) * SLIVER.samples)
-  const variationAt = (across: number) => {
-    let [total, last] = [0, 0]
-    for (let sample = 0; sample <= samples; sample++) {
-      const { x, y } = pointIn(
-        line,
-        (sample / samples - 0.5) * line.length,
-        across * line.thickness,
-      )
-      const at = (clamp(y, 0, height - 1) | 0) * width + (clamp(x, 0, width - 1) | 0)
-      const lightness = lightnessOf(colours[at])
-      if (sample > 0) total += (lightness - last) ** 2
-      last = lightness
-    }
-    return Math.sqrt(total)
-  }
-  const edge = Math.max(...sides.map((side) => variationAt(side * SLIVER.edgeTrack)))
-  return edge / (Math.max(variationAt(-0.15), variationAt(0.15)) + 1)
+  const edges = sides.map((side) => variationAlong(line, side * SLIVER.edgeTrack, pixels))
+  return Math.max(...edges) / variationWithin(line, pixels)
 }
 
 /** Saves reading what is plainly sliced off a neighbouring line. The rest is judged once read. */

@@ -5,10 +5,8 @@ export const SLIVER = {
   /** A line goes unread if it is this thin against the main print, with this much ink at the edge. */
   thickest: 0.45,
   inkAtEdge: 0.9,
-  /** The edge is sampled this far from the line's middle, so often a glyph, for so many glyphs. */
+  /** The edge is sampled this far from the line's middle. */
   edgeTrack: 0.75,
-  samples: 7,
-  mostGlyphs: 16,
 }
 
 /** The mean confidence that a line needs, and what the whole box needs to count as Japanese. */

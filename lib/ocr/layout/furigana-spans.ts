@@ -1,10 +1,6 @@
 import { minBy } from "es-toolkit/array"
-import { KANA_TWIN_OF } from "@/lib/japanese/characters"
 import { type Line, placeIn } from "@/lib/ocr/core/line"
-import { neighboursAmong } from "@/lib/ocr/core/neighbours"
-import { basesOf } from "@/lib/ocr/core/position"
-import { centreOf, glyphsOf, type ReadCharacter, type TextLine } from "@/lib/ocr/core/text-line"
-import { FURIGANA } from "@/lib/ocr/core/tuning"
+import { centreOf, type ReadCharacter } from "@/lib/ocr/core/text-line"
 import { takesFurigana } from "@/lib/ocr/filter/furigana"
 import { spellingOf } from "@/lib/ocr/filter/kanji-readings"
 import { SPANS } from "./tuning"
@@ -13,41 +9,32 @@ import { SPANS } from "./tuning"
 export type FuriganaSpan = { kanji: ReadCharacter[]; kana: string }
 
 /** `along` is in thicknesses of the base. */
-type Placed = { glyph: ReadCharacter; along: number }
+export type Placed = { glyph: ReadCharacter; along: number }
 
-const ALL_KANA = /^[ぁ-ゖァ-ヺー]+$/
+function placedOn(frame: Line, glyphs: ReadCharacter[]): Placed[] {
+  return glyphs.map((glyph) => ({
+    glyph,
+    along: placeIn(frame, centreOf(glyph)).along / frame.thickness,
+  }))
+}
 
-/** Finds what each piece of furigana spells. Slivers, dots and doubtful kana give nothing. */
-export function furiganaSpansOf(aside: TextLine[], main: TextLine[]): FuriganaSpan[] {
-  const near = neighboursAmong(main)
-  const beside = new Map<TextLine, { frame: Line; glyphs: ReadCharacter[] }>()
-  for (const line of aside) {
-    for (const { line: base, frame } of basesOf(line, near(line, FURIGANA.reach))) {
-      const glyphs = [...(beside.get(base)?.glyphs ?? []), ...glyphsOf(line)]
-      beside.set(base, { frame, glyphs })
-    }
-  }
+export function kanjiRunsOf(characters: ReadCharacter[], frame: Line): Placed[][] {
+  const isKanji = ({ glyph }: Placed) => takesFurigana(glyph)
+  const runs = splitWhere(placedOn(frame, characters), (...pair) => !pair.every(isKanji))
+  return runs.filter(([first]) => isKanji(first))
+}
 
-  return [...beside].flatMap(([base, { frame, glyphs }]) => {
-    const placed = (glyph: ReadCharacter) => ({
-      glyph,
-      along: placeIn(frame, centreOf(glyph)).along / frame.thickness,
-    })
-    const words = splitWhere(base.characters.map(placed), (...pair) =>
-      pair.some(({ glyph }) => !takesFurigana(glyph)),
-    ).filter(([{ glyph }]) => takesFurigana(glyph))
-    const distance = (word: Placed[], kana: Placed) =>
-      Math.min(...word.map(({ along }) => Math.abs(along - kana.along)))
-    const kana = glyphs
-      .map(placed)
-      .sort((a, b) => a.along - b.along)
-      .map((each) => ({ ...each, word: minBy(words, (word) => distance(word, each)) }))
-      .filter((each) => each.word && distance(each.word, each) < SPANS.overhang)
-    return splitWhere(
-      kana,
-      (one, next) => one.word !== next.word || next.along - one.along > SPANS.widestStep,
-    ).flatMap((run) => spanOf(run, run[0].word ?? []))
-  })
+/** Shares the kana out among the words. Doubtful kana give nothing. */
+export function spansOf(glyphs: ReadCharacter[], words: Placed[][], frame: Line): FuriganaSpan[] {
+  const distance = (word: Placed[], kana: Placed) =>
+    Math.min(...word.map(({ along }) => Math.abs(along - kana.along)))
+  const kana = placedOn(frame, glyphs)
+    .map((each) => ({ ...each, word: minBy(words, (word) => distance(word, each)) }))
+    .filter((each) => each.word && distance(each.word, each) < SPANS.overhang)
+  return splitWhere(
+    kana,
+    (one, next) => one.word !== next.word || next.along - one.along > SPANS.widestStep,
+  ).flatMap((run) => spanOf(run, run[0].word ?? []))
 }
 
 function splitWhere<Item>(items: Item[], parts: (one: Item, next: Item) => boolean): Item[][] {
@@ -61,8 +48,7 @@ function splitWhere<Item>(items: Item[], parts: (one: Item, next: Item) => boole
 
 /** Furigana may be for part of a compound only, so it takes the kanji that suit it best. */
 function spanOf(run: Placed[], word: Placed[]): FuriganaSpan[] {
-  const kana = run.map(({ glyph: { text } }) => KANA_TWIN_OF[text] ?? text).join("")
-  if (!ALL_KANA.test(kana)) return []
+  const kana = run.map(({ glyph }) => glyph.text).join("")
   const [first, last] = [run[0].along, run[run.length - 1].along]
   const close = word.filter(({ along }) => along > first - 1 && along < last + 1)
   const candidates = close.flatMap((from, start) =>
@@ -80,9 +66,9 @@ function spanOf(run: Placed[], word: Placed[]): FuriganaSpan[] {
   const best = minBy(candidates, ({ cost }) => cost)
   if (!best) return []
 
-  // A name's furigana matters most and spells nothing, so it counts if it is clear and centred.
+  // A name's furigana matters most and spells nothing, so it counts if it is clear.
   const isClear =
     run.every(({ glyph }) => glyph.confidence > SPANS.leastConfidence) &&
-    kana.length >= best.kanji.length
+    kana.length > best.kanji.length
   return best.isSpelt || isClear ? [{ kanji: best.kanji, kana }] : []
 }

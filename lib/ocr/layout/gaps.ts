@@ -8,7 +8,7 @@ import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
 import { commonTilt } from "@/lib/ocr/refine/direction"
 import { offsetBetween } from "@/lib/ocr/refine/join"
 import { isGutter } from "./gutters"
-import { isPrice } from "./prices"
+import { endsInPrice, isPrice } from "./prices"
 import { GUTTER, ROW } from "./tuning"
 import { wordingFeaturesOf } from "./wording"
 
@@ -75,7 +75,7 @@ export function gapsAmong(lines: TextLine[], language: LanguageModel): Gap[] {
       spacingAfter: next.length / next.thickness / next.characters.length,
       growth: next.thickness / line.thickness,
       vertical: Number(line.vertical),
-      priceBefore: Number(isPrice(line)),
+      priceBefore: Number(endsInPrice(line)),
       priceAfter: Number(isPrice(next)),
       ...surroundingsOf(line, next, ray, [...new Set([...beside, ...near(next, GUTTER.reach)])]),
       ...wordingFeaturesOf(textOf(line), textOf(next), language),

@@ -6,7 +6,7 @@ import { edgesIn, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { glyphPlacesOf, type TextLine, textOf } from "@/lib/ocr/core/text-line"
 import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
-import { isPrice } from "./prices"
+import { endsInPrice } from "./prices"
 import type { Row } from "./rows"
 import { GROUP } from "./tuning"
 import { wordingFeaturesOf } from "./wording"
@@ -64,7 +64,7 @@ function shapeOf(row: Row, next: Row, before?: Row, beyond?: Row): Features {
     laterEnd: beyond ? endOf(beyond) : 99,
     pieces: row.length,
     nextPieces: next.length,
-    prices: [...row, ...next].filter(isPrice).length,
+    prices: [line, next[next.length - 1]].filter(endsInPrice).length,
     vertical: Number(line.vertical),
   }
 }

@@ -1,29 +1,31 @@
 import { sumBy } from "es-toolkit/math"
+import { yieldIfDue } from "@/lib/async/time-slices"
 import type { Rect, Size } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
 import { boundsOf } from "@/lib/ocr/core/line"
 import type { ReadCharacter, TextLine } from "@/lib/ocr/core/text-line"
-import type { Direction, OcrBlock, RecognisedText } from "@/lib/ocr/core/types"
-import type { SeparatedLines } from "@/lib/ocr/filter/main-text"
+import type { Direction, OcrBlock, RecognisedText, RecogniseOptions } from "@/lib/ocr/core/types"
+import type { ReadJob } from "@/lib/ocr/recognise/decode-line"
 import { readInContext } from "@/lib/ocr/recognise/in-context"
-import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
-import { type FuriganaSpan, furiganaSpansOf } from "./furigana-spans"
+import { findFurigana } from "./find-furigana"
+import type { FuriganaSpan } from "./furigana-spans"
 import { groupRows } from "./groups"
 import { rowsOf, withLoneGlyphsFaced } from "./rows"
 import { orderGroups } from "./xy-cut"
 
-type Setting = { pixels: Size; language: LanguageModel; direction: Direction }
+type Job = ReadJob & RecogniseOptions & { direction: Direction }
 
-/** Puts the lines in reading order and joins them into a text. See docs/layout.md. */
-export function layOut(
-  { main, aside }: SeparatedLines,
-  { pixels, language, direction }: Setting,
-): RecognisedText {
-  const rows = rowsOf(direction === "auto" ? withLoneGlyphsFaced(main) : main, language)
-  const groups = orderGroups(groupRows(rows, language)).map((group) =>
-    readInContext(group, language),
-  )
-  return assemble(groups, furiganaSpansOf(aside, groups.flat()), pixels)
+/** Puts the main lines in reading order, and joins them into a text with its furigana. */
+export async function layOut(lines: TextLine[], job: Job): Promise<RecognisedText> {
+  const { language } = job
+  const rows = rowsOf(job.direction === "auto" ? withLoneGlyphsFaced(lines) : lines, language)
+  await yieldIfDue()
+  const groups: TextLine[][] = []
+  for (const group of orderGroups(groupRows(rows, language))) {
+    await yieldIfDue()
+    groups.push(readInContext(group, language))
+  }
+  return assemble(groups, await findFurigana(groups.flat(), job), job.pixels)
 }
 
 /** Lines of a group join without a gap, so that a word broken across them is found. */

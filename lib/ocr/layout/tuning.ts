@@ -54,3 +54,23 @@ export const PARTS = {
   margin: 0.05,
   leastOwn: 0.8,
 }
+
+/** Where furigana is looked for. A track runs along the base, so far across from its middle. */
+export const BESIDE = {
+  /** Beside smaller print, furigana cannot be read. */
+  leastPixels: 12,
+  /** Against the step from one of its glyphs to the next. */
+  swollen: 1.25,
+  /** One of these tracks needs this share of the word's own ink. */
+  probes: [-0.68, -0.8],
+  leastInk: 0.25,
+  tracks: { first: -0.42, step: 0.06, count: 16 },
+  peakTracks: { from: 3, to: 10 },
+  /** Against the inkiest track: the clearest one, and the last of the band. */
+  mostPaper: 0.6,
+  edgeInk: 0.3,
+  /** In tracks. */
+  beyondEdge: 0.7,
+  thinnest: 0.18,
+  overhang: 0.3,
+}

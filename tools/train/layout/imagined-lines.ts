@@ -1,4 +1,4 @@
-import { type Line, placeIn, refitted } from "@/lib/ocr/core/line"
+import { edgesIn, type Line, placeIn, refitted } from "@/lib/ocr/core/line"
 import type { TextLine } from "@/lib/ocr/core/text-line"
 import type { Random } from "@/tools/train/random"
 import type { TrueLine } from "@/tools/train/scenes/truth"
@@ -8,8 +8,8 @@ export type Piece = TextLine & { joint: TrueLine["joint"]; startsLine: boolean }
 
 /** Deviations, in thicknesses of the line. */
 const ERROR = { thickness: 0.08, across: 0.05, ends: 0.1, along: 0.07, angle: 0.1 }
-/** The share of lines that take in their furigana or lose an edge, and of glyphs that end a piece. */
-const MISHAP = { thickness: 0.06, break: 0.006, breakAfterStop: 0.12 }
+/** The shares of lines that take in furigana or lose an edge, of glyphs that end a piece, and of spaces. */
+const MISHAP = { thickness: 0.06, break: 0.006, breakAfterStop: 0.12, spaceUnread: 0.4 }
 
 /**
  * The main lines as the detector might give them, in reading order: broken at wide gaps and now and
@@ -17,7 +17,7 @@ const MISHAP = { thickness: 0.06, break: 0.006, breakAfterStop: 0.12 }
  */
 export function imaginePieces(truth: TrueLine[], random: Random): Piece[] {
   const widestStep = random.between(1.5, 2.6)
-  return truth
+  const pieces = truth
     .filter(({ role }) => role === "main")
     .flatMap(({ text, centres, line, joint }) => {
       const cells = text.match(/ ?[^ ]/gu) ?? []
@@ -48,6 +48,22 @@ export function imaginePieces(truth: TrueLine[], random: Random): Piece[] {
       })
     })
     .filter(({ characters }) => characters.length > 0)
+  return withNarrowGapsBridged(pieces, widestStep - 1, random)
+}
+
+/** A dish and a price that stand close are found as one line, and the space is not always read. */
+function withNarrowGapsBridged(pieces: Piece[], widestGap: number, random: Random): Piece[] {
+  const bridged: Piece[] = []
+  for (const piece of pieces) {
+    const last = bridged.at(-1)
+    const { start, end } = edgesIn(last ?? piece, piece)
+    if (last && piece.joint === " " && start - last.length / 2 < widestGap * last.thickness) {
+      const space = random.chance(MISHAP.spaceUnread) ? [] : [{ ...piece.characters[0], text: " " }]
+      const characters = [...last.characters, ...space, ...piece.characters]
+      Object.assign(last, refitted(last, { end }), { characters })
+    } else bridged.push(piece)
+  }
+  return bridged
 }
 
 /** The recogniser gives ｶ as カ and １ as 1. */

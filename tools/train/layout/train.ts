@@ -6,9 +6,10 @@ import { openLanguageModel } from "@/lib/ocr/recognise/language-model"
 import { findDictionarySources } from "@/tools/build/downloads/dictionary-sources"
 import { sha256Of } from "@/tools/build/downloads/files"
 import { recordTrained, type TrainingInput } from "@/tools/build/manifest"
+import { layoutFeatureNames, layoutFileOf } from "@/tools/build/models/layout-trees"
 import { prepareModels } from "@/tools/build/models/prepare"
 import { report } from "@/tools/node/command"
-import { MODELS, TRAINED } from "@/tools/node/paths"
+import { MODELS } from "@/tools/node/paths"
 import { fontInputs, type Split } from "@/tools/train/scenes/fonts"
 import { kindsIn } from "@/tools/train/scenes/scene"
 import { vocabularyInputs } from "@/tools/train/scenes/vocabulary"
@@ -37,7 +38,7 @@ const MAIN_TEXT = {
 }
 
 const LAYOUT = {
-  scenes: { training: 12_000, "held-out": 2000 },
+  scenes: { training: 10_000, "held-out": 2000 },
   kinds: kindsIn({
     menu: 4,
     table: 4,
@@ -49,6 +50,8 @@ const LAYOUT = {
     wayfinding: 3,
     packet: 4,
     board: 4,
+    placard: 4,
+    story: 1,
     page: 4,
     gutter: 1,
     notice: 3,
@@ -60,7 +63,7 @@ const LAYOUT = {
 }
 
 async function write(name: string, content: unknown, madeFor: unknown, inputs: TrainingInput[]) {
-  const file = path.join(TRAINED, `${name}.json`)
+  const file = layoutFileOf(name)
   await writeFile(file, `${JSON.stringify(content)}\n`)
   recordTrained(file, { command: `npm run train:layout -- ${name}`, madeFor, inputs })
 }
@@ -115,7 +118,7 @@ export const TRAININGS = {
     const training = await examplesOf("training")
     const trees = fit("aside", training, await examplesOf("held-out"), MAIN_TEXT.rounds)
     const inputs = await sceneInputs(["detector.onnx", "recogniser.onnx", "language.bin"])
-    await write("main-text-trees", trees, Object.keys(training[0].features), inputs)
+    await write("main-text-trees", trees, layoutFeatureNames()["main-text-trees"], inputs)
   },
 
   async "layout-trees"() {
@@ -130,7 +133,7 @@ export const TRAININGS = {
     const trees = mapValues(LAYOUT.rounds, (rounds, name) =>
       fit(name, training[name], heldOut[name], rounds),
     )
-    const names = mapValues(training, ([{ features }]) => Object.keys(features))
+    const names = layoutFeatureNames()["layout-trees"]
     await write("layout-trees", trees, names, await sceneInputs(["language.bin"]))
   },
 }

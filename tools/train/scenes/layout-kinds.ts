@@ -75,6 +75,29 @@ export function page(studio: Studio): Design {
   return { ...whole, surface, tilt: 2, bend: random.chance(0.2) ? "curl" : undefined }
 }
 
+/** A sign's sentence, broken into short ragged lines, or a list that looks much the same. */
+export function placard(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const lettering = studio.displayLettering(surface, random.chance(0.3))
+  const runsOn = random.chance(0.55)
+  const form = random.next()
+  const entry = () => [
+    ...plain(writer.label()),
+    { text: form < 0.4 ? ` ${writer.price(form * 2)}` : "" },
+  ]
+  const texts = runsOn
+    ? wrapped(plain(writer.sentence()), () => random.whole(4, 13)).slice(0, 4)
+    : times(random.whole(2, 4), entry)
+  const lines = texts.map((runs) => joinedBy(runsOn ? "" : "\n", studio.set(runs, lettering)))
+  const arrangement = {
+    vertical: lettering.vertical,
+    gap: random.between(0.1, 0.9),
+    align: random.pick([0, 0, 0.5]),
+  }
+  return { ...stacked(lines, arrangement), surface }
+}
+
 /** Things side by side that are read one after the other: two menus, two signs or two bubbles. */
 export function board(studio: Studio): Design {
   const { random, writer } = studio
@@ -104,7 +127,7 @@ export function board(studio: Studio): Design {
     return merged(paragraph(studio, lines, lettering, random.between(1.15, 1.6)))
   }
   const part: () => Artwork = random.pick(
-    vertical ? [speech, speech, sign] : [menu, menu, sign, speech],
+    vertical ? [speech, speech, sign, menu] : [menu, menu, sign, speech],
   )
   const arrangement = {
     vertical,

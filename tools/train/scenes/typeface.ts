@@ -1,5 +1,6 @@
+import { readFileSync } from "node:fs"
 import { Path2D } from "@napi-rs/canvas"
-import { type Font, openSync } from "fontkit"
+import { create, type Font } from "fontkit"
 import type { Rect } from "@/lib/geometry/rect"
 import { isKanji } from "@/lib/japanese/characters"
 import type { FontFile } from "./fonts"
@@ -38,7 +39,7 @@ export class Typeface {
   }
 
   private trace(character: string, turned: boolean): Outline | undefined {
-    this.font ??= openSync(this.source.file) as Font
+    this.font ??= create(readFileSync(this.source.file)) as Font
     const codePoint = character.codePointAt(0) ?? 0
     if (!this.font.hasGlyphForCodePoint(codePoint)) return undefined
     const glyph = turned
