@@ -1,4 +1,4 @@
-import { toHiragana } from "wanakana"
+import { isKatakana, toHiragana } from "wanakana"
 import { categoryOf, isCommon, isSpelling, USAGE } from "@/lib/dictionary/form-features"
 import { readingFits, type StoredSense, type StoredWord } from "@/lib/dictionary/stored-word"
 import { hasKanji } from "@/lib/japanese/characters"
@@ -12,6 +12,7 @@ export type Found = Span & { match: Match; word: StoredWord }
 /** What a kana word with no label is taken for, before any particle that is spelt alike: して. */
 const BASIC_WORDS = ["為る", "有る", "居る", "成る", "無い", "下さい", "出来る", "来る", "事", "物"]
 const GRAMMATICAL = ["particle", "auxiliary", "copula"]
+const UNLIKELY_STEPS = ["potential", "imperative"]
 const HONORIFIC = /^[おご]$/
 
 function folded(kana: string): string {
@@ -56,29 +57,40 @@ function fitsHint(found: Found, hint: string): boolean {
   )
 }
 
+type Preference = (found: Found) => boolean
+
+const featuresOf = ({ match }: Found) => match.form.features
+const isOf = (found: Found, categories: string[]) =>
+  categories.includes(categoryOf(featuresOf(found)))
+/** Forms that are mostly other words by chance: これ is not of 来る, nor ぬれた of 塗る. */
+const isLikelyForm = ({ match }: Found) =>
+  !UNLIKELY_STEPS.includes(match.inflection?.steps[0] ?? "")
+
 /** From the strongest. Each narrows the entries that the labels allow, unless none would be left. */
-function preferencesFor(printed: string, token: Token): ((found: Found) => boolean)[] {
-  const isBare = !token.hint && token.keywords.length === 0
-  const category = ({ match }: Found) => categoryOf(match.form.features)
+function preferencesFor(printed: string, { hint, keywords }: Token): Preference[] {
+  const isCommonForm = (found: Found) => isCommon(featuresOf(found))
+  const isAsUsual = (found: Found) =>
+    isSpelling(featuresOf(found)) || featuresOf(found).usage >= USAGE.sometimesKana
+  // 待った is a verb, though JMdict has it as a noun too. A bare stem such as 開き is the noun.
+  const isPast = printed.endsWith("た")
+  if (!hint && keywords.length === 0 && !hasKanji(printed)) {
+    return [
+      (found) => featuresOf(found).katakana === Number(isKatakana(printed[0])),
+      isLikelyForm,
+      ({ word }) => printed.length > 1 && BASIC_WORDS.includes(word.spellings[0]?.text),
+      (found) =>
+        printed.length === 1 && isOf(found, HONORIFIC.test(printed) ? ["prefix"] : GRAMMATICAL),
+      isCommonForm,
+      ({ match }) => !isPast && !match.inflection,
+      isAsUsual,
+    ]
+  }
   return [
-    ({ match }) => !match.respelt,
-    ({ word }) =>
-      isBare &&
-      printed.length > 1 &&
-      !hasKanji(printed) &&
-      BASIC_WORDS.includes(word.spellings[0]?.text),
-    (found) =>
-      isBare &&
-      printed === found.match.key &&
-      (HONORIFIC.test(printed)
-        ? category(found) === "prefix"
-        : GRAMMATICAL.includes(category(found))),
-    ({ word }) => word.readings[0].text === token.hint || word.spellings[0]?.text === token.hint,
-    // A label is enough to tell a rare suffix from a common noun, and both are then left open.
-    ({ match }) => token.keywords.length === 0 && isCommon(match.form.features),
-    ({ match }) =>
-      isSpelling(match.form.features) || match.form.features.usage >= USAGE.sometimesKana,
-    (found) => !found.match.inflection && category(found) === "noun",
+    ({ word }) => word.readings[0].text === hint || word.spellings[0]?.text === hint,
+    // A keyword is enough to tell a rare suffix from a common noun.
+    (found) => keywords.length === 0 && isCommonForm(found),
+    isAsUsual,
+    (found) => (found.match.inflection ? isPast : !isPast && isOf(found, ["noun"])),
   ]
 }
 
@@ -107,8 +119,9 @@ export function resolveToken(text: string, token: Token, all: Found[]): Found[] 
   )
   if (meant.length === 0) return "has no such sense"
 
-  return preferencesFor(text.slice(start, end), token).reduce(
-    (kept, isPreferred) => (kept.some(isPreferred) ? kept.filter(isPreferred) : kept),
+  const isAsPrinted: Preference = ({ match }) => !match.respelt
+  return [isAsPrinted, ...preferencesFor(text.slice(start, end), token)].reduce(
+    (left, isPreferred) => (left.some(isPreferred) ? left.filter(isPreferred) : left),
     meant,
   )
 }
