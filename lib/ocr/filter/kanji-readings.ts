@@ -1,6 +1,9 @@
 import KANJI_READINGS from "@/assets/trained/kanji-readings.json"
 
-const READINGS: Record<string, string | undefined> = KANJI_READINGS
+/** For each kanji, and each word such as 大人 that is read as a whole, readings with spaces between. */
+export type ReadingTable = Record<string, string | undefined>
+
+export const LONGEST_WORD = 3
 const SMALL_KANA = "ぁぃぅぇぉっゃゅょゎ"
 const KATAKANA_OFFSET = 0x60
 
@@ -19,24 +22,32 @@ export function plainKana(kana: string): string {
 export type Spelling = { kana: number; kanji: number }
 
 /** がっこう spells all of 学校, and ようこそ nothing of 京都駅. */
-export function spellingOf(kanji: string[], printed: string): Spelling {
+export function spellingOf(
+  kanji: string[],
+  printed: string,
+  table: ReadingTable = KANJI_READINGS,
+): Spelling {
   const kana = plainKana(printed)
   if (kanji.length === 0 || kana.length === 0) return { kana: 0, kanji: 0 }
-  // For each length of the kana's start, the best match with the kanji so far.
-  let best: Spelling[] = Array(kana.length + 1).fill({ kana: 0, kanji: 0 })
-  kanji.forEach((character, index) => {
-    const readings = READINGS[character === "々" ? kanji[index - 1] : character]?.split(" ") ?? []
-    const next = [...best]
+  const written = kanji.map((each, index) => (each === "々" ? kanji[index - 1] : each))
+  // The best match, in counts, between so many of the kanji and so many of the kana.
+  const best: Spelling[][] = [Array(kana.length + 1).fill({ kana: 0, kanji: 0 })]
+  for (let count = 1; count <= kanji.length; count++) {
+    const row = [...best[count - 1]]
     for (let end = 1; end <= kana.length; end++) {
-      if (next[end - 1].kana > next[end].kana) next[end] = next[end - 1]
-      for (const { length } of readings.filter((reading) => kana.endsWith(reading, end))) {
-        const before = best[end - length]
-        if (before.kana + length < next[end].kana) continue
-        next[end] = { kana: before.kana + length, kanji: before.kanji + 1 }
+      if (row[end - 1].kana > row[end].kana) row[end] = row[end - 1]
+      for (let taken = 1; taken <= Math.min(count, LONGEST_WORD); taken++) {
+        for (const reading of table[written.slice(count - taken, count).join("")]?.split(" ") ??
+          []) {
+          if (!kana.endsWith(reading, end)) continue
+          const before = best[count - taken][end - reading.length]
+          const match = { kana: before.kana + reading.length, kanji: before.kanji + taken }
+          if (match.kana >= row[end].kana) row[end] = match
+        }
       }
     }
-    best = next
-  })
-  const found = best[kana.length]
+    best.push(row)
+  }
+  const found = best[kanji.length][kana.length]
   return { kana: found.kana / kana.length, kanji: found.kanji / kanji.length }
 }

@@ -38,7 +38,7 @@ test.each([
 ])("%s over %s is small print", (text, base) => expect(centredOver(text, base)).toEqual([]))
 
 test("a greeting that spells nothing of the name under it is text", () => {
-  const lines = [lineOf("おかえり", 4, 4, { size: 12 }), lineOf("商店街", 4, 20)]
+  const lines = [lineOf("おかえり", 4, 8, SMALL), lineOf("商店街", 4, 20)]
   expect(asideOf(lines, paper(120, 46))).toEqual([])
 })
 
@@ -63,6 +63,7 @@ test("small print at the box's edge goes unread only if the edge runs through it
 test.each([
   ["学校", "がっこう", 1],
   ["人々", "ひとびと", 1],
+  ["大人用", "おとなよう", 1],
   ["東京", "トウキヨウ", 1],
   ["東京", "きょうとう", 0.5],
   ["薔薇", "ねこ", 0],

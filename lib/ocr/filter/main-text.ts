@@ -44,6 +44,12 @@ export function asideFeaturesAmong(lines: TextLine[], pixels: Pixels) {
     return {
       ...scriptSharesOf(textOf(line)),
       glyphs: glyphs.length,
+      hiraganaAround: scriptSharesOf(
+        around
+          .filter((other) => other.thickness > line.thickness)
+          .map(textOf)
+          .join(""),
+      ).hiragana,
       sureKanji: sureKanji.length,
       confidence: meanBy(glyphs, ({ confidence }) => confidence),
       leastConfidence: Math.min(1, ...glyphs.map(({ confidence }) => confidence)),
@@ -92,7 +98,7 @@ function misalignmentOf({ length, thickness }: Line, start: number, end: number)
 
 function featuresAgainstBases(line: TextLine, bases: Base<TextLine>[], pitch: number): Features {
   if (bases.length === 0) return NO_BASE
-  const [{ frame, size, gap }] = bases
+  const [{ line: base, frame, size, gap }] = bases
   const em = frame.thickness
   const { start, end } = edgesIn(frame, line)
   const placesOf = (each: TextLine) =>
@@ -113,6 +119,9 @@ function featuresAgainstBases(line: TextLine, bases: Base<TextLine>[], pitch: nu
   const baseSteps = stepsOf(under.map(({ along }) => along))
   return {
     baseSize: size,
+    // Running text has fanciful furigana, and a misread kanji is spelt by nothing. A sign has neither.
+    baseHiragana: scriptSharesOf(textOf(base)).hiragana,
+    baseConfidence: Math.min(1, ...kanji.map(({ glyph }) => glyph.confidence)),
     baseGap: gap,
     basePitch: pitch / em,
     baseGlyphs: under.length,
@@ -132,6 +141,8 @@ function featuresAgainstBases(line: TextLine, bases: Base<TextLine>[], pitch: nu
 
 const NO_BASE = {
   baseSize: 2,
+  baseHiragana: 0,
+  baseConfidence: 1,
   baseGap: 2,
   basePitch: 2,
   baseGlyphs: 0,

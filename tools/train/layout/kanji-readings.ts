@@ -1,23 +1,40 @@
-import { plainKana } from "@/lib/ocr/filter/kanji-readings"
+import {
+  LONGEST_WORD,
+  plainKana,
+  type ReadingTable,
+  spellingOf,
+} from "@/lib/ocr/filter/kanji-readings"
 import { readJmdict } from "@/tools/build/dictionary/jmdict"
 import { readKanjidic } from "@/tools/build/dictionary/kanjidic"
 import type { DictionarySources } from "@/tools/build/downloads/dictionary-sources"
+import { withFurigana } from "@/tools/train/scenes/vocabulary"
 
-/** For each kanji that JMdict spells a word with, what furigana may say for it, in `plainKana`. */
+/** What furigana may say for each kanji that JMdict spells a word with, in `plainKana`. */
 export async function gatherKanjiReadings({ jmdict, kanjidic }: DictionarySources) {
   const used = new Set<string>()
-  await readJmdict(jmdict, ({ spellings }) => {
-    for (const { text, irregular } of spellings)
+  const stems: { text: string; furigana?: string }[] = []
+  await readJmdict(jmdict, ({ spellings, readings }) => {
+    for (const { text, irregular, priorities } of spellings) {
       for (const each of irregular ? "" : text) used.add(each)
+      if (priorities.length > 0) stems.push(...withFurigana({ text, reading: readings[0].text }))
+    }
   })
-  const table: Record<string, string> = {}
+
+  const table: ReadingTable = {}
+  const add = (key: string, readings: string[]) => {
+    const plain = readings.map((each) => plainKana(each.replace(/-/g, "")))
+    table[key] = [...new Set([table[key], ...plain].filter(Boolean))].join(" ")
+  }
   await readKanjidic(kanjidic, ({ literal, grade, onyomi, kunyomi }) => {
-    if (!grade && !used.has(literal)) return
     const readings = [...onyomi.flatMap(formsOfOnyomi), ...kunyomi.flatMap(formsOfKunyomi)]
-    table[literal] = [...new Set(readings.map((each) => plainKana(each.replace(/-/g, ""))))].join(
-      " ",
-    )
+    if ((grade || used.has(literal)) && readings.length > 0) add(literal, readings)
   })
+  // Common words that their kanji do not spell (jukujikun), shortest first: 大人 then serves 大人気.
+  for (const { text, furigana } of stems.sort((a, b) => a.text.length - b.text.length)) {
+    if (!furigana || text.length > LONGEST_WORD || text.includes("々")) continue
+    const { kana, kanji } = spellingOf([...text], furigana, table)
+    if (kana < 1 || kanji < 1) add(text, [furigana])
+  }
   return table
 }
 

@@ -21,9 +21,10 @@ import { readScenes } from "./read-scenes"
 const SEED = 31
 
 const MAIN_TEXT = {
-  scenes: { training: 4000, "held-out": 700 },
+  scenes: { training: 3600, "held-out": 500 },
   kinds: kindsIn({
-    packet: 14,
+    packet: 10,
+    greeting: 8,
     glossed: 5,
     wayfinding: 3,
     cut: 4,
@@ -109,6 +110,7 @@ export const TRAININGS = {
 
   async "main-text-trees"() {
     await prepareModels()
+    const inputs = await sceneInputs(["detector.onnx", "recogniser.onnx", "language.bin"])
     const examplesOf = async (split: Split) => {
       const examples: Example[] = []
       const set = { split, count: MAIN_TEXT.scenes[split], seed: SEED, kinds: MAIN_TEXT.kinds }
@@ -117,7 +119,6 @@ export const TRAININGS = {
     }
     const training = await examplesOf("training")
     const trees = fit("aside", training, await examplesOf("held-out"), MAIN_TEXT.rounds)
-    const inputs = await sceneInputs(["detector.onnx", "recogniser.onnx", "language.bin"])
     await write("main-text-trees", trees, layoutFeatureNames()["main-text-trees"], inputs)
   },
 

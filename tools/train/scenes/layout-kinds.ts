@@ -14,6 +14,7 @@ import { paragraph, prose, tabulated } from "./compose"
 import type { Studio } from "./studio"
 import type { Lettering, Run } from "./typeset"
 import type { Design } from "./view"
+import { withFurigana } from "./vocabulary"
 import { plain, wrapped } from "./writer"
 
 const times = <Item>(count: number, make: (index: number) => Item) =>
@@ -37,6 +38,26 @@ export function story(studio: Studio): Design {
   const lines = paragraph(studio, runs, lettering, random.between(1.5, 1.9))
   asNeighbour(merged([lines[0], lines[count + 1]]))
   return { ...merged(lines), surface, tilt: 1.5, margin: 1.3 }
+}
+
+/** Kana over a name, placed alike whether they are its furigana or a word of their own. */
+export function greeting(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const [size, gap] = [random.between(0.35, 0.62), random.between(0, 0.25)]
+  const lettering = {
+    ...studio.textLettering(surface.colour, random.chance(0.25)),
+    furigana: { size, gap },
+  }
+  const name = times(random.whole(1, 2), () => withFurigana(writer.kanjiWord())).flat()
+  const margin = random.pick([0.5, 2])
+  if (random.chance(0.4)) return { ...studio.set(name, lettering), surface, margin }
+  const lines = [
+    studio.set(writer.kana(), { ...lettering, size }),
+    studio.set(plain(name), lettering),
+  ]
+  const arrangement = { vertical: lettering.vertical, gap, align: random.pick([0, 0.5]) }
+  return { ...stacked(lines, arrangement), surface, margin }
 }
 
 /** Paragraphs with indents and short last lines, cut to `count` lines. */
