@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs"
 import path from "node:path"
 import sharp from "sharp"
+import { oppositeOf, turnedRect } from "@/lib/geometry/turn"
 import { photograph, printPage } from "@/tests/browser/pages/printed-frames"
 import { lineOf } from "@/tests/support/text-lines"
 import { checkModels } from "@/tools/build/models/check"
@@ -8,6 +9,7 @@ import { nodeRuntime } from "@/tools/node/model-runtime"
 import { FIXTURES } from "@/tools/node/paths"
 import { cropPicture, decodePicture } from "@/tools/node/pictures"
 import { refuseIfTooMuchText, TooMuchText } from "./core/too-much-text"
+import { turnedPixels } from "./core/turn"
 import { createPipeline } from "./pipeline"
 
 const ACCEPTANCE = path.join(FIXTURES, "acceptance")
@@ -65,6 +67,71 @@ describe("direction", () => {
     const grid = await picture([{ ...print, size: 40 }], 220, 220)
     expect(await textIn(grid, "horizontal")).toMatch(/^東西南\s?春夏秋\s?朝昼夜$/)
     expect(await textIn(grid, "vertical")).toMatch(/^南秋夜\s?西夏昼\s?東春朝$/)
+  })
+})
+
+describe.each([
+  ["horizontal", { lines: PARAGRAPH.slice(0, 2) }, 280, 110],
+  ["vertical", { lines: PARAGRAPH.slice(0, 2), vertical: true }, 110, 280],
+])("%s print that is not upright", (direction, print, width, height) => {
+  const upright = () => picture([{ ...print, size: 26 }], width, height)
+
+  test.each([90, 180, 270])(
+    "needs a turn of %d°, and keeps the picture's coordinates",
+    async (turn) => {
+      const expected = await recognise(await upright())
+      const given = turnedPixels(await upright(), oppositeOf(turn))
+      for (const chosen of ["auto", direction]) {
+        const result = await recognise(given, chosen)
+        expect(result).toMatchObject({ text: print.lines.join(""), turn })
+        const { box } = result.blocks[1].characters[0]
+        const place = expected.blocks[1].characters[0].box
+        expect(turnedRect(box, turn).x).toBeCloseTo(place.x)
+        expect(turnedRect(box, turn).y).toBeCloseTo(place.y)
+        expect(result.blocks[0].vertical).toBe(direction === "vertical")
+      }
+    },
+  )
+
+  test("a wrong likely turn is overruled by the print", async () => {
+    const result = await recognise(await upright(), "auto", { likelyTurn: 90 })
+    expect(result).toMatchObject({ text: print.lines.join(""), turn: 0 })
+  })
+})
+
+describe("one or two characters", () => {
+  test.each([..."二三十口入静かつ", "川口"])("%s alone in the box", async (text) => {
+    expect(await textIn(await picture([{ lines: [text], size: 56 }], 160, 110))).toBe(text)
+  })
+
+  test("the likely turn decides between 三 and 川 on its side", async () => {
+    const given = turnedPixels(await picture([{ lines: ["三"], size: 56 }], 110, 110), 270)
+    expect(await recognise(given, "auto", { likelyTurn: 90 })).toMatchObject({
+      text: "三",
+      turn: 90,
+    })
+  })
+})
+
+describe("rival readings", () => {
+  test.each([
+    ["korean-on-sign", "改札口"],
+    ["windows-as-text", ""],
+  ])("%s gives “%s”", async (name, text) => {
+    expect(await textIn(await decodePicture(path.join(FIXTURES, "faults", `${name}.jpg`)))).toBe(
+      text,
+    )
+  })
+
+  test("a blank wall is never shown to the recogniser", async () => {
+    const runtime = nodeRuntime()
+    const read = jest.fn()
+    const openSession = async (file) =>
+      file === "recogniser.onnx" ? { run: read } : runtime.openSession(file)
+    const pipeline = await createPipeline({ ...runtime, openSession })
+    const wall = await decodePicture(path.join(ACCEPTANCE, "images", "blank-wall.jpg"))
+    expect((await pipeline(wall, "auto")).text).toBe("")
+    expect(read).not.toHaveBeenCalled()
   })
 })
 

@@ -1,3 +1,5 @@
+import path from "node:path"
+
 /** A measured figure, and the worst value that it may take. */
 export type GuardedFigure = { name: string; value: number } & (
   | { atLeast: number }
@@ -14,4 +16,8 @@ export async function millisecondsOf(work: () => Promise<unknown>): Promise<numb
   const start = performance.now()
   await work()
   return performance.now() - start
+}
+
+export function casesFile(folder: string, set: string): string {
+  return path.join(folder, "ocr", set, "cases.jsonl")
 }

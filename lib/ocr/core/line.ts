@@ -17,6 +17,8 @@ export type Line = {
   vertical: boolean
   /** On a curved page, how far across the line strays at even steps from its start to its end. */
   curve?: number[]
+  /** A glyph's length against the thickness, where the print is taken not to be square. */
+  glyphAspect?: number
 }
 
 /** An extent as seen from a line: `start` to `end` along it, `top` to `bottom` across it. */

@@ -25,17 +25,19 @@ export function detectLines(job: MapJob): Promise<Line[]> {
   return search(job, view, [], LOOKS.closerLooks)
 }
 
-/** What the crop holds when it is shrunk to the size of a character or two. */
-export function detectFromAfar(job: MapJob): Promise<Line[]> {
-  const area = wholeOf(job.pixels)
-  return search(job, { area, scale: Math.sqrt(LOOKS.distantPoints / (area.w * area.h)) }, [], 0)
+/**
+ * What the whole crop holds at this many times the first look's scale. Seen from too close, a glyph
+ * that fills the box is missed, or 監 is read as its parts; from too far, tight columns merge.
+ */
+export function detectAtZoom(job: MapJob, zoom: number): Promise<Line[]> {
+  return search(job, { area: wholeOf(job.pixels), scale: zoom * firstScale(job.pixels) }, [], 0)
 }
 
-/** What a closer look finds in the place of a line, other than the `known` lines around it. */
-export function detectAgain(job: MapJob, line: Line, known: Line[]): Promise<Line[]> {
+/** What a closer look finds in the place of a line. */
+export function detectAround(job: MapJob, line: Line): Promise<Line[]> {
   const area = grown(boundsOf(line), RETRY.margin * line.thickness)
-  const scale = Math.max(RETRY.thickness / line.thickness, RETRY.zoom * firstScale(job.pixels))
-  return search(job, { area, scale: Math.min(scale, RETRY.largestScale) }, known, 1)
+  const scale = Math.min(RETRY.thickness / line.thickness, RETRY.largestScale)
+  return search(job, { area, scale }, [], 1)
 }
 
 function wholeOf({ width, height }: Size): Rect {

@@ -18,7 +18,6 @@ export const MAP = {
 export const LOOKS = {
   /** The first look's size: a share of the crop's pixels, which tapers off for whole pages. */
   firstPoints: { least: 6_000, share: 0.1, page: 40_000, pageShare: 0.035 },
-  distantPoints: 1500,
   closerLooks: 2,
   largestScale: 1.5,
   /** A closer look that enlarges less than this is not worth its time. */
@@ -43,18 +42,12 @@ export const LOOKS = {
   repeatSlack: 1.5,
 }
 
-/** A second detection for a line that is thicker than the rest and reads badly. */
+/** A second detection around one line. */
 export const RETRY = {
-  thickerBy: 1.3,
-  confidence: 0.85,
-  crowding: 1.4,
   margin: 0.4,
   /** In points: room for three lines at the best size. */
   thickness: 60,
-  zoom: 1.6,
   largestScale: 2,
-  /** With no more than this in the box, a bad reading also gets a look from afar. */
-  fewGlyphs: 4,
 }
 
 /** A page that is full of small print. */

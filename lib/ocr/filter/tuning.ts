@@ -8,18 +8,3 @@ export const SLIVER = {
   /** The edge is sampled this far from the line's middle. */
   edgeTrack: 0.75,
 }
-
-/** The mean confidence that a line needs, and what the whole box needs to count as Japanese. */
-export const TRUST = {
-  line: 0.6,
-  short: 0.65,
-  shortLength: 2,
-  longestGlyph: 3.5,
-  /** For at least one line of the box, for a line with no Japanese, and for tiny print. */
-  sure: 0.78,
-  tinyPrint: 0.25,
-  leastJapanese: 0.75,
-  plainStrokePower: 8,
-  /** The share of a line that a better one may cover. */
-  mostCovered: 0.25,
-}

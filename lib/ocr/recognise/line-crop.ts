@@ -34,7 +34,7 @@ type Source = { colours: Int32Array; width: number; height: number }
 
 export function planCrop(line: Line, { height, fill, margin, pitch }: CropShape): LineCrop {
   const acrossScale = line.thickness / fill / height
-  const alongScale = line.thickness / pitch
+  const alongScale = (line.thickness * (line.glyphAspect ?? 1)) / pitch
   const wanted = (line.length + 2 * margin * line.thickness) / alongScale
   const width = Math.max(NARROWEST, Math.round(wanted / STEP) * STEP)
   return { line, start: (-width * alongScale) / 2, alongScale, acrossScale, width, height }

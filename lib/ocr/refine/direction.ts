@@ -1,6 +1,5 @@
 import { minBy } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
-import { median, stepsOf } from "@/lib/numbers"
 import {
   elongationOf,
   facing,
@@ -11,7 +10,7 @@ import {
   pointIn,
 } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
-import { centreOf, glyphPlacesOf, glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
+import { centreOf, glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
 import type { Direction } from "@/lib/ocr/core/types"
 import { joinPieces } from "./join"
 import { DIRECTION } from "./tuning"
@@ -52,24 +51,6 @@ function distanceTo(line: Line, piece: Line): number {
 export function commonTilt(lines: Line[]): number {
   const weightOf = (line: Line) => Math.max(0.01, elongationOf(line) - 1) ** 2
   return sumBy(lines, (line) => line.angle * weightOf(line)) / sumBy(lines, weightOf)
-}
-
-/**
- * The detector can run rows through a block of very short columns, or the reverse. Lines that all
- * but touch, with wide gaps between their own characters, give that away.
- */
-export function runAcrossTheGrain(lines: TextLine[]): boolean {
-  const [first] = lines
-  if (lines.length < 2 || lines.some((line) => line.vertical !== first.vertical)) return false
-  const middles = lines.map((line) => placeIn(first, line.centre).across).sort((a, b) => a - b)
-  const pitches = stepsOf(middles)
-  const steps = lines.flatMap((line) => stepsOf(glyphPlacesOf(line)))
-  const thickness = median(lines.map((line) => line.thickness))
-  const { leastPitch, mostPitch, leastStep } = DIRECTION.acrossTheGrain
-  return (
-    pitches.every((pitch) => pitch > leastPitch * thickness && pitch < mostPitch * thickness) &&
-    median(steps) > leastStep * median(pitches)
-  )
 }
 
 /**

@@ -50,8 +50,6 @@ export const DIRECTION = {
   fellowLikeness: 0.7,
   /** The widest gap between characters that a chosen direction strings together. */
   gridGap: 1.5,
-  /** From line to line, and from character to character against that. */
-  acrossTheGrain: { leastPitch: 0.8, mostPitch: 1.45, leastStep: 1.1 },
 }
 
 export const JOIN = { gap: 0.7, spacedGap: 1.8, offset: 0.35, likeness: 0.6 }

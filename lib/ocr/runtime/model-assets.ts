@@ -3,6 +3,7 @@ import type { ModelFile } from "./model-runtime"
 
 const BUNDLED: Record<ModelFile, number> = {
   "detector.onnx": require("@/generated/models/detector.onnx"),
+  "classifier.onnx": require("@/generated/models/classifier.onnx"),
   "recogniser.onnx": require("@/generated/models/recogniser.onnx"),
   "characters.bin": require("@/generated/models/characters.bin"),
   "language.bin": require("@/generated/models/language.bin"),

@@ -1,7 +1,8 @@
 import type { InferenceSession } from "onnxruntime-common"
 
 /** The files that set-up writes to `generated/models`. */
-export type ModelFile = "detector.onnx" | "recogniser.onnx" | "characters.bin" | "language.bin"
+export type ModelFile =
+  "detector.onnx" | "classifier.onnx" | "recogniser.onnx" | "characters.bin" | "language.bin"
 
 /** All that the pipeline needs from a platform. */
 export type ModelRuntime = {

@@ -4,11 +4,13 @@ import { findModelSources } from "@/tools/build/downloads/model-sources"
 import { report } from "@/tools/node/command"
 import { MODELS, PROJECT } from "@/tools/node/paths"
 import { TRAINED_FILES } from "./classes"
+import { copyHypothesisFiles, HYPOTHESIS_INPUTS } from "./hypothesis-files"
 import { writeModels } from "./write-models"
 
 /** Everything besides the published files that decides what lands in `generated/models`. */
 const BUILT_WITH = [
   path.join(PROJECT, "tools", "build", "models"),
+  ...HYPOTHESIS_INPUTS,
   path.join(PROJECT, "lib", "ocr", "detect", "detector-shape.ts"),
   path.join(PROJECT, "lib", "ocr", "recognise", "input-shape.ts"),
   ...Object.values(TRAINED_FILES),
@@ -21,5 +23,6 @@ export async function prepareModels({ forPhone = false } = {}): Promise<void> {
   await buildIfChanged(MODELS, inputs, async (folder) => {
     report(`Preparing the models from ${path.dirname(sources.recogniser)}`)
     await writeModels(sources, folder)
+    await copyHypothesisFiles(folder)
   })
 }

@@ -1,11 +1,18 @@
 import { createPipeline } from "@/lib/ocr/pipeline"
 import { prepareModels } from "@/tools/build/models/prepare"
-import { type Prediction, predict, readCases } from "@/tools/cli/read-cases"
+import { type Prediction, predict } from "@/tools/cli/read-cases"
 import type { AccuracySuite, GuardedFigure } from "@/tools/eval/suite"
 import { nodeRuntime } from "@/tools/node/model-runtime"
-import { casesFile, scoreSet } from "./sets"
+import { openSet } from "./sets"
 
-type Floors = { error: number; exact?: number; refused?: number }
+/** Of a large set, only one case in `oneIn` is read here. `npm run bench` reads them all. */
+type Floors = {
+  error?: number
+  exact?: number
+  refused?: number
+  invented?: number
+  oneIn?: number
+}
 
 /**
  * In per cent, a few cases short of what is reached, since other processors round differently.
@@ -17,23 +24,30 @@ const FLOORS: Record<string, Floors> = {
   simulated: { error: 0.45, exact: 95 },
   real: { error: 1.6, exact: 85.2 },
   pages: { error: 0.3 },
+  everyday: { error: 8.8, exact: 73 },
+  faults: { exact: 1 },
+  turned: { error: 50, exact: 30, oneIn: 2 },
+  joyo: { exact: 95, oneIn: 4 },
+  kana: { exact: 70 },
+  empty: { invented: 3 },
 }
 
 export const ocrAccuracy: AccuracySuite = async (cases) => {
   await prepareModels()
   const pipeline = await createPipeline(nodeRuntime())
   const figures: GuardedFigure[] = []
-  for (const [set, { error, exact, refused }] of Object.entries(FLOORS)) {
+  for (const [name, { error, exact, refused, invented = 0, oneIn }] of Object.entries(FLOORS)) {
+    const set = await openSet(cases, name, oneIn)
     const predictions: Prediction[] = []
-    for (const each of await readCases(casesFile(cases, set))) {
-      predictions.push(await predict(pipeline, each))
-    }
-    const score = await scoreSet(cases, set, predictions)
-    const named = (figure: string, value: number) => ({ name: `ocr/${set}: ${figure}`, value })
-    figures.push({ ...named("character error, %", 100 * score.cer), atMost: error })
+    for (const each of set.cases) predictions.push(await predict(pipeline, each))
+    const score = await set.score(predictions)
+    const named = (figure: string, value: number) => ({ name: `ocr/${name}: ${figure}`, value })
+    if (error !== undefined)
+      figures.push({ ...named("character error, %", 100 * score.cer), atMost: error })
     if (exact) figures.push({ ...named("read exactly, %", 100 * score.exact), atLeast: exact })
     if (refused) figures.push({ ...named("bad files refused", score.refused), atLeast: refused })
-    if (score.noTextCases) figures.push({ ...named("text invented", score.falseText), atMost: 0 })
+    if (score.noTextCases)
+      figures.push({ ...named("text invented", score.falseText), atMost: invented })
   }
   return figures
 }

@@ -3,10 +3,9 @@ import sharp from "sharp"
 import { median } from "@/lib/numbers"
 import { LONGEST_CROP_SIDE, type Pixels } from "@/lib/pictures/pixels"
 import { type Case, predict, readCases } from "@/tools/cli/read-cases"
-import { millisecondsOf } from "@/tools/eval/suite"
+import { casesFile, millisecondsOf } from "@/tools/eval/suite"
 import { command } from "@/tools/node/command"
 import { cropPicture, decodePicture } from "@/tools/node/pictures"
-import { casesFile } from "./sets"
 import { timedPipeline } from "./stages"
 
 const MEGABYTE = 1024 * 1024
@@ -30,9 +29,7 @@ async function withoutJit(cases: string): Promise<string> {
   const { pipeline, timings } = await timedPipeline()
   const crops = (await cropsIn(cases)).filter((_, index) => index % SAMPLE_EVERY === 0)
   for (const crop of crops) await predict(pipeline, crop)
-  const script = timings.map(
-    (each) => each["finding lines"] + each["cutting, decoding"] + each.ordering,
-  )
+  const script = timings.map((each) => each.script)
   return `Outside the models under --jitless, median crop: ${median(script).toFixed(0)} ms`
 }
 

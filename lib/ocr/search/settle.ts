@@ -1,13 +1,13 @@
+import type { Line } from "@/lib/ocr/core/line"
+import { neighboursAmong } from "@/lib/ocr/core/neighbours"
+import { refuseIfTooMuchText } from "@/lib/ocr/core/too-much-text"
+import { withoutFuriganaEnd } from "@/lib/ocr/filter/furigana"
+import { withoutSlivers } from "@/lib/ocr/filter/slivers"
+import { SLIVER } from "@/lib/ocr/filter/tuning"
+import { fitInk } from "@/lib/ocr/refine/fit-ink"
+import { joinPieces } from "@/lib/ocr/refine/join"
+import { JOIN } from "@/lib/ocr/refine/tuning"
 import type { Pixels } from "@/lib/pictures/pixels"
-import type { Line } from "./core/line"
-import { neighboursAmong } from "./core/neighbours"
-import { refuseIfTooMuchText } from "./core/too-much-text"
-import { withoutFuriganaEnd } from "./filter/furigana"
-import { withoutSlivers } from "./filter/slivers"
-import { SLIVER } from "./filter/tuning"
-import { fitInk } from "./refine/fit-ink"
-import { joinPieces } from "./refine/join"
-import { JOIN } from "./refine/tuning"
 
 /** Turns pieces that face the right way into whole lines that lie tightly on their ink. */
 export function settleLines(pixels: Pixels, pieces: Line[]): Line[] {

@@ -1,0 +1,64 @@
+import { sumBy } from "es-toolkit/math"
+import { TURNS, type Turn } from "@/lib/geometry/turn"
+import { textnessOf } from "@/lib/ocr/classify/line-classifier"
+import { inkOf } from "@/lib/ocr/core/ink"
+import { turnedPixels } from "@/lib/ocr/core/turn"
+import { choose, gainOf, holdsJapanese, isSure } from "@/lib/ocr/select/choose"
+import type { Scored } from "@/lib/ocr/select/scorer"
+import { readFirst, search } from "./search"
+import { type CandidateLine, type Job, survey } from "./survey"
+import { TURN } from "./tuning"
+
+/** The job on the picture as turned, and the lines that were chosen in it. */
+type Attempt = { turn: Turn; job: Job; lines: Scored[] }
+
+/** Reads the picture at each turn that its print makes plausible, and gives the best. */
+export async function readAtBestTurn(given: Omit<Job, "ink">): Promise<Attempt> {
+  const { likelyTurn = 0 } = given
+  const jobAt = (turn: Turn): Job => {
+    const pixels = turnedPixels(given.pixels, turn)
+    return { ...given, pixels, ink: inkOf(pixels) }
+  }
+  const likelyJob = jobAt(likelyTurn)
+  const likelySurvey = await survey(likelyJob)
+
+  const noText: Attempt = { turn: likelyTurn, job: likelyJob, lines: [] }
+  let best = noText
+  let bestWorth = Number.NEGATIVE_INFINITY
+  for (const [index, { further, logOdds }] of plausibleTurns(likelySurvey.candidates).entries()) {
+    const turn = ((likelyTurn + further) % 360) as Turn
+    const job = further === 0 ? likelyJob : jobAt(turn)
+    const found = further === 0 ? likelySurvey : await survey(job)
+    const worthOf = (lines: Scored[]) =>
+      (holdsJapanese(lines) ? sumBy(lines, gainOf) : 0) + TURN.oddsWeight * logOdds
+    // Progress would start again with each turn.
+    const first = await readFirst(job, found, index === 0 ? given.onProgress : undefined)
+    // Rivals cost more than a first reading, so a turn has to earn them.
+    if (worthOf(choose(first)) <= bestWorth) continue
+
+    const lines = await search(job, found, first)
+    if (worthOf(lines) <= bestWorth) continue
+    bestWorth = worthOf(lines)
+    best = holdsJapanese(lines) ? { turn, job, lines } : noText
+    if (logOdds === 0 && lines.length > 0 && lines.every(isSure)) break
+  }
+  return best
+}
+
+/** The further turns that are worth trying, with their odds against the best. None comes first. */
+function plausibleTurns(lines: CandidateLine[]): { further: Turn; logOdds: number }[] {
+  if (lines.length === 0) return [{ further: 0, logOdds: 0 }]
+  const evidence = TURNS.map(
+    (further, index) =>
+      (further === 0 ? Math.log(TURN.likelyOdds) : 0) +
+      sumBy(
+        lines,
+        ({ appearance }) =>
+          textnessOf(appearance) * Math.log(appearance.turns[index] + TURN.leastProbability),
+      ),
+  )
+  const best = Math.max(...evidence)
+  return TURNS.map((further, index) => ({ further, logOdds: evidence[index] - best }))
+    .filter(({ logOdds }) => logOdds > Math.log(TURN.worthTrying))
+    .sort((a, b) => Number(b.further === 0) - Number(a.further === 0) || b.logOdds - a.logOdds)
+}

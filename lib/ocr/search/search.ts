@@ -1,0 +1,44 @@
+import { unexplainedShareOf } from "@/lib/ocr/core/ink"
+import { separateMainText } from "@/lib/ocr/filter/main-text"
+import { choose, isSure, leadersAmong } from "@/lib/ocr/select/choose"
+import { type Scored, scoreAll } from "@/lib/ocr/select/scorer"
+import { novelAmong, proposersFor, type Standing } from "./rivals"
+import { type Job, readAll, type Survey, screen } from "./survey"
+import { RIVALS } from "./tuning"
+
+/** The lines as they were first found, read and scored. */
+export async function readFirst(
+  job: Job,
+  found: Survey,
+  onProgress?: Job["onProgress"],
+): Promise<Scored[]> {
+  return scoreAll(job, await readAll(job, found.candidates, onProgress))
+}
+
+/** Reads rivals for whatever is in doubt, the cheapest first, and chooses among them all. */
+export async function search(job: Job, found: Survey, first: Scored[]): Promise<Scored[]> {
+  const tried = [...found.settled]
+  let pool = first
+  let standing = standingOf(job, pool)
+  for (const propose of proposersFor(job, found)) {
+    const novel = novelAmong(await propose(standing), tried, standing.settled)
+    tried.push(...novel)
+    const rivals = await readAll(job, await screen(job, novel))
+    if (rivals.length === 0) continue
+    pool = scoreAll(job, rivals, pool)
+    standing = standingOf(job, pool)
+  }
+  return choose(pool)
+}
+
+function standingOf({ pixels, ink }: Job, pool: Scored[]): Standing {
+  const leaders = leadersAmong(pool)
+  // Furigana and slivers read badly as a rule, and are not worth a second try.
+  const aside = new Set(leaders.every(isSure) ? [] : separateMainText(leaders, pixels).aside)
+  const isSettled = (line: Scored) => isSure(line) || aside.has(line)
+  return {
+    settled: leaders.filter(isSettled),
+    doubts: leaders.filter((line) => !isSettled(line)),
+    isIncomplete: unexplainedShareOf(ink, leaders, pixels) > RIVALS.unexplainedInk,
+  }
+}
