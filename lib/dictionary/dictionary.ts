@@ -12,6 +12,8 @@ export type Form = {
   reading: string
   /** For a form from the names table, which has its reading always and no entry to find. */
   name?: Name
+  /** With `name`, every name of its spelling: 上野 is a station, a district and a surname. */
+  namesakes?: Name[]
 }
 
 /** All that the lookup asks of the database. */

@@ -40,12 +40,13 @@ export function nameFits(text: SearchText, span: Span, { kind, katakana }: Name)
 }
 
 /** A name as the lattice sees it: a noun that no list calls common. */
-export function formOfName(key: string, name: Name): Form {
+export function formOfName(key: string, name: Name, namesakes = [name]): Form {
   return {
     wordId: idOfName(key, name),
     features: name.katakana ? IN_KATAKANA : IN_KANJI,
     classes: 0,
     reading: name.reading.replace(" ", ""),
     name,
+    namesakes,
   }
 }

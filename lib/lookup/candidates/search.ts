@@ -133,7 +133,7 @@ function matchesIn(text: SearchText, runs: ProbedRun[], found: Found): Match[] {
       const forms = found.forms.get(probe.key)
       if (forms) addMatches(run, probe, forms, matches)
       const names = mayBeName(run, probe) ? found.names.get(probe.key) : undefined
-      const nameForms = names?.map((name) => formOfName(probe.key, name))
+      const nameForms = names?.map((name) => formOfName(probe.key, name, names))
       if (nameForms) addMatches(run, probe, nameForms, matches)
     }
   }

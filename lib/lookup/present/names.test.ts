@@ -22,18 +22,35 @@ test.each([
   ["松浦", "surname", "まつうら", "Matsuura (surname)"],
   ["大月市", "town", "おおつきし", "Otsuki City"],
   ["東横線", "line", "とうよこせん", "Toyoko Line"],
+  ["中央本線", "line", "ちゅうおうほんせん", "Chuo Main Line"],
+  ["仙台空港", "station", "せんだいくうこう", "Sendai Airport Station"],
   ["高尾山", "place", "たかおさん", "Mount Takao (place)"],
   ["金山", "place", "きんざん", "Kinzan (place)"],
   ["森鷗外", "person", "もり おうがい", "Mori Ogai (person)"],
 ])("%s as a %s", (spelling, kind, reading, gloss) => {
   const name = { kind, reading, rank: 0, commonness: 0, english: "", katakana: false }
-  expect(entryOfName(1, spelling, name).senses[0].gloss).toEqual([gloss])
+  expect(entryOfName(1, spelling, [name]).senses[0].gloss).toEqual([gloss])
 })
 
 test("a name's row has its printed spelling, reading, romaji and kind", async () => {
   const [row] = await lookUpWords(dictionary, "佐々木さんが来た")
   expect(row).toMatchObject({ nameKind: "surname", romaji: "sasaki" })
   expect(row.entry).toMatchObject({ headword: "佐々木", readings: ["ささき"] })
+})
+
+test.each([
+  ["宇治駅で降りる", "station"],
+  ["次は宇治です", "station"],
+  ["宇治抹茶", "place"],
+  ["宇治さんの話", "surname"],
+])("the kind of 宇治 in %s", async (text, kind) => {
+  const rows = await lookUpWords(dictionary, text)
+  expect(rows.find(({ surface }) => surface === "宇治").nameKind).toBe(kind)
+})
+
+test("a name after a surname is a given name", async () => {
+  const rows = await lookUpWords(dictionary, "鈴木太郎")
+  expect(rows.map(({ nameKind }) => nameKind)).toEqual(["surname", "given name"])
 })
 
 test("the usual reading comes first, and the others are on offer", async () => {

@@ -24,6 +24,8 @@ export function conjugatedReading(reading: string, { key, stemLength, inflection
 /** The reading with the kana that are printed after the last kanji, as furigana would give it. */
 export function withPrintedKana(text: SearchText, match: Match, reading: string, said: string) {
   const printed = text.normalised.slice(match.start, match.end)
+  // A listed reading in katakana would leave the word in two scripts: ヤベェ from ヤバい.
+  if (match.inflection && !hasKanji(printed) && /[ァ-ヶ]/.test(said)) return printed
   if (!match.respelt && !OLD_LETTER.test(printed)) return said
   const [printedKana] = LAST_KANA.exec(printed) ?? [""]
   const [listedKana] = LAST_KANA.exec(match.key) ?? [""]

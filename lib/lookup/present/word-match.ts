@@ -10,7 +10,7 @@ import type { Match } from "@/lib/lookup/candidates/search"
 import type { WordMatch } from "@/lib/lookup/core/types"
 import { STEPS } from "@/lib/lookup/deinflect/steps"
 import { sayCount } from "./counters"
-import { entryOfName } from "./names"
+import { entryOfName, likelyNames } from "./names"
 import { narrowEntry } from "./narrow-entry"
 import { entryOfNumber, numberBefore } from "./numbers"
 import { conjugatedReading, withPrintedKana } from "./spoken-form"
@@ -53,9 +53,10 @@ function rowOf({ given, text }: Setting, match: Match, entry: WordEntry, from = 
 function nameRow(setting: Setting, match: Match, name: Name): WordMatch {
   const { given, text } = setting
   const printed = given.slice(text.starts[match.start], text.ends[match.end - 1])
-  const entry = entryOfName(match.form.wordId, printed.replace(/\s/g, "").normalize("NFKC"), name)
+  const names = likelyNames(text, match, name, setting.previous)
+  const entry = entryOfName(match.form.wordId, printed.replace(/\s/g, "").normalize("NFKC"), names)
   const romaji = toHepburn(name.reading)
-  return { ...rowOf(setting, match, entry), romaji, surfaceRomaji: romaji, nameKind: name.kind }
+  return { ...rowOf(setting, match, entry), romaji, surfaceRomaji: romaji, nameKind: names[0].kind }
 }
 
 function wordRow(setting: Setting, match: Match, word: StoredWord): WordMatch {

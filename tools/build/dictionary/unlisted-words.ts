@@ -33,7 +33,9 @@ export function unlistedEntries({ kanji, writings }: Lexicon): SourceWord[] {
       common: false,
       spellings: writingOf(spelling),
       readings: writingOf(reading),
-      senses: [{ gloss, pos: ["n"], misc: [], only: [], usuallyKana: false }],
+      senses: [
+        { gloss, pos: ["n"], misc: [], tags: [], related: [], only: [], usuallyKana: false },
+      ],
     }
   })
 }

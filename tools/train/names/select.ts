@@ -118,7 +118,7 @@ export function selectNames(evidence: Evidence[], mozc: MozcWord[]): ListedName[
     return Math.max(costOf(name), least) + (isMistaken ? ALSO_A_WORD.penalty : 0)
   }
   const kept = withoutRepeats(evidence.filter((name) => isWorthARow(name, discounted(name), words)))
-  const groups = groupBy(kept, ({ spelling, kind }) => `${spelling} ${kind}`)
+  const groups = groupBy(kept, ({ spelling, kind }): string => `${spelling} ${kind}`)
   return Object.keys(groups)
     .sort()
     .flatMap((group) => {
