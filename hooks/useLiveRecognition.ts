@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit/predicate"
 import { useEffect, useState } from "react"
 import type { FrameSource } from "@/lib/camera/frame-source"
 import type { Framing } from "@/lib/geometry/preview"
@@ -34,7 +35,7 @@ export function useLiveRecognition(source: FrameSource | null, framing: Framing 
     }
 
     lookup.beginRecognising()
-    if (print().framing !== framing) setPrint({ strayed: true })
+    if (!isEqual(print().framing, framing)) setPrint({ strayed: true })
     read({
       intervalMs,
       signal,

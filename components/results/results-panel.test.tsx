@@ -100,7 +100,7 @@ describe("Word mode", () => {
 
   test("a particle has a row only while it is picked, or when it is all there is", async () => {
     await panelWith("日本語を話す")
-    await press(inText("を")[0])
+    await press(button("Look up を"))
     expect(rows()).toHaveLength(3)
     expect(screen.getByRole("button", { selected: true })).toHaveTextContent(/^を.*direct object/)
     await press(inText("話")[0])

@@ -143,13 +143,17 @@ export function TextPiece({ piece, picked, mode, scale, onPress, onCorrect }: Pr
 
   const groups = piece.groups.map(drawGroup)
   if (!word) return <View className="max-w-full flex-row">{groups}</View>
+  // For screen readers a word's button is its row, which a particle does not have yet.
+  const isButton =
+    word.grammatical && !piece.groups.some(({ cells }) => cells.some((cell) => cell.alone))
   return (
-    // A word's row is its button for screen readers.
     <Pressable
       repeatable
       testID="text-word"
-      accessible={false}
-      tabIndex={-1}
+      accessible={isButton}
+      tabIndex={isButton ? 0 : -1}
+      role={isButton ? "button" : undefined}
+      aria-label={isButton ? `Look up ${piece.text}` : undefined}
       className="max-w-full flex-row justify-center active:opacity-60"
       style={frameOf(piece, mode)}
       onPress={() => onPress(word.start)}

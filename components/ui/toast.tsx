@@ -41,5 +41,13 @@ const LAYOUTS: ToastConfig = {
 
 export function ToastHost() {
   const { top, bottom } = useSafeAreaInsets()
-  return <Toast config={LAYOUTS} topOffset={top + TOP_GAP} bottomOffset={bottom + BOTTOM_GAP} />
+  // Its default type is drawn unseen, 340 points wide, which overflows a small screen.
+  return (
+    <Toast
+      config={LAYOUTS}
+      type="message"
+      topOffset={top + TOP_GAP}
+      bottomOffset={bottom + BOTTOM_GAP}
+    />
+  )
 }

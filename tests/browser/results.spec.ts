@@ -93,7 +93,10 @@ test("acceptance check 10: Offline", async ({ openApp }) => {
 })
 
 test("a row opens its word, and a kanji in the word opens that kanji", async ({ openApp }) => {
-  const page = await openApp({ cameraFrames: [acceptanceFrame("tabemashita")] })
+  const viewport = { width: 320, height: 568 }
+  const page = await openApp({ cameraFrames: [acceptanceFrame("tabemashita")], viewport })
+  await rows(page).first().waitFor()
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(viewport.width)
   await rows(page).first().tap()
   await expect(heading(page, "食べる")).toBeVisible()
   for (const text of ["たべる", "taberu", "to eat", "たべました", "polite", "past"]) {

@@ -23,14 +23,14 @@ const SETTLING_FRAMES = 4
 /** In characters: the box's length and breadth, how far the hand sways, and its drift a frame. */
 type Hold = { name: string; along: number; across: number; sway: number; drift: number }
 
-export const HOLDS: Hold[] = [
+const HOLDS: Hold[] = [
   { name: "whole passage, swaying", along: 15, across: 19, sway: 0.3, drift: 0 },
   { name: "cutting box, swaying", along: 10, across: 8, sway: 0.3, drift: 0 },
   { name: "cutting box, drifting", along: 10, across: 8, sway: 0.3, drift: 0.25 },
 ]
 
 type Glyph = { character: string; cut: boolean }
-export type Shot = { recognised: RecognisedText; printed: Glyph[] }
+type Shot = { recognised: RecognisedText; printed: Glyph[] }
 
 /** The edit distance, where a character that the box cuts may be left out for free. */
 function faultsIn(text: string, printed: Glyph[]): number {
@@ -47,7 +47,7 @@ function faultsIn(text: string, printed: Glyph[]): number {
   return row[read.length]
 }
 
-export async function shotsOf(pipeline: Pipeline, hold: Hold, vertical: boolean) {
+async function shotsOf(pipeline: Pipeline, hold: Hold, vertical: boolean) {
   const clips: Shot[][] = []
   for (const { size, blur } of PRINTS) {
     const print = { lines: LINES, size, vertical }
@@ -74,7 +74,7 @@ export async function shotsOf(pipeline: Pipeline, hold: Hold, vertical: boolean)
   return clips
 }
 
-export function scoreOf(clips: Shot[][]) {
+function scoreOf(clips: Shot[][]) {
   const frames = clips.flatMap((shots) => {
     const stabiliser = createStabiliser()
     const judged = shots.map((shot) => ({ ...shot, ...stabiliser.judge(shot.recognised) }))
