@@ -34,7 +34,7 @@ export async function writeClassifierExamples(folder: string, sets: SceneSet[]):
           return script ? SCRIPTS.indexOf(script) : UNCLEAR
         })
         appendFileSync(path.join(folder, "strips.bin"), strip)
-        appendFileSync(path.join(folder, "scripts.bin"), scripts)
+        appendFileSync(path.join(folder, "scripts.bin"), new Uint8Array(scripts.buffer))
         strips.push({ width, turn: glyphTurnOf(line, 0) })
       }
     }
