@@ -3,17 +3,19 @@ import { Card } from "@/components/ui/card"
 import { Tag } from "@/components/ui/tag"
 import { Text } from "@/components/ui/text"
 import { describePartOfSpeech } from "@/lib/dictionary/parts-of-speech"
-import type { Sense } from "@/lib/dictionary/types"
+import type { WordMatch } from "@/lib/lookup/core/types"
 import { cn } from "@/lib/theme/cn"
 
 /** The sense meant here comes first. As in a printed dictionary, a part of speech is named where it changes. */
-export function SensesCard({ senses }: { senses: Sense[] }) {
+export function SensesCard({ word: { entry, grammatical } }: { word: WordMatch }) {
+  const { senses } = entry
   const numbered = senses.map(({ gloss, pos }, index) => ({
     number: index + 1,
     meaning: gloss.join("; "),
     wordClass: [...new Set(pos.map(describePartOfSpeech))].join(" · "),
   }))
-  const isMeant = (number: number) => number === 1 && senses.length > 1
+  // A particle's senses are not ranked.
+  const isMeant = (number: number) => number === 1 && senses.length > 1 && !grammatical
   return (
     <Card title="Meanings">
       {numbered.map(({ number, meaning, wordClass }, index) => (

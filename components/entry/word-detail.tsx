@@ -60,7 +60,7 @@ export function WordDetail({ word, sourceText }: Props) {
       tags={compact([nameKind && upperFirst(nameKind), entry.common && "Common word"])}
       onKanji={openKanji}
     >
-      <SensesCard senses={entry.senses} />
+      <SensesCard word={word} />
       <PrintedFormCard word={word} />
       {kanjiRows.length > 0 && (
         <Card title="Kanji">

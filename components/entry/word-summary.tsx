@@ -3,22 +3,28 @@ import { Tag } from "@/components/ui/tag"
 import { Text } from "@/components/ui/text"
 import type { Sense } from "@/lib/dictionary/types"
 import type { WordMatch } from "@/lib/lookup/core/types"
-import { meaningsOf, printedFormOf, readingOf } from "@/lib/results/wording"
+import {
+  likelySensesOf,
+  meaningsOf,
+  printedFormOf,
+  readingOf,
+  withoutLongBrackets,
+} from "@/lib/results/wording"
 import { cn } from "@/lib/theme/cn"
 import { useSettings } from "@/stores/settings"
 import { EntryFrame, type RowButton } from "./entry-row"
 
-/** A line for each. The first is the one meant here, and may take two. */
-function Senses({ senses }: { senses: Sense[] }) {
+/** A line for each. The first may take two, and is the one meant here if they are ranked. */
+function Senses({ senses, ranked }: { senses: Sense[]; ranked: boolean }) {
   const lines = senses.map(({ gloss }, at) => ({ gloss, number: at + 1 }))
   return lines.map(({ gloss, number }) => (
     <View key={number} className="flex-row">
       {lines.length > 1 && <Text className="min-w-4 text-muted text-sm">{number}</Text>}
       <Text
         numberOfLines={number === 1 ? 2 : 1}
-        className={cn("flex-1 text-sm", number === 1 && "font-semibold")}
+        className={cn("flex-1 text-sm", ranked && number === 1 && "font-semibold")}
       >
-        {gloss.join(", ")}
+        {gloss.map(withoutLongBrackets).join(", ")}
       </Text>
     </View>
   ))
@@ -52,7 +58,7 @@ export function WordSummary({ word, meaningLines, senseCount, ...button }: Props
         {nameKind ? <Tag label={nameKind} /> : null}
       </View>
       {senseCount ? (
-        <Senses senses={entry.senses.slice(0, senseCount)} />
+        <Senses senses={likelySensesOf(entry, senseCount)} ranked={!grammatical} />
       ) : (
         <Text numberOfLines={meaningLines} className="text-sm">
           {meaningsOf(entry)}

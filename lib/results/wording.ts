@@ -35,10 +35,15 @@ export function shortGlossOf({ gloss }: Sense, reading: string): string {
   return onlySpells ? `${first}, ${second}` : first
 }
 
-/** The row's text: the sense meant here, then the next likeliest. Obscure ones are left to the detail. */
-export function meaningsOf({ senses, readings }: WordEntry): string {
-  const shown = senses.filter((sense, rank) => rank === 0 || !isObscure(sense))
-  const glosses = shown.slice(0, SUMMARY_SENSES).map((sense) => shortGlossOf(sense, readings[0]))
+/** The sense meant here, then the next likeliest. Obscure ones are left to the detail. */
+export function likelySensesOf({ senses }: WordEntry, count: number): Sense[] {
+  return senses.filter((sense, rank) => rank === 0 || !isObscure(sense)).slice(0, count)
+}
+
+/** The row's text. */
+export function meaningsOf(entry: WordEntry): string {
+  const senses = likelySensesOf(entry, SUMMARY_SENSES)
+  const glosses = senses.map((sense) => shortGlossOf(sense, entry.readings[0]))
   return uniq(glosses).join("; ")
 }
 
