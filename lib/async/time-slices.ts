@@ -1,7 +1,7 @@
 import { delay } from "es-toolkit/promise"
 
 /** JavaScript has one thread, and taps wait for as long as it works. */
-const SLICE_MS = 15
+const SLICE_MS = 10
 
 /** When the present stretch of work was first noticed; null once the event loop has turned. */
 let busySince: number | null = null
@@ -18,16 +18,42 @@ export async function yieldIfDue(): Promise<void> {
   })
 }
 
-/** A few milliseconds of a simple loop on Hermes, in bytes of pixels. */
-const PIECE = 2 ** 17
+/** `items.map(work)`, for items that each take some milliseconds. */
+export async function mapYielding<Item, Result>(
+  items: Iterable<Item>,
+  work: (item: Item, index: number) => Result,
+): Promise<Result[]> {
+  const results: Result[] = []
+  for (const item of items) {
+    await yieldIfDue()
+    results.push(work(item, results.length))
+  }
+  return results
+}
+
+/** A few milliseconds of a simple loop on Hermes. */
+const PIXELS_A_PIECE = 2 ** 15
+
+/** Works through `count` rows or columns, each of which touches about `pixels` pixels. */
+export async function forEachRow(
+  count: number,
+  pixels: number,
+  work: (row: number) => void,
+): Promise<void> {
+  const rowsAPiece = Math.ceil(PIXELS_A_PIECE / pixels)
+  for (let row = 0; row < count; row++) {
+    if (row % rowsAPiece === 0) await yieldIfDue()
+    work(row)
+  }
+}
 
 /** Works through a picture's bytes piece by piece. Each piece starts and ends between pixels. */
-export async function inPieces(
+export function inPieces(
   bytes: Uint8Array,
   work: (piece: Uint8Array, start: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < bytes.length; start += PIECE) {
-    await yieldIfDue()
-    work(bytes.subarray(start, start + PIECE), start)
-  }
+  const size = 4 * PIXELS_A_PIECE
+  return forEachRow(Math.ceil(bytes.length / size), PIXELS_A_PIECE, (piece) =>
+    work(bytes.subarray(piece * size, (piece + 1) * size), piece * size),
+  )
 }

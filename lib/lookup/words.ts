@@ -1,4 +1,5 @@
 import { uniq } from "es-toolkit/array"
+import { yieldIfDue } from "@/lib/async/time-slices"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import type { Furigana } from "@/lib/japanese/furigana"
@@ -38,6 +39,7 @@ async function spotsIn(
   found: Match[],
   furigana: Furigana[],
 ): Promise<Spot[]> {
+  await yieldIfDue()
   const rubies = rubiesIn(text, furigana)
   const under = found.filter((match) => rubies.some((ruby) => overlap(ruby, match)))
   const { matches, bonuses } =

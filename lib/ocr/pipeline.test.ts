@@ -80,7 +80,7 @@ describe.each([
     "needs a turn of %d°, and keeps the picture's coordinates",
     async (turn) => {
       const expected = await recognise(await upright())
-      const given = turnedPixels(await upright(), oppositeOf(turn))
+      const given = await turnedPixels(await upright(), oppositeOf(turn))
       for (const chosen of ["auto", direction]) {
         const result = await recognise(given, chosen)
         expect(result).toMatchObject({ text: print.lines.join(""), turn })
@@ -105,7 +105,7 @@ describe("one or two characters", () => {
   })
 
   test("the likely turn decides between 三 and 川 on its side", async () => {
-    const given = turnedPixels(await picture([{ lines: ["三"], size: 56 }], 110, 110), 270)
+    const given = await turnedPixels(await picture([{ lines: ["三"], size: 56 }], 110, 110), 270)
     expect(await recognise(given, "auto", { likelyTurn: 90 })).toMatchObject({
       text: "三",
       turn: 90,

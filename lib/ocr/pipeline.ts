@@ -1,3 +1,4 @@
+import { yieldIfDue } from "@/lib/async/time-slices"
 import { openLineClassifier } from "./classify/line-classifier"
 import type { TextLine } from "./core/text-line"
 import { turnedBack } from "./core/turn"
@@ -31,6 +32,7 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
 
   return async (pixels, direction, options = {}) => {
     const { turn, job, lines } = await readAtBestTurn({ ...readers, ...options, pixels, direction })
+    await yieldIfDue()
     const { main } = separateMainText(lines.map(withoutStrays), job.pixels)
     const text = await layOut(await inChosenDirection(job, main), job)
     options.onProgress?.(1)
@@ -42,5 +44,5 @@ export async function createPipeline(runtime: ModelRuntime): Promise<Pipeline> {
 async function inChosenDirection(job: Job, lines: TextLine[]): Promise<TextLine[]> {
   const vertical = job.direction === "vertical"
   if (job.direction === "auto" || lines.every((line) => line.vertical === vertical)) return lines
-  return readAll(job, settleLines(job.pixels, recut(lines, vertical)))
+  return readAll(job, await settleLines(job.pixels, recut(lines, vertical)))
 }

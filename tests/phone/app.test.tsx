@@ -84,6 +84,15 @@ test("a camera frame comes out as 日本語 and にほんご, and no photo is ta
   expect(phoneCamera.shots).toEqual([])
 })
 
+test.each(["landscapeLeft", "landscapeRight"])("held %s, a sign is read", async (orientation) => {
+  useStoredBox.setState({ box: ROOMY_BOX })
+  launch()
+  await screen.findByTestId("camera-view")
+  holdPhone(orientation)
+  await layOut("viewfinder")
+  await expectText("日本語")
+})
+
 test("without the camera's patch, Live reads photos, and Shutter works", async () => {
   phoneCamera.patched = false
   launch()

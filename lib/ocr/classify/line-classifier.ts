@@ -26,7 +26,7 @@ export type LineClassifier = (pixels: Pixels, line: Line) => Promise<Appearance>
 export async function openLineClassifier(runtime: ModelRuntime): Promise<LineClassifier> {
   const session = await runtime.openSession("classifier.onnx")
   return async (pixels, line) => {
-    const { strip, width, places } = classifierStripOf(pixels, line)
+    const { strip, width, places } = await classifierStripOf(pixels, line)
     const outputs = await runModel(session, {
       strip: new Tensor("uint8", strip, [1, width, CLASSIFIER_STRIP.height, 4]),
     })
@@ -41,14 +41,14 @@ export async function openLineClassifier(runtime: ModelRuntime): Promise<LineCla
 }
 
 /** The classifier's input, and where along the line each of its answers lies. */
-export function classifierStripOf(pixels: Pixels, line: Line) {
+export async function classifierStripOf(pixels: Pixels, line: Line) {
   const crop = planCrop(line, CLASSIFIER_STRIP)
   const { step } = CLASSIFIER_STRIP
   const places = Array.from(
     { length: crop.width / step },
     (_, index) => crop.start + (index + 0.5) * step * crop.alongScale,
   )
-  return { strip: cropLine(pixels, crop), width: crop.width, places }
+  return { strip: await cropLine(pixels, crop), width: crop.width, places }
 }
 
 /** How many quarter turns the line's strip needs, if its picture needs `turn`. */

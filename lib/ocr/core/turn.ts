@@ -1,25 +1,27 @@
+import { forEachRow } from "@/lib/async/time-slices"
 import type { Rect } from "@/lib/geometry/rect"
 import { oppositeOf, type Turn, turnedRect } from "@/lib/geometry/turn"
 import { coloursOf, type Pixels } from "@/lib/pictures/pixels"
 import type { RecognisedText } from "./types"
 
-export function turnedPixels(pixels: Pixels, turn: Turn): Pixels {
+export async function turnedPixels(pixels: Pixels, turn: Turn): Promise<Pixels> {
   if (turn === 0) return pixels
   const colours = coloursOf(pixels)
   const turned = new Int32Array(colours.length)
-  const data = new Uint8Array(turned.buffer)
-  if (turn === 180) {
-    turned.set(colours)
-    turned.reverse()
-    return { ...pixels, data }
-  }
-  const [width, height] = [pixels.height, pixels.width]
-  const step = turn === 90 ? -height : height
-  for (let y = 0, to = 0; y < height; y++) {
-    let from = turn === 90 ? (width - 1) * height + y : height - 1 - y
-    for (const end = to + width; to < end; to++, from += step) turned[to] = colours[from]
-  }
-  return { data, width, height }
+  const [width, height] =
+    turn === 180 ? [pixels.width, pixels.height] : [pixels.height, pixels.width]
+  // Where the first row starts in the given picture, and the steps along a row and to the next.
+  const [start, along, down] = {
+    90: [colours.length - height, -height, 1],
+    180: [colours.length - 1, -1, -width],
+    270: [height - 1, height, -1],
+  }[turn]
+  await forEachRow(height, width, (y) => {
+    let from = start + y * down
+    for (let to = y * width, end = to + width; to < end; to++, from += along)
+      turned[to] = colours[from]
+  })
+  return { data: new Uint8Array(turned.buffer), width, height }
 }
 
 /** Takes what was read in the turned picture back into the picture as it was given. */

@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit/math"
+import { forEachRow } from "@/lib/async/time-slices"
 import { clustersOf } from "@/lib/clusters"
 import type { Grid } from "./probability-map"
 
@@ -6,11 +7,14 @@ import type { Grid } from "./probability-map"
 export type Run = { y: number; start: number; end: number; total: number }
 
 /** The connected areas of a grid that reach `threshold`, each as its runs from the top down. */
-export function connectedComponents({ values, width, height }: Grid, threshold: number): Run[][] {
+export async function connectedComponents(
+  { values, width, height }: Grid,
+  threshold: number,
+): Promise<Run[][]> {
   const runs: Run[] = []
   const links: [Run, Run][] = []
   let above = 0
-  for (let y = 0; y < height; y++) {
+  await forEachRow(height, width, (y) => {
     const row = y * width
     const firstInRow = runs.length
     for (let x = 0; x < width; x++) {
@@ -25,7 +29,7 @@ export function connectedComponents({ values, width, height }: Grid, threshold: 
       }
     }
     above = firstInRow
-  }
+  })
   return clustersOf(runs, links)
 }
 

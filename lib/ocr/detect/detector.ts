@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit/math"
+import { mapYielding } from "@/lib/async/time-slices"
 import { grown, overlapOf, type Rect, type Size } from "@/lib/geometry/rect"
 import { clamp, median } from "@/lib/numbers"
 import {
@@ -57,7 +58,7 @@ async function search(job: MapJob, view: View, known: Line[], looksLeft: number)
   if (!area) return []
   const { probabilities, detail } = await mapText(job, area, view.scale)
   const { scale } = probabilities
-  const lines = withoutRepeats(linesIn(probabilities), known)
+  const lines = withoutRepeats(await linesIn(probabilities), known)
   if (looksLeft === 0 || scale * LOOKS.leastZoom > LOOKS.largestScale) return lines
 
   if (looksLeft === LOOKS.closerLooks && isCoveredInDetail(job.pixels, detail)) {
@@ -70,7 +71,7 @@ async function search(job: MapJob, view: View, known: Line[], looksLeft: number)
   const { found, views } = sortByClearness(job.pixels, lines, scale)
   if (scale < LOOKS.finestScale) {
     const closer = Math.max(2 * scale, LOOKS.finestScale)
-    for (const patch of unexplainedAreas(detail, [...known, ...lines])) {
+    for (const patch of await unexplainedAreas(detail, [...known, ...lines])) {
       views.push({ area: grown(patch, LOOKS.context / closer), scale: closer })
     }
   }
@@ -102,13 +103,13 @@ async function searchDensePrint(job: MapJob, seenAt: number): Promise<Line[]> {
   return []
 }
 
-function linesIn(probabilities: Grid): Line[] {
-  return connectedComponents(probabilities, MAP.threshold)
+async function linesIn(probabilities: Grid): Promise<Line[]> {
+  const components = (await connectedComponents(probabilities, MAP.threshold))
     .filter((component) => areaOf(component) >= MAP.leastArea)
     .filter(
       (component) => sumBy(component, ({ total }) => total) >= MAP.leastMean * areaOf(component),
     )
-    .map((component) => fitLine(component, probabilities))
+  return mapYielding(components, (component) => fitLine(component, probabilities))
 }
 
 /**

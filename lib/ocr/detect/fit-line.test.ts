@@ -19,10 +19,10 @@ function coreOf(line) {
   })
 }
 
-test("blobs are the areas that a flood fill finds", () => {
+test("blobs are the areas that a flood fill finds", async () => {
   const side = 9
   const cells = fc.array(fc.boolean(), { minLength: side * side, maxLength: side * side })
-  const property = fc.property(cells, (set) => {
+  const property = fc.asyncProperty(cells, async (set) => {
     const left = new Set(
       set.flatMap((isSet, at) => (isSet ? [`${at % side},${Math.floor(at / side)}`] : [])),
     )
@@ -31,22 +31,22 @@ test("blobs are the areas that a flood fill finds", () => {
         ? 1 + flood(x - 1, y) + flood(x + 1, y) + flood(x, y - 1) + flood(x, y + 1)
         : 0
     const areas = set.map((_, at) => flood(at % side, Math.floor(at / side))).filter(Boolean)
-    const blobs = connectedComponents(
+    const blobs = await connectedComponents(
       gridOf(side, side, (x, y) => set[y * side + x]),
       128,
     )
     expect(blobs.map(areaOf)).toEqual(areas)
   })
-  fc.assert(property, { ...SEEDED, numRuns: 300 })
+  await fc.assert(property, { ...SEEDED, numRuns: 300 })
 })
 
-test("a core gives its line's place, direction and tilt, up to 15° either way", () => {
+test("a core gives its line's place, direction and tilt, up to 15° either way", async () => {
   const degrees = fc.integer({ min: -15, max: 15 })
-  const property = fc.property(
+  const property = fc.asyncProperty(
     degrees,
     fc.integer({ min: 60, max: 280 }),
     fc.boolean(),
-    (tilt, length, vertical) => {
+    async (tilt, length, vertical) => {
       const core = {
         centre: { x: 160, y: 160 },
         length,
@@ -55,7 +55,7 @@ test("a core gives its line's place, direction and tilt, up to 15° either way",
         vertical,
       }
       const grid = coreOf(core)
-      const line = fitLine(connectedComponents(grid, 128)[0], grid)
+      const line = fitLine((await connectedComponents(grid, 128))[0], grid)
       expect(line.vertical).toBe(vertical)
       expect(Math.abs(line.angle - core.angle)).toBeLessThan(0.02)
       expect(Math.hypot(line.centre.x - 160, line.centre.y - 160)).toBeLessThan(1)
@@ -63,10 +63,10 @@ test("a core gives its line's place, direction and tilt, up to 15° either way",
       expect(line.curve).toBeUndefined()
     },
   )
-  fc.assert(property, SEEDED)
+  await fc.assert(property, SEEDED)
 })
 
-test("a bowed column is followed from end to end", () => {
+test("a bowed column is followed from end to end", async () => {
   const curve = Array.from({ length: 21 }, (_, step) => 0.14 * (step - 10) ** 2)
   const core = {
     centre: { x: 160, y: 160 },
@@ -77,7 +77,7 @@ test("a bowed column is followed from end to end", () => {
     curve,
   }
   const grid = coreOf(core)
-  const line = fitLine(connectedComponents(grid, 128)[0], grid)
+  const line = fitLine((await connectedComponents(grid, 128))[0], grid)
   for (const along of [-140, -70, 0, 70, 140]) {
     expect(Math.abs(placeIn(line, pointIn(core, along, 0)).across)).toBeLessThan(2)
   }

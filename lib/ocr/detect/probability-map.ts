@@ -1,4 +1,5 @@
 import { type InferenceSession, Tensor } from "onnxruntime-common"
+import { forEachRow } from "@/lib/async/time-slices"
 import type { Point, Rect, Size } from "@/lib/geometry/rect"
 import { stopIfCancelled } from "@/lib/ocr/core/cancellation"
 import { runModel } from "@/lib/ocr/runtime/run-model"
@@ -42,7 +43,7 @@ export async function mapText(
         width: across.size,
         height: down.size,
       }
-      const output = await runModel(detector, { pixels: sample(pixels, tile, paper) })
+      const output = await runModel(detector, { pixels: await sample(pixels, tile, paper) })
       paste(output.chances.data as Uint8Array, probabilities, across, down, 1)
       paste(output.detail.data as Uint8Array, detail, across, down, DETAIL_CELL)
     }
@@ -89,7 +90,7 @@ function paste(tile: Uint8Array, grid: Grid, across: Stretch, down: Stretch, cel
 }
 
 /** Beyond the crop lies plain paper, so that no pixel outside the box reaches the model. */
-function sample(pixels: Pixels, { corner, scale, width, height }: Placement, paper: number) {
+async function sample(pixels: Pixels, { corner, scale, width, height }: Placement, paper: number) {
   const colours = coloursOf(pixels)
   const step = 1 / scale / SAMPLES_PER_POINT
   const [columns, rows] = [width * SAMPLES_PER_POINT, height * SAMPLES_PER_POINT]
@@ -99,15 +100,15 @@ function sample(pixels: Pixels, { corner, scale, width, height }: Placement, pap
   const first = xs.filter((x) => x < 0).length
   const end = xs.filter((x) => x < pixels.width).length
   const samples = new Int32Array(columns * rows).fill(paper)
-  for (let row = 0; row < rows; row++) {
+  await forEachRow(rows, columns, (row) => {
     const y = Math.floor(corner.y + (row + 0.5) * step)
-    if (y < 0 || y >= pixels.height) continue
+    if (y < 0 || y >= pixels.height) return
     const from = y * pixels.width
     const to = row * columns
     for (let column = first; column < end; column++) {
       samples[to + column] = colours[from + xs[column]]
     }
-  }
+  })
   return new Tensor("uint8", new Uint8Array(samples.buffer), [1, rows, columns, 4])
 }
 

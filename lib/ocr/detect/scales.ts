@@ -1,3 +1,4 @@
+import { mapYielding } from "@/lib/async/time-slices"
 import { around, grown, overlapOf, type Rect } from "@/lib/geometry/rect"
 import { median } from "@/lib/numbers"
 import { type Line, pointIn } from "@/lib/ocr/core/line"
@@ -9,13 +10,13 @@ import { LOOKS } from "./tuning"
 export type View = { area: Rect; scale: number }
 
 /** Patches of fine detail that no line accounts for: print too small for this scale, perhaps. */
-export function unexplainedAreas(detail: Grid, lines: Line[]): Rect[] {
+export async function unexplainedAreas(detail: Grid, lines: Line[]): Promise<Rect[]> {
   const threshold = Math.max(LOOKS.leastDetail, LOOKS.detailOverUsual * median(detail.values))
   const left = { ...detail, values: detail.values.slice() }
   // A page of print far too small to see can come back as one enormous line.
   const thickest = LOOKS.thickestExplaining / detail.scale
-  for (const line of lines) if (line.thickness < thickest) wipe(left, line)
-  return connectedComponents(left, threshold)
+  await mapYielding(lines, (line) => line.thickness < thickest && wipe(left, line))
+  return (await connectedComponents(left, threshold))
     .filter((component) => areaOf(component) >= LOOKS.leastDetailCells)
     .map((component) => grown(rectAround(component, detail), 1 / detail.scale))
 }

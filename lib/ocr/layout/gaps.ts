@@ -16,7 +16,7 @@ import { wordingFeaturesOf } from "./wording"
 export type Gap = { line: TextLine; next: TextLine; features: Features }
 
 /** For each piece, the nearest pieces ahead of it. Training calls this too. */
-export function gapsAmong(lines: TextLine[], language: LanguageModel): Gap[] {
+export function* gapsAmong(lines: TextLine[], language: LanguageModel): Generator<Gap> {
   const near = neighboursAmong(lines)
   const gaps = lines.flatMap((line) => {
     const beside = near(line, GUTTER.reach)
@@ -53,7 +53,7 @@ export function gapsAmong(lines: TextLine[], language: LanguageModel): Gap[] {
     leaving.set(gap.line, [...(leaving.get(gap.line) ?? []), gap])
     arriving.set(gap.next, [...(arriving.get(gap.next) ?? []), gap])
   }
-  return gaps.map((gap) => {
+  for (const gap of gaps) {
     const { line, next, ray, beside, offset } = gap
     const leadOver = (rivals: typeof gaps = []) =>
       Math.min(2, ...rivals.filter((rival) => rival !== gap).map((rival) => rival.offset - offset))
@@ -80,8 +80,8 @@ export function gapsAmong(lines: TextLine[], language: LanguageModel): Gap[] {
       ...surroundingsOf(line, next, ray, [...new Set([...beside, ...near(next, GUTTER.reach)])]),
       ...wordingFeaturesOf(textOf(line), textOf(next), language),
     }
-    return { line, next, features }
-  })
+    yield { line, next, features }
+  }
 }
 
 function widthOf({ line, next }: Omit<Gap, "features">): number {

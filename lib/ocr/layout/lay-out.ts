@@ -18,12 +18,11 @@ type Job = ReadJob & RecogniseOptions & { direction: Direction }
 /** Puts the main lines in reading order, and joins them into a text with its furigana. */
 export async function layOut(lines: TextLine[], job: Job): Promise<RecognisedText> {
   const { language } = job
-  const rows = rowsOf(job.direction === "auto" ? withLoneGlyphsFaced(lines) : lines, language)
+  const rows = await rowsOf(job.direction === "auto" ? withLoneGlyphsFaced(lines) : lines, language)
   await yieldIfDue()
   const groups: TextLine[][] = []
   for (const group of orderGroups(groupRows(rows, language))) {
-    await yieldIfDue()
-    groups.push(readInContext(group, language))
+    groups.push(await readInContext(group, language))
   }
   return assemble(groups, await findFurigana(groups.flat(), job), job.pixels)
 }

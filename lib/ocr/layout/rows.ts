@@ -1,5 +1,6 @@
 import { sumBy } from "es-toolkit/math"
 import TREES from "@/assets/trained/layout-trees.json"
+import { mapYielding } from "@/lib/async/time-slices"
 import { clustersOf } from "@/lib/clusters"
 import { around } from "@/lib/geometry/rect"
 import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
@@ -16,11 +17,17 @@ import { GUTTER, ROW } from "./tuning"
 export type Row = TextLine[]
 
 /** Parts lines at gutters, and puts together what only a gap parts. */
-export function rowsOf(readLines: TextLine[], language: LanguageModel): Row[] {
+export async function rowsOf(readLines: TextLine[], language: LanguageModel): Promise<Row[]> {
   const near = neighboursAmong(readLines)
-  const lines = readLines.flatMap((line) => splitAtGutters(line, near(line, GUTTER.reach)))
-  const likeliestFirst = gapsAmong(lines, language)
-    .map((gap) => ({ ...gap, probability: probabilityOf(TREES.sameRow as Tree[], gap.features) }))
+  const split = await mapYielding(readLines, (line) =>
+    splitAtGutters(line, near(line, GUTTER.reach)),
+  )
+  const lines = split.flat()
+  const gaps = await mapYielding(gapsAmong(lines, language), (gap) => ({
+    ...gap,
+    probability: probabilityOf(TREES.sameRow as Tree[], gap.features),
+  }))
+  const likeliestFirst = gaps
     .filter(({ probability }) => probability > 0.5)
     .sort((a, b) => b.probability - a.probability)
   const gapAfter = new Map<TextLine, Gap>()

@@ -28,9 +28,9 @@ test.each([
   [["努", "カする"], "努力する"],
   [["コーヒ", "一を飲む"], "コーヒーを飲む"],
   [["アメリカ"], "アメリカ"],
-])("look-alikes at the ends of the lines %j are settled as %s", (lines, meant) => {
+])("look-alikes at the ends of the lines %j are settled as %s", async (lines, meant) => {
   const group = lines.map((text) => seenLine(text))
-  expect(readInContext(group, language).map(textOf).join("")).toBe(meant)
+  expect((await readInContext(group, language)).map(textOf).join("")).toBe(meant)
 })
 
 test.each([

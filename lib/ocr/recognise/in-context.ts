@@ -1,3 +1,4 @@
+import { mapYielding } from "@/lib/async/time-slices"
 import type { ReadCharacter, TextLine } from "@/lib/ocr/core/text-line"
 import { hasTwin } from "./confusables"
 import { withConventions } from "./conventions"
@@ -13,10 +14,10 @@ const GOES_WITH_KATAKANA = /[ァ-ヺー一―]/
  * Chooses again where a group's lines meet, and between twins, now that the whole text is known.
  * The カ of 私のカ stays when メラ follows on the next line, and is 力 when nothing does.
  */
-export function readInContext(group: TextLine[], language: LanguageModel): TextLine[] {
+export function readInContext(group: TextLine[], language: LanguageModel): Promise<TextLine[]> {
   const texts = group.flatMap(({ characters }) => characters.map(({ text }) => text))
   let end = 0
-  return group.map((line) => {
+  return mapYielding(group, (line) => {
     const start = end
     end += line.characters.length
     const isNearBreak = (at: number) =>

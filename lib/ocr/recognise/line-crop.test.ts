@@ -17,25 +17,25 @@ function colourIn(strip, column, row) {
   return [...strip.subarray(at, at + 3)]
 }
 
-test("a column is turned so that its top comes first and its right side is up", () => {
+test("a column is turned so that its top comes first and its right side is up", async () => {
   const pixels = picture(48, 96, (x, y) => [x, y, 0])
   const line = { centre: { x: 24, y: 48 }, length: 96, thickness: 48, angle: 0, vertical: true }
-  const strip = cropLine(pixels, planCrop(line, SHAPE))
+  const strip = await cropLine(pixels, planCrop(line, SHAPE))
   const [topRight, bottomLeft] = [colourIn(strip, 0, 0), colourIn(strip, 95, 47)]
   expect(Math.hypot(topRight[0] - 47, topRight[1])).toBeLessThan(2)
   expect(Math.hypot(bottomLeft[0], bottomLeft[1] - 95)).toBeLessThan(2)
 })
 
-test.each([2, 3, 4])("hairlines survive being shrunk %i times", (scale) => {
+test.each([2, 3, 4])("hairlines survive being shrunk %i times", async (scale) => {
   const side = HIGH * scale
   const pixels = picture(side, side, (x) => Array(3).fill(x % scale === 0 ? 0 : 240))
   const centre = { x: side / 2, y: side / 2 }
   const line = { centre, length: side, thickness: side, angle: 0, vertical: false }
-  const [red] = colourIn(cropLine(pixels, planCrop(line, SHAPE)), 20, 20)
+  const [red] = colourIn(await cropLine(pixels, planCrop(line, SHAPE)), 20, 20)
   expect(Math.abs(red - (240 * (scale - 1)) / scale)).toBeLessThan(5)
 })
 
-test("any line, also one that leaves the crop, takes its colours from the crop alone", () => {
+test("any line, also one that leaves the crop, takes its colours from the crop alone", async () => {
   const between = (min, max) => fc.double({ min, max, noNaN: true })
   const lines = fc.record({
     centre: fc.record({ x: between(-20, 60), y: between(-20, 60) }),
@@ -45,9 +45,9 @@ test("any line, also one that leaves the crop, takes its colours from the crop a
     vertical: fc.boolean(),
   })
   const colour = [250, 120, 30]
-  const holds = (line, width, height, rows) => {
+  const holds = async (line, width, height, rows) => {
     const crop = planCrop(line, { ...SHAPE, height: rows })
-    const strip = cropLine(
+    const strip = await cropLine(
       picture(width, height, () => colour),
       crop,
     )
@@ -55,7 +55,7 @@ test("any line, also one that leaves the crop, takes its colours from the crop a
     return crop.width % STEP === 0 && strip.every(isFaithful)
   }
   const side = fc.integer({ min: 1, max: 40 })
-  fc.assert(fc.property(lines, side, side, fc.constantFrom(LOW, HIGH), holds), {
+  await fc.assert(fc.asyncProperty(lines, side, side, fc.constantFrom(LOW, HIGH), holds), {
     seed: 1,
     numRuns: 40,
   })

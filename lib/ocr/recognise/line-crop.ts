@@ -1,3 +1,4 @@
+import { forEachRow } from "@/lib/async/time-slices"
 import { type Line, pointIn } from "@/lib/ocr/core/line"
 import { coloursOf, type Pixels } from "@/lib/pictures/pixels"
 import { HIGH, STEP } from "./input-shape"
@@ -41,12 +42,13 @@ export function planCrop(line: Line, { height, fill, margin, pitch }: CropShape)
 }
 
 /** RGBA bytes, column after column. Beyond the crop, its edge is repeated. */
-export function cropLine(pixels: Pixels, crop: LineCrop): Uint8Array {
+export async function cropLine(pixels: Pixels, crop: LineCrop): Promise<Uint8Array> {
   const source = { colours: coloursOf(pixels), width: pixels.width, height: pixels.height }
   const strip = new Int32Array(crop.width * crop.height)
   const scale = Math.max(crop.alongScale, crop.acrossScale)
   const samples = scale < AVERAGE_FROM ? 1 : Math.min(MOST_SAMPLES_A_SIDE, Math.round(scale))
-  for (let column = 0; column < crop.width; column++) {
+  // Either way of sampling reads four pixels for a point, or more.
+  await forEachRow(crop.width, crop.height * Math.max(4, samples ** 2), (column) => {
     const target = strip.subarray(column * crop.height, (column + 1) * crop.height)
     const walks: Walk[] = []
     for (let sample = 0; sample < samples; sample++) {
@@ -54,7 +56,7 @@ export function cropLine(pixels: Pixels, crop: LineCrop): Uint8Array {
     }
     if (samples === 1) blendColumn(source, walks[0], target)
     else averageColumn(source, walks, target)
-  }
+  })
   return new Uint8Array(strip.buffer)
 }
 

@@ -31,7 +31,7 @@ export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
   const texts = new TextDecoder().decode(list).split("\n")
 
   return async (pixels, crop) => {
-    const outputs = await runModel(session, inputsFor(pixels, crop))
+    const outputs = await runModel(session, await inputsFor(pixels, crop))
     const probabilities = outputs.probabilities.data as Float32Array
     const classes = outputs.classes.data as Int32Array
     const steps: Posteriors[] = []
@@ -48,9 +48,9 @@ export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
   }
 }
 
-export function inputsFor(pixels: Pixels, crop: LineCrop): Record<string, Tensor> {
+export async function inputsFor(pixels: Pixels, crop: LineCrop): Promise<Record<string, Tensor>> {
   return {
-    strip: new Tensor("uint8", cropLine(pixels, crop), [1, crop.width, crop.height, 4]),
+    strip: new Tensor("uint8", await cropLine(pixels, crop), [1, crop.width, crop.height, 4]),
     vertical: new Tensor("float32", Float32Array.of(crop.line.vertical ? 1 : 0)),
   }
 }

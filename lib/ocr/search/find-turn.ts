@@ -15,11 +15,11 @@ type Attempt = { turn: Turn; job: Job; lines: Scored[] }
 /** Reads the picture at each turn that its print makes plausible, and gives the best. */
 export async function readAtBestTurn(given: Omit<Job, "ink">): Promise<Attempt> {
   const { likelyTurn = 0 } = given
-  const jobAt = (turn: Turn): Job => {
-    const pixels = turnedPixels(given.pixels, turn)
+  const jobAt = async (turn: Turn): Promise<Job> => {
+    const pixels = await turnedPixels(given.pixels, turn)
     return { ...given, pixels, ink: inkOf(pixels) }
   }
-  const likelyJob = jobAt(likelyTurn)
+  const likelyJob = await jobAt(likelyTurn)
   const likelySurvey = await survey(likelyJob)
 
   const noText: Attempt = { turn: likelyTurn, job: likelyJob, lines: [] }
@@ -27,7 +27,7 @@ export async function readAtBestTurn(given: Omit<Job, "ink">): Promise<Attempt> 
   let bestWorth = Number.NEGATIVE_INFINITY
   for (const [index, { further, logOdds }] of plausibleTurns(likelySurvey.candidates).entries()) {
     const turn = ((likelyTurn + further) % 360) as Turn
-    const job = further === 0 ? likelyJob : jobAt(turn)
+    const job = further === 0 ? likelyJob : await jobAt(turn)
     const found = further === 0 ? likelySurvey : await survey(job)
     const worthOf = (lines: Scored[]) =>
       (holdsJapanese(lines) ? sumBy(lines, gainOf) : 0) + TURN.oddsWeight * logOdds

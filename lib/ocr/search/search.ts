@@ -1,3 +1,4 @@
+import { yieldIfDue } from "@/lib/async/time-slices"
 import { unexplainedShareOf } from "@/lib/ocr/core/ink"
 import { separateMainText } from "@/lib/ocr/filter/main-text"
 import { choose, isSure, leadersAmong } from "@/lib/ocr/select/choose"
@@ -19,22 +20,28 @@ export async function readFirst(
 export async function search(job: Job, found: Survey, first: Scored[]): Promise<Scored[]> {
   const tried = [...found.settled]
   let pool = first
-  let standing = standingOf(job, pool)
+  let standing = await standingOf(job, pool)
   for (const propose of proposersFor(job, found)) {
-    const novel = novelAmong(await propose(standing), tried, standing.settled)
+    const proposed = await propose(standing)
+    await yieldIfDue()
+    const novel = novelAmong(proposed, tried, standing.settled)
     tried.push(...novel)
     const rivals = await readAll(job, await screen(job, novel))
     if (rivals.length === 0) continue
-    pool = scoreAll(job, rivals, pool)
-    standing = standingOf(job, pool)
+    pool = await scoreAll(job, rivals, pool)
+    standing = await standingOf(job, pool)
   }
+  await yieldIfDue()
   return choose(pool)
 }
 
-function standingOf({ pixels, ink }: Job, pool: Scored[]): Standing {
+async function standingOf({ pixels, ink }: Job, pool: Scored[]): Promise<Standing> {
+  await yieldIfDue()
   const leaders = leadersAmong(pool)
+  await yieldIfDue()
   // Furigana and slivers read badly as a rule, and are not worth a second try.
   const aside = new Set(leaders.every(isSure) ? [] : separateMainText(leaders, pixels).aside)
+  await yieldIfDue()
   const isSettled = (line: Scored) => isSure(line) || aside.has(line)
   return {
     settled: leaders.filter(isSettled),

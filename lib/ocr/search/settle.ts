@@ -1,3 +1,4 @@
+import { mapYielding } from "@/lib/async/time-slices"
 import type { Line } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { refuseIfTooMuchText } from "@/lib/ocr/core/too-much-text"
@@ -10,11 +11,10 @@ import { JOIN } from "@/lib/ocr/refine/tuning"
 import type { Pixels } from "@/lib/pictures/pixels"
 
 /** Turns pieces that face the right way into whole lines that lie tightly on their ink. */
-export function settleLines(pixels: Pixels, pieces: Line[]): Line[] {
+export async function settleLines(pixels: Pixels, pieces: Line[]): Promise<Line[]> {
   refuseIfTooMuchText(pieces)
-  const fitted = joinPieces(pieces, JOIN.gap)
-    .map((line) => fitInk(pixels, line))
-    .filter((line) => line.thickness >= SLIVER.leastPixels)
+  const onInk = await mapYielding(joinPieces(pieces, JOIN.gap), (line) => fitInk(pixels, line))
+  const fitted = onInk.filter((line) => line.thickness >= SLIVER.leastPixels)
   // Fitting can grow two pieces over the same character.
   const lines = joinPieces(fitted, 0)
   const near = neighboursAmong(lines)

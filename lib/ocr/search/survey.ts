@@ -39,7 +39,7 @@ export type Survey = {
 
 export async function survey(job: Job): Promise<Survey> {
   const pieces = orient(await detectLines(job), job.direction)
-  const settled = settleLines(job.pixels, pieces)
+  const settled = await settleLines(job.pixels, pieces)
   const candidates = await screen(job, settled)
   if (candidates.length > 0) return { pieces, settled, candidates }
   const around = linesAround(job.ink, job.pixels)

@@ -1,6 +1,7 @@
 import { maxBy } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
 import TREES from "@/assets/trained/line-scorer.json"
+import { mapYielding } from "@/lib/async/time-slices"
 import type { Size } from "@/lib/geometry/rect"
 import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import type { Ink } from "@/lib/ocr/core/ink"
@@ -44,7 +45,11 @@ export type ScoreJob = { scorer: Scorer; language: LanguageModel; pixels: Size; 
  * Scores each fresh hypothesis in the light of its rivals and of the rest of the box, and scores
  * again the `earlier` ones that have gained a rival.
  */
-export function scoreAll(job: ScoreJob, fresh: Hypothesis[], earlier: Scored[] = []): Scored[] {
+export function scoreAll(
+  job: ScoreJob,
+  fresh: Hypothesis[],
+  earlier: Scored[] = [],
+): Promise<Scored[]> {
   const { scorer, language, pixels, ink } = job
   const pool = [...earlier, ...fresh]
   const anchors = pool.map((line) => ({
@@ -54,7 +59,7 @@ export function scoreAll(job: ScoreJob, fresh: Hypothesis[], earlier: Scored[] =
       Number(confidence > ANCHOR_CONFIDENCE && isJapanese(text)),
     ),
   }))
-  return [...rivalsAmong(pool)].map(([line, rivals], index) => {
+  return mapYielding([...rivalsAmong(pool)], ([line, rivals], index) => {
     if (index < earlier.length && !rivals.some((rival) => fresh.includes(rival)))
       return earlier[index]
     const elsewhere = anchors.filter(

@@ -7,6 +7,7 @@ import type { Size } from "@/lib/geometry/rect"
 import { slideOf, thumbnailOf } from "@/lib/live/thumbnail"
 import { lookUpWords } from "@/lib/lookup/words"
 import { median } from "@/lib/numbers"
+import { turnedPixels } from "@/lib/ocr/core/turn"
 import { createPipeline } from "@/lib/ocr/pipeline"
 import { toRgba } from "@/lib/pictures/channel-order"
 import type { Pixels } from "@/lib/pictures/pixels"
@@ -110,11 +111,12 @@ command(async () => {
   const graphic = await resized(pages[0].image, PHOTO, 0.5)
   const passes = {
     "swapping channels": () => toRgba({ ...photo, blueFirst: true }),
+    turning: () => turnedPixels(photo, 90),
     "scanning alpha": () => flattenTransparency(photo),
     "flattening transparency": () => flattenTransparency(graphic),
   }
   for (const [name, pass] of Object.entries(passes)) {
-    note(`longest block, ${name} of 12 MP`, [await longestBlockOf(pass)])
+    note(`longest block, 12 MP: ${name}`, [await longestBlockOf(pass)])
   }
 
   const pipeline = await openPipeline()

@@ -74,7 +74,11 @@ async function* turned(simulated: string): AsyncIterable<Made> {
   for (const [index, { id, image, rect }] of (await readCases(simulated)).entries()) {
     const crop = await cropPicture(await decodePicture(image), rect)
     for (const turn of TURNS.slice(1)) {
-      yield { id: `${id}-${turn}`, pixels: turnedPixels(crop, turn), text: answers[index].text }
+      yield {
+        id: `${id}-${turn}`,
+        pixels: await turnedPixels(crop, turn),
+        text: answers[index].text,
+      }
     }
   }
 }

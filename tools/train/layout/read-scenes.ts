@@ -39,7 +39,7 @@ export async function* readScenes(set: SceneSet): AsyncGenerator<ReadScene> {
     const rect = boxOn(scene.lines, whole, random)
     const pixels = await cropPicture(whole, rect)
     const job = { ...models, pixels }
-    const found = settleLines(pixels, orient(await detectLines(job), "auto"))
+    const found = await settleLines(pixels, orient(await detectLines(job), "auto"))
     const lines: LabelledLine[] = []
     for (const line of found.length > 1 ? found : []) {
       const read = { ...line, characters: await readLine(job, line) }

@@ -52,7 +52,7 @@ export async function* examplesIn(
       const whole = { pixels: picture, line: lineAround(cells, sheet) }
       const { pixels, line } = random.chance(0.25) ? await boxedTightly(whole, random) : whole
       const cut = planCrop(misjudged(line, random), someShape(random))
-      const outputs = await session.run(inputsFor(pixels, cut))
+      const outputs = await session.run(await inputsFor(pixels, cut))
       const bits = new Uint32Array(new Float32Array(outputs.features.data as Float32Array).buffer)
       yield {
         label: cells.flatMap((cell) => labelOf(cell, sheet.vertical)),

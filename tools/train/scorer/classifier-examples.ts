@@ -27,7 +27,7 @@ export async function writeClassifierExamples(folder: string, sets: SceneSet[]):
     for await (const { jpeg, lines: truth } of scenesOf(set)) {
       const pixels = await pixelsOf(jpeg)
       for (const line of linesToShow(pixels, truth, random)) {
-        const { strip, width, places } = classifierStripOf(pixels, line)
+        const { strip, width, places } = await classifierStripOf(pixels, line)
         const glyphs = glyphsSeenFrom(line, truth)
         const scripts = Int8Array.from(places, (along) => {
           const script = scriptAt(along, line, glyphs)
