@@ -77,7 +77,7 @@ function TypingDialog({ text, onClose }: TypingProps) {
         aria-label="Printed characters"
         autoCapitalize="none"
         enterKeyHint="done"
-        className="min-h-14 rounded-md border border-muted/50 px-3 text-[24px]"
+        className="m-px min-h-14 rounded-md border border-muted/50 px-3 text-[24px]"
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={confirm}
