@@ -9,7 +9,7 @@ import {
   unpackFeatures,
 } from "@/lib/dictionary/form-features"
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
-import { type Numeral, numeralsOf } from "@/lib/lookup/core/numerals"
+import { numeralsOf } from "@/lib/lookup/core/numerals"
 import type { Span } from "@/lib/lookup/core/types"
 import type { Match } from "./search"
 
@@ -72,10 +72,9 @@ function unitAt(text: SearchText, start: number): Match | undefined {
 }
 
 /** JMdict has a few rare words that look like a plain count: 3足 is "three legs". */
-function hidesCount(match: Match, numerals: Numeral[], counters: Set<string>): boolean {
+function hidesCount(match: Match, numberEnds: Map<number, number>, counters: Set<string>): boolean {
   if (match.form.features.commonEntry || !/^\d/.test(match.key)) return false
-  const numeral = numerals.find(({ start }) => start === match.start)
-  return counters.has(`${numeral?.end} ${match.end}`)
+  return counters.has(`${numberEnds.get(match.start)} ${match.end}`)
 }
 
 function spansOf(matches: Match[], test: (features: FormFeatures) => unknown): Set<string> {
@@ -88,11 +87,12 @@ function spansOf(matches: Match[], test: (features: FormFeatures) => unknown): S
  * in kanji is a match of its own, and a symbol after a number is its unit and nothing else.
  */
 export function withWholeNumbers(text: SearchText, matches: Match[]): Match[] {
-  const numerals = numeralsOf(text)
+  const numerals = Array.from(numeralsOf(text).values())
   if (numerals.length === 0) return matches
 
   const listed = spansOf(matches, (features) => categoryOf(features) !== "name")
   const counters = spansOf(matches, ({ roles }) => roles & ROLE.counter)
+  const numberEnds = new Map(numerals.map(({ start, end }) => [start, end]))
   const taken = new Set<number>()
   const added: Match[] = []
   for (const numeral of numerals) {
@@ -117,6 +117,6 @@ export function withWholeNumbers(text: SearchText, matches: Match[]): Match[] {
   // A name may follow a word that ends in 一: 第一千葉ビル.
   return matches
     .filter(({ start, form }) => !taken.has(start) || (form.name && text.key[start - 1] === "一"))
-    .filter((match) => !hidesCount(match, numerals, counters))
+    .filter((match) => !hidesCount(match, numberEnds, counters))
     .concat(added)
 }

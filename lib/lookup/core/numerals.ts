@@ -106,16 +106,17 @@ function numeralsIn({ normalised }: SearchText, piece: Span): Numeral[] {
   })
 }
 
-const known = new WeakMap<SearchText, Numeral[]>()
+const known = new WeakMap<SearchText, Map<number, Numeral>>()
 
-/** The text's numbers, in order. A space parts two of them: No.3 500円. */
-export function numeralsOf(text: SearchText): Numeral[] {
+/** The text's numbers in order, by where each ends. A space parts two of them: No.3 500円. */
+export function numeralsOf(text: SearchText): Map<number, Numeral> {
   let numerals = known.get(text)
   if (!numerals) {
     const cuts = text.gaps.flatMap((gap, at) => (at === 0 || gap !== GAP.none ? [at] : []))
-    numerals = cuts.flatMap((start, at) =>
+    const found = cuts.flatMap((start, at) =>
       numeralsIn(text, { start, end: cuts[at + 1] ?? text.gaps.length }),
     )
+    numerals = new Map(found.map((numeral) => [numeral.end, numeral]))
     known.set(text, numerals)
   }
   return numerals

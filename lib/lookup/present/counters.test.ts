@@ -3,7 +3,7 @@ import { toSearchText } from "@/lib/japanese/search-text"
 import { numeralsOf } from "@/lib/lookup/core/numerals"
 import { sayCount } from "./counters"
 
-const numeralsIn = (text) => numeralsOf(toSearchText(text))
+const numeralsIn = (text) => [...numeralsOf(toSearchText(text)).values()]
 
 test.each([
   ["1", "階", "かい", "いっかい"],
@@ -16,6 +16,7 @@ test.each([
   ["0", "点", "てん", "れいてん"],
   ["3", "羽", "わ", "さんば"],
   ["1", "個", "コ", "いっこ"],
+  ["3", "平方メートル", "へいほうメートル", "さんへいほうメートル"],
   ["6", "キロ", "キロ", "ろっキロ"],
   ["十一", "人", "にん", "じゅういちにん"],
   ["2", "人", "にん", "ふたり"],

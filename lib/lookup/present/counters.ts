@@ -53,7 +53,10 @@ const DOUBLING: [counter: RegExp, number: RegExp][] = [
 /** After 3, 1,000 and 10,000 these are voiced. Other counters in h take p: さんぷん. */
 const VOICED_AFTER_N = /^[本杯匹票遍階軒足]/
 
+const NEVER_CHANGES = /^平[方米]/
+
 function joined(number: string, counter: string, reading: string): string {
+  if (NEVER_CHANGES.test(counter)) return number + reading
   if (counter === "羽" && /(さん|せん|まん|なん)$/.test(number)) return `${number}ば`
   const startsWithH = /^[はひふへほ]/.test(reading)
   if (DOUBLING.some(([first, last]) => first.test(reading) && last.test(number))) {

@@ -45,7 +45,7 @@ export function numberBefore(
       ? { start: previous.start, end: previous.end, value: Number.NaN, said, figures }
       : undefined
   }
-  const numeral = numeralsOf(text).find(({ end }) => end === match.start)
+  const numeral = numeralsOf(text).get(match.start)
   if (!numeral || !canCount(text, match)) return undefined
   const isOwnWord = !previous || (previous.start >= numeral.start && !previous.form.name)
   return isOwnWord ? numeral : undefined
@@ -53,7 +53,7 @@ export function numberBefore(
 
 /** The entry of a number that JMdict lacks: 三百五十. */
 export function entryOfNumber(text: SearchText, { start, end, form }: Match): WordEntry {
-  const numeral = numeralsOf(text).find((each) => each.start === start)
+  const numeral = numeralsOf(text).get(end)
   return {
     id: form.wordId,
     headword: text.normalised.slice(start, end),
