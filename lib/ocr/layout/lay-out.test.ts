@@ -153,3 +153,8 @@ test("a column that has taken in its furigana still runs on into the next", asyn
     "昨日の午後は駅前の美術館で古い絵を見てから家に帰りました。",
   )
 })
+
+test("two small lines before a large word come first, though they touch it", async () => {
+  const small = [lineOf("毎日の", 0, 0), lineOf("食卓に", 0, 25)]
+  await expectText([...small, lineOf("醤油", 55, -2, { size: 48 })], "毎日の\n食卓に\n醤油")
+})

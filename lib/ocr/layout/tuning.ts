@@ -43,7 +43,7 @@ export const SPANS = {
   leastConfidence: 0.9,
 }
 
-export const XY_CUT = { slant: 0.08, mostInset: 0.25, headline: 1.4 }
+export const XY_CUT = { slant: 0.08, mostInset: 0.25, headline: 1.4, overlap: 0.25 }
 
 export const PARTS = {
   /** A crop up to this many times as long as it is wide is scaled down whole, as a photo is. */

@@ -6,7 +6,7 @@ import { XY_CUT } from "./tuning"
 
 type Extent = [number, number]
 /** A group's place once the page's tilt is taken out. */
-type Placed<Group = Line[]> = { group: Group; x: Extent; y: Extent }
+type Placed<Group = Line[]> = { group: Group; x: Extent; y: Extent; isShrunk?: boolean }
 
 /** Cuts the page into bands from the top, and each band into parts in the direction of its text. */
 export function orderGroups<Group extends Line[]>(groups: Group[]): Group[] {
@@ -31,6 +31,12 @@ function inset([from, to]: Extent, other: Extent): Extent {
   return [from + by, to - by]
 }
 
+function shrunk<Each extends Placed>(each: Each): Each {
+  const by = XY_CUT.overlap * each.group[0].thickness
+  const [x, y] = [each.x, each.y].map(([from, to]) => [from + by, Math.max(from + by, to - by)])
+  return { ...each, x, y, isShrunk: true }
+}
+
 function linesIn(placed: Placed[]): Line[] {
   return placed.flatMap(({ group }) => group)
 }
@@ -45,6 +51,8 @@ function inOrder<Each extends Placed>(placed: Each[]): Each[] {
   const bands = vertical ? cut(placed, "y") : keepColumnsWhole(cut(placed, "y"))
   if (bands.length > 1) return bands.flatMap(inOrder)
   if (parts.length > 1) return parts.flatMap(inOrder)
+  // A logo's parts stand so close that their lines overlap.
+  if (placed.some(({ isShrunk }) => !isShrunk)) return inOrder(placed.map(shrunk))
   return [...placed].sort((a, b) => (vertical ? b.x[1] - a.x[1] : a.y[0] - b.y[0]))
 }
 

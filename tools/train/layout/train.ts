@@ -52,6 +52,7 @@ const LAYOUT = {
     packet: 4,
     board: 4,
     placard: 4,
+    lockup: 3,
     story: 1,
     page: 4,
     gutter: 1,

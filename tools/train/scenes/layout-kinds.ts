@@ -119,6 +119,25 @@ export function placard(studio: Studio): Design {
   return { ...stacked(lines, arrangement), surface }
 }
 
+/** A large word with two small lines close before it or after it, as a logo has them. */
+export function lockup(studio: Studio): Design {
+  const { random, writer } = studio
+  const surface = studio.paper()
+  const lettering = studio.displayLettering(surface, random.chance(0.25))
+  const { vertical } = lettering
+  const size = random.between(0.3, 0.5)
+  const small = times(2, () => studio.set(plain(writer.label()), { ...lettering, size }))
+  const parts = [
+    stacked(small, { vertical, gap: random.between(0.03, 0.2) }),
+    studio.set(writer.word().text, lettering),
+  ]
+  return {
+    ...inLine(random.shuffled(parts), { vertical, gap: random.between(0.05, 0.5) }),
+    surface,
+    tilt: 4,
+  }
+}
+
 /** Things side by side that are read one after the other: two menus, two signs or two bubbles. */
 export function board(studio: Studio): Design {
   const { random, writer } = studio
