@@ -41,7 +41,7 @@ export async function findFurigana(
       const kana: ReadCharacter[] = []
       for (const strip of stripsBeside(frame, words, near(line, 1), job.pixels)) {
         stopIfCancelled(job.signal)
-        kana.push(...(await readOnce(job, strip, CROPS.row, onlyKana)))
+        kana.push(...(await readOnce(job, strip, CROPS.row, onlyKana)).characters)
       }
       const found = spansOf(kana, words, frame)
       spans.push(...found)

@@ -1,13 +1,13 @@
 import { readFileSync } from "node:fs"
 import fc from "fast-check"
-import { TRAINED_FILES } from "@/tools/build/models/classes"
+import { LANGUAGE_MODEL } from "@/tools/build/models/classes"
 import { beamSearch } from "./beam-search"
 import { withConfusables } from "./confusables"
 import { openLanguageModel } from "./language-model"
 import { BLANK } from "./line-model"
 import { posteriorsFor, scoreCharacter } from "./rescore"
 
-const language = openLanguageModel(readFileSync(TRAINED_FILES.language))
+const language = openLanguageModel(readFileSync(LANGUAGE_MODEL.file))
 
 /** Each glyph is a text that is seen clearly, or rivals with their chances. A blank follows each. */
 function stepsOf(glyphs) {
@@ -27,12 +27,24 @@ test.each([
   ["入りロ", "入り口"],
   ["コ一ヒ一", "コーヒー"],
   ["学校ヘ行く", "学校へ行く"],
+  ["みそら一めん", "みそらーめん"],
+  ["ケーキー個", "ケーキ一個"],
+  ["コミュカがある", "コミュ力がある"],
 ])("context settles the look-alikes in %s", (posteriors, meant) => {
   expect(textOf(stepsOf([...posteriors]))).toBe(meant)
 })
 
 test("context settles a small kana that the picture leaves in doubt", () => {
   expect(textOf(stepsOf(["待", { つ: 0.8, っ: 0.2 }, "て"]))).toBe("待って")
+})
+
+test.each([
+  [["ス", { バ: 0.7, パ: 0.3 }, "イ", "ス"], "スパイス"],
+  [[{ プ: 0.8, ブ: 0.2 }, "ロ", "ン", "ズ"], "ブロンズ"],
+  [["と", "ん", "か", { っ: 0.7, つ: 0.3 }], "とんかつ"],
+  [[{ 顏: 0.7, 顔: 0.3 }], "顔"],
+])("the dictionary settles the doubt in %j", (glyphs, meant) => {
+  expect(textOf(stepsOf(glyphs))).toBe(meant)
 })
 
 test("context does not overrule clear print", () => {
@@ -84,6 +96,11 @@ test("whatever the probabilities, characters come in order, with a confidence fr
     })
   }
   fc.assert(fc.property(fc.array(step), holds), { seed: 1 })
+})
+
+test("probability that is spread over unlisted classes lowers the confidence", () => {
+  const { confidence } = scoreCharacter(["鬱"], 0, new Map([["鬱", 0.3]]), language)
+  expect(confidence).toBeLessThan(0.5)
 })
 
 test("runners-up are ranked by the text around them, and a close call is marked", () => {

@@ -1,4 +1,5 @@
-import { type LanguageModel, NGRAM_ORDER, symbolOf } from "./language-model"
+import { maxBy } from "es-toolkit/array"
+import { type LanguageModel, NGRAM_ORDER, symbolOf, WORD_EDGE } from "./language-model"
 import { BLANK, type Posteriors, TATE_CHU_YOKO } from "./line-model"
 import { BEAM_SEARCH } from "./tuning"
 
@@ -7,7 +8,7 @@ export type Emission = { text: string; firstStep: number; lastStep: number }
 
 type Backpointer = Emission & { before?: Backpointer }
 
-/** One way to read the steps so far. Its chance is split by what its last step was. */
+/** One way to read the steps so far. Its probability is split by what its last step was. */
 type Hypothesis = {
   text: string
   context: string
@@ -18,7 +19,7 @@ type Hypothesis = {
 
 const probabilityOf = (hypothesis: Hypothesis) => hypothesis.afterBlank + hypothesis.afterCharacter
 
-/** What context multiplies a character's chance by. Bounded, so that clear print always wins. */
+/** What context multiplies a character's probability by. Bounded, so that clear print always wins. */
 export function contextFactor(language: LanguageModel, context: string, text: string): number {
   if (text === " " || text === TATE_CHU_YOKO) return 1
   const cost = Math.min(language(context, symbolOf(text)), BEAM_SEARCH.highestCost)
@@ -26,9 +27,16 @@ export function contextFactor(language: LanguageModel, context: string, text: st
 }
 
 export function extendContext(context: string, text: string): string {
-  return text === " "
-    ? context
-    : (context + symbolOf(text === TATE_CHU_YOKO ? "0" : text)).slice(1 - NGRAM_ORDER)
+  if (text === " ") return WORD_EDGE
+  return (context + symbolOf(text === TATE_CHU_YOKO ? "0" : text)).slice(1 - NGRAM_ORDER)
+}
+
+/** Lines mostly end where a word does, which tells 串かつ from 串かっ. */
+export function endFactor(language: LanguageModel, context: string): number {
+  // Alone, a kanji is looked up whether or not it is a word.
+  if (context.length < 2) return 1
+  const cost = Math.min(language(context, WORD_EDGE), BEAM_SEARCH.highestEndCost)
+  return Math.exp(-BEAM_SEARCH.contextWeight * cost)
 }
 
 /** The likeliest text for the steps, given picture and context: a CTC prefix beam search. */
@@ -38,7 +46,8 @@ export function beamSearch(steps: Posteriors[], language: LanguageModel): Emissi
     beam = likeliest(advance(beam, posteriors, step, language))
   })
   const emissions: Emission[] = []
-  for (let last = beam[0].last; last; last = last.before) {
+  const best = maxBy(beam, (each) => probabilityOf(each) * endFactor(language, each.context))
+  for (let last = best?.last; last; last = last.before) {
     emissions.push({ text: last.text, firstStep: last.firstStep, lastStep: last.lastStep })
   }
   return emissions.reverse()
@@ -78,6 +87,7 @@ function advance(
         offer({ ...hypothesis, last: { ...last, lastStep: step }, afterBlank: 0, afterCharacter })
       }
       const before = repeats ? hypothesis.afterBlank : probabilityOf(hypothesis)
+      if (before === 0) continue
       offer({
         text: hypothesis.text + text,
         context: extendContext(context, text),
@@ -90,7 +100,7 @@ function advance(
   return next.size > 0 ? [...next.values()] : beam
 }
 
-/** Rescaled so that the best has the chance 1, which keeps a long line from underflowing. */
+/** Rescaled so that the best has the probability 1, which keeps a long line from underflowing. */
 function likeliest(beam: Hypothesis[]): Hypothesis[] {
   const kept = beam.sort((a, b) => probabilityOf(b) - probabilityOf(a)).slice(0, BEAM_SEARCH.beams)
   const best = probabilityOf(kept[0]) || 1

@@ -3,32 +3,30 @@ import { overlapOf } from "@/lib/geometry/rect"
 import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import type { LanguageModel } from "./language-model"
 import { rescored } from "./rescore"
-import { BEAM_SEARCH, SECOND_PASS } from "./tuning"
-
-type Pass = ReadCharacter[]
+import { SECOND_PASS } from "./tuning"
 
 /**
- * Makes one pass of two. Where they have as many characters, each is chosen anew from what both
+ * Makes one line of two passes. Where they have as many characters, each is chosen anew from what both
  * saw. Where they do not, the surer stretch is kept.
  */
-export function combined(first: Pass, second: Pass, language: LanguageModel): Pass {
+export function combined(
+  first: ReadCharacter[],
+  second: ReadCharacter[],
+  language: LanguageModel,
+): ReadCharacter[] {
   const characters = alongside(first, second).flatMap(([one, other]) => {
     if (one.length === other.length) return one.map((each, index) => pooled(each, other[index]))
     return surenessOf(other) >= surenessOf(one) ? other : one
   })
-  const texts = characters.map(({ text }) => text)
-  // Alone, a rare kanji is as likely to be looked up as a common one.
-  const context = characters.length > 1 ? language : () => BEAM_SEARCH.usualCost
-  return characters.map((character, index) => {
-    const chosen = rescored(character, texts, index, context)
-    texts[index] = chosen.text
-    return chosen
-  })
+  return rescored(characters, language)
 }
 
 /** Cuts both passes at the characters on which they agree. */
-function alongside(first: Pass, second: Pass): [Pass, Pass][] {
-  const pairs: [Pass, Pass][] = []
+function alongside(
+  first: ReadCharacter[],
+  second: ReadCharacter[],
+): [ReadCharacter[], ReadCharacter[]][] {
+  const pairs: [ReadCharacter[], ReadCharacter[]][] = []
   let [from, otherFrom] = [0, 0]
   first.forEach((character, at) => {
     const otherAt = second.findIndex(
@@ -49,7 +47,7 @@ function agree(one: ReadCharacter, other: ReadCharacter): boolean {
 }
 
 /** Each character counts by how much likelier it is right than wrong. */
-function surenessOf(characters: Pass): number {
+function surenessOf(characters: ReadCharacter[]): number {
   return sumBy(characters, ({ confidence }) => confidence - 0.5)
 }
 

@@ -21,7 +21,7 @@ for (const [kind, groups] of Object.entries(GROUPS) as [Kind, string][]) {
   }
 }
 
-/** Lifts the look-alikes of each candidate, so that context can choose between them. */
+/** Lifts the look-alikes of each text, so that context can choose between them. */
 export function withConfusables(posteriors: Posteriors): Posteriors {
   const lifted = new Map(posteriors)
   posteriors.forEach((probability, text) => {

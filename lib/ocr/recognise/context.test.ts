@@ -2,14 +2,14 @@ import { readFileSync } from "node:fs"
 import fc from "fast-check"
 import { textOf } from "@/lib/ocr/core/text-line"
 import { lineOf } from "@/tests/support/text-lines"
-import { TRAINED_FILES } from "@/tools/build/models/classes"
+import { LANGUAGE_MODEL } from "@/tools/build/models/classes"
 import { combined } from "./combine"
 import { withConfusables } from "./confusables"
 import { withConventions } from "./conventions"
 import { readInContext } from "./in-context"
 import { openLanguageModel } from "./language-model"
 
-const language = openLanguageModel(readFileSync(TRAINED_FILES.language))
+const language = openLanguageModel(readFileSync(LANGUAGE_MODEL.file))
 
 /** A line of clear print, but for the `doubts`: rivals with their chances, by place. */
 function seenLine(text, doubts = {}) {
@@ -39,6 +39,8 @@ test.each([
   ["二〇一一", "二〇一一"],
   ["𠮟八00円", "𠮟八〇〇円"],
   ["800円", "800円"],
+  ["1.200円と¥3.450", "1,200円と¥3,450"],
+  ["1.250g", "1.250g"],
 ])("by the conventions of print, %s is %s", (posteriors, meant) => {
   expect(textOf({ characters: withConventions(seenLine(posteriors).characters) })).toBe(meant)
 })

@@ -8,6 +8,8 @@ const COUNTERS = "円年月日時分秒番回号人名個階条度周歳代丁"
 const CONVENTIONS: [RegExp, string][] = [
   // A long dash is two strokes, as is the 11 of 一一月 and 一一〇番.
   [new RegExp(`(?<![${NUMERALS}第])(一一|[一ー]―|―[一ー])(?![${NUMERALS}${COUNTERS}])`, "g"), "―"],
+  // A small comma loses its tail, but no price has three decimals.
+  [/(?<=\d)\.(?=\d{3}円)|(?<=¥\d+)\.(?=\d{3})/g, ","],
   // The zeros of 八〇〇円.
   [new RegExp(`(?<=[${NUMERALS}])[0Oo○〇]+(?=[${NUMERALS}${COUNTERS}])`, "g"), "〇"],
 ]

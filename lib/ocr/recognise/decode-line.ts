@@ -1,25 +1,33 @@
+import { uniq } from "es-toolkit/array"
+import { sumBy } from "es-toolkit/math"
 import type { Line } from "@/lib/ocr/core/line"
 import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import type { Pixels } from "@/lib/pictures/pixels"
-import { beamSearch } from "./beam-search"
+import { beamSearch, type Emission } from "./beam-search"
 import { boxOf, extentsOf } from "./boxes"
 import { withConfusables } from "./confusables"
 import type { LanguageModel } from "./language-model"
 import { planCrop } from "./line-crop"
-import { type LineModel, TATE_CHU_YOKO } from "./line-model"
-import { withoutSpareSpaces, withoutStrayStrokes, withVoicingJoined } from "./normalise"
+import { BLANK, type LineModel, type Posteriors, TATE_CHU_YOKO } from "./line-model"
+import { withoutSpareSpaces, withoutStrayStrokes } from "./normalise"
 import { posteriorsFor, scoreCharacter } from "./rescore"
 import { onlyPairable, rowInCell } from "./tate-chu-yoko"
 import { CROPS, type CropShape } from "./tuning"
 
 export type ReadJob = { lineModel: LineModel; language: LanguageModel; pixels: Pixels }
 
+export type Pass = {
+  characters: ReadCharacter[]
+  /** The highest probability of a character at a step where none was taken. */
+  leftOut: number
+}
+
 export async function readOnce(
   job: ReadJob,
   line: Line,
   shape: CropShape,
   adjust = withConfusables,
-): Promise<ReadCharacter[]> {
+): Promise<Pass> {
   const crop = planCrop(line, shape)
   const output = await job.lineModel(job.pixels, crop)
   const steps = output.steps.map(adjust)
@@ -31,12 +39,25 @@ export async function readOnce(
   for (const [index, each] of emissions.entries()) {
     if (each.text === TATE_CHU_YOKO) {
       const cell = rowInCell(line, extents[index])
-      characters.push(...(await readOnce(job, cell, CROPS.tateChuYoko, onlyPairable)))
+      const pair = await readOnce(job, cell, CROPS.tateChuYoko, onlyPairable)
+      characters.push(...pair.characters)
     } else {
       const posteriors = posteriorsFor(each, steps)
       const verdict = scoreCharacter(texts, index, posteriors, job.language)
       characters.push({ text: each.text, box: boxOf(crop, extents[index]), posteriors, ...verdict })
     }
   }
-  return withVoicingJoined(characters)
+  return { characters, leftOut: mostLeftOut(emissions, output.steps) }
+}
+
+function mostLeftOut(emissions: Emission[], steps: Posteriors[]): number {
+  let most = 0
+  for (let gap = 0; gap <= emissions.length; gap++) {
+    const [before, after] = [emissions[gap - 1], emissions[gap]]
+    const taken = uniq([BLANK, " ", before?.text, after?.text])
+    for (const step of steps.slice(before ? before.lastStep + 1 : 0, after?.firstStep)) {
+      most = Math.max(most, 1 - sumBy(taken, (text) => step.get(text) ?? 0))
+    }
+  }
+  return most
 }

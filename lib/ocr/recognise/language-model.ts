@@ -1,5 +1,7 @@
 /** How many characters an n-gram holds at most. */
-export const NGRAM_ORDER = 3
+export const NGRAM_ORDER = 4
+/** The symbol before and after each word that was counted, which makes the model a lexicon too. */
+export const WORD_EDGE = "\n"
 /** Costs are stored as bytes, in this many parts to a nat. */
 export const PARTS_A_NAT = 12
 
@@ -45,7 +47,7 @@ export function openLanguageModel(file: Uint8Array): LanguageModel {
     return 0
   }
 
-  return (before, next) => {
+  const costOf: LanguageModel = (before, next) => {
     let cost = 0
     for (let from = Math.max(0, before.length - NGRAM_ORDER + 1); from <= before.length; from++) {
       let context = 0
@@ -58,6 +60,14 @@ export function openLanguageModel(file: Uint8Array): LanguageModel {
       cost += backoffs[context]
     }
     return (cost + costs[0]) / PARTS_A_NAT
+  }
+
+  // Print does not show where words end, so `next` either goes on from `before` or begins a word.
+  return (before, next) => {
+    const goingOn = costOf(before, next)
+    if (next === WORD_EDGE) return goingOn
+    const beginning = costOf(before, WORD_EDGE) + costOf(WORD_EDGE, next)
+    return -Math.log(Math.exp(-goingOn) + Math.exp(-beginning))
   }
 }
 

@@ -9,9 +9,8 @@ import { cropLine, type LineCrop } from "./line-crop"
 export const BLANK = ""
 /** The class of a column's cell that holds two upright characters, such as 12 or !!. */
 export const TATE_CHU_YOKO = "\ufffc"
-export const VOICING_MARKS = ["\u3099", "\u309a"]
 
-/** The likeliest texts for one place, with their chances. */
+/** The likeliest texts for one place, with their probabilities. */
 export type Posteriors = Map<string, number>
 
 /** What the recogniser makes of a strip. */
@@ -38,9 +37,7 @@ export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
     for (let first = 0; first < probabilities.length; first += CANDIDATES) {
       const posteriors: Posteriors = new Map()
       for (let at = first; at < first + CANDIDATES; at++) {
-        // 3 and ３ are two classes with one text.
-        const text = texts[classes[at]]
-        posteriors.set(text, (posteriors.get(text) ?? 0) + probabilities[at])
+        posteriors.set(texts[classes[at]], probabilities[at])
       }
       steps.push(posteriors)
     }
@@ -48,7 +45,7 @@ export async function openLineModel(runtime: ModelRuntime): Promise<LineModel> {
   }
 }
 
-export async function inputsFor(pixels: Pixels, crop: LineCrop): Promise<Record<string, Tensor>> {
+async function inputsFor(pixels: Pixels, crop: LineCrop): Promise<Record<string, Tensor>> {
   return {
     strip: new Tensor("uint8", await cropLine(pixels, crop), [1, crop.width, crop.height, 4]),
     vertical: new Tensor("float32", Float32Array.of(crop.line.vertical ? 1 : 0)),

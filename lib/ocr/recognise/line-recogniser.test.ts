@@ -6,7 +6,7 @@ import { openLanguageModel } from "./language-model"
 import { openLineModel } from "./line-model"
 import { readLine } from "./line-recogniser"
 
-// The picture has sixteen cells of 32 pixels, in a typeface that the adapter was not trained on.
+// The picture has sixteen cells of 32 pixels, in a typeface that training did not use.
 const CELL = 32
 const TOP = 16
 const COLUMN = { centre: { x: 32, y: 272 }, length: 480, thickness: 30, angle: 0, vertical: true }

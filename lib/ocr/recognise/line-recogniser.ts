@@ -1,8 +1,9 @@
+import { clamp } from "@/lib/numbers"
 import { elongationOf, type Line } from "@/lib/ocr/core/line"
-import type { ReadCharacter } from "@/lib/ocr/core/text-line"
+import { type ReadCharacter, unitsOf } from "@/lib/ocr/core/text-line"
 import { combined } from "./combine"
-import { type ReadJob, readOnce } from "./decode-line"
-import { CROPS, SECOND_PASS } from "./tuning"
+import { type Pass, type ReadJob, readOnce } from "./decode-line"
+import { CROPS, type CropShape, SECOND_PASS } from "./tuning"
 
 /**
  * Time goes by the strip's size, and clear print reads as well small, so only a line in doubt is
@@ -11,8 +12,24 @@ import { CROPS, SECOND_PASS } from "./tuning"
 export async function readLine(job: ReadJob, line: Line): Promise<ReadCharacter[]> {
   const isShort = elongationOf(line) < SECOND_PASS.shortLine
   const shape = isShort ? CROPS.short : line.vertical ? CROPS.column : CROPS.row
-  const characters = await readOnce(job, line, shape)
+  const first = await readOnce(job, line, shape)
+  if (!isDoubtful(first, isShort)) return first.characters
+
+  const second = await readOnce(job, line, isShort ? CROPS.shortSecond : stretchedFor(first, line))
+  return combined(first.characters, second.characters, job.language)
+}
+
+/** A repeated character needs a blank step between, which narrow glyphs leave no room for. */
+function stretchedFor({ characters }: Pass, line: Line): CropShape {
+  const stretch = clamp(characters.length / elongationOf(line), 1, SECOND_PASS.mostStretch)
+  return { ...CROPS.second, pitch: CROPS.second.pitch * stretch }
+}
+
+function isDoubtful({ characters, leftOut }: Pass, isShort: boolean): boolean {
   const needed = SECOND_PASS.below[isShort ? "short" : "long"]
-  if (characters.every(({ confidence }) => confidence >= needed)) return characters
-  return combined(characters, await readOnce(job, line, CROPS.second), job.language)
+  return (
+    leftOut > SECOND_PASS.mostLeftOut ||
+    characters.some(({ confidence }) => confidence < needed) ||
+    SECOND_PASS.crowded.test(unitsOf(characters))
+  )
 }

@@ -1,6 +1,5 @@
 import { median } from "@/lib/numbers"
 import type { Emission } from "./beam-search"
-import { type Posteriors, VOICING_MARKS } from "./line-model"
 import { WORD_GAP } from "./tuning"
 
 const SPACE = " "
@@ -32,23 +31,4 @@ export function withoutSpareSpaces(emissions: Emission[]): Emission[] {
 export function withoutStrayStrokes(emissions: Emission[]): Emission[] {
   const isText = emissions.map(({ text }) => !"/\\|_".includes(text))
   return emissions.slice(isText.indexOf(true), isText.lastIndexOf(true) + 1)
-}
-
-/** Half-width katakana, as on receipts, have their voicing marks apart: ｶﾞ is read as two, and is ガ. */
-export function withVoicingJoined<Character extends { text: string; posteriors: Posteriors }>(
-  emissions: Character[],
-): Character[] {
-  return emissions.flatMap((each, index) => {
-    if (VOICING_MARKS.includes(each.text)) return []
-    const mark = emissions[index + 1]?.text
-    if (!VOICING_MARKS.includes(mark)) return each
-    const voiced = (text: string) => {
-      const joined = (text + mark).normalize("NFC")
-      return text && joined.length === 1 ? joined : text
-    }
-    const posteriors = new Map(
-      [...each.posteriors].reverse().map(([text, probability]) => [voiced(text), probability]),
-    )
-    return { ...each, text: voiced(each.text), posteriors }
-  })
 }

@@ -1,24 +1,36 @@
-import { sumBy } from "es-toolkit/math"
-import { contextFactor, type Emission, extendContext } from "./beam-search"
+import { sum, sumBy } from "es-toolkit/math"
+import type { ReadCharacter } from "@/lib/ocr/core/text-line"
+import { beamSearch, contextFactor, type Emission, endFactor, extendContext } from "./beam-search"
 import { type LanguageModel, NGRAM_ORDER } from "./language-model"
-import { BLANK, type Posteriors, TATE_CHU_YOKO, VOICING_MARKS } from "./line-model"
-import { BEAM_SEARCH, MOST_RUNNERS_UP } from "./tuning"
+import { BLANK, type Posteriors, TATE_CHU_YOKO } from "./line-model"
+import { CALIBRATION, LEAST_RIVAL, MOST_RUNNERS_UP } from "./tuning"
 
-/** What the picture allows at one place, and the text that was chosen there. */
-type Choice = { text: string; posteriors: Posteriors }
-type Verdict = { confidence: number; runnersUp: string[] }
-type Rival = { text: string; share: number }
+type Verdict = Pick<ReadCharacter, "confidence" | "runnersUp">
 
-const NOT_GLYPHS = [BLANK, " ", TATE_CHU_YOKO, ...VOICING_MARKS]
+const NOT_GLYPHS = [BLANK, " ", TATE_CHU_YOKO]
+const ONLY_BLANK: Posteriors = new Map([[BLANK, 1]])
 
-/** The candidates at the step where the character was clearest. */
-export function posteriorsFor(
-  { text, firstStep, lastStep }: Emission,
-  steps: Posteriors[],
-): Posteriors {
+/** The posteriors at the step where the character was clearest. */
+export function posteriorsFor({ text, firstStep, lastStep }: Emission, steps: Posteriors[]) {
   return steps
     .slice(firstStep, lastStep + 1)
     .reduce((best, each) => ((each.get(text) ?? 0) > (best.get(text) ?? 0) ? each : best))
+}
+
+/** Chooses each character anew among its posteriors. None is added or dropped. */
+export function rescored(characters: ReadCharacter[], language: LanguageModel): ReadCharacter[] {
+  const steps = characters.flatMap(({ text, posteriors }) => {
+    const glyphs = [...posteriors].filter(([rival]) => isGlyph(rival))
+    const total = sumBy(glyphs, ([, probability]) => probability)
+    const shares = glyphs.map(([rival, probability]) => [rival, probability / total] as const)
+    return [new Map(isGlyph(text) ? shares : [[text, 1]]), ONLY_BLANK]
+  })
+  const texts = beamSearch(steps, language).map(({ text }) => text)
+  return characters.map((character, index) => ({
+    ...character,
+    text: texts[index],
+    ...scoreCharacter(texts, index, character.posteriors, language),
+  }))
 }
 
 /** How one character of a line compares with its rivals, given the picture and the text on both sides. */
@@ -28,57 +40,46 @@ export function scoreCharacter(
   posteriors: Posteriors,
   language: LanguageModel,
 ): Verdict {
-  return verdictOn(texts[index], rivalsAt(texts, index, posteriors, language))
-}
-
-/** The character at `index` of the texts, with whichever of its candidates fits best there. */
-export function rescored<Character extends Choice>(
-  character: Character,
-  texts: string[],
-  index: number,
-  language: LanguageModel,
-): Character {
-  const { text, posteriors } = character
-  if (!isGlyph(text)) return character
-  const rivals = rivalsAt(texts, index, posteriors, language)
-  const best = rivals.find(
-    (rival) =>
-      isGlyph(rival.text) && (posteriors.get(rival.text) ?? 0) >= BEAM_SEARCH.leastProbability,
+  const chosen = texts[index]
+  const contenders = [...posteriors.keys()].filter(
+    (text) => text === chosen || (posteriors.get(text) ?? 0) >= LEAST_RIVAL,
   )
-  return best ? { ...character, text: best.text, ...verdictOn(best.text, rivals) } : character
+  const fits = new Map(
+    contenders.length > 1
+      ? contenders.map((text) => [text, fitOf(text, texts, index, language)])
+      : [],
+  )
+  const worstFit = fits.size > 0 ? Math.min(...fits.values()) : 1
+  const rivals = [...posteriors]
+    .map(([text, probability]) => ({ text, score: probability * (fits.get(text) ?? worstFit) }))
+    .sort((a, b) => b.score - a.score)
+  // In a blur, much of the probability is spread over classes that the model does not list.
+  const unlisted = Math.max(0, 1 - sum([...posteriors.values()])) * worstFit
+  const others = rivals.filter(({ text }) => text !== chosen)
+  const own = rivals.find(({ text }) => text === chosen)?.score ?? 0
+  const odds = own / (unlisted + sumBy(others, ({ score }) => score))
+  return {
+    confidence: 1 / (1 + Math.exp(-CALIBRATION.offset) * odds ** -CALIBRATION.slope),
+    runnersUp: others
+      .map(({ text }) => text)
+      .filter(isGlyph)
+      .slice(0, MOST_RUNNERS_UP),
+  }
 }
 
 function isGlyph(text: string): boolean {
   return !NOT_GLYPHS.includes(text)
 }
 
-/** Likeliest first. */
-function rivalsAt(texts: string[], index: number, posteriors: Posteriors, language: LanguageModel) {
-  const before = texts.slice(Math.max(0, index + 1 - NGRAM_ORDER), index).reduce(extendContext, "")
+/** How well `text` at `index` goes with its neighbours. */
+function fitOf(text: string, texts: string[], index: number, language: LanguageModel): number {
+  const before = texts.slice(Math.max(0, index + 1 - NGRAM_ORDER), index)
   const after = texts.slice(index + 1, index + NGRAM_ORDER)
-  const fitOf = (text: string) => {
-    let context = before
-    let fit = 1
-    for (const each of text === BLANK ? after : [text, ...after]) {
-      fit *= contextFactor(language, context, each)
-      context = extendContext(context, each)
-    }
-    return fit
+  let context = before.reduce(extendContext, "")
+  let fit = 1
+  for (const each of text === BLANK ? after : [text, ...after]) {
+    fit *= contextFactor(language, context, each)
+    context = extendContext(context, each)
   }
-  const scored = [...posteriors].map(([text, probability]) => ({
-    text,
-    score: probability * fitOf(text),
-  }))
-  const total = sumBy(scored, ({ score }) => score)
-  return scored
-    .map(({ text, score }): Rival => ({ text, share: score / total }))
-    .sort((a, b) => b.share - a.share)
-}
-
-function verdictOn(chosen: string, rivals: Rival[]): Verdict {
-  const others = rivals.map(({ text }) => text).filter((text) => text !== chosen && isGlyph(text))
-  return {
-    confidence: rivals.find(({ text }) => text === chosen)?.share ?? 0,
-    runnersUp: others.slice(0, MOST_RUNNERS_UP),
-  }
+  return after.length < NGRAM_ORDER - 1 ? fit * endFactor(language, context) : fit
 }

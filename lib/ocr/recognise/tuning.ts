@@ -13,7 +13,8 @@ export type CropShape = {
 export const CROPS = {
   row: { height: LOW, fill: 0.85, margin: 0.25, pitch: 20 },
   column: { height: LOW, fill: 0.85, margin: 0.25, pitch: 21 },
-  short: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 25 },
+  short: { height: HIGH, fill: 0.8, margin: 0.3, pitch: 33 },
+  shortSecond: { height: HIGH, fill: 0.7, margin: 0.5, pitch: 38 },
   second: { height: HIGH, fill: 0.8, margin: 0.25, pitch: 32 },
   tateChuYoko: { height: HIGH, fill: 0.85, margin: 0.1, pitch: 49 },
 } satisfies Record<string, CropShape>
@@ -21,6 +22,12 @@ export const CROPS = {
 export const SECOND_PASS = {
   /** It is for a line with a character less sure than this. Scratches pass for short lines. */
   below: { long: 0.7, short: 0.99 },
+  /** Or for one that may have left a character out. */
+  mostLeftOut: 0.1,
+  /** Or for repeated digits, which are miscounted with full confidence: 500000. */
+  crowded: /(\d)\1/,
+  /** How much wider than usual it may make narrow glyphs. */
+  mostStretch: 1.5,
   /** In squares. */
   shortLine: 2.6,
   /** Two passes mean the same character when its boxes share this much. */
@@ -31,25 +38,33 @@ export const SECOND_PASS = {
 
 export const BEAM_SEARCH = {
   beams: 6,
-  /** A pass this far behind the best, in nats, is given up. */
+  /** A hypothesis this far behind the best, in nats, is given up. */
   margin: 7,
-  /** Context chooses only among characters that the picture gives at least this chance. */
+  /** Context chooses only among characters that the picture gives at least this probability. */
   leastProbability: 0.002,
   /** Nor may it drop a rare kanji to make a common phrase: と呟いた is not といた. */
   leastBlank: 0.04,
   /** How much context counts beside the picture. */
-  contextWeight: 0.4,
+  contextWeight: 0.6,
   /** No character costs more than this in nats, so that a rare name is not read as a common word. */
   highestCost: 13,
+  /** Nor does the end of a line, since running text breaks anywhere. */
+  highestEndCost: 4,
   /** What an ordinary character costs. It is paid back, or leaving characters out would be a gain. */
   usualCost: 6,
 }
 
-/** The share of its chance that a character lends to its look-alikes. */
-export const CONFUSABLE_SHARE = { twins: 0.3, sizes: 0.03 }
+/** The share of its probability that a character lends to its look-alikes. */
+export const CONFUSABLE_SHARE = { twins: 0.15, sizes: 0.03 }
 
-/** The share of its chance that a katakana keeps against its twin, with no other beside it. */
+/** The share of its probability that a katakana keeps against its twin, with no other beside it. */
 export const LONE_KATAKANA = 0.15
+
+/** Platt scaling of a character's share among its rivals, fitted on held-out lines. */
+export const CALIBRATION = { slope: 1, offset: 0 }
+
+/** Context is not asked about a rival with less probability than this, which saves most of its time. */
+export const LEAST_RIVAL = 0.0002
 
 export const MOST_RUNNERS_UP = 5
 

@@ -73,7 +73,7 @@ export class Graph {
 
   constant(values: Values, dims = [values.length], dataType = typeOf(values)): string {
     const name = `edit.constant.${this.constants.size}`
-    const rawData = new Uint8Array(values.buffer, values.byteOffset, values.byteLength)
+    const rawData = bytesOf(values)
     this.constants.set(name, onnx.TensorProto.create({ dims, dataType, rawData }))
     return name
   }
@@ -99,6 +99,22 @@ export class Graph {
       ? new Float32Array(new Uint8Array(tensor.rawData).buffer)
       : Float32Array.from(tensor.floatData)
     return { values, dims: this.dimsOf(name) }
+  }
+
+  setWeights(name: string, values: Float32Array): void {
+    const tensor = { dims: this.dimsOf(name), dataType: FLOAT, rawData: bytesOf(values) }
+    this.constants.set(name, onnx.TensorProto.create(tensor))
+  }
+
+  /** The node that gives `value`, and every node that depends on it. */
+  nodesFrom(value: string): onnx.NodeProto[] {
+    const reached = new Set(this.nodes.filter(({ output }) => output.includes(value)))
+    for (const { output } of reached) {
+      for (const node of this.nodes) {
+        if (node.input.some((name) => output.includes(name))) reached.add(node)
+      }
+    }
+    return [...reached]
   }
 
   /** Makes every node that reads `value` read `replacement`. */
@@ -163,6 +179,10 @@ function describe({ name, type, dims }: Port): onnx.IValueInfoProto {
     typeof size === "string" ? { dimParam: size } : { dimValue: size },
   )
   return { name, type: { tensorType: { elemType: type, shape: { dim } } } }
+}
+
+function bytesOf(values: Values): Uint8Array {
+  return new Uint8Array(values.buffer, values.byteOffset, values.byteLength)
 }
 
 function typeOf(values: Values): onnx.TensorProto.DataType {

@@ -57,11 +57,11 @@ export function int8MatMul(graph: Graph, input: string, matrix: Weights): string
 
 /**
  * Turns the large 1×1 convolutions, which are two thirds of the recogniser's time, into eight-bit
- * matrix products. ConvInteger would be slower than floats.
+ * matrix products. ConvInteger would be slower than floats. Those with `spared` weights stay.
  */
-export function quantiseConvolutions(graph: Graph): void {
+export function quantiseConvolutions(graph: Graph, spared: string[] = []): void {
   for (const { opType, input, output } of [...graph.nodes]) {
-    if (opType !== "Conv") continue
+    if (opType !== "Conv" || spared.includes(input[1])) continue
     const [outputs, inputs, height, width] = graph.dimsOf(input[1])
     // Layers that narrow or widen more than twofold see a pooled input, and take no time.
     const isPooled = Math.max(outputs / inputs, inputs / outputs) > 2

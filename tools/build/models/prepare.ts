@@ -3,7 +3,7 @@ import { buildIfChanged } from "@/tools/build/downloads/files"
 import { findModelSources } from "@/tools/build/downloads/model-sources"
 import { report } from "@/tools/node/command"
 import { MODELS, PROJECT } from "@/tools/node/paths"
-import { TRAINED_FILES } from "./classes"
+import { CORRECTION, LANGUAGE_MODEL } from "./classes"
 import { copyHypothesisFiles, HYPOTHESIS_INPUTS } from "./hypothesis-files"
 import { writeModels } from "./write-models"
 
@@ -13,7 +13,8 @@ const BUILT_WITH = [
   ...HYPOTHESIS_INPUTS,
   path.join(PROJECT, "lib", "ocr", "detect", "detector-shape.ts"),
   path.join(PROJECT, "lib", "ocr", "recognise", "input-shape.ts"),
-  ...Object.values(TRAINED_FILES),
+  CORRECTION.file,
+  LANGUAGE_MODEL.file,
 ]
 
 /** Every command that runs the models calls this first, so none runs a copy it did not ask for. */

@@ -1,5 +1,4 @@
 import fc from "fast-check"
-import { decodeAdapter, encodeAdapter } from "./adapter"
 import { toHalf } from "./float16-weights"
 import { quantise } from "./int8-quantisation"
 
@@ -29,12 +28,4 @@ test("rounded weights stay within a step each, and keep their sum", () => {
     expect(Math.abs(misses.reduce((sum, miss) => sum + miss))).toBeLessThan(0.501)
   }
   fc.assert(fc.property(column, holds), { seed: 1 })
-})
-
-test("an adapter comes back from its file", () => {
-  const layer = {
-    matrix: { values: Float32Array.of(127, 254, -508, 3, -2, 4), dims: [2, 3] },
-    bias: Float32Array.of(1, 2, 3),
-  }
-  expect(decodeAdapter(encodeAdapter([layer, layer]))).toEqual([layer, layer])
 })

@@ -2,8 +2,9 @@ import { copyFile, readFile, writeFile } from "node:fs/promises"
 import path from "node:path"
 import type { ModelFile } from "@/lib/ocr/runtime/model-runtime"
 import type { ModelSources } from "@/tools/build/downloads/model-sources"
-import { decodeAdapter } from "./adapter"
-import { loadClasses, TRAINED_FILES } from "./classes"
+import { checkTrained } from "@/tools/build/manifest"
+import { CORRECTION, LANGUAGE_MODEL, publishedClasses } from "./classes"
+import { decodeCorrection } from "./correction"
 import { editDetector } from "./detector-graph"
 import { storeWeightsAsHalves } from "./float16-weights"
 import { Graph } from "./graph"
@@ -17,12 +18,12 @@ export async function writeModels(sources: ModelSources, folder: string): Promis
   storeWeightsAsHalves(detector)
   await writeFile(placeOf("detector.onnx"), detector.encode())
 
-  const classes = await loadClasses(sources)
+  for (const { file, madeFor } of [CORRECTION, LANGUAGE_MODEL]) checkTrained(file, madeFor)
+  const correction = decodeCorrection(await readFile(CORRECTION.file))
   const recogniser = await Graph.load(sources.recogniser)
-  editRecogniser(recogniser, classes, decodeAdapter(await readFile(TRAINED_FILES.adapter)))
+  editRecogniser(recogniser, await publishedClasses(sources), correction)
   storeWeightsAsHalves(recogniser)
   await writeFile(placeOf("recogniser.onnx"), recogniser.encode())
-  const texts = [...classes.adapted, ...classes.fixed].map(({ text }) => text)
-  await writeFile(placeOf("characters.bin"), texts.join("\n"))
-  await copyFile(TRAINED_FILES.language, placeOf("language.bin"))
+  await writeFile(placeOf("characters.bin"), correction.classes.join("\n"))
+  await copyFile(LANGUAGE_MODEL.file, placeOf("language.bin"))
 }

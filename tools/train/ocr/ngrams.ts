@@ -4,7 +4,7 @@ export type WeightedText = { text: string; weight: number }
 
 /** Taken off every count, to leave room for what was not seen. */
 const DISCOUNT = 0.85
-const UNSEEN_CHANCE = 1e-7
+const UNSEEN_PROBABILITY = 1e-7
 
 /**
  * The language model's file: interpolated Kneser-Ney, without the n-grams that save fewer than
@@ -12,7 +12,7 @@ const UNSEEN_CHANCE = 1e-7
  */
 export function buildLanguageModel(texts: WeightedText[], leastGain: number): Uint8Array {
   const counts = countNgrams(texts)
-  const chances = new Map<string, number>()
+  const probabilities = new Map<string, number>()
   const kept = new Set([""])
   for (const level of kneserNeyCounts(counts)) {
     const contexts = new Map<string, { total: number; spared: number }>()
@@ -22,10 +22,10 @@ export function buildLanguageModel(texts: WeightedText[], leastGain: number): Ui
     }
     for (const [ngram, count] of level) {
       const { total, spared } = contexts.get(ngram.slice(0, -1)) ?? { total: 1, spared: 1 }
-      const fallback = (spared / total) * (chances.get(ngram.slice(1)) ?? UNSEEN_CHANCE)
-      const chance = (count - DISCOUNT) / total + fallback
-      chances.set(ngram, chance)
-      const gain = (counts[ngram.length - 1].get(ngram) ?? 0) * Math.log(chance / fallback)
+      const backoff = (spared / total) * (probabilities.get(ngram.slice(1)) ?? UNSEEN_PROBABILITY)
+      const probability = (count - DISCOUNT) / total + backoff
+      probabilities.set(ngram, probability)
+      const gain = (counts[ngram.length - 1].get(ngram) ?? 0) * Math.log(probability / backoff)
       const reachable = kept.has(ngram.slice(0, -1)) && kept.has(ngram.slice(1))
       if (ngram.length === 1 || (reachable && gain >= leastGain * (ngram.length - 1) ** 2))
         kept.add(ngram)
@@ -33,7 +33,7 @@ export function buildLanguageModel(texts: WeightedText[], leastGain: number): Ui
   }
   return encode(
     [...kept].sort((a, b) => a.length - b.length || (a < b ? -1 : 1)),
-    chances,
+    probabilities,
   )
 }
 
@@ -62,9 +62,9 @@ function kneserNeyCounts(counts: Map<string, number>[]): Map<string, number>[] {
   })
 }
 
-function encode(ngrams: string[], chances: Map<string, number>): Uint8Array {
-  const chanceOf = (ngram: string) => chances.get(ngram) ?? UNSEEN_CHANCE
-  const toByte = (chance: number) => Math.round(-Math.log(chance) * PARTS_A_NAT)
+function encode(ngrams: string[], probabilities: Map<string, number>): Uint8Array {
+  const probabilityOf = (ngram: string) => probabilities.get(ngram) ?? UNSEEN_PROBABILITY
+  const toByte = (probability: number) => Math.round(-Math.log(probability) * PARTS_A_NAT)
   const parents = ngrams.filter((ngram) => ngram.length < NGRAM_ORDER)
   const firstChildren = new Uint32Array(parents.length + 1).fill(ngrams.length)
   let child = 1
@@ -73,8 +73,8 @@ function encode(ngrams: string[], chances: Map<string, number>): Uint8Array {
     // What the kept children leave is shared among the rest, as the shorter context would share it.
     let [left, leftInShorter] = [1, 1]
     for (; ngrams[child]?.slice(0, -1) === parent; child++) {
-      left -= chanceOf(ngrams[child])
-      leftInShorter -= chanceOf(ngrams[child].slice(1))
+      left -= probabilityOf(ngrams[child])
+      leftInShorter -= probabilityOf(ngrams[child].slice(1))
     }
     return parent ? toByte(left / leftInShorter) : 0
   })
@@ -82,7 +82,7 @@ function encode(ngrams: string[], chances: Map<string, number>): Uint8Array {
     Uint32Array.of(ngrams.length, parents.length),
     firstChildren,
     Uint16Array.from(ngrams, (ngram) => ngram.charCodeAt(ngram.length - 1)),
-    Uint8ClampedArray.from(ngrams, (ngram) => toByte(chanceOf(ngram))),
+    Uint8ClampedArray.from(ngrams, (ngram) => toByte(probabilityOf(ngram))),
     backoffs,
   ]
   return Buffer.concat(tables.map(({ buffer }) => new Uint8Array(buffer)))
