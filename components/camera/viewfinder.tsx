@@ -1,7 +1,10 @@
+import { useKeepAwake } from "expo-keep-awake"
+import { StatusBar } from "expo-status-bar"
 import Flashlight from "lucide-react-native/icons/flashlight"
 import FlashlightOff from "lucide-react-native/icons/flashlight-off"
 import { type ReactNode, useRef, useState } from "react"
-import { type LayoutChangeEvent, View } from "react-native"
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { IconButton } from "@/components/ui/icon-button"
 import { ZoomButton } from "@/components/ui/zoom-button"
@@ -10,8 +13,24 @@ import { usePreviewZoom } from "@/hooks/usePreviewZoom"
 import type { Framing } from "@/lib/geometry/preview"
 import type { Size } from "@/lib/geometry/rect"
 import { AimingLayer } from "./aiming-layer"
-import { Preview } from "./preview"
+import { CameraFeed } from "./camera-feed"
 import { TOP_BAR_HEIGHT, TopBar } from "./top-bar"
+
+type PreviewProps = { camera: Camera; torch: boolean; zoom: DerivedValue<number> }
+
+/** The running camera's picture. It is enlarged only where the camera cannot zoom. */
+function Preview({ camera, torch, zoom }: PreviewProps) {
+  // A browser may refuse the wake lock, and then objects to its release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  const enlarges = camera.source?.zoom === null
+  const enlarged = useAnimatedStyle(() => ({ transform: [{ scale: enlarges ? zoom.get() : 1 }] }))
+  return (
+    <Animated.View testID="preview" style={[StyleSheet.absoluteFill, enlarged]}>
+      <StatusBar style="light" />
+      <CameraFeed torch={torch} onReady={camera.onReady} onFault={camera.onFault} />
+    </Animated.View>
+  )
+}
 
 type Props = {
   camera: Camera

@@ -7,7 +7,7 @@ import {
 } from "expo-image-manipulator"
 import { NitroModules } from "react-native-nitro-modules"
 import { type Rect, type Size, toPixelRect, WHOLE } from "@/lib/geometry/rect"
-import { pixelsOf, toRgba } from "./channel-order"
+import { pixelsFromRaw, toRgba } from "./channel-order"
 import { discardFile } from "./files"
 import type { Picture, PictureTraits } from "./picture"
 import { type Pixels, sizeForRecognition } from "./pixels"
@@ -65,7 +65,7 @@ async function readPixels(uri: string): Promise<Pixels> {
   const { Images }: typeof import("react-native-nitro-image") = require("react-native-nitro-image")
   const image = await Images.loadFromFileAsync(uri)
   try {
-    return await pixelsOf(await image.toRawPixelDataAsync())
+    return await pixelsFromRaw(await image.toRawPixelDataAsync())
   } finally {
     image.dispose()
   }

@@ -1,4 +1,4 @@
-import { pixelsOf, toRgba } from "./channel-order"
+import { pixelsFromRaw, toRgba } from "./channel-order"
 
 const PIXELS = [
   { R: 10, G: 20, B: 30, A: 40, X: 0 },
@@ -10,7 +10,7 @@ function raw(pixelFormat, layout = pixelFormat) {
   return { buffer: Uint8Array.from(bytes).buffer, width: 2, height: 1, pixelFormat }
 }
 
-const bytesOf = async (given) => [...(await toRgba(await pixelsOf(given))).data]
+const bytesOf = async (given) => [...(await toRgba(await pixelsFromRaw(given))).data]
 
 test.each(["RGBA", "BGRA", "ARGB", "ABGR"])(
   "%s keeps its colours and its alpha",
@@ -32,7 +32,7 @@ test.each([
 })
 
 test("an unknown format is an error, not a picture in the wrong colours", async () => {
-  await expect(pixelsOf(raw("unknown", "RGBA"))).rejects.toThrow("pixel format")
+  await expect(pixelsFromRaw(raw("unknown", "RGBA"))).rejects.toThrow("pixel format")
 })
 
 test.each(["BGRA", "BGR"])(

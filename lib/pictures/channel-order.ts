@@ -3,7 +3,7 @@ import { inPieces } from "@/lib/async/time-slices"
 import type { Pixels } from "./pixels"
 
 /** Takes a phone's pixels, whose format names the bytes of a pixel: BGRA, XRGB, RGB. */
-export async function pixelsOf(raw: RawPixelData): Promise<Pixels> {
+export async function pixelsFromRaw(raw: RawPixelData): Promise<Pixels> {
   const { buffer, width, height, pixelFormat } = raw
   const source = new Uint8Array(buffer)
   if (pixelFormat === "RGBA") return { width, height, data: source }

@@ -79,7 +79,7 @@ test("the first launch installs the dictionary, and shows the preview before the
 test("a camera frame comes out as 日本語 and にほんご, and no photo is taken", async () => {
   await openCamera()
   await expectText("日本語")
-  expect(await screen.findByText("にほんご")).toBeOnTheScreen()
+  expect(await screen.findByRole("button", { name: /にほんご/ })).toBeOnTheScreen()
   expect(screen.getByText(/Japanese \(language\)/)).toBeOnTheScreen()
   expect(phoneCamera.shots).toEqual([])
 })

@@ -1,3 +1,4 @@
+import { mapYielding } from "@/lib/async/time-slices"
 import { isObscure } from "@/lib/dictionary/stored-word"
 import type { WordMatch, WordRow } from "@/lib/lookup/core/types"
 import { weightOf } from "@/lib/lookup/lattice/weights"
@@ -32,9 +33,9 @@ function inOrder<Word extends WordMatch>(
  * Puts each word's senses in the order of their likelihood here. A vulgar or archaic sense stays
  * last unless the training texts have it. Particles and endings keep the dictionary's order.
  */
-export function orderSenses(model: SenseModel, given: string, rows: WordRow[]): WordRow[] {
+export function orderSenses(model: SenseModel, given: string, rows: WordRow[]): Promise<WordRow[]> {
   const contextAt = contextsOf(model.vectors, given, rows)
-  return rows.map((row, at) => {
+  return mapYielding(rows, (row, at) => {
     const context = contextAt(at)
     const alternatives = row.alternatives.map((other) => inOrder(model, other, context))
     return inOrder(model, { ...row, alternatives }, context)
