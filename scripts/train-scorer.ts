@@ -18,7 +18,12 @@ import { scorerExamplesOf } from "@/tools/train/scorer/scorer-examples"
 /** The classifier has seen none of these. */
 const SCENES: SceneSet[] = [
   { split: "training", count: 1000, seed: 21 },
-  { split: "training", count: 800, seed: 22, kinds: ["lone", "empty", "lone", "banner", "empty"] },
+  {
+    split: "training",
+    count: 1400,
+    seed: 22,
+    kinds: ["lone", "empty", "lone", "banner", "empty", "wayfinding", "bubble"],
+  },
 ]
 
 command(async () => {

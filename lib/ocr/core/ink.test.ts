@@ -1,4 +1,4 @@
-import { inkOf, linesAround, unexplainedShareOf } from "./ink"
+import { inkBeside, inkOf, linesAround } from "./ink"
 
 const [WIDTH, HEIGHT] = [200, 120]
 
@@ -32,7 +32,8 @@ test("ink beside a line is unexplained, unless the box's edge has cut it", () =>
   const line = { centre: { x: 80, y: 60 }, length: 40, thickness: 40, angle: 0, vertical: false }
   const shareWith = (other) => {
     const pixels = painted([print, other])
-    return unexplainedShareOf(inkOf(pixels), [line], pixels)
+    const ink = inkOf(pixels)
+    return inkBeside(ink, [line], pixels).points.length / ink.points.length
   }
   expect(shareWith({ ...print, x: 120 })).toBeCloseTo(0.5, 1)
   expect(shareWith({ x: 0, y: 0, w: WIDTH, h: 10 })).toBe(0)

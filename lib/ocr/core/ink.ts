@@ -58,16 +58,15 @@ export function inkOn({ points }: Ink, line: Line, margin: number): number {
   return points.filter(coveredBy(line, margin)).length
 }
 
-/** The share of the ink that lies on none of the lines. What the box's edge has cut is ignored. */
-export function unexplainedShareOf({ points }: Ink, lines: Line[], crop: Size): number {
-  if (lines.length === 0) return Math.sign(points.length)
+/** The ink that lies on none of the lines, but for what the box's edge has cut beside them. */
+export function inkBeside(ink: Ink, lines: Line[], { width, height }: Size): Ink {
+  if (lines.length === 0) return ink
   const margin = INK.edge * median(lines.map(({ thickness }) => thickness))
-  const inner = points.filter(
-    ({ x, y }) => Math.min(x, y, crop.width - x, crop.height - y) > margin,
-  )
   const covers = lines.map((line) => coveredBy(line, INK.slack))
-  const unexplained = inner.filter((point) => !covers.some((isOn) => isOn(point)))
-  return unexplained.length / Math.max(1, inner.length)
+  const points = ink.points
+    .filter(({ x, y }) => Math.min(x, y, width - x, height - y) > margin)
+    .filter((point) => !covers.some((isOn) => isOn(point)))
+  return { ...ink, points }
 }
 
 function coveredBy(line: Line, margin: number): (point: Point) => boolean {

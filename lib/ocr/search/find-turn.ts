@@ -2,6 +2,7 @@ import { sumBy } from "es-toolkit/math"
 import { TURNS, type Turn } from "@/lib/geometry/turn"
 import { textnessOf } from "@/lib/ocr/classify/line-classifier"
 import { inkOf } from "@/lib/ocr/core/ink"
+import { glyphsOf } from "@/lib/ocr/core/text-line"
 import { turnedPixels } from "@/lib/ocr/core/turn"
 import { choose, gainOf, holdsJapanese, isSure } from "@/lib/ocr/select/choose"
 import type { Scored } from "@/lib/ocr/select/scorer"
@@ -22,30 +23,34 @@ export async function readAtBestTurn(given: Omit<Job, "ink">): Promise<Attempt> 
   const likelyJob = await jobAt(likelyTurn)
   const likelySurvey = await survey(likelyJob)
 
-  const noText: Attempt = { turn: likelyTurn, job: likelyJob, lines: [] }
-  let best = noText
-  let bestWorth = Number.NEGATIVE_INFINITY
+  let best: Attempt = { turn: likelyTurn, job: likelyJob, lines: [] }
+  let bestWorth = 0
   for (const [index, { further, logOdds }] of plausibleTurns(likelySurvey.candidates).entries()) {
     const turn = ((likelyTurn + further) % 360) as Turn
     const job = further === 0 ? likelyJob : await jobAt(turn)
     const found = further === 0 ? likelySurvey : await survey(job)
     const worthOf = (lines: Scored[]) =>
-      (holdsJapanese(lines) ? sumBy(lines, gainOf) : 0) + TURN.oddsWeight * logOdds
+      holdsJapanese(lines) ? sumBy(lines, gainOf) * Math.exp(TURN.oddsPower * logOdds) : 0
     // Progress would start again with each turn.
     const first = await readFirst(job, found, index === 0 ? given.onProgress : undefined)
-    // Rivals cost more than a first reading, so a turn has to earn them.
-    if (worthOf(choose(first)) <= bestWorth) continue
+    // Rivals cost more than a first reading, so an unlikely turn has to earn them.
+    if (index > 0 && further !== 0 && worthOf(choose(first)) <= bestWorth) continue
 
     const lines = await search(job, found, first)
     if (worthOf(lines) <= bestWorth) continue
     bestWorth = worthOf(lines)
-    best = holdsJapanese(lines) ? { turn, job, lines } : noText
-    if (logOdds === 0 && lines.length > 0 && lines.every(isSure)) break
+    best = { turn, job, lines }
+    // A glyph or two can read surely at a wrong turn: 三 as 川.
+    const glyphs = lines.flatMap(glyphsOf).length
+    if (glyphs > (further === 0 ? 0 : TURN.fewGlyphs) && lines.every(isSure)) break
   }
   return best
 }
 
-/** The further turns that are worth trying, with their odds against the best. None comes first. */
+/**
+ * The further turns that are worth trying, best first, with their odds against the best. No further
+ * turn is always among them, since brush lettering can mislead the classifier.
+ */
 function plausibleTurns(lines: CandidateLine[]): { further: Turn; logOdds: number }[] {
   if (lines.length === 0) return [{ further: 0, logOdds: 0 }]
   const evidence = TURNS.map(
@@ -59,6 +64,6 @@ function plausibleTurns(lines: CandidateLine[]): { further: Turn; logOdds: numbe
   )
   const best = Math.max(...evidence)
   return TURNS.map((further, index) => ({ further, logOdds: evidence[index] - best }))
-    .filter(({ logOdds }) => logOdds > Math.log(TURN.worthTrying))
-    .sort((a, b) => Number(b.further === 0) - Number(a.further === 0) || b.logOdds - a.logOdds)
+    .filter(({ further, logOdds }) => further === 0 || logOdds > Math.log(TURN.worthTrying))
+    .sort((a, b) => b.logOdds - a.logOdds)
 }

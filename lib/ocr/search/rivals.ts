@@ -1,6 +1,6 @@
 // Other ways to see a box whose first reading is in doubt.
 import { sumBy } from "es-toolkit/math"
-import { linesAround } from "@/lib/ocr/core/ink"
+import { type Ink, linesAround } from "@/lib/ocr/core/ink"
 import {
   edgesIn,
   elongationOf,
@@ -20,8 +20,8 @@ import { JOIN } from "@/lib/ocr/refine/tuning"
 import type { Job, Survey } from "./survey"
 import { REPEAT, RIVALS } from "./tuning"
 
-/** How the search stands: the best line at each place, and whether ink is left on none of them. */
-export type Standing = { settled: TextLine[]; doubts: TextLine[]; isIncomplete: boolean }
+/** How the search stands: the best line at each place, and the ink on none of them, if that is much. */
+export type Standing = { settled: TextLine[]; doubts: TextLine[]; unexplained?: Ink }
 
 type Proposer = (standing: Standing) => Line[] | Promise<Line[]>
 
@@ -31,7 +31,7 @@ export function proposersFor(job: Job, found: Survey): Proposer[] {
   const ifOpen =
     (propose: Proposer): Proposer =>
     (standing) =>
-      standing.doubts.length > 0 || standing.isIncomplete ? propose(standing) : []
+      standing.doubts.length > 0 || standing.unexplained ? propose(standing) : []
 
   // Fitting to the ink can lose a line's end, and what is left then reads quite surely.
   const asDetected = () => {
@@ -40,6 +40,8 @@ export function proposersFor(job: Job, found: Survey): Proposer[] {
   }
   const wholeBox = () =>
     found.settled.length <= RIVALS.fewLines ? linesAround(job.ink, job.pixels) : []
+  const leftOver = ({ unexplained }: Standing) =>
+    unexplained ? linesAround(unexplained, job.pixels).slice(0, 1) : []
   const fromAfar = async () => joined(await detectAtZoom(job, RIVALS.zoom.far))
   // This costs three times the first look, which a wall with no print is spared.
   const fromNear = async ({ settled, doubts }: Standing) =>
@@ -57,7 +59,7 @@ export function proposersFor(job: Job, found: Survey): Proposer[] {
   return [
     asDetected,
     ifOpen(wholeBox),
-    ...(isPage ? [closer] : [ifOpen(fromAfar), ifOpen(fromNear)]),
+    ...(isPage ? [closer] : [ifOpen(fromAfar), ifOpen(fromNear), leftOver]),
     ({ doubts }) => acrossTheGrain(doubts),
     ...RIVALS.recrops.map(
       (recrop): Proposer =>

@@ -1,5 +1,5 @@
 import { yieldIfDue } from "@/lib/async/time-slices"
-import { unexplainedShareOf } from "@/lib/ocr/core/ink"
+import { inkBeside } from "@/lib/ocr/core/ink"
 import { separateMainText } from "@/lib/ocr/filter/main-text"
 import { choose, isSure, leadersAmong } from "@/lib/ocr/select/choose"
 import { type Scored, scoreAll } from "@/lib/ocr/select/scorer"
@@ -43,9 +43,10 @@ async function standingOf({ pixels, ink }: Job, pool: Scored[]): Promise<Standin
   const aside = new Set(leaders.every(isSure) ? [] : separateMainText(leaders, pixels).aside)
   await yieldIfDue()
   const isSettled = (line: Scored) => isSure(line) || aside.has(line)
+  const left = inkBeside(ink, leaders, pixels)
   return {
     settled: leaders.filter(isSettled),
     doubts: leaders.filter((line) => !isSettled(line)),
-    isIncomplete: unexplainedShareOf(ink, leaders, pixels) > RIVALS.unexplainedInk,
+    unexplained: left.points.length > RIVALS.unexplainedInk * ink.points.length ? left : undefined,
   }
 }

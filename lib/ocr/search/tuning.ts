@@ -37,9 +37,11 @@ export const TURN = {
   /** How many times likelier than each other the likely turn is, before the print is seen. */
   likelyOdds: 20,
   /** No line rules a turn out by itself. */
-  leastProbability: 0.0005,
+  leastProbability: 0.002,
   /** A turn is tried if it has this share of the best one's odds. */
   worthTrying: 0.02,
-  /** In characters gained, for each nat of the odds. */
-  oddsWeight: 0.25,
+  /** A reading's gain is multiplied by this power of its turn's odds. */
+  oddsPower: 0.1,
+  /** A sure reading of no more than these does not rule the likely turn out. */
+  fewGlyphs: 2,
 }

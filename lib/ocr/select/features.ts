@@ -11,7 +11,7 @@ import { elongationOf, pointIn } from "@/lib/ocr/core/line"
 import { cutSidesOf } from "@/lib/ocr/core/position"
 import { centreOf, glyphPlacesOf, glyphsOf, type ReadCharacter } from "@/lib/ocr/core/text-line"
 import { extendContext } from "@/lib/ocr/recognise/beam-search"
-import { type LanguageModel, symbolOf } from "@/lib/ocr/recognise/language-model"
+import { type LanguageModel, symbolOf, WORD_EDGE } from "@/lib/ocr/recognise/language-model"
 import { BLANK } from "@/lib/ocr/recognise/line-model"
 import type { Hypothesis } from "./hypothesis"
 import { RIVALRY } from "./tuning"
@@ -158,7 +158,7 @@ function lineFeaturesOf(line: Hypothesis, each: GlyphFeatures[], around: Surroun
 
 /** What each glyph costs in the language model, after those before it. */
 function costsOf(glyphs: ReadCharacter[], language: LanguageModel): number[] {
-  let context = ""
+  let context = WORD_EDGE
   return glyphs.map(({ text }) => {
     const cost = Math.min(HIGHEST_COST, language(context, symbolOf(text)))
     context = extendContext(context, text)

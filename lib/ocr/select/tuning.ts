@@ -21,7 +21,7 @@ export const ANCHOR_CONFIDENCE = 0.9
 /** Gains and costs are in characters. The rest are probabilities. */
 export const CHOICE = {
   /** A misread character leads the lookup astray, which a missing one does not. */
-  misreadCost: 0.2,
+  misreadCost: 0.1,
   inexactCost: 0.25,
   /** So that a whole line wins over its pieces. */
   lineCost: 0.1,
