@@ -1,5 +1,4 @@
-import { toHepburn } from "./hepburn"
-import { romaniseWord } from "./particles"
+import { romaniseWord, toHepburn } from "./hepburn"
 
 test.each([
   ["しゃしん", "shashin"],

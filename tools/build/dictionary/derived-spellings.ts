@@ -1,6 +1,6 @@
 import { DERIVED } from "@/lib/dictionary/form-features"
 import { hasKanji, KANJI } from "@/lib/japanese/characters"
-import { alignReading, type KanjiFacts, type Ruby } from "./furigana"
+import { type AlignedCharacter, alignReading, type KanjiFacts } from "./furigana"
 import type { SourceWord } from "./jmdict"
 
 export type DerivedSpelling = { text: string; derived: number }
@@ -28,7 +28,7 @@ const BARE_STEMS = new Set(
  * A kanji is spelt out when none is harder (充てん, 皮ふ), and in a compound of verbs
  * at the writer's whim (もち帰る, 申しこみ).
  */
-function halfKanaSpellings(ruby: Ruby[], kanji: Map<string, KanjiFacts>): string[] {
+function halfKanaSpellings(ruby: AlignedCharacter[], kanji: Map<string, KanjiFacts>): string[] {
   const places = ruby.flatMap(({ character }, at) => (hasKanji(character) ? [at] : []))
   const gradeAt = (at: number) =>
     Math.min(kanji.get(ruby[at].character)?.grade ?? Number.POSITIVE_INFINITY, SECONDARY_SCHOOL + 1)

@@ -21,7 +21,7 @@ export function factsOf({ grade, meanings, onyomi, kunyomi }: KanjiEntry): Kanji
 }
 
 /** One character of a spelling, and its share of the reading. */
-export type Ruby = { character: string; kana: string }
+export type AlignedCharacter = { character: string; kana: string }
 
 /** In a compound a sound may be voiced, or lose its end to a doubling: はつ + ひょう, はっぴょう. */
 function variantsOf(sound: string): string[] {
@@ -34,7 +34,7 @@ export function alignReading(
   characters: string[],
   reading: string,
   kanji: Map<string, KanjiFacts>,
-): Ruby[] | undefined {
+): AlignedCharacter[] | undefined {
   if (characters.length === 0) return reading === "" ? [] : undefined
   const [character, ...rest] = characters
   const { onyomi = [], kunyomi = [] } = kanji.get(character) ?? {}

@@ -1,5 +1,8 @@
 import { readFile } from "node:fs/promises"
+import { getTableColumns, getTableName } from "drizzle-orm"
+import type { SQLiteTable } from "drizzle-orm/sqlite-core"
 import Sqlite from "libsql"
+import { createStatements } from "@/db/create-table"
 import { forms, kanji, lookupWeights, names, TRAINED_ROW, words } from "@/db/dictionary-schema"
 import { packSenses, packWritings } from "@/lib/dictionary/stored-word"
 import { report } from "@/tools/node/command"
@@ -11,8 +14,24 @@ import { factsOf } from "./furigana"
 import { readJmdict, type SourceWord } from "./jmdict"
 import { readKanjidic } from "./kanjidic"
 import { nameRowsOf, readNamesTable } from "./names"
-import { createTable } from "./tables"
 import { unlistedEntries } from "./unlisted-words"
+
+/** Creates a table that is its own index, and gives a function that adds one row to it. */
+function createTable<Table extends SQLiteTable>(
+  connection: Sqlite.Database,
+  table: Table,
+): (row: Table["$inferSelect"]) => void {
+  const columns = Object.entries(getTableColumns(table))
+  const [create] = createStatements(table)
+  // A key of text would otherwise be stored twice, in the table and in an index.
+  connection.exec(columns[0][1].getSQLType() === "text" ? `${create} WITHOUT ROWID` : create)
+
+  const marks = columns.map(() => "?")
+  const insert = connection.prepare(`INSERT INTO ${getTableName(table)} VALUES (${marks})`)
+  return (row: Record<string, unknown>) => {
+    insert.run(columns.map(([property, column]) => column.mapToDriverValue(row[property])))
+  }
+}
 
 export type DictionaryInputs = { jmdict: string; kanjidic: string; weights: string }
 
