@@ -10,8 +10,8 @@ import { VOTE } from "./tuning"
 
 /** What one frame has at one place. A line break has no box, and an absent character no text. */
 type Vote = { text: string; confidence: number }
-type Sighting = Vote & { offset: number; box?: Rect; furigana?: Gloss }
-type Gloss = { base: string; kana: string }
+type Sighting = Vote & { offset: number; box?: Rect; furigana?: Ruby }
+type Ruby = { base: string; kana: string }
 
 type Slot = {
   /** "" until it has been seen twice. */
@@ -20,7 +20,7 @@ type Slot = {
   /** The last frame's vote. */
   last: Vote
   box?: Rect
-  furigana?: Gloss
+  furigana?: Ruby
   lastKana?: string
 }
 
@@ -34,7 +34,7 @@ export function frameOf(recognised: RecognisedText, blurred: boolean): Frame {
   const weight = blurred ? VOTE.blurred : 1
   const characters = recognised.blocks.flatMap((block) => block.characters)
   const found = new Map(characters.map((character) => [character.offset, character]))
-  const glosses = new Map(
+  const rubies = new Map(
     recognised.furigana.map(({ start, end, kana }) => [
       start,
       { base: recognised.text.slice(start, end), kana },
@@ -44,7 +44,7 @@ export function frameOf(recognised: RecognisedText, blurred: boolean): Frame {
   const sightings = Array.from(recognised.text, (text): Sighting => {
     const character = found.get(offset)
     const confidence = weight * (character?.confidence ?? 1)
-    const furigana = glosses.get(offset)
+    const furigana = rubies.get(offset)
     const sighting = { text, confidence, offset, box: character?.box, furigana }
     offset += text.length
     return sighting
@@ -208,9 +208,9 @@ export function settledTextOf({ slots, frame, sighted }: Passage): RecognisedTex
   text = text.trimEnd()
 
   const furigana: Furigana[] = []
-  for (const [{ furigana: gloss }, start] of offsets) {
-    if (!gloss || !text.startsWith(gloss.base, start)) continue
-    furigana.push({ start, end: start + gloss.base.length, kana: gloss.kana })
+  for (const [{ furigana: ruby }, start] of offsets) {
+    if (!ruby || !text.startsWith(ruby.base, start)) continue
+    furigana.push({ start, end: start + ruby.base.length, kana: ruby.kana })
   }
 
   const slotAt = new Map(frame.sightings.map(({ offset }, at) => [offset, sighted[at]]))

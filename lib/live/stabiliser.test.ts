@@ -101,10 +101,10 @@ test("frames on either side of a break are not in a row", () => {
 })
 
 test("printed furigana that comes late is taken once two frames have it", () => {
-  const glossed = { ...lineOf("明日の朝"), furigana: [{ start: 0, end: 2, kana: "あす" }] }
-  const results = judged(["明日の朝", glossed, glossed, "明日の朝"])
+  const withRuby = { ...lineOf("明日の朝"), furigana: [{ start: 0, end: 2, kana: "あす" }] }
+  const results = judged(["明日の朝", withRuby, withRuby, "明日の朝"])
   expect(results.map(({ verdict }) => verdict)).toEqual(["new", "same", "new", "same"])
-  expect(results[3].settled.furigana).toEqual(glossed.furigana)
+  expect(results[3].settled.furigana).toEqual(withRuby.furigana)
 })
 
 describe.each([false, true])("a box that cuts the page (columns: %s)", (vertical) => {
