@@ -2,15 +2,12 @@ import { useMemo } from "react"
 import { View } from "react-native"
 import { useDerivedValue } from "react-native-reanimated"
 import { PickedOutlines } from "@/components/results/word-outlines"
-import { grown, placeInside, type Rect, WHOLE } from "@/lib/geometry/rect"
+import { placeInside, type Rect, WHOLE } from "@/lib/geometry/rect"
 import type { RecognisedText } from "@/lib/ocr/core/types"
 import { rowOutlines } from "@/lib/results/outlines"
 import { printFrameOf, useLivePrint } from "@/stores/live-print"
 import { useLiveLookup } from "@/stores/lookup"
 import { useReadingChoices } from "@/stores/reading-choices"
-
-/** Lines are found tight on their ink; in points. */
-const PADDING = 2
 
 const HIGHLIGHTS = {
   word: "absolute rounded-md bg-word/15",
@@ -38,7 +35,7 @@ export function FoundPrint() {
   return (
     <>
       {settled.blocks.map(({ box, characters }) => {
-        const { x, y, w, h } = grown(placeInside(frame, box), PADDING)
+        const { x, y, w, h } = placeInside(frame, box)
         return (
           <View
             key={characters[0].offset}
