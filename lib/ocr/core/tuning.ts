@@ -10,7 +10,8 @@ export const FURIGANA = {
   /** Against its base's thickness: its own, and the paper between them. */
   usual: { size: 0.7, gap: 0.4 },
   utmost: { size: 0.95, gap: 0.8 },
-  leastRise: 0.1,
+  /** A base may have taken its furigana in, so its top can be the higher. */
+  leastRise: -0.15,
   /** From the middle of a kana to that of a kanji that it stands over. */
   overKanji: 0.75,
   reach: 3,

@@ -42,6 +42,11 @@ test("a greeting that spells nothing of the name under it is text", () => {
   expect(asideOf(lines, paper(120, 46))).toEqual([])
 })
 
+test("furigana is set aside even where its base has taken it in", () => {
+  const base = { ...lineOf("新聞を読みました", 4, 16), centre: { x: 84, y: 20 }, thickness: 32 }
+  expect(asideOf([base, lineOf("しんぶん", 4, 5, SMALL)], paper(170, 42))).toEqual(["しんぶん"])
+})
+
 test("furigana stands right of a column, and small print left of it", () => {
   const base = lineOf("漢字", 20, 5, { vertical: true })
   const at = (x) =>
@@ -52,6 +57,15 @@ test("furigana stands right of a column, and small print left of it", () => {
 test("the furigana of a line below the box is set aside", () => {
   const lines = [lineOf("きのうは雨が降っていたので、", 4, 4), lineOf("としょ", 90, 31, SMALL)]
   expect(asideOf(lines, paper(290, 42))).toEqual(["としょ"])
+})
+
+test("a Latin line that the box cuts is set aside once it reads doubtfully", () => {
+  const cut = (confidence) => {
+    const line = { ...lineOf("Statlon", 4, 28, { size: 14, confidence: 0.98 }), length: 60 }
+    line.characters[4].confidence = confidence
+    return asideOf([lineOf("中央改札口", 4, 4), line], paper(110, 40, 28))
+  }
+  expect([cut(0.75), cut(0.98)]).toEqual([["Statlon"], []])
 })
 
 test("small print at the box's edge goes unread only if the edge runs through its ink", () => {

@@ -15,17 +15,27 @@ import type { Pixels } from "@/lib/pictures/pixels"
 import { takesFurigana } from "./furigana"
 import { spellingOf } from "./kanji-readings"
 import { inkAtEdge, mainThickness } from "./slivers"
+import { CUT_LATIN } from "./tuning"
 
 export type SeparatedLines = { main: TextLine[]; aside: TextLine[] }
 
 export function separateMainText(lines: TextLine[], pixels: Pixels): SeparatedLines {
   if (lines.length < 2) return { main: lines, aside: [] }
   const featuresOf = asideFeaturesAmong(lines, pixels)
-  const [aside, main] = partition(
-    lines,
-    (line) => probabilityOf(TREES as Tree[], featuresOf(line)) > 0.5,
-  )
+  const [aside, main] = partition(lines, (line) => {
+    const features = featuresOf(line)
+    return isCutLatin(features) || probabilityOf(TREES as Tree[], features) > 0.5
+  })
   return { main, aside }
+}
+
+/** Half a Latin line is still read as letters, and is too rare in the scenes for the trees to learn. */
+function isCutLatin({ latin, inkAtEdge, leastConfidence }: Features): boolean {
+  return (
+    latin > CUT_LATIN.latin &&
+    inkAtEdge > CUT_LATIN.inkAtEdge &&
+    leastConfidence < CUT_LATIN.confidence
+  )
 }
 
 /** What the trees know of a line. Training calls this too. */

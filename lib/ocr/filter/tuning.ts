@@ -8,3 +8,6 @@ export const SLIVER = {
   /** The edge is sampled this far from the line's middle. */
   edgeTrack: 0.75,
 }
+
+/** Its share of Latin letters, its ink at the box's edge, and its least sure glyph. */
+export const CUT_LATIN = { latin: 0.6, inkAtEdge: 0.5, confidence: 0.8 }

@@ -1,6 +1,6 @@
 import { minBy } from "es-toolkit/array"
 import type { Features } from "@/lib/ocr/core/boosted-trees"
-import { edgesIn, type Line, placeIn, refitted } from "@/lib/ocr/core/line"
+import { edgesIn, type Line, placeIn, pointIn, refitted } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { scriptSharesOf } from "@/lib/ocr/core/scripts"
 import { type TextLine, textOf } from "@/lib/ocr/core/text-line"
@@ -62,6 +62,7 @@ export function* gapsAmong(lines: TextLine[], language: LanguageModel): Generato
     const width = widthOf(gap)
     const features = {
       offset,
+      endToEnd: endToEndOf(gap),
       ownOffset: offsetBetween(line, next),
       leadLeaving: leadOver(leaving.get(line)),
       leadArriving: leadOver(arriving.get(next)),
@@ -82,6 +83,12 @@ export function* gapsAmong(lines: TextLine[], language: LanguageModel): Generato
     }
     yield { line, next, features }
   }
+}
+
+/** Around a can, pieces meet though they point different ways. */
+function endToEndOf({ line, next }: Omit<Gap, "features">): number {
+  const [end, start] = [pointIn(line, line.length / 2, 0), pointIn(next, -next.length / 2, 0)]
+  return Math.hypot(start.x - end.x, start.y - end.y) / Math.min(line.thickness, next.thickness)
 }
 
 function widthOf({ line, next }: Omit<Gap, "features">): number {

@@ -65,9 +65,9 @@ test.each([
   await expectText(paragraphOf(throughBoth, 200, 0, DOWN), BOTH)
 })
 
-test("a space within a paragraph's line parts nothing", async () => {
+test("a space within a paragraph's line stays, and parts nothing", async () => {
   const lines = [lineOf("えっ？", 0, 0), lineOf("本当なの", 80, 0), ...paragraphOf(FIRST, 0, 32)]
-  await expectText(lines, `えっ？本当なの${FIRST.join("")}`)
+  await expectText(lines, `えっ？ 本当なの${FIRST.join("")}`)
 })
 
 test("speech bubbles are read from the right, panel by panel", async () => {
@@ -157,4 +157,17 @@ test("a column that has taken in its furigana still runs on into the next", asyn
 test("two small lines before a large word come first, though they touch it", async () => {
   const small = [lineOf("毎日の", 0, 0), lineOf("食卓に", 0, 25)]
   await expectText([...small, lineOf("醤油", 55, -2, { size: 48 })], "毎日の\n食卓に\n醤油")
+})
+
+test("the pieces of lines around a can are joined, though they are out of line", async () => {
+  await expectText(
+    [
+      lineOf("直射日光を避けて、", 0, 0),
+      lineOf("涼しい所", 189, -12),
+      lineOf("に保管してください。", 0, 30),
+      lineOf("開けた", 209, 18),
+      lineOf("後は早めにお飲みください。", 0, 60),
+    ],
+    "直射日光を避けて、涼しい所に保管してください。開けた後は早めにお飲みください。",
+  )
 })

@@ -3,7 +3,7 @@ import TREES from "@/assets/trained/layout-trees.json"
 import { mapYielding } from "@/lib/async/time-slices"
 import { clustersOf } from "@/lib/clusters"
 import { around } from "@/lib/geometry/rect"
-import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { type Features, probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import { placeIn, pointIn } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
@@ -25,7 +25,7 @@ export async function rowsOf(readLines: TextLine[], language: LanguageModel): Pr
   const lines = split.flat()
   const gaps = await mapYielding(gapsAmong(lines, language), (gap) => ({
     ...gap,
-    probability: probabilityOf(TREES.sameRow as Tree[], gap.features),
+    probability: sameRowProbabilityOf(gap.features),
   }))
   const likeliestFirst = gaps
     .filter(({ probability }) => probability > 0.5)
@@ -47,6 +47,13 @@ export async function rowsOf(readLines: TextLine[], language: LanguageModel): Pr
       return isSpace ? withSpace(line) : line
     })
   })
+}
+
+/** Pieces of running text that all but touch are one line, however a can has bent them. */
+function sameRowProbabilityOf(features: Features): number {
+  const { endToEnd, growth, crossing } = features
+  const touch = endToEnd < ROW.touching && Math.min(growth, 1 / growth) > GUTTER.likeness
+  return touch && crossing > 0 ? 1 : probabilityOf(TREES.sameRow as Tree[], features)
 }
 
 function withSpace(line: TextLine): TextLine {

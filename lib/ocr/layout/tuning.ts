@@ -22,6 +22,8 @@ export const ROW = {
   /** A piece hides those behind it that are this nearly in line with it. */
   lane: 0.5,
   flush: 0.6,
+  /** From the end of one piece to the start of the next. */
+  touching: 1,
   loneReach: 5,
   longestPrice: 16,
 }

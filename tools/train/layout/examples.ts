@@ -6,7 +6,7 @@ import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
 import { type SceneSet, stagedScenesOf } from "@/tools/train/scenes/scene-set"
 import { truthOf } from "@/tools/train/scenes/truth"
 import type { Example } from "./boosting"
-import { imaginePieces, type Piece } from "./imagined-lines"
+import { type ImaginedPiece, imaginePieces } from "./imagined-lines"
 import type { ReadScene } from "./read-scenes"
 
 /** Whether each line is furigana or a sliver. */
@@ -23,16 +23,16 @@ export async function layoutExamplesOf(set: SceneSet, language: LanguageModel) {
   const examples: LayoutExamples = { sameRow: [], space: [], runsOn: [] }
   for await (const { design, view, random } of stagedScenesOf(set)) {
     const imagined = imaginePieces(truthOf(design.lines, view).lines, random)
-    const pieces = withLoneGlyphsFaced(imagined) as Piece[]
-    const after = (piece: unknown) => pieces[pieces.indexOf(piece as Piece) + 1]
-    const staysInRow = ({ startsLine, joint }: Piece) => !startsLine || joint === " "
+    const pieces = withLoneGlyphsFaced(imagined) as ImaginedPiece[]
+    const after = (piece: unknown) => pieces[pieces.indexOf(piece as ImaginedPiece) + 1]
+    const staysInRow = ({ startsLine, joint }: ImaginedPiece) => !startsLine || joint === " "
 
     for (const { line, next, features } of gapsAmong(pieces, language)) {
       const label = after(line) === next && staysInRow(after(line))
       examples.sameRow.push({ features, label })
       if (label) examples.space.push({ features, label: after(line).joint === " " })
     }
-    const rows: Piece[][] = []
+    const rows: ImaginedPiece[][] = []
     for (const piece of pieces) {
       if (rows.length === 0 || !staysInRow(piece)) rows.push([])
       rows[rows.length - 1].push(piece)

@@ -1,5 +1,5 @@
 import {
-  LONGEST_WORD,
+  LONGEST_ENTRY,
   plainKana,
   type ReadingTable,
   spellingOf,
@@ -14,9 +14,9 @@ export async function gatherKanjiReadings({ jmdict, kanjidic }: DictionarySource
   const used = new Set<string>()
   const stems: { text: string; furigana?: string }[] = []
   await readJmdict(jmdict, ({ spellings, readings }) => {
-    for (const { text, irregular, priorities } of spellings) {
+    for (const { text, irregular } of spellings) {
       for (const each of irregular ? "" : text) used.add(each)
-      if (priorities.length > 0) stems.push(...withFurigana({ text, reading: readings[0].text }))
+      stems.push(...withFurigana({ text, reading: readings[0].text }))
     }
   })
 
@@ -29,9 +29,9 @@ export async function gatherKanjiReadings({ jmdict, kanjidic }: DictionarySource
     const readings = [...onyomi.flatMap(formsOfOnyomi), ...kunyomi.flatMap(formsOfKunyomi)]
     if ((grade || used.has(literal)) && readings.length > 0) add(literal, readings)
   })
-  // Common words that their kanji do not spell (jukujikun), shortest first: 大人 then serves 大人気.
+  // Words that their kanji do not spell (jukujikun), shortest first: 大人 then serves 大人気.
   for (const { text, furigana } of stems.sort((a, b) => a.text.length - b.text.length)) {
-    if (!furigana || text.length > LONGEST_WORD || text.includes("々")) continue
+    if (!furigana || text.length > LONGEST_ENTRY || text.includes("々")) continue
     const { kana, kanji } = spellingOf([...text], furigana, table)
     if (kana < 1 || kanji < 1) add(text, [furigana])
   }

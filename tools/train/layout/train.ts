@@ -39,7 +39,7 @@ const MAIN_TEXT = {
 }
 
 const LAYOUT = {
-  scenes: { training: 10_000, "held-out": 2000 },
+  scenes: { training: 9000, "held-out": 2000 },
   kinds: kindsIn({
     menu: 4,
     table: 4,
@@ -59,7 +59,8 @@ const LAYOUT = {
     notice: 3,
     cut: 2,
     bubble: 4,
-    can: 1,
+    can: 4,
+    arc: 1,
   }),
   rounds: { sameRow: 140, space: 60, runsOn: 100 },
 }

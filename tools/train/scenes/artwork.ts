@@ -1,5 +1,5 @@
 import { around, type Point, type Rect } from "@/lib/geometry/rect"
-import type { Outline } from "./typeface"
+import type { GlyphOutline } from "./typeface"
 
 /** Red, green and blue, 0–255. */
 export type Colour = number[]
@@ -18,7 +18,7 @@ export type Role = "main" | "furigana" | "sliver" | "hangul"
 
 export type Glyph = Point & {
   text: string
-  outline: Outline
+  outline: GlyphOutline
   width: number
   height: number
   angle: number

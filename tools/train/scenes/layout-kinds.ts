@@ -132,7 +132,7 @@ export function lockup(studio: Studio): Design {
     studio.set(writer.word().text, lettering),
   ]
   return {
-    ...inLine(random.shuffled(parts), { vertical, gap: random.between(0.05, 0.5) }),
+    ...inLine(random.shuffled(parts), { vertical, gap: random.between(-0.1, 0.4) }),
     surface,
     tilt: 4,
   }

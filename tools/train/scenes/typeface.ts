@@ -6,7 +6,7 @@ import { isKanji } from "@/lib/japanese/characters"
 import type { FontFile } from "./fonts"
 
 /** In ems from the middle of the glyph's cell, with y running down. */
-export type Outline = { path: Path2D; ink: Rect; advance: number }
+export type GlyphOutline = { path: Path2D; ink: Rect; advance: number }
 
 /** How far the baseline lies below the middle of the em square in Japanese fonts. */
 const BASELINE = 0.38
@@ -14,7 +14,7 @@ const BASELINE = 0.38
 /** A font's glyphs as outlines, which can be bent and whose ink is known without drawing. */
 export class Typeface {
   private font?: Font
-  private readonly outlines = new Map<string, Outline | undefined>()
+  private readonly outlines = new Map<string, GlyphOutline | undefined>()
 
   constructor(
     readonly source: FontFile,
@@ -23,7 +23,7 @@ export class Typeface {
   ) {}
 
   /** In a column, 、ー「 and small kana take their vertical forms. */
-  outlineOf(character: string, vertical: boolean): Outline | undefined {
+  outlineOf(character: string, vertical: boolean): GlyphOutline | undefined {
     return this.ownOutline(character, vertical) ?? this.fallback?.outlineOf(character, vertical)
   }
 
@@ -31,14 +31,14 @@ export class Typeface {
     return [...text.replace(/\s/g, "")].every((each) => this.ownOutline(each, false))
   }
 
-  private ownOutline(character: string, vertical: boolean): Outline | undefined {
+  private ownOutline(character: string, vertical: boolean): GlyphOutline | undefined {
     const turned = vertical && !isKanji(character)
     const key = turned ? `${character}|` : character
     if (!this.outlines.has(key)) this.outlines.set(key, this.trace(character, turned))
     return this.outlines.get(key)
   }
 
-  private trace(character: string, turned: boolean): Outline | undefined {
+  private trace(character: string, turned: boolean): GlyphOutline | undefined {
     this.font ??= create(readFileSync(this.source.file)) as Font
     const codePoint = character.codePointAt(0) ?? 0
     if (!this.font.hasGlyphForCodePoint(codePoint)) return undefined
