@@ -24,9 +24,9 @@ const INK = {
 }
 
 /** A coarse sample of the points that stand out from the box's ground, `spacing` pixels apart. */
-export type Ink = { points: Point[]; spacing: number }
+export type InkSample = { points: Point[]; spacing: number }
 
-export function inkOf(pixels: Pixels): Ink {
+export function inkOf(pixels: Pixels): InkSample {
   const { width, height } = pixels
   const colours = coloursOf(pixels)
   const spacing = Math.max(1, Math.sqrt((width * height) / INK.samples))
@@ -54,12 +54,12 @@ export function inkOf(pixels: Pixels): Ink {
 }
 
 /** How many points of ink lie on the line, or within `margin` thicknesses of it. */
-export function inkOn({ points }: Ink, line: Line, margin: number): number {
+export function inkOn({ points }: InkSample, line: Line, margin: number): number {
   return points.filter(coveredBy(line, margin)).length
 }
 
 /** The ink that lies on none of the lines, but for what the box's edge has cut beside them. */
-export function inkBeside(ink: Ink, lines: Line[], { width, height }: Size): Ink {
+export function inkBeside(ink: InkSample, lines: Line[], { width, height }: Size): InkSample {
   if (lines.length === 0) return ink
   const margin = INK.edge * median(lines.map(({ thickness }) => thickness))
   const covers = lines.map((line) => coveredBy(line, INK.slack))
@@ -82,7 +82,7 @@ function coveredBy(line: Line, margin: number): (point: Point) => boolean {
 }
 
 /** All the ink as one line or one character, which the detector misses when it fills the box. */
-export function linesAround({ points, spacing }: Ink, crop: Size): Line[] {
+export function linesAround({ points, spacing }: InkSample, crop: Size): Line[] {
   if (points.length < INK.leastPoints) return []
   const [[left, right], [top, bottom]] = (["x", "y"] as const).map((axis) => {
     const places = points.map((point) => point[axis])

@@ -4,15 +4,15 @@ import { clustersOf } from "@/lib/clusters"
 import type { Grid } from "./probability-map"
 
 /** Touching points of one row of a grid, from `start` up to but not including `end`. */
-export type Run = { y: number; start: number; end: number; total: number }
+export type RowRun = { y: number; start: number; end: number; total: number }
 
 /** The connected areas of a grid that reach `threshold`, each as its runs from the top down. */
 export async function connectedComponents(
   { values, width, height }: Grid,
   threshold: number,
-): Promise<Run[][]> {
-  const runs: Run[] = []
-  const links: [Run, Run][] = []
+): Promise<RowRun[][]> {
+  const runs: RowRun[] = []
+  const links: [RowRun, RowRun][] = []
   let above = 0
   await forEachRow(height, width, (y) => {
     const row = y * width
@@ -33,6 +33,6 @@ export async function connectedComponents(
   return clustersOf(runs, links)
 }
 
-export function areaOf(component: Run[]): number {
+export function areaOf(component: RowRun[]): number {
   return sumBy(component, ({ start, end }) => end - start)
 }

@@ -17,7 +17,7 @@ import { FURIGANA } from "@/lib/ocr/core/tuning"
 import { areaOf, connectedComponents } from "./components"
 import { fitLine } from "./fit-line"
 import { type Grid, type MapJob, mapText } from "./probability-map"
-import { gather, unexplainedAreas, type View } from "./scales"
+import { gather, type Look, unexplainedAreas } from "./scales"
 import { DENSE, LOOKS, MAP, RETRY } from "./tuning"
 
 /** Finds lines of any size: a first look at the whole crop, then closer ones where they are needed. */
@@ -53,7 +53,7 @@ function firstScale({ width, height }: Size): number {
 }
 
 /** The lines in a view, other than those already `known`. */
-async function search(job: MapJob, view: View, known: Line[], looksLeft: number): Promise<Line[]> {
+async function search(job: MapJob, view: Look, known: Line[], looksLeft: number): Promise<Line[]> {
   const area = overlapOf(view.area, wholeOf(job.pixels))
   if (!area) return []
   const { probabilities, detail } = await mapText(job, area, view.scale)
@@ -128,7 +128,7 @@ function sortByClearness(crop: Size, lines: Line[], scale: number) {
   return { found: lines.filter(willDo), views }
 }
 
-function closerViewOf(line: Line, scale: number): View {
+function closerViewOf(line: Line, scale: number): Look {
   // What was seen so badly may be only a part of its line.
   const longer = { ...line, length: line.length + 2 * LOOKS.lineReach * line.thickness }
   return {

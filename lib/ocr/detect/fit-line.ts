@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit/math"
 import { median } from "@/lib/numbers"
 import { headingOf, type Line, refitted } from "@/lib/ocr/core/line"
 import { LEAST_CURVE } from "@/lib/ocr/core/tuning"
-import { areaOf, type Run } from "./components"
+import { areaOf, type RowRun } from "./components"
 import type { Grid } from "./probability-map"
 import { CORE } from "./tuning"
 
@@ -10,7 +10,7 @@ import { CORE } from "./tuning"
 type Slice = { points: number; across: number }
 
 /** The line whose core the detector marked with this component, in pixels of the crop. */
-export function fitLine(component: Run[], { corner, scale }: Grid): Line {
+export function fitLine(component: RowRun[], { corner, scale }: Grid): Line {
   const axis = axisOf(component)
   const { start, end, slices, step } = sliceUp(component, axis)
   const core = median(slices.map(({ points }) => points)) / step
@@ -37,7 +37,7 @@ export function fitLine(component: Run[], { corner, scale }: Grid): Line {
 }
 
 /** The rectangle with the component's own moments. */
-function axisOf(component: Run[]): Line {
+function axisOf(component: RowRun[]): Line {
   const area = areaOf(component)
   const mean = (of: (x: number, y: number, width: number) => number) =>
     sumBy(
@@ -57,7 +57,7 @@ function axisOf(component: Run[]): Line {
   return { centre, length, thickness, angle: hasAxis ? angle : 0, vertical }
 }
 
-function sliceUp(component: Run[], axis: Line) {
+function sliceUp(component: RowRun[], axis: Line) {
   const { x: headingX, y: headingY } = headingOf(axis)
   const alongAt = (x: number, y: number) =>
     (x + 0.5 - axis.centre.x) * headingX + (y + 0.5 - axis.centre.y) * headingY

@@ -2,12 +2,12 @@ import { mapYielding } from "@/lib/async/time-slices"
 import { around, grown, overlapOf, type Rect } from "@/lib/geometry/rect"
 import { median } from "@/lib/numbers"
 import { type Line, pointIn } from "@/lib/ocr/core/line"
-import { areaOf, connectedComponents, type Run } from "./components"
+import { areaOf, connectedComponents, type RowRun } from "./components"
 import type { Grid } from "./probability-map"
 import { LOOKS } from "./tuning"
 
 /** A part of the crop, and the points for each pixel at which the detector should see it. */
-export type View = { area: Rect; scale: number }
+export type Look = { area: Rect; scale: number }
 
 /** Patches of fine detail that no line accounts for: print too small for this scale, perhaps. */
 export async function unexplainedAreas(detail: Grid, lines: Line[]): Promise<Rect[]> {
@@ -35,7 +35,7 @@ function wipe({ values, width, height, corner, scale }: Grid, line: Line): void 
   }
 }
 
-function rectAround(component: Run[], { corner, scale }: Grid): Rect {
+function rectAround(component: RowRun[], { corner, scale }: Grid): Rect {
   return around(
     component.map(({ y, start, end }) => ({
       x: corner.x + start / scale,
@@ -47,7 +47,7 @@ function rectAround(component: Run[], { corner, scale }: Grid): Rect {
 }
 
 /** Gathers views that overlap into one, at the scale that most of them ask for. */
-export function gather(views: View[]): View[] {
+export function gather(views: Look[]): Look[] {
   let gathered: { area: Rect; scales: number[] }[] = []
   for (const { area, scale } of views) {
     let next = { area, scales: [scale] }

@@ -1,6 +1,7 @@
 // Other ways to see a box whose first reading is in doubt.
 import { sumBy } from "es-toolkit/math"
-import { type Ink, linesAround } from "@/lib/ocr/core/ink"
+import { median } from "@/lib/numbers"
+import { type InkSample, linesAround } from "@/lib/ocr/core/ink"
 import {
   edgesIn,
   elongationOf,
@@ -13,7 +14,6 @@ import {
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import type { TextLine } from "@/lib/ocr/core/text-line"
 import { detectAround, detectAtZoom } from "@/lib/ocr/detect/detector"
-import { mainThickness } from "@/lib/ocr/filter/slivers"
 import { orient, recut } from "@/lib/ocr/refine/direction"
 import { joinPieces } from "@/lib/ocr/refine/join"
 import { JOIN } from "@/lib/ocr/refine/tuning"
@@ -21,7 +21,7 @@ import type { Job, Survey } from "./survey"
 import { REPEAT, RIVALS } from "./tuning"
 
 /** How the search stands: the best line at each place, and the ink on none of them, if that is much. */
-export type Standing = { settled: TextLine[]; doubts: TextLine[]; unexplained?: Ink }
+export type Standing = { settled: TextLine[]; doubts: TextLine[]; unexplained?: InkSample }
 
 type Proposer = (standing: Standing) => Line[] | Promise<Line[]>
 
@@ -46,12 +46,14 @@ export function proposersFor(job: Job, found: Survey): Proposer[] {
   // This costs three times the first look, which a wall with no print is spared.
   const fromNear = async ({ settled, doubts }: Standing) =>
     settled.length + doubts.length > 0 ? joined(await detectAtZoom(job, RIVALS.zoom.near)) : []
-  // A thick line that reads badly is often a speech bubble's columns, detected as one.
-  const closer = async ({ doubts }: Standing) => {
-    const thick = RIVALS.thickerBy * mainThickness(found.settled)
+  // A thick line that reads badly, or not at all, is often two soft or tight ones detected as one.
+  const closer = async ({ settled }: Standing) => {
+    const thick = RIVALS.thickerBy * median(found.settled.map(({ thickness }) => thickness))
+    const thickLines = found.settled.filter(({ thickness }) => thickness > thick)
     const pieces: Line[] = []
-    for (const line of doubts)
-      if (line.thickness > thick) pieces.push(...(await detectAround(job, line)))
+    for (const line of novelAmong(thickLines, [], settled)) {
+      pieces.push(...(await detectAround(job, line)))
+    }
     return joined(pieces)
   }
   const isPage = sumBy(found.settled, elongationOf) > RIVALS.fewGlyphs

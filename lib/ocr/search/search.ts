@@ -4,7 +4,7 @@ import { separateMainText } from "@/lib/ocr/filter/main-text"
 import { choose, isSure, leadersAmong } from "@/lib/ocr/select/choose"
 import { type Scored, scoreAll } from "@/lib/ocr/select/scorer"
 import { novelAmong, proposersFor, type Standing } from "./rivals"
-import { type Job, readAll, type Survey, screen } from "./survey"
+import { classified, type Job, readAll, type Survey } from "./survey"
 import { RIVALS } from "./tuning"
 
 /** The lines as they were first found, read and scored. */
@@ -26,7 +26,7 @@ export async function search(job: Job, found: Survey, first: Scored[]): Promise<
     await yieldIfDue()
     const novel = novelAmong(proposed, tried, standing.settled)
     tried.push(...novel)
-    const rivals = await readAll(job, await screen(job, novel))
+    const rivals = await readAll(job, await classified(job, novel))
     if (rivals.length === 0) continue
     pool = await scoreAll(job, rivals, pool)
     standing = await standingOf(job, pool)

@@ -40,14 +40,14 @@ export type Survey = {
 export async function survey(job: Job): Promise<Survey> {
   const pieces = orient(await detectLines(job), job.direction)
   const settled = await settleLines(job.pixels, pieces)
-  const candidates = await screen(job, settled)
+  const candidates = await classified(job, settled)
   if (candidates.length > 0) return { pieces, settled, candidates }
   const around = linesAround(job.ink, job.pixels)
-  return { pieces, settled: around, candidates: await screen(job, around) }
+  return { pieces, settled: around, candidates: await classified(job, around) }
 }
 
 /** Leaves out what is plainly no print, so that a wall costs no reading. */
-export async function screen(job: Job, lines: Line[]): Promise<CandidateLine[]> {
+export async function classified(job: Job, lines: Line[]): Promise<CandidateLine[]> {
   const candidates: CandidateLine[] = []
   for (const line of lines.filter(({ thickness }) => thickness >= SLIVER.leastPixels)) {
     stopIfCancelled(job.signal)

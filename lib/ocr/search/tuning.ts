@@ -10,7 +10,7 @@ export const RIVALS = {
   fewLines: 2,
   /** A box with more glyphs is a page, where a second detection of the whole costs too much. */
   fewGlyphs: 60,
-  /** There, a line in doubt is detected again if it is this much thicker than the main print. */
+  /** There, a line is detected again if it is in doubt and this much thicker than most. */
   thickerBy: 1.3,
   /** The detector's scales against its first. */
   zoom: { far: 0.45, near: 1.7 },

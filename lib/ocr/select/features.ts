@@ -6,7 +6,7 @@ import { hasKanji, KANA_TWIN_OF } from "@/lib/japanese/characters"
 import { clamp, median, stepsOf } from "@/lib/numbers"
 import type { ScriptStep } from "@/lib/ocr/classify/line-classifier"
 import type { Features } from "@/lib/ocr/core/boosted-trees"
-import { type Ink, inkOn } from "@/lib/ocr/core/ink"
+import { type InkSample, inkOn } from "@/lib/ocr/core/ink"
 import { elongationOf, pointIn } from "@/lib/ocr/core/line"
 import { cutSidesOf } from "@/lib/ocr/core/position"
 import { centreOf, glyphPlacesOf, glyphsOf, type ReadCharacter } from "@/lib/ocr/core/text-line"
@@ -17,9 +17,9 @@ import type { Hypothesis } from "./hypothesis"
 import { RIVALRY } from "./tuning"
 
 /** What a hypothesis is judged against. */
-export type Surroundings = {
+export type Background = {
   crop: Size
-  ink: Ink
+  ink: InkSample
   language: LanguageModel
   rivals: Hypothesis[]
   /** How many glyphs the most convincing line elsewhere in the box has, and how thick it is. */
@@ -41,12 +41,12 @@ const confidenceOf = ({ confidence }: ReadCharacter) => confidence
 const widthOf = ({ text }: ReadCharacter) => (text <= "~" ? 0.55 : 1)
 const printIn = ({ japanese, latin }: ScriptStep) => japanese + latin
 
-export function featuresOf(line: Hypothesis, around: Surroundings) {
+export function evidenceOf(line: Hypothesis, around: Background) {
   const glyphs = glyphFeaturesOf(line, around)
   return { line: lineFeaturesOf(line, glyphs, around), glyphs }
 }
 
-function glyphFeaturesOf(line: Hypothesis, { crop, language, rivals }: Surroundings) {
+function glyphFeaturesOf(line: Hypothesis, { crop, language, rivals }: Background) {
   const glyphs = glyphsOf(line)
   const places = glyphPlacesOf(line, glyphs)
   const costs = costsOf(glyphs, language)
@@ -98,7 +98,7 @@ function glyphFeaturesOf(line: Hypothesis, { crop, language, rivals }: Surroundi
 
 type GlyphFeatures = ReturnType<typeof glyphFeaturesOf>[number]
 
-function lineFeaturesOf(line: Hypothesis, each: GlyphFeatures[], around: Surroundings): Features {
+function lineFeaturesOf(line: Hypothesis, each: GlyphFeatures[], around: Background): Features {
   const { thickness, appearance } = line
   const { crop, ink, rivals, anchor } = around
   const inside = inkOn(ink, line, 0)

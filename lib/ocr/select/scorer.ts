@@ -4,26 +4,26 @@ import TREES from "@/assets/trained/line-scorer.json"
 import { mapYielding } from "@/lib/async/time-slices"
 import type { Size } from "@/lib/geometry/rect"
 import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
-import type { Ink } from "@/lib/ocr/core/ink"
+import type { InkSample } from "@/lib/ocr/core/ink"
 import { glyphsOf } from "@/lib/ocr/core/text-line"
 import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
-import { featuresOf, isJapanese } from "./features"
+import { evidenceOf, isJapanese } from "./features"
 import { type Hypothesis, rivalsAmong } from "./hypothesis"
 import { ANCHOR_CONFIDENCE } from "./tuning"
 
 /** The probabilities that a glyph is read rightly, is misread, or stands for no print at all. */
 export type Verdict = { right: number; misread: number; invented: number }
 
-export type Score = {
+export type LineScore = {
   /** One for each of `glyphsOf`. */
   verdicts: Verdict[]
   /** The probability that the line has no error, and leaves nothing out. */
   exact: number
 }
 
-export type Scored = Hypothesis & Score
+export type Scored = Hypothesis & LineScore
 
-export type Scorer = (features: ReturnType<typeof featuresOf>, line: Hypothesis) => Score
+export type Scorer = (features: ReturnType<typeof evidenceOf>, line: Hypothesis) => LineScore
 
 /** Of the glyphs that stand for print, `right` tells which are read rightly. */
 export type ScorerTrees = Record<"invented" | "right" | "exact", Tree[]>
@@ -39,7 +39,7 @@ export const scoreByTrees: Scorer = ({ line, glyphs }) => {
   return { verdicts, exact: probabilityOf(trees.exact, line) }
 }
 
-export type ScoreJob = { scorer: Scorer; language: LanguageModel; pixels: Size; ink: Ink }
+export type ScoreJob = { scorer: Scorer; language: LanguageModel; pixels: Size; ink: InkSample }
 
 /**
  * Scores each fresh hypothesis in the light of its rivals and of the rest of the box, and scores
@@ -66,7 +66,7 @@ export function scoreAll(
       (other) => other.glyphs > 0 && other.line !== line && !rivals.includes(other.line),
     )
     const anchor = maxBy(elsewhere, ({ glyphs, thickness }) => glyphs * thickness)
-    const features = featuresOf(line, { crop: pixels, ink, language, rivals, anchor })
+    const features = evidenceOf(line, { crop: pixels, ink, language, rivals, anchor })
     return { ...line, ...scorer(features, line) }
   })
 }

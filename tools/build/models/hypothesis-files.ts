@@ -3,7 +3,7 @@ import { copyFile } from "node:fs/promises"
 import path from "node:path"
 import { CLASSIFIER_STRIP, SCRIPTS } from "@/lib/ocr/classify/input-shape"
 import type { ModelFile } from "@/lib/ocr/runtime/model-runtime"
-import { featuresOf } from "@/lib/ocr/select/features"
+import { evidenceOf } from "@/lib/ocr/select/features"
 import { checkTrained } from "@/tools/build/manifest"
 import { PROJECT, TRAINED } from "@/tools/node/paths"
 
@@ -30,7 +30,7 @@ export async function copyHypothesisFiles(folder: string): Promise<void> {
 /** Any line has them all, in order. */
 function featureNames(): string[][] {
   const box = { x: 0, y: 0, w: 1, h: 1 }
-  const { line, glyphs } = featuresOf(
+  const { line, glyphs } = evidenceOf(
     {
       ...{ centre: box, length: 1, thickness: 1, angle: 0, vertical: false },
       characters: [{ text: "字", box, posteriors: new Map(), confidence: 1, runnersUp: [] }],
