@@ -3,6 +3,7 @@ import path from "node:path"
 import sharp from "sharp"
 import { oppositeOf, turnedRect } from "@/lib/geometry/turn"
 import { photograph, printPage } from "@/tests/browser/pages/printed-frames"
+import { FIRST_PAGE, SECOND_PAGE } from "@/tests/support/passages"
 import { lineOf } from "@/tests/support/text-lines"
 import { checkModels } from "@/tools/build/models/check"
 import { nodeRuntime } from "@/tools/node/model-runtime"
@@ -100,7 +101,7 @@ describe.each([
 })
 
 describe("one or two characters", () => {
-  test.each([..."二三十口入静かつ", "川口"])("%s alone in the box", async (text) => {
+  test.each([..."一二三十口力入静かつ", "川口"])("%s alone in the box", async (text) => {
     expect(await textIn(await picture([{ lines: [text], size: 56 }], 160, 110))).toBe(text)
   })
 
@@ -115,12 +116,22 @@ describe("one or two characters", () => {
 
 describe("rival readings", () => {
   test.each([
+    ["column-leading-ichi", "一部"],
+    ["arc-ends-lost", "足元にご注意ください"],
+    ["manga-repeat-silent", "ドドド"],
     ["korean-on-sign", "改札口"],
     ["windows-as-text", ""],
   ])("%s gives “%s”", async (name, text) => {
     expect(await textIn(await decodePicture(path.join(FIXTURES, "faults", `${name}.jpg`)))).toBe(
       text,
     )
+  })
+
+  test("soft rows that the first look merges are found again", async () => {
+    const lines = [...FIRST_PAGE, ...SECOND_PAGE]
+    const soft = (image) => image.blur(1.15)
+    const { blocks } = await recognise(await picture([{ lines, size: 14 }], 210, 266, soft))
+    expect(blocks).toHaveLength(lines.length)
   })
 
   test("a blank wall is never shown to the recogniser", async () => {
