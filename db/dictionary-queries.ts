@@ -69,13 +69,40 @@ async function readTrained(db: Database, id: number): Promise<Int32Array> {
   return new Int32Array(slots.buffer)
 }
 
+/** Short keys come up in every sentence, and have most of the rows: こう has over a hundred. */
+const isShort = (key: string) => key.length <= 2
+const MOST_REMEMBERED = 5000
+
+/** Keeps the answers for the keys that `recurs` picks, those that found nothing too, until it is full. */
+function remembering<Key, Value>(
+  find: (keys: Key[]) => Promise<Map<Key, Value>>,
+  recurs: (key: Key) => boolean,
+) {
+  let shared = new Map<Key, Value | undefined>()
+  return async (keys: Key[]) => {
+    if (shared.size > MOST_REMEMBERED) shared = new Map()
+    const known = shared
+    const wanted = keys.filter((key) => !recurs(key) || !known.has(key))
+    const found = wanted.length > 0 ? await find(wanted) : new Map<Key, Value>()
+    for (const key of keys.filter(recurs)) {
+      const value = found.get(key) ?? known.get(key)
+      known.set(key, value)
+      if (value) found.set(key, value)
+    }
+    return found
+  }
+}
+
 export function dictionaryOver(db: Database): Dictionary {
   let weights: Int32Array | undefined
   let senseModel: Int32Array | undefined
   return {
-    findForms: (keys) => findForms(db, keys),
-    findNames: (keys) => findNames(db, keys),
-    findWords: (ids) => findWords(db, ids),
+    findForms: remembering((keys) => findForms(db, keys), isShort),
+    findNames: remembering((keys) => findNames(db, keys), isShort),
+    findWords: remembering(
+      (ids) => findWords(db, ids),
+      () => true,
+    ),
     findKanji: (literals) => findKanji(db, literals),
     readWeights: async () => (weights ??= await readTrained(db, TRAINED_ROW.lattice)),
     readSenseModel: async () => (senseModel ??= await readTrained(db, TRAINED_ROW.senses)),

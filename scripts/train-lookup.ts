@@ -21,11 +21,12 @@ command(async () => {
   const { all, kept, heldOut } = await readCorpora(dictionary, folder)
   if (values["held-out"]) {
     const weights = fitWeights(await trainingSetOf(dictionary, kept))
-    const { figures } = await scoreHeldOut(
+    const { figures, misses } = await scoreHeldOut(
       { ...dictionary, readWeights: async () => weights },
       heldOut,
       folder,
     )
+    for (const miss of misses) console.log(JSON.stringify(miss))
     return console.table(figures)
   }
   const inputs = await inputsOf(folder)

@@ -4,27 +4,58 @@ import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import type { Furigana } from "@/lib/japanese/furigana"
 import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
-import { type Match, searchEach } from "./candidates/search"
-import { overlap } from "./core/spans"
-import { LONGEST_TEXT } from "./core/tuning"
-import type { LookupOptions, WordRow } from "./core/types"
-import { rubiesIn, weighFurigana } from "./furigana/furigana"
-import { chooseWords } from "./lattice/viterbi"
-import { type Spot, spotOf } from "./present/alternatives"
-import { withoutCountedNumbers } from "./present/numbers"
-import { toWordMatch } from "./present/word-match"
-import { unpackSenseModel } from "./senses/model"
-import { orderSenses } from "./senses/order"
-import { sentenceBatchesOf } from "./sentences"
+import { type Match, searchEach } from "@/lib/lookup/candidates/search"
+import { overlap } from "@/lib/lookup/core/spans"
+import { BATCH_LENGTH, LONGEST_TEXT } from "@/lib/lookup/core/tuning"
+import type { LookupOptions, WordRow } from "@/lib/lookup/core/types"
+import { rubiesIn, weighFurigana } from "@/lib/lookup/furigana/furigana"
+import { chooseWords } from "@/lib/lookup/lattice/viterbi"
+import { rowAt, type Spot, spotOf } from "@/lib/lookup/present/alternatives"
+import { withoutCountedNumbers } from "@/lib/lookup/present/numbers"
+import { toWordMatch } from "@/lib/lookup/present/word-match"
+import { unpackSenseModel } from "@/lib/lookup/senses/model"
+import { orderSenses } from "@/lib/lookup/senses/order"
+
+/** Up to a full stop or a hard break, unless a quotation or a bracket closes there. */
+const SENTENCE = /[\s\S]+?(?:[。!?\n](?![。!?\n」』)])|$)/g
+
+function sliceOf(text: SearchText, start: number, end: number): SearchText {
+  return {
+    normalised: text.normalised.slice(start, end),
+    key: text.key.slice(start, end),
+    scripts: text.scripts.slice(start, end),
+    gaps: text.gaps.slice(start, end),
+    starts: text.starts.slice(start, end),
+    ends: text.ends.slice(start, end),
+  }
+}
+
+/**
+ * The text's sentences, in batches that share their queries. Each sentence is read on its own, as
+ * in training, and the app gets to draw while a batch waits for the database.
+ */
+function sentenceBatchesOf(text: SearchText): SearchText[][] {
+  const batches: SearchText[][] = []
+  let batchStart = Number.NEGATIVE_INFINITY
+  for (const { 0: sentence, index: start } of text.normalised.matchAll(SENTENCE)) {
+    if (start - batchStart >= BATCH_LENGTH) {
+      batches.push([])
+      batchStart = start
+    }
+    batches[batches.length - 1].push(sliceOf(text, start, start + sentence.length))
+  }
+  return batches
+}
 
 function rowsOf(given: string, text: SearchText, spots: Spot[], words: Map<number, StoredWord>) {
-  return spots.map(({ matches, ...doubt }, at): WordRow => {
+  return spots.map((spot, at) => {
     const last = spots[at - 1]?.matches[0]
-    const setting = { given, text, previous: last?.end === matches[0].start ? last : undefined }
-    const [first, ...alternatives] = matches.flatMap(
-      (match) => toWordMatch(setting, match, words.get(match.form.wordId)) ?? [],
-    )
-    return { ...first, alternatives, ...doubt }
+    const setting = {
+      given,
+      text,
+      previous: last?.end === spot.matches[0].start ? last : undefined,
+    }
+    return rowAt(spot, (match) => toWordMatch(setting, match, words.get(match.form.wordId)))
   })
 }
 
@@ -65,7 +96,9 @@ async function lookUpBatch(
     spots.push(await spotsIn(dictionary, text, matches[at], furigana))
   const words = await wordsOf(
     dictionary,
-    spots.flat().flatMap((spot) => spot.matches),
+    spots
+      .flat()
+      .flatMap(({ matches, contenders }) => [...matches, ...contenders.map(({ match }) => match)]),
   )
   const rows = texts.flatMap((text, at) => rowsOf(given, text, spots[at], words))
   return orderSenses(unpackSenseModel(await dictionary.readSenseModel()), given, rows)

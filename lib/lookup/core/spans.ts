@@ -5,11 +5,11 @@ export function overlap(a: Span, b: Span): boolean {
 }
 
 /** How many characters two spans that overlap have in common. */
-export function sharedLength(a: Span, b: Span): number {
+export function overlapLength(a: Span, b: Span): number {
   return Math.min(a.end, b.end) - Math.max(a.start, b.start)
 }
 
-export function covers(outer: Span, inner: Span): boolean {
+export function encloses(outer: Span, inner: Span): boolean {
   return outer.start <= inner.start && outer.end >= inner.end
 }
 

@@ -42,28 +42,33 @@ export const PRIOR = {
   irregular: -1,
   obscure: -1,
   otherScript: -2,
+  rareLoanwordInHiragana: -5,
   perStep: -0.2,
   respelt: -0.5,
   buriedNoun: -12,
   /** By GAP: a word may wrap over a line's end, and signs space their letters out. */
   acrossGap: [0, -1, -2.5],
+  /** 左 右 is two buttons, where 氏 名 is one label. */
+  spreadPair: -3,
   /** By UNKNOWN, in its order. */
   unknown: [-10, -8, -8, -8, -2, -8, -6],
 } as const
 
 /** Another word for the same kana is not worth a tap below this share of the best one's probability. */
-export const HOMOPHONE_SHARE = 1e-4
+export const HOMOPHONE_SHARE = 1e-3
 
 export const DOUBT = {
   /** Training with a margin spreads the scores. Divided by this, they give honest probabilities. */
   temperature: 1.5,
   /** A runner-up with this share of the chosen word's probability makes a close call. */
-  closeShare: 0.1,
-  /** A name needs this probability to be offered in place of a word. */
-  leastForName: 0.01,
+  closeShare: 0.03,
+  /** The same for another reading of the same entry, which is often right too: あした and あす. */
+  closeShareInEntry: 0.75,
+  /** A name, or a form that JMdict does not list, needs this probability to be offered. */
+  leastForUnlisted: 0.01,
 }
 
-export const FURIGANA = {
+export const FURIGANA_MATCH = {
   /** What a match gains for each kanji that it reads as printed: more than any weights can undo. */
   perKanji: 50,
   perEdit: -25,

@@ -5,10 +5,10 @@ import type { Furigana } from "@/lib/japanese/furigana"
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import { formOfName, hasTitle } from "@/lib/lookup/candidates/names"
 import type { Match } from "@/lib/lookup/candidates/search"
-import { coincide, covers, overlap, sharedLength } from "@/lib/lookup/core/spans"
-import { FURIGANA } from "@/lib/lookup/core/tuning"
+import { coincide, encloses, overlap, overlapLength } from "@/lib/lookup/core/spans"
+import { FURIGANA_MATCH } from "@/lib/lookup/core/tuning"
 import type { Bonuses } from "@/lib/lookup/lattice/lattice"
-import { printedReadingOf, type Ruby, readingDistance, searchSpanOf, soundOf } from "./readings"
+import { printedReadingOf, type ReadSpan, readingDistance, searchSpanOf, soundOf } from "./readings"
 
 type Agreeing = { match: Match; distance: number }
 
@@ -16,7 +16,7 @@ const KANA_OF_A_WORD = /^[^んっゃゅょぁぃぅぇぉー][ぁ-ゖー]*$/
 const UNLISTED_NAME = { kind: "name", commonness: 0 } as const
 
 /** The furigana that stand over this text's kanji. They may overhang the kana on either side. */
-export function rubiesIn(text: SearchText, furigana: Furigana[]): Ruby[] {
+export function rubiesIn(text: SearchText, furigana: Furigana[]): ReadSpan[] {
   const whole = { start: text.starts[0], end: text.ends[text.ends.length - 1] }
   return furigana.flatMap((each) => {
     const span = overlap(each, whole) ? searchSpanOf(text, each) : undefined
@@ -25,24 +25,24 @@ export function rubiesIn(text: SearchText, furigana: Furigana[]): Ruby[] {
     const [first, last] = [scripts.indexOf(SCRIPT.kanji), scripts.lastIndexOf(SCRIPT.kanji)]
     const kana = soundOf(each.kana).replace(/\s/g, "")
     const fits =
-      first >= 0 && kana !== "" && kana.length <= (last - first + 1) * FURIGANA.mostPerKanji
+      first >= 0 && kana !== "" && kana.length <= (last - first + 1) * FURIGANA_MATCH.mostPerKanji
     return fits ? [{ start: span.start + first, end: span.start + last + 1, kana }] : []
   })
 }
 
 /** One kana may be misread where the ruby is long enough, and is all that the match is judged by. */
-function toleranceOf({ scripts }: SearchText, match: Match, ruby: Ruby): number {
+function toleranceOf({ scripts }: SearchText, match: Match, ruby: ReadSpan): number {
   const hasOtherKanji = [match.start, match.end - 1].some(
     (at) => scripts[at] === SCRIPT.kanji && (at < ruby.start || at >= ruby.end),
   )
-  const isWhole = covers(match, ruby) && !hasOtherKanji
-  return isWhole && ruby.kana.length >= FURIGANA.leastToMisread
-    ? FURIGANA.misread
-    : FURIGANA.blurred
+  const isWhole = encloses(match, ruby) && !hasOtherKanji
+  return isWhole && ruby.kana.length >= FURIGANA_MATCH.leastToMisread
+    ? FURIGANA_MATCH.misread
+    : FURIGANA_MATCH.blurred
 }
 
 /** Whether a chain of the matches reads the ruby from end to end. */
-function isExplained(ruby: Ruby, agreeing: Agreeing[]): boolean {
+function isExplained(ruby: ReadSpan, agreeing: Agreeing[]): boolean {
   const reached = new Set<number>()
   for (const { match } of [...agreeing].sort((a, b) => a.match.start - b.match.start)) {
     if (match.start > ruby.start && !reached.has(match.start)) continue
@@ -53,7 +53,7 @@ function isExplained(ruby: Ruby, agreeing: Agreeing[]): boolean {
 }
 
 /** The name that the ruby spells out, where the characters could be a name that is read otherwise. */
-function nameUnder(text: SearchText, ruby: Ruby, matches: Match[]): Match | undefined {
+function nameUnder(text: SearchText, ruby: ReadSpan, matches: Match[]): Match | undefined {
   const listed = matches.flatMap((match) => (coincide(match, ruby) && match.form.name) || [])
   const like =
     maxBy(listed, ({ commonness }) => commonness) ?? (hasTitle(text, ruby) && UNLISTED_NAME)
@@ -81,7 +81,7 @@ function nameUnder(text: SearchText, ruby: Ruby, matches: Match[]): Match | unde
 export function weighFurigana(
   text: SearchText,
   matches: Match[],
-  rubies: Ruby[],
+  rubies: ReadSpan[],
   words: Map<number, StoredWord>,
 ): { matches: Match[]; bonuses?: Bonuses } {
   const bonuses: Bonuses = new Map()
@@ -93,17 +93,18 @@ export function weighFurigana(
       const distance = readingDistance(text, match, said, [ruby])
       return distance <= toleranceOf(text, match, ruby) ? [{ match, distance }] : []
     })
-    const isListed = agreeing.some(({ match }) => covers(match, ruby))
+    const isListed = agreeing.some(({ match }) => encloses(match, ruby))
     const name = agreeing.length > 0 && !isListed ? nameUnder(text, ruby, under) : undefined
     if (name) names.push(name)
     if (!isExplained(ruby, agreeing)) {
-      if (name) bonuses.set(name, FURIGANA.unlistedName)
+      if (name) bonuses.set(name, FURIGANA_MATCH.unlistedName)
       continue
     }
     for (const { match, distance } of name
       ? [...agreeing, { match: name, distance: 0 }]
       : agreeing) {
-      const bonus = FURIGANA.perKanji * sharedLength(match, ruby) + FURIGANA.perEdit * distance
+      const bonus =
+        FURIGANA_MATCH.perKanji * overlapLength(match, ruby) + FURIGANA_MATCH.perEdit * distance
       bonuses.set(match, (bonuses.get(match) ?? 0) + bonus)
     }
   }

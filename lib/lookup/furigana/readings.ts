@@ -6,7 +6,7 @@ import type { Span } from "@/lib/lookup/core/types"
 import { conjugatedReading } from "@/lib/lookup/present/spoken-form"
 
 /** How some characters of a search text are read, by their furigana or by a label. */
-export type Ruby = Span & { kana: string }
+export type ReadSpan = Span & { kana: string }
 
 /** What it costs to take one kana for another. Any other edit costs 1. */
 const EDIT = { size: 0.1, voicing: 0.25, doubling: 0.25 }
@@ -49,7 +49,7 @@ function costOfSwap(a: string, b: string): number {
 }
 
 /** The kana that a span should be said as, and how many at each end may belong to a neighbour. */
-function expectedOf(text: SearchText, { start, end }: Span, rubies: Ruby[]) {
+function expectedOf(text: SearchText, { start, end }: Span, rubies: ReadSpan[]) {
   let kana = ""
   let [spareHead, spareTail] = [0, 0]
   for (let at = start; at < end; ) {
@@ -70,7 +70,7 @@ export function readingDistance(
   text: SearchText,
   span: Span,
   said: string,
-  rubies: Ruby[],
+  rubies: ReadSpan[],
 ): number {
   const { kana, spareHead, spareTail } = expectedOf(text, span, rubies)
   // The neighbour is said too, so at least one kana is left to it.

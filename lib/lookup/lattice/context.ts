@@ -3,7 +3,7 @@ import { NUMERALS } from "@/lib/lookup/core/numerals"
 import type { Span } from "@/lib/lookup/core/types"
 
 /** What the features ask about each place in the text, worked out once. */
-export type Surroundings = {
+export type TextContext = {
   /** Each character's SCRIPT, or else NUMERAL or OUTSIDE. */
   kinds: number[]
   /** Each character's code, with all digits alike. */
@@ -104,7 +104,7 @@ function countsUpTo(places: number[], last: number): number[] {
   return counts
 }
 
-export function surroundingsOf(text: SearchText, topics: Topic[]): Surroundings {
+export function textContextOf(text: SearchText, topics: Topic[]): TextContext {
   const { normalised, scripts } = text
   return {
     kinds: scripts.map((script, at) => kindOf(normalised[at], script)),
@@ -127,11 +127,11 @@ export function surroundingsOf(text: SearchText, topics: Topic[]): Surroundings 
   }
 }
 
-function isSpaced({ gaps, kinds }: Surroundings, at: number): boolean {
+function isSpaced({ gaps, kinds }: TextContext, at: number): boolean {
   return gaps[at] === GAP.space && kinds[at - 1] !== SCRIPT.digit
 }
 
-export function flanksOf(around: Surroundings, { start, end }: Span): Flanks {
+export function flanksOf(around: TextContext, { start, end }: Span): Flanks {
   const before = isSpaced(around, start) ? -1 : start - 1
   const after = isSpaced(around, end) ? -1 : end
   return {
@@ -142,7 +142,7 @@ export function flanksOf(around: Surroundings, { start, end }: Span): Flanks {
   }
 }
 
-export function spacingOf(around: Surroundings, { start, end }: Span): number {
+export function spacingOf(around: TextContext, { start, end }: Span): number {
   let widest: number = GAP.none
   for (let at = start + 1; at < end; at++) widest = Math.max(widest, around.gaps[at])
   if (widest !== GAP.space) return widest === GAP.wrap ? SPACING.wrapped : SPACING.none
@@ -154,7 +154,7 @@ export function spacingOf(around: Surroundings, { start, end }: Span): number {
 
 /** The ids of the nearest content words on both sides of a span. */
 export function topicsAround(
-  { topics, topicsEnded, topicsBegun }: Surroundings,
+  { topics, topicsEnded, topicsBegun }: TextContext,
   span: Span,
 ): number[] {
   const [until, from] = [topicsEnded[span.start], topicsBegun[span.end]]

@@ -1,11 +1,18 @@
 import { DERIVED, isCommon, ROLE } from "@/lib/dictionary/form-features"
 import { SCRIPT } from "@/lib/japanese/search-text"
 import { STEPS } from "@/lib/lookup/deinflect/steps"
-import { flanksOf, OUTSIDE, SPACING, type Surroundings, spacingOf, topicsAround } from "./context"
+import { flanksOf, OUTSIDE, SPACING, spacingOf, type TextContext, topicsAround } from "./context"
 import type { Candidate, UnknownCandidate, WordCandidate } from "./lattice"
 import { nameFeatures } from "./name-features"
 import { hasScript, isInOtherScript } from "./priors"
-import { EDGE_FEATURES, type Features, feature, headOf, TEMPLATE as T, tailOf } from "./templates"
+import {
+  type CandidateFeatures,
+  EDGE_FEATURES,
+  feature,
+  headOf,
+  TEMPLATE as T,
+  tailOf,
+} from "./templates"
 import { hashOf, mix } from "./weights"
 
 const STEP_HASHES = Object.fromEntries(Object.keys(STEPS).map((step) => [step, hashOf(step)]))
@@ -17,7 +24,7 @@ const NO_ROLE = 0xff
 const FAMILIAR = 2
 
 /** The few values that the templates below combine. */
-function describe(around: Surroundings, candidate: WordCandidate) {
+function describe(around: TextContext, candidate: WordCandidate) {
   const { match, position } = candidate
   const { wordId, features: form } = match.form
   const steps = match.inflection?.steps ?? []
@@ -91,7 +98,7 @@ function ownFeatures(description: Description): number[] {
   return features
 }
 
-function contextFeatures(around: Surroundings, description: Description): number[] {
+function contextFeatures(around: TextContext, description: Description): number[] {
   const { form, inKanji, shape, common, inflected, kind, register } = description
   const { kindBefore, kindAfter, before, after } = description.flanks
   const { start, end, match, position, seen, seenOtherwise } = description.candidate
@@ -127,7 +134,7 @@ function contextFeatures(around: Surroundings, description: Description): number
   return features
 }
 
-function lexicalFeatures(around: Surroundings, description: Description): number[] {
+function lexicalFeatures(around: TextContext, description: Description): number[] {
   const { word, register, spacing, topics } = description
   const { kindBefore, kindAfter, before, after } = description.flanks
   const { start, end, match, position } = description.candidate
@@ -167,7 +174,7 @@ function lexicalFeatures(around: Surroundings, description: Description): number
   )
 }
 
-function wordFeatures(around: Surroundings, candidate: WordCandidate): Features {
+function wordFeatures(around: TextContext, candidate: WordCandidate): CandidateFeatures {
   const description = describe(around, candidate)
   const { form, shape, inflected, word, inKanji } = description
   const identity = candidate.seen >= FAMILIAR ? word : mix(form.category, inKanji)
@@ -191,7 +198,7 @@ function wordFeatures(around: Surroundings, candidate: WordCandidate): Features 
   }
 }
 
-function unknownFeatures(around: Surroundings, candidate: UnknownCandidate): Features {
+function unknownFeatures(around: TextContext, candidate: UnknownCandidate): CandidateFeatures {
   const { kinds, codes } = around
   const { start, end, kind } = candidate
   if (kinds[start] === OUTSIDE) return EDGE_FEATURES
@@ -213,7 +220,7 @@ function unknownFeatures(around: Surroundings, candidate: UnknownCandidate): Fea
   return { general, lexical, head: headOf(side), tail: tailOf(side) }
 }
 
-export function featuresOf(around: Surroundings, candidate: Candidate): Features {
+export function candidateFeaturesOf(around: TextContext, candidate: Candidate): CandidateFeatures {
   if (!candidate.match) return unknownFeatures(around, candidate)
   const { name } = candidate.match.form
   return name ? nameFeatures(around, candidate, name) : wordFeatures(around, candidate)

@@ -4,10 +4,10 @@ import type { Span } from "@/lib/lookup/core/types"
  * The links between spans that touch. Node 0 is the text's start, node n is span n - 1, and the
  * last node is the text's end. The links into node n run from `firstLink[n]` to `firstLink[n + 1]`.
  */
-export type Graph = { firstLink: ArrayLike<number>; linkFrom: ArrayLike<number> }
+export type LinkGraph = { firstLink: ArrayLike<number>; linkFrom: ArrayLike<number> }
 
 /** `spans` are in the order of their starts. */
-export function graphOf(spans: Span[], length: number): Graph {
+export function graphOf(spans: Span[], length: number): LinkGraph {
   const endingAt = Array.from({ length: length + 1 }, (_, at): number[] => (at === 0 ? [0] : []))
   const firstLink = [0, 0]
   const linkFrom: number[] = []
@@ -20,7 +20,7 @@ export function graphOf(spans: Span[], length: number): Graph {
 }
 
 /** Viterbi: the nodes of the path whose links' scores add up to the most, without the two ends. */
-export function bestPath({ firstLink, linkFrom }: Graph, scores: Float64Array): number[] {
+export function bestPath({ firstLink, linkFrom }: LinkGraph, scores: Float64Array): number[] {
   const nodes = firstLink.length - 1
   const best = new Float64Array(nodes).fill(Number.NEGATIVE_INFINITY, 1)
   const backpointers = new Int32Array(nodes)
@@ -41,7 +41,7 @@ export function bestPath({ firstLink, linkFrom }: Graph, scores: Float64Array): 
  * Forward-backward: how likely each node and link is, where a path's probability goes by e to its
  * score. The forward pass keeps each link's share of its node, so no length of text overflows.
  */
-export function marginalsOf({ firstLink, linkFrom }: Graph, scores: Float64Array) {
+export function marginalsOf({ firstLink, linkFrom }: LinkGraph, scores: Float64Array) {
   const count = firstLink.length - 1
   const forward = new Float64Array(count)
   const links = new Float64Array(scores.length)

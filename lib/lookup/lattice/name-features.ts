@@ -1,7 +1,7 @@
 import { NAME_KINDS, type Name } from "@/lib/dictionary/names"
-import { flanksOf, OUTSIDE, type Surroundings, spacingOf, topicsAround } from "./context"
+import { flanksOf, OUTSIDE, spacingOf, type TextContext, topicsAround } from "./context"
 import type { WordCandidate } from "./lattice"
-import { type Features, feature, headOf, TEMPLATE as T, tailOf } from "./templates"
+import { type CandidateFeatures, feature, headOf, TEMPLATE as T, tailOf } from "./templates"
 import { hashOf, mix } from "./weights"
 
 const KIND_HASHES = Object.fromEntries(NAME_KINDS.map((kind) => [kind, hashOf(kind)]))
@@ -10,7 +10,11 @@ const LONGEST_LENGTH = 5
 const LAST_RANK = 2
 
 /** A name is judged by its kind and standing, the word that it would displace, and cues such as さん. */
-export function nameFeatures(around: Surroundings, candidate: WordCandidate, name: Name): Features {
+export function nameFeatures(
+  around: TextContext,
+  candidate: WordCandidate,
+  name: Name,
+): CandidateFeatures {
   const { start, end, match, scripts, displaces, agreement } = candidate
   const { commonness } = name
   const { codes, kinds } = around

@@ -1,10 +1,9 @@
 import { categoryOf, isCommon, ROLE, USAGE } from "@/lib/dictionary/form-features"
 import type { Name } from "@/lib/dictionary/names"
-import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
+import { GAP, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
 import { AFFIX_POSITION } from "@/lib/lookup/core/affix-position"
 import { PRIOR } from "@/lib/lookup/core/tuning"
-import type { Span } from "@/lib/lookup/core/types"
 
 /** The parts of a candidate that its prior goes by. */
 type Placed = {
@@ -27,8 +26,8 @@ export function isInOtherScript({ form }: Match, scripts: number): boolean {
   return hasScript(scripts, SCRIPT.katakana) !== (form.features.katakana === 1)
 }
 
-function gapCost({ gaps }: SearchText, { start, end }: Span): number {
-  let cost = 0
+function gapCost({ gaps }: SearchText, { start, end, form }: Match): number {
+  let cost = form.features.pair && gaps[start + 1] === GAP.space ? PRIOR.spreadPair : 0
   for (let at = start + 1; at < end; at++) cost += PRIOR.acrossGap[gaps[at]]
   return cost
 }
@@ -55,6 +54,8 @@ function wordPrior(placed: Placed): number {
   const { match, scripts } = placed
   const { features } = match.form
   const isFunctionWord = features.roles & ROLE.helper && features.usage >= USAGE.usuallyKana
+  const isRareLoanword =
+    features.katakana && features.usage === USAGE.onlyKana && !features.commonEntry
   return (
     PRIOR.word +
     PRIOR.perFamiliarity * familiarityOf(placed) +
@@ -68,6 +69,7 @@ function wordPrior(placed: Placed): number {
     (isCommon(features) ? PRIOR.commonForm : 0) +
     (isFunctionWord ? PRIOR.functionWordInKana : 0) +
     (isInOtherScript(match, scripts) ? PRIOR.otherScript : 0) +
+    (isRareLoanword && !hasScript(scripts, SCRIPT.katakana) ? PRIOR.rareLoanwordInHiragana : 0) +
     (match.inflection ? PRIOR.perStep : 0) +
     (buriesNoun(match) ? PRIOR.buriedNoun : 0) +
     (match.respelt ? PRIOR.respelt : 0)

@@ -135,7 +135,12 @@ export function feature(template: number, a: number, b = 0, c = 0, d = 0): numbe
  * training never met, and `lexical` ones name the entry. Two neighbours have one feature for each
  * index: the first one's `tail` mixed with the second one's `head`.
  */
-export type Features = { general: number[]; lexical: number[]; head: number[]; tail: number[] }
+export type CandidateFeatures = {
+  general: number[]
+  lexical: number[]
+  head: number[]
+  tail: number[]
+}
 
 /** One side of a candidate, as its neighbour sees it. */
 type Side = { identity: number; kind: number; shape: number; sound: number }
@@ -160,7 +165,7 @@ export function tailOf({ identity, kind, shape, sound }: Side): number[] {
 const EDGE: Side = { identity: -1, kind: -1, shape: -1, sound: -1 }
 
 /** How the text's ends, and the breaks in it, look to their neighbours. */
-export const EDGE_FEATURES: Features = {
+export const EDGE_FEATURES: CandidateFeatures = {
   general: [],
   lexical: [],
   head: headOf(EDGE),

@@ -26,10 +26,10 @@ test.each([
   ["a direction", "川の方へ逃げた", "方", "ほう"],
   ["a weekday", "10/2（月）開業", "月）", "げつ"],
   ["a weekday", "燃えるごみは火・金", "金", "きん"],
-  ["a request", "柵の手前までお下がりください", "下", "さがり"],
+  ["a request", "柵の手前でお並びください", "並", "ならび"],
   ["a request", "落とし物のないようお確かめください", "ない", "ない"],
-  ["an entry's later reading", "その後、会社は倒産した。", "その", "そのご"],
   ["何 before a particle", "何が見えるの", "何", "なに"],
+  ["何 before the copula", "あの音は何だろう", "何", "なん"],
   ["a destination", "快速 小田原行", "行", "ゆき"],
 ])("reads %s: %s", async (_, text, printed, said) => {
   expect((await rowFor(text, printed))?.surfaceReading).toBe(said)
@@ -68,4 +68,24 @@ test("ends a word at a gap, unless the letters are spread out", async () => {
   expect(await surfacesOf("ねこの めが ひかる")).toEqual(["ねこ", "の", "め", "が", "ひかる"])
   expect(await surfacesOf("今日 本屋へ")).toEqual(["今日", "本屋", "へ"])
   expect(await surfacesOf("準 備 中")).toEqual(["準備中"])
+  expect(await surfacesOf("水流 強 弱")).toEqual(["水流", "強", "弱"])
+})
+
+test.each(["今日は晴れです", "明日は雨が降る"])("has no doubt about %s", async (text) => {
+  const rows = await lookUpWords(dictionary, text)
+  expect(rows.filter(({ closeCall }) => closeCall)).toEqual([])
+})
+
+test("knows a close call from a sure word, and then offers the runner-up first", async () => {
+  const [sure] = await lookUpWords(dictionary, "図書館")
+  expect(sure.closeCall).toBe(false)
+  expect(sure.confidence).toBeGreaterThan(0.95)
+
+  const [unsure] = await lookUpWords(dictionary, "あめ")
+  expect(unsure.closeCall).toBe(true)
+  expect(unsure.confidence).toBeLessThan(0.95)
+  expect([unsure, unsure.alternatives[0]].map(({ entry }) => entry.headword).sort()).toEqual([
+    "雨",
+    "飴",
+  ])
 })

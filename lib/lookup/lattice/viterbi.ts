@@ -1,29 +1,33 @@
 import type { SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
 import { DOUBT } from "@/lib/lookup/core/tuning"
-import { surroundingsOf } from "./context"
-import { featuresOf } from "./features"
-import { bestPath, type Graph, graphOf, marginalsOf } from "./graph"
+import { textContextOf } from "./context"
+import { candidateFeaturesOf } from "./features"
+import { bestPath, graphOf, type LinkGraph, marginalsOf } from "./graph"
 import { type Bonuses, buildLattice, type Candidate, type Lattice, type SeenLevel } from "./lattice"
 import { prune } from "./prune"
-import { EDGE_FEATURES, type Features } from "./templates"
+import { type CandidateFeatures, EDGE_FEATURES } from "./templates"
 import { mix, seenFeature, weightOf } from "./weights"
 
 /** A candidate with its marginal probability, which is 0 if it was pruned. */
 export type Rival = { candidate: Candidate; probability: number }
 
 /** One piece of the best path, and everything that starts where it does. */
-export type Choice = { chosen: Candidate; rivals: Rival[] }
+export type PathStep = { chosen: Candidate; rivals: Rival[] }
 
 /** What decoding and training both work on. `priors` and `features` go by the graph's nodes. */
 export function featuredGraphOf(text: SearchText, lattice: Lattice) {
   const { contenders, topics } = prune(lattice)
-  const around = surroundingsOf(text, topics)
+  const around = textContextOf(text, topics)
   return {
     contenders,
     graph: graphOf(contenders, lattice.length),
     priors: [0, ...contenders.map(({ prior }) => prior), 0],
-    features: [EDGE_FEATURES, ...contenders.map((each) => featuresOf(around, each)), EDGE_FEATURES],
+    features: [
+      EDGE_FEATURES,
+      ...contenders.map((each) => candidateFeaturesOf(around, each)),
+      EDGE_FEATURES,
+    ],
   }
 }
 
@@ -34,7 +38,12 @@ function sumOf(weights: Int32Array, features: number[]): number {
 }
 
 /** Each link's score includes that of the node which it leads to. */
-function linkScoresOf(graph: Graph, priors: number[], features: Features[], weights: Int32Array) {
+function linkScoresOf(
+  graph: LinkGraph,
+  priors: number[],
+  features: CandidateFeatures[],
+  weights: Int32Array,
+) {
   const scores = new Float64Array(graph.linkFrom.length)
   features.forEach(({ general, lexical, head }, node) => {
     const own = priors[node] + sumOf(weights, general) + sumOf(weights, lexical)
@@ -54,7 +63,7 @@ export function chooseWords(
   matches: Match[],
   weights: Int32Array,
   bonuses?: Bonuses,
-): Choice[] {
+): PathStep[] {
   const seenLevel: SeenLevel = (wordId, inKanji) => weightOf(weights, seenFeature(wordId, inKanji))
   const lattice = buildLattice(text, matches, seenLevel, bonuses)
   const { contenders, graph, priors, features } = featuredGraphOf(text, lattice)

@@ -1,12 +1,19 @@
-import { maxBy } from "es-toolkit/array"
+import { orderBy, uniqWith } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
-import { isSpelling } from "@/lib/dictionary/form-features"
+import { DERIVED, isSpelling } from "@/lib/dictionary/form-features"
+import { hasKanji } from "@/lib/japanese/characters"
 import type { Match } from "@/lib/lookup/candidates/search"
 import { DOUBT, HOMOPHONE_SHARE, MOST_ALTERNATIVES } from "@/lib/lookup/core/tuning"
+import type { WordMatch, WordRow } from "@/lib/lookup/core/types"
 import type { Rival } from "@/lib/lookup/lattice/viterbi"
 
-/** A word's match and then its alternatives, with how sure the choice between them is. */
-export type Spot = { matches: Match[]; confidence: number; closeCall: boolean }
+export type Spot = {
+  /** A word's match and then its alternatives. */
+  matches: Match[]
+  probability: number
+  /** The other answers that come close to it, the likeliest first. */
+  contenders: { match: Match; probability: number }[]
+}
 
 type Ranked = { match: Match; prior: number; probability: number }
 
@@ -34,11 +41,15 @@ function alternativesTo(chosen: Match, ranked: Ranked[]): Match[] {
   return [...longest, ...homographs, ...bestOfEachLength].map(({ match }) => match)
 }
 
-/** Nearly every kanji is some name, so one is offered only with some chance, or beside a name. */
+/**
+ * Nearly every kanji is some name, or some word without its okurigana. Those are offered only if
+ * they have a chance, or as another reading of a name.
+ */
 function isWorthOffering(chosen: Match, { match, probability }: Ranked): boolean {
-  if (!match.form.name) return true
+  const isListed = !match.form.name && match.form.features.derived === DERIVED.no
+  if (isListed || match === chosen) return true
   return (
-    probability >= DOUBT.leastForName ||
+    probability >= DOUBT.leastForUnlisted ||
     (chosen.form.name !== undefined && match.end === chosen.end)
   )
 }
@@ -50,20 +61,59 @@ export function spotOf(chosen: Match, rivals: Rival[]): Spot {
     )
     .filter((rival) => isWorthOffering(chosen, rival))
     .sort((a, b) => b.match.end - a.match.end || b.probability - a.probability || b.prior - a.prior)
-  const probabilityOf = (answer: Match) =>
-    sumBy(ranked, ({ match, probability }) => (isSameAnswer(match, answer) ? probability : 0))
-  const confidence = Math.min(1, probabilityOf(chosen))
-
-  const others = ranked.filter(({ match }) => !isSameAnswer(match, chosen))
-  const runnerUp = maxBy(others, ({ probability }) => probability)?.match
-  const closeCall =
-    runnerUp !== undefined && probabilityOf(runnerUp) >= DOUBT.closeShare * confidence
   const matches = [chosen]
-  if (closeCall) matches.push(runnerUp)
   for (const match of alternativesTo(chosen, ranked)) {
-    const isLongest =
-      match === ranked[0].match && match.end > chosen.end && !matches.includes(match)
+    const isLongest = match === ranked[0].match && match.end > chosen.end
     if (isLongest || !matches.some((offered) => isSameEntry(match, offered))) matches.push(match)
   }
-  return { matches: matches.slice(0, MOST_ALTERNATIVES + 1), confidence, closeCall }
+
+  const probabilityOf = (answer: Match) =>
+    sumBy(ranked, ({ match, probability }) => (isSameAnswer(match, answer) ? probability : 0))
+  const own = probabilityOf(chosen)
+  const contenders = uniqWith(
+    ranked.filter(({ probability }) => probability > 0).map(({ match }) => match),
+    isSameAnswer,
+  )
+    .filter((match) => !isSameAnswer(match, chosen))
+    .map((match) => ({ match, probability: probabilityOf(match) }))
+    .filter(
+      ({ match, probability }) =>
+        probability >= own * DOUBT[isSameEntry(match, chosen) ? "closeShareInEntry" : "closeShare"],
+    )
+  return {
+    matches: matches.slice(0, MOST_ALTERNATIVES + 1),
+    probability: own,
+    contenders: orderBy(contenders, ["probability"], ["desc"]),
+  }
+}
+
+/** 雨 is no rival to 雨が降る: with the rows after it, it would say the same. */
+function isPieceOf(piece: WordMatch, whole: WordMatch): boolean {
+  return (
+    piece.end < whole.end &&
+    !piece.nameKind === !whole.nameKind &&
+    hasKanji(piece.surface) &&
+    whole.surfaceReading.startsWith(piece.surfaceReading)
+  )
+}
+
+/** The spot's row. A runner-up that is close comes before the other alternatives. */
+export function rowAt(spot: Spot, present: (match: Match) => WordMatch | undefined): WordRow {
+  const [word, ...others] = spot.matches.flatMap((match) => present(match) ?? [])
+  let confidence = spot.probability
+  let runnerUp: WordMatch | undefined
+  for (const { match, probability } of spot.contenders) {
+    const other = present(match)
+    if (other && (isPieceOf(other, word) || isPieceOf(word, other))) confidence += probability
+    else runnerUp ??= other
+  }
+  const rest = others.filter(
+    ({ entry, end }) => entry.id !== runnerUp?.entry.id || end !== runnerUp.end,
+  )
+  return {
+    ...word,
+    alternatives: (runnerUp ? [runnerUp, ...rest] : rest).slice(0, MOST_ALTERNATIVES),
+    confidence: Math.min(1, confidence),
+    closeCall: runnerUp !== undefined,
+  }
 }

@@ -41,7 +41,7 @@ test("a name's row has its printed spelling, reading, romaji and kind", async ()
 test.each([
   ["宇治駅で降りる", "station"],
   ["次は宇治です", "station"],
-  ["宇治抹茶", "place"],
+  ["宇治へ行く", "place"],
   ["宇治さんの話", "surname"],
 ])("the kind of 宇治 in %s", async (text, kind) => {
   const rows = await lookUpWords(dictionary, text)

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs"
 import { readFile, stat, writeFile } from "node:fs/promises"
 import path from "node:path"
+import { WEIGHTS_MADE_FOR } from "@/lib/lookup/lattice/templates"
 import { MODEL_MADE_FOR } from "@/lib/lookup/senses/features"
 import { findDictionarySources } from "@/tools/build/downloads/dictionary-sources"
 import { buildIfChanged, sha256Of } from "@/tools/build/downloads/files"
@@ -60,6 +61,7 @@ export async function dictionaryInput(): Promise<TrainingInput> {
 }
 
 export async function prepareDictionary({ forPhone = false } = {}): Promise<void> {
+  checkTrained(LOOKUP_WEIGHTS, WEIGHTS_MADE_FOR)
   checkTrained(SENSE_MODEL, MODEL_MADE_FOR)
   await buildIfNeeded(forPhone)
   const { source, date } = await readEdition()

@@ -38,13 +38,13 @@ export const lookupAccuracy: AccuracySuite = async (cases) => {
     if (!word || !entryIds.includes(word.entries[0].id)) missed++
   }
   return [
-    { name: "lookup: first entry right %", value: scores.first, atLeast: 98.1 },
-    { name: "lookup: content words right %", value: scores.firstContent, atLeast: 97.5 },
-    { name: "lookup: wrong rows %", value: scores.errorRate, atMost: 1.95 },
-    { name: "lookup: reading right %", value: scores.reading, atLeast: 97.7 },
+    { name: "lookup: first entry right %", value: scores.first, atLeast: 98.2 },
+    { name: "lookup: content words right %", value: scores.firstContent, atLeast: 97.6 },
+    { name: "lookup: wrong rows %", value: scores.errorRate, atMost: 1.85 },
+    { name: "lookup: reading right %", value: scores.reading, atLeast: 97.85 },
     { name: "lookup: conjugated forms right %", value: scores.conjugation.accuracy, atLeast: 99.4 },
     { name: "lookup: pitfalls missed", value: missed, atMost: 0 },
-    { name: "lookup: wrong rows that are close calls %", value: flagged.wrong, atLeast: 0 },
-    { name: "lookup: right rows that are close calls %", value: flagged.right, atMost: 10 },
+    { name: "lookup: wrong rows that are close calls %", value: flagged.wrong, atLeast: 63 },
+    { name: "lookup: right rows that are close calls %", value: flagged.right, atMost: 7 },
   ]
 }

@@ -40,14 +40,14 @@ export const readingsAccuracy: AccuracySuite = async (cases) => {
   const flagged = flaggedShares(await judgeReadings(dictionary, cases, labelled))
   const { everyday, prose, stations, towns, surnames } = sets
   return [
-    { name: "readings: everyday reading right %", value: everyday.reading, atLeast: 91.4 },
+    { name: "readings: everyday reading right %", value: everyday.reading, atLeast: 98.1 },
     { name: "readings: everyday meaning shown %", value: everyday.meaning, atLeast: 89.6 },
     { name: "readings: everyday texts with no fault %", value: everyday.texts, atLeast: 60.3 },
-    { name: "readings: prose reading right %", value: prose.reading, atLeast: 96.7 },
-    { name: "readings: stations right %", value: stations.reading, atLeast: 15 },
-    { name: "readings: towns right %", value: towns.reading, atLeast: 9 },
-    { name: "readings: surnames right %", value: surnames.reading, atLeast: 13 },
-    { name: "readings: misread rows that are close calls %", value: flagged.wrong, atLeast: 0 },
+    { name: "readings: prose reading right %", value: prose.reading, atLeast: 98.5 },
+    { name: "readings: stations right %", value: stations.reading, atLeast: 98.8 },
+    { name: "readings: towns right %", value: towns.reading, atLeast: 99.6 },
+    { name: "readings: surnames right %", value: surnames.reading, atLeast: 95.6 },
+    { name: "readings: misread rows that are close calls %", value: flagged.wrong, atLeast: 59 },
     { name: "readings: right rows that are close calls %", value: flagged.right, atMost: 10 },
   ]
 }

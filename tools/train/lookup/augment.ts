@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit/math"
 import { toKatakana } from "wanakana"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { hasKanji } from "@/lib/japanese/characters"
-import { covers } from "@/lib/lookup/core/spans"
+import { encloses } from "@/lib/lookup/core/spans"
 import type { Span } from "@/lib/lookup/core/types"
 import type { Target } from "@/tools/cli/lookup-scorer"
 import type { Random } from "@/tools/train/random"
@@ -68,7 +68,7 @@ function fragmentOf(sentence: TrainingSentence, random: Random): TrainingSentenc
     return undefined
 
   const within = <Each extends Span>(spans: Each[] = []) =>
-    spans.filter((span) => covers(kept, span))
+    spans.filter((span) => encloses(kept, span))
   return edited(
     { text, words: within(words), expressions: within(expressions), names: within(names) },
     [
@@ -152,9 +152,7 @@ export async function augmented(
   shares: Augmentation,
   random: Random,
 ): Promise<TrainingSentence[]> {
-  const split = await withCompoundsSplit(dictionary, sentence, () =>
-    random.chance(shares.pairSplit),
-  )
+  const split = await withCompoundsSplit(dictionary, sentence)
   return [
     sentence,
     random.chance(shares.fragment) ? fragmentOf(sentence, random) : undefined,

@@ -4,6 +4,8 @@ import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { readSentences } from "@/tools/cli/lookup-scorer"
 import { readJsonLines } from "@/tools/node/json-lines"
 import { loadEverydayTexts } from "@/tools/train/everyday/load"
+import { readCompounds } from "./compounds"
+import type { ReadText } from "./reading-loss"
 import type { TrainingSentence } from "./sentence-loss"
 
 const READ_TEXT = z.object({
@@ -18,12 +20,11 @@ const READ_TEXT = z.object({
     }),
   ),
 })
-/** A text in the readings benchmark's format: readings, and no entries. */
-export type ReadText = z.infer<typeof READ_TEXT>
 
 export type Corpora = {
   tanaka: TrainingSentence[]
   prose: ReadText[]
+  compounds: ReadText[]
   everyday: TrainingSentence[]
 }
 
@@ -47,12 +48,14 @@ export async function readCorpora(
     "a text and its readings",
   )
   const everyday = await loadEverydayTexts(dictionary)
+  const compounds = await readCompounds(dictionary)
   const part = (isHeldOut: boolean) => ({
     tanaka: tanaka.filter((_, at) => (at % HELD_OUT_EVERY === 0) === isHeldOut),
     prose: prose.filter(
       (_, at) => (Math.floor(at / PROSE_RUN) % HELD_OUT_EVERY === 0) === isHeldOut,
     ),
+    compounds: compounds.filter((_, at) => (at % HELD_OUT_EVERY === 0) === isHeldOut),
     everyday: everyday.filter(({ heldOut }) => heldOut === isHeldOut),
   })
-  return { all: { tanaka, prose, everyday }, kept: part(false), heldOut: part(true) }
+  return { all: { tanaka, prose, compounds, everyday }, kept: part(false), heldOut: part(true) }
 }

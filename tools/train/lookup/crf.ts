@@ -1,6 +1,6 @@
 import { marginalsOf } from "@/lib/lookup/lattice/graph"
-import { type Example, LINK_FEATURES } from "./example"
-import { TRAINING } from "./tuning"
+import { type LatticeExample, LINK_FEATURES } from "./example"
+import { LOOKUP_TRAINING } from "./tuning"
 
 /**
  * A conditional random field over lattices, trained by AdaGrad on the softmax-margin loss. Several
@@ -17,12 +17,12 @@ export class Crf {
 
   constructor(features: number) {
     this.weights = new Float32Array(features)
-    this.accumulators = new Float32Array(features).fill(TRAINING.initialAccumulator)
+    this.accumulators = new Float32Array(features).fill(LOOKUP_TRAINING.initialAccumulator)
     this.gradient = new Float32Array(features)
     this.timedChanges = new Float64Array(features)
   }
 
-  learnFrom(example: Example): void {
+  learnFrom(example: LatticeExample): void {
     const { firstFeature, nodeFeatures, linkFeatures } = example
     const { onRightPaths, withMargin } = this.linkScoresOf(example)
     const wanted = marginalsOf(example, onRightPaths)
@@ -56,7 +56,7 @@ export class Crf {
     firstLink,
     linkFrom,
     linkFeatures,
-  }: Example) {
+  }: LatticeExample) {
     const onRightPaths = new Float64Array(linkFrom.length)
     const withMargin = new Float64Array(linkFrom.length)
     for (let node = 1; node < priors.length; node++) {
@@ -66,14 +66,14 @@ export class Crf {
         const score =
           own + this.sumOf(linkFeatures, link * LINK_FEATURES, (link + 1) * LINK_FEATURES)
         onRightPaths[link] = isRight[node] ? score : Number.NEGATIVE_INFINITY
-        withMargin[link] = isRight[node] ? score : score + TRAINING.margin
+        withMargin[link] = isRight[node] ? score : score + LOOKUP_TRAINING.margin
       }
     }
     return { onRightPaths, withMargin }
   }
 
   private addGradient(features: Int32Array, from: number, to: number, gradient: number): void {
-    if (Math.abs(gradient) < TRAINING.leastGradient) return
+    if (Math.abs(gradient) < LOOKUP_TRAINING.leastGradient) return
     for (let at = from; at < to; at++) {
       if (this.gradient[features[at]] === 0) this.touched.push(features[at])
       this.gradient[features[at]] += gradient
@@ -85,7 +85,8 @@ export class Crf {
       const gradient = this.gradient[feature]
       this.gradient[feature] = 0
       this.accumulators[feature] += gradient * gradient
-      const change = (TRAINING.learningRate * gradient) / Math.sqrt(this.accumulators[feature])
+      const change =
+        (LOOKUP_TRAINING.learningRate * gradient) / Math.sqrt(this.accumulators[feature])
       this.weights[feature] += change
       this.timedChanges[feature] += change * this.steps
     }

@@ -1,4 +1,4 @@
-import type { Graph } from "@/lib/lookup/lattice/graph"
+import type { LinkGraph } from "@/lib/lookup/lattice/graph"
 import { buildLattice } from "@/lib/lookup/lattice/lattice"
 import { maxMarginalGapsOf } from "@/lib/lookup/lattice/prune"
 import { EDGE_FEATURES } from "@/lib/lookup/lattice/templates"
@@ -32,7 +32,7 @@ export class FeatureIndex {
 }
 
 /** A lattice in typed arrays, built once and kept in memory for every pass. */
-export type Example = Graph & {
+export type LatticeExample = LinkGraph & {
   priors: Float32Array
   isRight: Uint8Array
   /** Node n has the features from `firstFeature[n]` up to `firstFeature[n + 1]`. */
@@ -41,7 +41,11 @@ export type Example = Graph & {
   linkFeatures: Int32Array
 }
 
-export function toExample(labelled: LabelledText, memory: Memory, index: FeatureIndex): Example {
+export function toExample(
+  labelled: LabelledText,
+  memory: Memory,
+  index: FeatureIndex,
+): LatticeExample {
   const { text, matches, lossesOf } = labelled
   const lattice = buildLattice(text, matches, memory.seenLevel)
   const { contenders, graph, priors, features } = featuredGraphOf(text, lattice)

@@ -6,8 +6,9 @@ import { predictWords } from "@/tools/cli/predictions"
 import { flaggedShares, judgeEntries, judgeReadings } from "@/tools/eval/lookup/doubt"
 import { scoreShown } from "@/tools/eval/lookup/readings"
 import { Random } from "@/tools/train/random"
-import type { Corpora, ReadText } from "./corpora"
+import type { Corpora } from "./corpora"
 import { drawPhrases, slotsFrom } from "./phrase-templates"
+import type { ReadText } from "./reading-loss"
 
 const FRAMES_SEED = 99
 const FRAMES_PER_KIND = 400
@@ -38,7 +39,11 @@ export async function scoreHeldOut(dictionary: Dictionary, heldOut: Corpora, fol
     figures[`${source}: content words`] = scores.firstContent
     misses.push(...scores.misses)
   }
-  const shown = await scoreShown(dictionary, folder, [...heldOut.prose, ...nameCasesOf(heldOut)])
+  const shown = await scoreShown(dictionary, folder, [
+    ...heldOut.prose,
+    ...heldOut.compounds,
+    ...nameCasesOf(heldOut),
+  ])
   for (const [set, { reading }] of Object.entries(shown.sets)) figures[`${set}: reading`] = reading
   const flagged = flaggedShares([
     ...(await judgeEntries(dictionary, heldOut.everyday)),

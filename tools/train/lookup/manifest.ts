@@ -5,6 +5,7 @@ import { sha256Of } from "@/tools/build/downloads/files"
 import { projectInput, recordTrained, type TrainingInput } from "@/tools/build/manifest"
 import { FREQUENCY_TABLE, LOOKUP_WEIGHTS, NAMES_TABLE } from "@/tools/node/paths"
 import { EVERYDAY_TEXTS } from "@/tools/train/everyday/notation"
+import { asTrainingInput, MOZC } from "@/tools/train/names/packages"
 import { CORPUS_FILES } from "./corpora"
 import { PHRASES } from "./phrase-templates"
 
@@ -24,6 +25,7 @@ export async function inputsOf(folder: string): Promise<TrainingInput[]> {
       format: "JSON lines: a text, and its kanji words with their spans, readings and kinds",
       licence: "CC BY-SA 4.0",
     },
+    asTrainingInput(MOZC),
     await projectInput("Everyday texts, model-labelled", EVERYDAY_TEXTS),
     await projectInput("Phrase templates, model-labelled", PHRASES),
     await projectInput("The names table", NAMES_TABLE),

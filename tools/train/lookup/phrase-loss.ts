@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit/math"
 import { isKatakana } from "wanakana"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import type { Match } from "@/lib/lookup/candidates/search"
-import { covers, overlap } from "@/lib/lookup/core/spans"
+import { encloses, overlap } from "@/lib/lookup/core/spans"
 import type { Span } from "@/lib/lookup/core/types"
 import { dictionaryReadingOf, soundOf } from "@/lib/lookup/furigana/readings"
 import type { Candidate } from "@/lib/lookup/lattice/lattice"
@@ -18,7 +18,7 @@ function lossOverMark(
   word: StoredWord | undefined,
 ): number {
   const isLonger = span.end - span.start > mark.end - mark.start
-  if (!match || !covers(span, mark) || (!word && !isLonger)) return LOSS.wrong
+  if (!match || !encloses(span, mark) || (!word && !isLonger)) return LOSS.wrong
   const fits = (writing: string, wanted: string) =>
     isLonger ? writing.includes(wanted) : writing === wanted
   // A reading in katakana tells its entry from those in hiragana: ハツ.

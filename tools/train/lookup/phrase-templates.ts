@@ -8,7 +8,7 @@ import type { Sentence } from "@/tools/cli/lookup-scorer"
 import { PROJECT } from "@/tools/node/paths"
 import type { Random } from "@/tools/train/random"
 import type { ReadingLabel } from "./reading-loss"
-import { TRAINING } from "./tuning"
+import { LOOKUP_TRAINING } from "./tuning"
 
 /** A word with another of its writings, which tells its entry or its reading. */
 export type Mark = Span & { writing: string }
@@ -44,7 +44,8 @@ function linesOf(file: string): string[] {
 /** Each name with its usual reading, the more often the commoner it is. */
 function nameFillers(names: ListedName[], slot: string): string[] {
   const [kind] = NAME_SLOTS[slot]
-  const weights = kind === "station" || kind === "town" ? undefined : TRAINING.drawsByCommonness
+  const weights =
+    kind === "station" || kind === "town" ? undefined : LOOKUP_TRAINING.drawsByCommonness
   return names
     .filter(
       (name) => name.kind === kind && name.rank === 0 && (hasKanji(name.spelling) || !weights),
@@ -92,9 +93,11 @@ function drawsOf(line: string, random: Random): string[] {
   const asked = DRAWS.exec(line)
   const variants = variantsOf(line.replace(DRAWS, ""))
   if (asked) return Array.from({ length: Number(asked[1]) }, () => random.pick(variants))
-  const share = Math.ceil(TRAINING.drawsPerTemplate / variants.length)
+  const share = Math.ceil(LOOKUP_TRAINING.drawsPerTemplate / variants.length)
   const draws =
-    line.search(SLOT) < 0 ? TRAINING.drawsWithoutSlots : Math.max(share, TRAINING.drawsPerVariant)
+    line.search(SLOT) < 0
+      ? LOOKUP_TRAINING.drawsWithoutSlots
+      : Math.max(share, LOOKUP_TRAINING.drawsPerVariant)
   return variants.flatMap((variant) => Array(draws).fill(variant))
 }
 

@@ -1,10 +1,10 @@
 import { sumBy } from "es-toolkit/math"
 import type { NameKind } from "@/lib/dictionary/names"
-import { coincide, covers, overlap, sharedLength } from "@/lib/lookup/core/spans"
+import { coincide, encloses, overlap, overlapLength } from "@/lib/lookup/core/spans"
 import type { Span } from "@/lib/lookup/core/types"
 import {
   printedReadingOf,
-  type Ruby,
+  type ReadSpan,
   readingDistance,
   searchSpanOf,
   soundOf,
@@ -15,7 +15,14 @@ import { LOSS, type SearchedText } from "./labelled-text"
 /** How a word is read, in the text as it was given. A name may have the kinds that it could be. */
 export type ReadingLabel = Span & { readings: string[]; isName: boolean; kinds?: NameKind[] }
 
-type Label = ReadingLabel & Ruby
+/** A text in the readings benchmark's format: readings, and no entries. */
+export type ReadText = {
+  set: string
+  text: string
+  words: (Span & { readings: string[]; kind: string })[]
+}
+
+type Label = ReadingLabel & ReadSpan
 
 const PEOPLE: NameKind[] = ["surname", "given name", "person"]
 /** A name that the table cannot read is better left in one piece than read as words. */
@@ -31,9 +38,9 @@ function lossOfKind(candidate: Candidate, labels: Label[], rivals: Candidate[]):
   const isPerson = label.kinds?.every((kind) => PEOPLE.includes(kind))
   if (!name) {
     const isProper = candidate.match?.form.features.proper && !isPerson
-    return isProper || !covers(label, candidate) ? 0 : LOSS.unlikelyWord
+    return isProper || !encloses(label, candidate) ? 0 : LOSS.unlikelyWord
   }
-  if (label.kinds && covers(label, candidate) && !label.kinds.includes(name.kind))
+  if (label.kinds && encloses(label, candidate) && !label.kinds.includes(name.kind))
     return 2 * LOSS.split
   // JMdict says more of a place than the names table does.
   const hasEntry = rivals.some(
@@ -89,7 +96,7 @@ export function readingLosses(
       labels[0].isName &&
       coincide(labels[0], candidate) &&
       (!candidate.match || candidate.match.form.name)
-    const characters = sumBy(labels, (label) => sharedLength(label, candidate))
+    const characters = sumBy(labels, (label) => overlapLength(label, candidate))
     return characters * LOSS.wrong * (keepsName ? UNREAD_NAME_SHARE : 1)
   })
 }

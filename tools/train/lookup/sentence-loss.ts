@@ -4,7 +4,7 @@ import { NUMBER_ID } from "@/lib/lookup/candidates/numbers"
 import { UNKNOWN } from "@/lib/lookup/candidates/unknown-words"
 import { AFFIX_POSITION } from "@/lib/lookup/core/affix-position"
 import { NUMERALS } from "@/lib/lookup/core/numerals"
-import { coincide, covers, overlap } from "@/lib/lookup/core/spans"
+import { encloses, overlap } from "@/lib/lookup/core/spans"
 import type { Span } from "@/lib/lookup/core/types"
 import { dictionaryReadingOf, soundOf } from "@/lib/lookup/furigana/readings"
 import type { Candidate } from "@/lib/lookup/lattice/lattice"
@@ -12,7 +12,7 @@ import { isInOtherScript } from "@/lib/lookup/lattice/priors"
 import type { Sentence, Target } from "@/tools/cli/lookup-scorer"
 import { givenSpanOf, LOSS, type SearchedText } from "./labelled-text"
 import { readingLosses } from "./reading-loss"
-import type { Vocabulary } from "./vocabulary"
+import type { WordCounts } from "./vocabulary"
 
 /** Unless its reading is given, any common reading of a word's entry is right. */
 export type TrainingWord = Sentence["words"][number] & {
@@ -30,7 +30,7 @@ export type TrainingSentence = Pick<Sentence, "text" | "expressions"> & {
 const UNCOMMON_READING = 2
 const KANJI_AFTER_NOUN = /^[\p{Script=Han}ァ-ー\d０-９]\p{Script=Han}$/u
 
-type Labelled = SearchedText & { sentence: TrainingSentence; vocabulary: Vocabulary }
+type Labelled = SearchedText & { sentence: TrainingSentence; vocabulary: WordCounts }
 
 function fits(target: Target, span: Span, wordId: number | undefined): boolean {
   const { start, end, minEnd = end, maxEnd = end, entryId, otherIds = [] } = target
@@ -93,15 +93,24 @@ function reachableTargets(sentence: TrainingSentence, spans: Span[], ids: (numbe
   // One that covers a single word, such as 行ける for the potential of 行く, explains less.
   const expressions = sentence.expressions.filter(
     (expression) =>
-      !words.some((word) => word.start === expression.start && covers(word, expression)),
+      !words.some((word) => word.start === expression.start && encloses(word, expression)),
   )
   return { words, targets: [...words, ...expressions.map(withReach)] }
 }
 
-/** Where the entry is a guess, the likeliest one for the same kana is as good. */
+/**
+ * The everyday texts leave plain words unlabelled. Where an entry is a guess, the likeliest one for
+ * the same kana is as good, and so is an entry for a compound that was written as its parts.
+ */
 function standsForGuess({ words }: TrainingSentence, candidate: Candidate, span: Span): boolean {
-  const isLikeliest = candidate.match && !candidate.match.form.name && candidate.rank === 0
-  return isLikeliest === true && words.some((word) => word.isGuessed && coincide(word, span))
+  if (!candidate.match || candidate.match.form.name || candidate.rank > 0) return false
+  const under = words.filter((word) => overlap(word, span))
+  if (under[0]?.start !== span.start || under[under.length - 1].end !== span.end) return false
+  if (under.length === 1) return under[0].isGuessed === true
+  return (
+    !candidate.match.inflection &&
+    under.every(({ content, isReadingGiven }) => content && isReadingGiven === false)
+  )
 }
 
 function isMisread(
@@ -132,7 +141,7 @@ export function sentenceLosses(labelled: Labelled, candidates: Candidate[]): num
     if (names.some((name) => overlap(name, span))) {
       // A longer name or entry may take in whole words: 那覇 and 市.
       const cutsWord = words.some(
-        (word) => overlap(word, span) && !(covers(span, word) && word.content),
+        (word) => overlap(word, span) && !(encloses(span, word) && word.content),
       )
       return overNames[at] + (cutsWord ? LOSS.wrong : 0)
     }
@@ -143,7 +152,9 @@ export function sentenceLosses(labelled: Labelled, candidates: Candidate[]): num
     if (standsForGuess(sentence, candidate, span) || mendsSuffix(labelled, candidate, span))
       return 0
     if (words.some((word) => overlap(word, span))) {
-      const isEnding = targets.some(({ end, minEnd = end }) => covers({ start: minEnd, end }, span))
+      const isEnding = targets.some(({ end, minEnd = end }) =>
+        encloses({ start: minEnd, end }, span),
+      )
       return isEnding && vocabulary.helperIds.has(ids[at] ?? 0) ? LOSS.split : LOSS.wrong
     }
     // Over a word that no candidate gets right, any entry will do.

@@ -8,7 +8,6 @@ import { searchText } from "./labelled-text"
 import type { TrainingSentence, TrainingWord } from "./sentence-loss"
 
 const COMPOUND = /^(?:\p{Script=Han}{3,}|[\p{Script=Han}ァ-ー]{5,})$/u
-const KANJI_PAIR = /^\p{Script=Han}{2}$/u
 const KATAKANA = /^[ァ-ー]+$/
 
 /** The two words that a compound is made of, if only one cut gives its reading. */
@@ -50,21 +49,18 @@ async function halvesOf(
 
 /**
  * The sentence as if the dictionary lacked its compounds: 加盟国 becomes 加盟 and 国 (こく). The
- * training sentences have few compounds that JMdict lacks, and newspapers have many. A few words of
- * two kanji are split too, since a pair that JMdict lacks is read alike: both by their on-yomi.
+ * training sentences have few compounds that JMdict lacks, and newspapers have many.
  */
 export async function withCompoundsSplit(
   dictionary: Dictionary,
   sentence: TrainingSentence,
-  splitsPair: () => boolean,
 ): Promise<TrainingSentence | undefined> {
   const hidden: Span[] = []
   const words: TrainingWord[] = []
   for (const word of sentence.words) {
     const span = { start: word.start, end: word.minEnd ?? word.end }
     const spelling = sentence.text.slice(span.start, span.end)
-    const isSplit = COMPOUND.test(spelling) || (KANJI_PAIR.test(spelling) && splitsPair())
-    const halves = isSplit ? await halvesOf(dictionary, spelling, word) : undefined
+    const halves = COMPOUND.test(spelling) ? await halvesOf(dictionary, spelling, word) : undefined
     if (halves) hidden.push(span)
     words.push(
       ...(halves ? [halves[0], { ...halves[1], minEnd: span.end, end: word.end }] : [word]),

@@ -1,16 +1,14 @@
 /** The share of sentences that are also shown in each of the ways of `augment.ts`. */
 export type Augmentation = Record<
-  "fragment" | "wordInKana" | "wordInKatakana" | "inKana" | "spreadOut" | "pairSplit",
+  "fragment" | "wordInKana" | "wordInKatakana" | "inKana" | "spreadOut",
   number
 >
 
 /** Try a change on the held-out tenths: `--held-out`. */
-export const TRAINING = {
+export const LOOKUP_TRAINING = {
   passes: 4,
-  /** How often a pass goes through each source. */
-  repeats: { tanaka: 1, everyday: 1, prose: 1, phrases: 1 },
-  learningRate: 0.17,
-  /** It keeps the first sight of a feature from deciding it. */
+  learningRate: 0.22,
+  /** AdaGrad's. It keeps the first sight of a feature from deciding it. */
   initialAccumulator: 0.3,
   /** How far a right path is pushed ahead, for each wrong word of a rival path. */
   margin: 1.5,
@@ -32,7 +30,6 @@ export const TRAINING = {
       wordInKatakana: 0.03,
       inKana: 0.3,
       spreadOut: 0.05,
-      pairSplit: 0.03,
     },
     everyday: {
       rounds: 2,
@@ -41,9 +38,10 @@ export const TRAINING = {
       wordInKatakana: 0.06,
       inKana: 0.15,
       spreadOut: 0.05,
-      pairSplit: 0.03,
     },
   },
+  /** How many of Mozc's compounds are taken. */
+  compounds: 10_000,
   /** A word is frequent if the sentences have it this often. */
   frequentCount: 50,
   /** How many phrases are drawn from a template: at least, for each variant, and if it is fixed. */

@@ -3,9 +3,9 @@ import { hasKanji } from "@/lib/japanese/characters"
 import type { SeenLevel } from "@/lib/lookup/lattice/lattice"
 import { seenFeature } from "@/lib/lookup/lattice/weights"
 import type { Sentence } from "@/tools/cli/lookup-scorer"
-import { TRAINING } from "./tuning"
+import { LOOKUP_TRAINING } from "./tuning"
 
-export type Vocabulary = {
+export type WordCounts = {
   /** How often each word is met, in kanji and in kana, under its `seenFeature`. */
   counts: Map<number, number>
   frequentIds: Set<number>
@@ -34,10 +34,12 @@ function countWords(sentences: Sentence[]): Map<number, number> {
 
 function frequentAmong(words: Sentence["words"]): Set<number> {
   const counts = [...tally(words.map(({ entryId }) => entryId))]
-  return new Set(counts.filter(([, count]) => count >= TRAINING.frequentCount).map(([id]) => id))
+  return new Set(
+    counts.filter(([, count]) => count >= LOOKUP_TRAINING.frequentCount).map(([id]) => id),
+  )
 }
 
-export function vocabularyOf(sentences: Sentence[]): Vocabulary {
+export function vocabularyOf(sentences: Sentence[]): WordCounts {
   const words = sentences.flatMap((sentence) => sentence.words)
   return {
     counts: countWords(sentences),
@@ -47,11 +49,11 @@ export function vocabularyOf(sentences: Sentence[]): Vocabulary {
 }
 
 export function seenLevelOf(count: number): number {
-  return TRAINING.seenCounts.filter((least) => count >= least).length
+  return LOOKUP_TRAINING.seenCounts.filter((least) => count >= least).length
 }
 
 /** An example never counts its own sentences, and forgets the words met less than `least` times. */
-export function memoryOf({ counts }: Vocabulary, own: Sentence[], least: number): Memory {
+export function memoryOf({ counts }: WordCounts, own: Sentence[], least: number): Memory {
   const ownCounts = countWords(own)
   const countOf = (wordId: number, inKanji: boolean) => {
     const feature = seenFeature(wordId, inKanji)
