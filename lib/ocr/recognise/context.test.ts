@@ -5,8 +5,7 @@ import { lineOf } from "@/tests/support/text-lines"
 import { LANGUAGE_MODEL } from "@/tools/build/models/classes"
 import { combined } from "./combine"
 import { withConfusables } from "./confusables"
-import { withConventions } from "./conventions"
-import { readInContext } from "./in-context"
+import { readInContext, withConventions } from "./in-context"
 import { openLanguageModel } from "./language-model"
 
 const language = openLanguageModel(readFileSync(LANGUAGE_MODEL.file))

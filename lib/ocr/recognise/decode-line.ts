@@ -1,9 +1,11 @@
 import { uniq } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
 import type { Line } from "@/lib/ocr/core/line"
+import { pointIn } from "@/lib/ocr/core/line"
 import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import type { Pixels } from "@/lib/pictures/pixels"
 import { beamSearch, type Emission } from "./beam-search"
+import type { Extent } from "./boxes"
 import { boxOf, extentsOf } from "./boxes"
 import { withConfusables } from "./confusables"
 import type { LanguageModel } from "./language-model"
@@ -11,8 +13,28 @@ import { planCrop } from "./line-crop"
 import { BLANK, type LineModel, type Posteriors, TATE_CHU_YOKO } from "./line-model"
 import { withoutSpareSpaces, withoutStrayStrokes } from "./normalise"
 import { posteriorsFor, scoreCharacter } from "./rescore"
-import { onlyPairable, rowInCell } from "./tate-chu-yoko"
 import { CROPS, type CropShape } from "./tuning"
+
+const IN_PAIRS = /^[0-9A-Za-z！？.]$/
+
+/** A column's cell, as the short row that it holds. */
+function rowInCell(column: Line, { start, end }: Extent): Line {
+  const centre = pointIn(column, (start + end) / 2, 0)
+  return {
+    centre,
+    length: column.thickness,
+    thickness: column.thickness,
+    angle: column.angle,
+    vertical: false,
+  }
+}
+
+/** Leaves only what is set in pairs, since two narrow digits can look like one kanji: 11 like 川. */
+function onlyPairable(posteriors: Posteriors): Posteriors {
+  const kept = [...posteriors].filter(([text]) => text === BLANK || IN_PAIRS.test(text))
+  const total = sumBy(kept, ([, probability]) => probability)
+  return new Map(kept.map(([text, probability]) => [text, probability / total]))
+}
 
 export type ReadJob = { lineModel: LineModel; language: LanguageModel; pixels: Pixels }
 

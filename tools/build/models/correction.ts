@@ -6,7 +6,7 @@ import { FLOAT, type Graph } from "./graph"
 type Delta = { norm: number; scale: number; values: Int8Array }
 
 /** The result of fine-tuning. It holds only differences, so it is of no use without the published weights. */
-export type Correction = { classes: string[]; deltas: Delta[] }
+export type WeightCorrection = { classes: string[]; deltas: Delta[] }
 
 type Header = { classes: string[]; deltas: { size: number; norm: number; scale: number }[] }
 
@@ -43,7 +43,7 @@ export function applyDeltas(graph: Graph, deltas: Delta[]): void {
 }
 
 /** Gzip of one line of JSON, followed by each delta's values as signed bytes. */
-export function encodeCorrection({ classes, deltas }: Correction): Uint8Array {
+export function encodeCorrection({ classes, deltas }: WeightCorrection): Uint8Array {
   const header: Header = {
     classes,
     deltas: deltas.map(({ values, ...rest }) => ({ size: values.length, ...rest })),
@@ -52,7 +52,7 @@ export function encodeCorrection({ classes, deltas }: Correction): Uint8Array {
   return gzipSync(Buffer.concat([Buffer.from(`${JSON.stringify(header)}\n`), ...bytes]))
 }
 
-export function decodeCorrection(file: Uint8Array): Correction {
+export function decodeCorrection(file: Uint8Array): WeightCorrection {
   const bytes = gunzipSync(file)
   let end = bytes.indexOf("\n") + 1
   const { classes, deltas }: Header = JSON.parse(bytes.toString("utf8", 0, end))

@@ -1,6 +1,6 @@
 import type { onnx } from "onnx-proto"
 import { CANDIDATES } from "@/lib/ocr/recognise/input-shape"
-import { applyDeltas, type Correction } from "./correction"
+import { applyDeltas, type WeightCorrection } from "./correction"
 import { FLOAT, type Graph, INT32, type Port, UINT8 } from "./graph"
 import { int8MatMul, quantiseConvolutions } from "./int8-quantisation"
 
@@ -31,7 +31,11 @@ export type Network = {
  * Makes the recogniser take RGBA bytes and give only each step's likeliest Japanese classes, so
  * that no script loops over floats. `published` is the text of each of its own classes.
  */
-export function editRecogniser(graph: Graph, published: string[], correction: Correction): void {
+export function editRecogniser(
+  graph: Graph,
+  published: string[],
+  correction: WeightCorrection,
+): void {
   const { colours, classifier, scores } = buildNetwork(graph, published, correction.classes)
   applyDeltas(graph, correction.deltas)
   quantiseConvolutions(graph)

@@ -2,7 +2,7 @@ import { range } from "es-toolkit/math"
 import { isKanji } from "@/lib/japanese/characters"
 import { BLANK, TATE_CHU_YOKO } from "@/lib/ocr/recognise/line-model"
 import { givenForm } from "@/tools/build/models/classes"
-import type { Spelling } from "./corpus"
+import type { PrintedWord } from "./corpus"
 
 const between = (first: string, last: string) =>
   String.fromCharCode(...range(first.charCodeAt(0), last.charCodeAt(0) + 1))
@@ -25,7 +25,7 @@ function jisKanji(): string {
 }
 
 /** The blank, then what Japanese print has of the published characters, so that 证 and 铁 cannot be read. */
-export function chooseClasses(published: string[], spellings: Spelling[]): string[] {
+export function chooseClasses(published: string[], spellings: PrintedWord[]): string[] {
   const kanji = [...jisKanji(), ...NAME_KANJI, ...spellings.flatMap(({ text }) => [...text])]
   const wanted = new Set([
     ...givenForm(` ${HIRAGANA}${KATAKANA}${SIGNS}`),

@@ -9,15 +9,15 @@ import { DEFAULT_CASES } from "@/tools/node/paths"
 import { isHeldOut, readTokenisedTexts } from "@/tools/train/everyday/notation"
 import type { Split } from "@/tools/train/scenes/fonts"
 
-export type Spelling = { text: string; common: boolean }
-export type Sentence = z.infer<typeof SENTENCE>
+export type PrintedWord = { text: string; common: boolean }
+export type CorpusSentence = z.infer<typeof SENTENCE>
 
 export type Corpus = {
-  sentences: Sentence[]
+  sentences: CorpusSentence[]
   /** Menus, signs, labels and the like. */
-  everyday: Sentence[]
+  everyday: CorpusSentence[]
   /** The dictionary's words as they are usually printed. */
-  spellings: Spelling[]
+  spellings: PrintedWord[]
   /** The readings of its common words. */
   readings: string[]
   inputs: TrainingInput[]
@@ -43,9 +43,9 @@ const SENTENCE_FILES = [
 
 /** One split's running text, and the whole dictionary. */
 export async function loadCorpus(split: Split): Promise<Corpus> {
-  const isInSplit = (sentence: Sentence) => isHeldOut(sentence) === (split === "held-out")
+  const isInSplit = (sentence: CorpusSentence) => isHeldOut(sentence) === (split === "held-out")
   const inputs: TrainingInput[] = []
-  const sentences: Sentence[][] = []
+  const sentences: CorpusSentence[][] = []
   for (const { file, ...credit } of SENTENCE_FILES) {
     const place = path.join(DEFAULT_CASES, file)
     sentences.push(await readJsonLines(place, SENTENCE, "a text and its words"))
@@ -56,7 +56,7 @@ export async function loadCorpus(split: Split): Promise<Corpus> {
   inputs.push({ name: `${everyday.length} everyday texts`, source: "tools/train/everyday/texts" })
 
   const { jmdict } = await findDictionarySources()
-  const spellings: Spelling[] = []
+  const spellings: PrintedWord[] = []
   const readings: string[] = []
   const version = await readJmdict(jmdict, (word) => {
     const inKana = word.spellings.length === 0 || word.senses.some(({ usuallyKana }) => usuallyKana)

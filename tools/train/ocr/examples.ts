@@ -7,7 +7,7 @@ import { fetchFonts, type Split } from "@/tools/train/scenes/fonts"
 import { type Materials, Studio } from "@/tools/train/scenes/studio"
 import { openTypefaces } from "@/tools/train/scenes/typeface"
 import { loadVocabulary } from "@/tools/train/scenes/vocabulary"
-import type { Spelling } from "./corpus"
+import type { PrintedWord } from "./corpus"
 import { LineTexts, type Strengths } from "./line-texts"
 import type { Planner } from "./sheet-plans"
 import { makeSheet } from "./sheets"
@@ -17,7 +17,7 @@ import { fetchWrittenFonts } from "./written-fonts"
 const SHEETS_A_STUDIO = 1000
 
 type Course = { lines: number; seed: number; planner: Planner }
-type Sources = { strengths: Strengths; spellings: Spelling[] }
+type Sources = { strengths: Strengths; spellings: PrintedWord[] }
 
 export async function loadLineMaterials(split: Split): Promise<Materials> {
   const fonts = [...(await fetchFonts(split)), ...(await fetchWrittenFonts(split))]

@@ -1,13 +1,13 @@
 import { mkdir, readFile, writeFile } from "node:fs/promises"
 import path from "node:path"
 import { isKanji } from "@/lib/japanese/characters"
-import { type Correction, deltaBetween } from "@/tools/build/models/correction"
+import { deltaBetween, type WeightCorrection } from "@/tools/build/models/correction"
 import { FLOAT, Graph } from "@/tools/build/models/graph"
 import { quantiseConvolutions } from "@/tools/build/models/int8-quantisation"
 import { buildNetwork, type Network } from "@/tools/build/models/recogniser-graph"
 import { PROJECT } from "@/tools/node/paths"
 import { runPython } from "@/tools/train/python"
-import type { Spelling } from "./corpus"
+import type { PrintedWord } from "./corpus"
 import { writeExamples } from "./examples"
 import type { Strengths } from "./line-texts"
 import { drillSheets, ordinarySheets } from "./sheet-plans"
@@ -32,14 +32,17 @@ async function classStrengths(task: Task): Promise<Strengths> {
   return new Map(classes.map((text, index) => [text, Math.sqrt(squares[index])]))
 }
 
-type Options = { spellings: Spelling[]; fromStage: number }
+type Options = { spellings: PrintedWord[]; fromStage: number }
 
 /**
  * First the layers from the last stage of convolutions on learn from one pass over ordinary lines.
  * Then the convolutions are fixed, which makes several passes over the drills cheap. Stages before
  * `fromStage` are taken from the last run.
  */
-export async function fineTune(task: Task, { spellings, fromStage }: Options): Promise<Correction> {
+export async function fineTune(
+  task: Task,
+  { spellings, fromStage }: Options,
+): Promise<WeightCorrection> {
   const strengths = await classStrengths(task)
   const stages = [
     { ...STAGES.layers, planner: ordinarySheets, start: "lastStage" },

@@ -5,7 +5,7 @@ import type { Random } from "@/tools/train/random"
 import type { Run } from "@/tools/train/scenes/typeset"
 import { toHalfWidth, type Writer } from "@/tools/train/scenes/writer"
 import { ADDED_CHARACTERS, HIRAGANA, KATAKANA, SIGNS } from "./alphabet"
-import type { Spelling } from "./corpus"
+import type { PrintedWord } from "./corpus"
 import type { Setting } from "./sheets"
 import { PRACTICE } from "./tuning"
 
@@ -50,7 +50,7 @@ export class LineTexts {
 
   constructor(
     strengths: Strengths,
-    spellings: Spelling[],
+    spellings: PrintedWord[],
     private readonly writer: Writer,
     private readonly random: Random,
   ) {

@@ -19,10 +19,10 @@ import { type Lettering, MissingGlyph, type Run } from "@/tools/train/scenes/typ
 import { chooseView, type Design, inkCornersOf, type View } from "@/tools/train/scenes/view"
 
 /** `label` is what the recogniser should give for its strip, where two cells' `text` may be one class. */
-export type LabelledLine = { line: Line; text: string; label: string; style: FontStyle }
+export type SheetLine = { line: Line; text: string; label: string; style: FontStyle }
 /** A sign has display lettering on any ground, and the rest is text on paper. */
 export type Setting = { vertical: boolean; isSign: boolean }
-export type Sheet = { pixels: Pixels; lines: LabelledLine[] }
+export type Sheet = { pixels: Pixels; lines: SheetLine[] }
 
 const SIGN_STYLES: FontStyle[] = [
   "brush",
