@@ -1,6 +1,6 @@
 import { writeFile } from "node:fs/promises"
 import path from "node:path"
-import { partition } from "es-toolkit/array"
+import { groupBy, partition } from "es-toolkit/array"
 import { MODEL_MADE_FOR } from "@/lib/lookup/senses/features"
 import { packSenseModel } from "@/lib/lookup/senses/model"
 import { dictionaryInput } from "@/tools/build/dictionary/prepare"
@@ -39,12 +39,15 @@ command(async () => {
   const examples = await gatherExamples(dictionary, vectors, indexed)
 
   const [heldOut, rest] = partition(examples, (example) => example.heldOut)
-  const [before, after] = [new Int32Array(1), fitSenseWeights(rest)].map((slots) =>
-    accuracyOf(slots, heldOut).toFixed(1),
-  )
-  report(
-    `${heldOut.length} held-out words: ${before}% right in JMdict's order, ${after}% in the model's.`,
-  )
+  const trial = fitSenseWeights(rest)
+  for (const [among, tests] of Object.entries(groupBy(heldOut, (example) => example.among))) {
+    const [before, after] = [new Int32Array(1), trial].map((slots) =>
+      accuracyOf(slots, tests).toFixed(1),
+    )
+    report(
+      `${tests.length} held-out choices among ${among}: ${before}% right in JMdict's order, ${after}% in the model's.`,
+    )
+  }
 
   await writeFile(SENSE_MODEL, packSenseModel({ vectors, slots: fitSenseWeights(examples) }))
   recordTrained(SENSE_MODEL, { command: "npm run train:senses", madeFor: MODEL_MADE_FOR, inputs })

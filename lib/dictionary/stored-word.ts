@@ -85,10 +85,14 @@ export function unpackSenses(packed: string): StoredSense[] {
 }
 
 const OBSCURE_TAG = /^(vulg|X|derog|sens|arch|obs|obsc|rare|dated)$/
+const INFORMAL_TAG = /^(sl|col|net-sl|euph)$/
+const SEXUAL_GLOSS = /\b(sex|penis|genital|one-night|orgasm|ejaculat|masturbat)/
 
-/** Vulgar, archaic or rare. */
-export function isObscure({ tags = [] }: { tags?: string[] }): boolean {
-  return tags.some((tag) => OBSCURE_TAG.test(tag))
+/** Vulgar, archaic or rare. JMdict marks much sexual slang only as slang. */
+export function isObscure({ gloss, tags = [] }: { gloss: string[]; tags?: string[] }): boolean {
+  return tags.some(
+    (tag) => OBSCURE_TAG.test(tag) || (INFORMAL_TAG.test(tag) && SEXUAL_GLOSS.test(gloss.join())),
+  )
 }
 
 export function readingFits(reading: Writing, spelling: string): boolean {

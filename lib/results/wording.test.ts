@@ -29,5 +29,6 @@ test("a gloss that only spells the word out is followed by one that explains it"
 test("a vulgar sense is in the row only if it leads", () => {
   const vulgar = { gloss: ["rude"], tags: ["vulg"] }
   expect(rowOf("あ", ["plain"], vulgar)).toBe("plain")
+  expect(rowOf("あ", ["raw"], { gloss: ["unprotected (sex)"], tags: ["col"] })).toBe("raw")
   expect(rowOf("あ", vulgar, ["plain"])).toBe("rude; plain")
 })

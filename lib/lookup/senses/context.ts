@@ -1,7 +1,7 @@
 import { hasKanji } from "@/lib/japanese/characters"
 import type { WordMatch } from "@/lib/lookup/core/types"
 import { type GlossProfile, normalise, profileOf } from "./glosses"
-import { DIMENSIONS, type GlossVectors } from "./model"
+import { DIMENSIONS, type GlossVectors, zeroVector } from "./model"
 import { SENSES } from "./tuning"
 
 /** A content word of the text, as evidence for another's sense. */
@@ -18,7 +18,7 @@ export type Context = {
   after: Neighbour | undefined
   /** The content words within reach, and the mean of their vectors. */
   box: Neighbour[]
-  topic: Float32Array
+  topic: number[]
 }
 
 const STOPS = /[。！？!?\n]/
@@ -35,7 +35,17 @@ function sideOf(word: WordMatch | undefined, character: string): string {
   if (!word) return scriptOf(character)
   if (word.grammatical) return word.entry.headword
   if (word.nameKind) return "name"
-  return word.steps.at(-1)?.name ?? `${scriptOf(character)} ${word.entry.senses[0].pos[0]?.[0]}`
+  const ending = word.steps[word.steps.length - 1]
+  return ending?.name ?? `${scriptOf(character)} ${word.entry.senses[0].pos[0]?.[0]}`
+}
+
+function meanOf(items: { vector: number[] }[], shares: number[] = []): number[] {
+  const sum = zeroVector()
+  items.forEach(({ vector }, which) => {
+    const share = shares[which] ?? 1
+    for (let at = 0; at < DIMENSIONS; at++) sum[at] += share * vector[at]
+  })
+  return normalise(sum)
 }
 
 /** A neighbour's own sense is not known yet, so its first few speak for it. */
@@ -43,12 +53,7 @@ function neighbourOf(vectors: GlossVectors, word: WordMatch): Neighbour {
   const profiles = word.entry.senses
     .slice(0, SENSES.neighbourShares.length)
     .map((sense) => profileOf(vectors, sense))
-  const vector = new Float32Array(DIMENSIONS)
-  profiles.forEach((profile, rank) => {
-    const share = SENSES.neighbourShares[rank]
-    for (let at = 0; at < DIMENSIONS; at++) vector[at] += share * profile.vector[at]
-  })
-  return { word, stems: profiles[0].stems, vector: normalise(vector) }
+  return { word, stems: profiles[0].stems, vector: meanOf(profiles, SENSES.neighbourShares) }
 }
 
 /** Gives the context of each row by its index. The row's alternatives share it. */
@@ -65,8 +70,6 @@ export function contextsOf(vectors: GlossVectors, given: string, rows: WordMatch
     const box = neighbours
       .slice(Math.max(0, at - SENSES.reach), at + SENSES.reach + 1)
       .filter((each): each is Neighbour => each !== undefined && each.word.entry.id !== entry.id)
-    const topic = new Float32Array(DIMENSIONS)
-    for (const { vector } of box) for (let at = 0; at < DIMENSIONS; at++) topic[at] += vector[at]
     // Books for children put a space after a particle.
     const touches =
       rows[at - 1]?.end === start ||
@@ -80,7 +83,7 @@ export function contextsOf(vectors: GlossVectors, given: string, rows: WordMatch
       before: nearest(at, -1),
       after: nearest(at, 1),
       box,
-      topic: normalise(topic),
+      topic: meanOf(box),
     }
   }
 }

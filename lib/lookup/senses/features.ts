@@ -21,6 +21,7 @@ const TEMPLATE_NAMES = [
   "senseAfterWord",
   "senseBeforeWord",
   "senseInBox",
+  "gloss",
 ] as const
 const TEMPLATE = Object.fromEntries(TEMPLATE_NAMES.map((name) => [name, hashOf(name)])) as Record<
   (typeof TEMPLATE_NAMES)[number],
@@ -41,6 +42,11 @@ export type AddFeature = (feature: number, value: number) => void
 /** One sense of one entry. Its weight is above zero if training has seen the sense meant. */
 export function senseFeature(word: WordMatch, { key }: GlossProfile): number {
   return mix(mix(TEMPLATE.sense, word.entry.id), key)
+}
+
+/** One gloss of one sense. Its weight grows with how often the training texts' labels name it. */
+export function glossFeature(entryId: number, sense: Sense, gloss: string): number {
+  return mix(mix(mix(TEMPLATE.gloss, entryId), hashOf(sense.gloss[0])), hashOf(gloss))
 }
 
 /** What a sense's note or cross-reference has to do with the text: "see 生ビール", beside ビール. */

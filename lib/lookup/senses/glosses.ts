@@ -1,6 +1,6 @@
 import type { Sense } from "@/lib/dictionary/types"
 import { hashOf } from "@/lib/lookup/lattice/weights"
-import { addWordVector, DIMENSIONS, type GlossVectors } from "./model"
+import { addWordVector, type GlossVectors, zeroVector } from "./model"
 import { SENSES } from "./tuning"
 
 /** What a sense's English says, in a form that can be compared with another's. */
@@ -10,11 +10,11 @@ export type GlossProfile = {
   /** Its words, less the commonest and with their endings cut, as hashes. */
   stems: number[]
   /** Of unit length, or zero if none of its words has a vector. */
-  vector: Float32Array
+  vector: number[]
 }
 
 const STOP_WORDS = new Set(
-  "to of the an and or in on at by for with from as be is it its that one etc esp usu e.g someone something oneself up out not no".split(
+  "to of the an and or in on at by for with from as be is it its that one etc esp usu someone something oneself up out not no".split(
     " ",
   ),
 )
@@ -24,13 +24,13 @@ export function wordsOfGloss(gloss: string): string[] {
   return (gloss.toLowerCase().match(/[a-z]{2,}/g) ?? []).filter((word) => !STOP_WORDS.has(word))
 }
 
-export function normalise(vector: Float32Array): Float32Array {
+export function normalise(vector: number[]): number[] {
   const length = Math.sqrt(dot(vector, vector)) || 1
   for (let at = 0; at < vector.length; at++) vector[at] /= length
   return vector
 }
 
-export function dot(one: Float32Array, other: Float32Array): number {
+export function dot(one: number[], other: number[]): number {
   let sum = 0
   for (let at = 0; at < one.length; at++) sum += one[at] * other[at]
   return sum
@@ -45,11 +45,11 @@ export function profileOf(vectors: GlossVectors, { gloss }: Sense): GlossProfile
   if (known) return known
 
   const words = Array.from(new Set(wordsOfGloss(english)))
-  const vector = new Float32Array(DIMENSIONS)
+  const vector = zeroVector()
   for (const word of words) addWordVector(vectors, word, vector)
   const profile = {
     key: hashOf(gloss.slice(0, 2).join().replace(BRACKETS, "")),
-    stems: words.map((word) => hashOf(word.replace(/(ing|ed|e?s|e)$/, ""))),
+    stems: words.map((word) => hashOf(word.slice(0, SENSES.stemLength))),
     vector: normalise(vector),
   }
   if (profiles.size >= SENSES.profilesKept) profiles.clear()

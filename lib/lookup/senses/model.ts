@@ -20,7 +20,12 @@ export function unpackSenseModel(file: Int32Array): SenseModel {
   return { slots: new Int32Array(file.buffer, from + values.length), vectors: { hashes, values } }
 }
 
-export function addWordVector({ hashes, values }: GlossVectors, word: string, sum: Float32Array) {
+/** A plain array, since a typed one of this size is slow to allocate. */
+export function zeroVector(): number[] {
+  return new Array(DIMENSIONS).fill(0)
+}
+
+export function addWordVector({ hashes, values }: GlossVectors, word: string, sum: number[]) {
   const hash = hashOf(word)
   let low = 0
   for (let high = hashes.length; low < high; ) {

@@ -1,4 +1,5 @@
 import type { StoredSense, StoredWord, Writing } from "@/lib/dictionary/stored-word"
+import { KANJI } from "@/lib/japanese/characters"
 import { childrenNamed, readRecords, textsOf, type XmlElement } from "./xml-records"
 
 export type SourceWriting = Writing & { priorities: string[] }
@@ -12,7 +13,7 @@ export type SourceWord = Pick<StoredWord, "id" | "common"> & {
 }
 
 const IRREGULAR_MARKS = ["iK", "ik", "io", "oK", "ok", "rK", "rk", "sK", "sk"]
-const JAPANESE_RUN = /[ぁ-ヺー\p{Script=Han}]+/gu
+const JAPANESE_RUN = new RegExp(`[ぁ-ヺー々${KANJI}]+`, "gu")
 const COMMON_PRIORITIES = ["news1", "ichi1", "spec1", "spec2", "gai1"]
 
 function writingOf(element: XmlElement, prefix: "ke" | "re"): SourceWriting {

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { categoryOf, isSpelling } from "@/lib/dictionary/form-features"
-import { hasKanji } from "@/lib/japanese/characters"
+import { hasKanji, KANJI } from "@/lib/japanese/characters"
 import { toSearchText } from "@/lib/japanese/search-text"
 import { searchDictionary } from "@/lib/lookup/candidates/search"
 import type { Span } from "@/lib/lookup/core/types"
@@ -34,7 +34,7 @@ export type EverydayText = Pick<TokenisedText, "id" | "genre" | "text"> & {
 
 const PHRASES = ["expression", "verbPhrase", "adjectivePhrase", "particle", "conjunction"]
 const FUNCTION_WORDS = ["particle", "auxiliary", "copula"]
-const JAPANESE = /[ぁ-ヺ\p{Script=Han}]/u
+const JAPANESE = new RegExp(`[ぁ-ヺ${KANJI}]`, "u")
 
 export async function findAll(dictionary: Dictionary, given: string): Promise<Found[]> {
   const text = toSearchText(given)

@@ -3,24 +3,34 @@ import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { isObscure } from "@/lib/dictionary/stored-word"
 import type { Sense } from "@/lib/dictionary/types"
 import type { WordMatch } from "@/lib/lookup/core/types"
-import { contextsOf } from "@/lib/lookup/senses/context"
-import { senseFeaturesOf } from "@/lib/lookup/senses/features"
+import { type Context, contextsOf } from "@/lib/lookup/senses/context"
+import { glossFeature, senseFeaturesOf } from "@/lib/lookup/senses/features"
 import { type GlossVectors, packSenseModel } from "@/lib/lookup/senses/model"
 import { lookUpWords } from "@/lib/lookup/words"
+import { withoutLongBrackets } from "@/lib/results/wording"
 import { readJsonLines } from "@/tools/node/json-lines"
 import { loadEverydayTexts } from "@/tools/train/everyday/load"
 import { hasKeyword } from "@/tools/train/everyday/resolve"
-import { TRAINING } from "./tuning"
+import { SENSE_TRAINING } from "./tuning"
 
-/** A word in its text, with each of its senses' features, and whether the labels allow that sense. */
-export type Example = {
-  senses: { features: number[]; values: number[]; isRight: boolean }[]
+export type SenseOption = { features: number[]; values: number[]; isRight: boolean }
+
+/** A choice among a word's senses or a sense's glosses. The labels may allow several. */
+export type SenseExample = {
+  among: "senses" | "glosses"
+  candidates: SenseOption[]
   importance: number
   heldOut: boolean
 }
 
-type Label = { start: number; entryIds: number[]; fits: (sense: Sense) => boolean }
-type LabelledText = Omit<Example, "senses"> & { text: string; labels: Label[] }
+type Label = {
+  start: number
+  entryIds: number[]
+  fits: (sense: Sense) => boolean
+  /** What the labeller calls the sense. */
+  keywords: string[]
+}
+type LabelledText = Pick<SenseExample, "importance" | "heldOut"> & { text: string; labels: Label[] }
 
 const INDEXED_SENTENCE = z.object({
   text: z.string(),
@@ -40,6 +50,7 @@ async function everydayTexts(dictionary: Dictionary): Promise<LabelledText[]> {
         start,
         entryIds: [entryId, ...otherIds],
         fits: (sense: Sense) => hasKeyword(sense, keywords),
+        keywords,
       })),
   }))
 }
@@ -49,20 +60,53 @@ async function indexedSentences(file: string): Promise<LabelledText[]> {
   const uses = new Map<number, number>()
   const isWanted = ({ entryId }: { entryId: number }) => {
     uses.set(entryId, (uses.get(entryId) ?? 0) + 1)
-    return (uses.get(entryId) ?? 0) <= TRAINING.indexedUsesOfEntry
+    return (uses.get(entryId) ?? 0) <= SENSE_TRAINING.indexedUsesOfEntry
   }
   const sentences = await readJsonLines(file, INDEXED_SENTENCE, "a text and its senses")
   return sentences.map(({ text, words }) => ({
     text,
     heldOut: false,
-    importance: TRAINING.indexedImportance,
+    importance: SENSE_TRAINING.indexedImportance,
     labels: words.filter(isWanted).map(({ start, entryId, meaning }) => ({
       start,
       entryIds: [entryId],
+      keywords: [],
       fits: (sense: Sense) =>
         !isObscure(sense) && sense.gloss[0].toLowerCase().includes(meaning[0]),
     })),
   }))
+}
+
+function senseCandidates(
+  vectors: GlossVectors,
+  word: WordMatch,
+  context: Context,
+  { fits }: Label,
+) {
+  const addFeatures = senseFeaturesOf(vectors, word, context)
+  return word.entry.senses.map((sense, rank): SenseOption => {
+    const features: number[] = []
+    const values: number[] = []
+    addFeatures(sense, rank, (feature, value) => {
+      features.push(feature)
+      values.push(value)
+    })
+    return { features, values, isRight: fits(sense) }
+  })
+}
+
+function glossCandidates({ entry }: WordMatch, { fits, keywords }: Label): SenseOption[] {
+  const [sense, other] = entry.senses.filter(fits)
+  if (!sense || other) return []
+  return sense.gloss.map((gloss) => ({
+    features: [glossFeature(entry.id, sense, gloss)],
+    values: [1],
+    isRight: hasKeyword({ gloss: [withoutLongBrackets(gloss)] }, keywords),
+  }))
+}
+
+function teaches({ candidates }: SenseExample): boolean {
+  return candidates.some(({ isRight }) => isRight) && candidates.some(({ isRight }) => !isRight)
 }
 
 /** The contexts are the lookup's own rows, faults and all, as they will be in use. */
@@ -70,25 +114,19 @@ async function examplesIn(dictionary: Dictionary, vectors: GlossVectors, labelle
   const { text, labels, ...rest } = labelled
   const rows = await lookUpWords(dictionary, text)
   const contextAt = contextsOf(vectors, text, rows)
-  return labels.flatMap(({ start, entryIds, fits }): Example[] => {
-    const at = rows.findIndex((row) => row.start === start)
+  return labels.flatMap((label): SenseExample[] => {
+    const at = rows.findIndex(({ start }) => start === label.start)
     const offered: WordMatch[] = at < 0 ? [] : [rows[at], ...rows[at].alternatives]
-    const word = offered.find(({ entry }) => entryIds.includes(entry.id))
+    const word = offered.find(({ entry }) => label.entryIds.includes(entry.id))
     if (!word || word.grammatical) return []
-    const { senses } = word.entry
-    if (senses.every(fits) || !senses.some(fits)) return []
-
-    const addFeatures = senseFeaturesOf(vectors, word, contextAt(at))
-    const described = senses.map((sense, rank) => {
-      const features: number[] = []
-      const values: number[] = []
-      addFeatures(sense, rank, (feature, value) => {
-        features.push(feature)
-        values.push(value)
-      })
-      return { features, values, isRight: fits(sense) }
-    })
-    return [{ ...rest, senses: described }]
+    return [
+      {
+        ...rest,
+        among: "senses",
+        candidates: senseCandidates(vectors, word, contextAt(at), label),
+      },
+      { ...rest, among: "glosses", candidates: glossCandidates(word, label) },
+    ]
   })
 }
 
@@ -96,7 +134,7 @@ export async function gatherExamples(
   dictionary: Dictionary,
   vectors: GlossVectors,
   indexedFile: string,
-): Promise<Example[]> {
+): Promise<SenseExample[]> {
   // With no weights, the senses stay in the dictionary's order.
   const blank = packSenseModel({ vectors, slots: new Int32Array(1) })
   const untrained = { ...dictionary, readSenseModel: async () => blank }
@@ -105,5 +143,5 @@ export async function gatherExamples(
   for (const text of texts.filter(({ labels }) => labels.length > 0)) {
     examples.push(...(await examplesIn(untrained, vectors, text)))
   }
-  return examples
+  return examples.filter(teaches)
 }

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises"
 import path from "node:path"
-import { chunk, range } from "es-toolkit"
+import { chunk } from "es-toolkit/array"
+import { range } from "es-toolkit/math"
 import { InferenceSession, Tensor } from "onnxruntime-node"
 import { hashOf } from "@/lib/lookup/lattice/weights"
 import { dot, normalise, wordsOfGloss } from "@/lib/lookup/senses/glosses"
@@ -51,10 +52,10 @@ async function glossWordShares(jmdict: string): Promise<Map<string, number>> {
 }
 
 /** Each word is encoded as a sentence of its own, with the mean over its tokens. */
-async function encode(words: string[], tokenIds: Map<string, number>): Promise<Float32Array[]> {
+async function encode(words: string[], tokenIds: Map<string, number>): Promise<number[][]> {
   const model = await fetchFile("onnx/model.onnx")
   const session = await InferenceSession.create(model, { intraOpNumThreads: 1 })
-  const encoded: Float32Array[] = []
+  const encoded: number[][] = []
   for (const batch of chunk(words, BATCH)) {
     const tokens = batch.flatMap((word) => ["[CLS]", word, "[SEP]"])
     const length = tokens.length / batch.length
@@ -66,7 +67,7 @@ async function encode(words: string[], tokenIds: Map<string, number>): Promise<F
       token_type_ids: input(() => 0),
     })
     const width = states.dims[2]
-    const vectors = batch.map(() => new Float32Array(width))
+    const vectors = batch.map(() => new Array<number>(width).fill(0))
     ;(states.data as Float32Array).forEach((value, at) => {
       vectors[Math.floor(at / width / length)][at % width] += value
     })
@@ -76,29 +77,29 @@ async function encode(words: string[], tokenIds: Map<string, number>): Promise<F
 }
 
 /** The vectors along their principal components, which are found by power iteration. */
-function reduced(vectors: Float32Array[]): Float32Array[] {
+function reduced(vectors: number[][]): number[][] {
   const columns = range(vectors[0].length).map((at) => {
-    const column = Float32Array.from(vectors, (vector) => vector[at])
+    const column = Array.from(vectors, (vector) => vector[at])
     const mean = column.reduce((sum, value) => sum + value) / column.length
     return column.map((value) => value - mean)
   })
-  const covariance = columns.map((one) => Float32Array.from(columns, (other) => dot(one, other)))
-  const components: Float32Array[] = []
+  const covariance = columns.map((one) => Array.from(columns, (other) => dot(one, other)))
+  const components: number[][] = []
   while (components.length < DIMENSIONS) {
     let component = covariance[components.length]
     for (let step = 0; step < POWER_ITERATIONS; step++) {
-      const next = Float32Array.from(covariance, (row) => dot(row, component))
+      let next = Array.from(covariance, (row) => dot(row, component))
       for (const earlier of components) {
         const share = dot(next, earlier)
-        next.set(next.map((value, at) => value - share * earlier[at]))
+        next = next.map((value, at) => value - share * earlier[at])
       }
       component = normalise(next)
     }
     components.push(component)
   }
   return vectors.map((_, row) => {
-    const centred = Float32Array.from(columns, (column) => column[row])
-    return normalise(Float32Array.from(components, (component) => dot(component, centred)))
+    const centred = Array.from(columns, (column) => column[row])
+    return normalise(Array.from(components, (component) => dot(component, centred)))
   })
 }
 

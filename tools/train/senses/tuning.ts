@@ -3,7 +3,7 @@ export const VECTORS = {
   halfWeightShare: 0.004,
 }
 
-export const TRAINING = {
+export const SENSE_TRAINING = {
   epochs: 6,
   learningRate: 0.3,
   initialAccumulator: 1,
