@@ -15,8 +15,8 @@ import { sendText } from "@/lib/sharing/send"
 import { openEntry, openKanjiAt } from "@/stores/entries"
 import type { LookupStore } from "@/stores/lookup"
 import { useSettings } from "@/stores/settings"
+import { FuriganaText } from "./furigana-text"
 import { Failure, NoRows } from "./panel-notices"
-import { RecognisedText } from "./recognised-text"
 import { ResultList } from "./result-list"
 import type { PieceActions } from "./text-piece"
 import { TranslationRow } from "./translation-row"
@@ -104,7 +104,7 @@ export function ResultsPanel(props: Props) {
   return (
     <View className="flex-1" onLayout={size.onLayout}>
       {findings?.text ? (
-        <RecognisedText
+        <FuriganaText
           {...{ findings, picked, tapped, topRow }}
           {...correction}
           width={size.width}
@@ -112,7 +112,7 @@ export function ResultsPanel(props: Props) {
           onPress={onPressText}
         >
           {buttons}
-        </RecognisedText>
+        </FuriganaText>
       ) : (
         <View className="flex-row items-center border-rule border-b pr-1 pl-4">
           <Text className="flex-1 text-muted text-sm">

@@ -30,7 +30,7 @@ export type Frame = { recognised: RecognisedText; sightings: Sighting[]; confide
 /** `sighted` has the slot of each of the frame's sightings. */
 export type Passage = { slots: Slot[]; frame: Frame; sighted: Slot[] }
 
-export function frameOf(recognised: RecognisedText, blurred: boolean): Frame {
+export function toFrame(recognised: RecognisedText, blurred: boolean): Frame {
   const weight = blurred ? VOTE.blurred : 1
   const characters = recognised.blocks.flatMap((block) => block.characters)
   const found = new Map(characters.map((character) => [character.offset, character]))

@@ -3,11 +3,11 @@ import type { RecognisedText } from "@/lib/ocr/core/types"
 import {
   anchorsIn,
   type Frame,
-  frameOf,
   type Passage,
   passageOf,
   settledTextOf,
   showWhole,
+  toFrame,
   withFrame,
 } from "./passage"
 import { LEAST_AGREEMENT, LINE_OF_CHANGES } from "./tuning"
@@ -58,7 +58,7 @@ export function createStabiliser() {
 
   return {
     judge(recognised: RecognisedText, { blurred = false } = {}): Judgement {
-      const frame = frameOf(recognised, blurred)
+      const frame = toFrame(recognised, blurred)
       const passage = passageWith(frame)
       const before = shown?.settled
       if (!passage) {

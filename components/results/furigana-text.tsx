@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list"
-import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react"
+import { type ReactNode, useEffect, useEffectEvent, useId, useMemo } from "react"
 import { useWindowDimensions, View } from "react-native"
-import { BottomFade } from "@/components/ui/bottom-fade"
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg"
+import { usePalette } from "@/hooks/usePalette"
 import { useScrollAnchor } from "@/hooks/useScrollAnchor"
 import { clamp } from "@/lib/numbers"
 import type { Place } from "@/lib/results/alignment"
@@ -9,6 +10,25 @@ import type { Findings, LookupRow } from "@/lib/results/findings"
 import { type Piece, piecesOf, wrapPieces } from "@/lib/results/text-lines"
 import { cn } from "@/lib/theme/cn"
 import { LARGEST_SCALE, LINE_HEIGHT, type PieceActions, TextPiece, widthOf } from "./text-piece"
+
+/** Fades the foot of its parent into the page, to show that the content goes on. */
+function BottomFade({ height }: { height: number }) {
+  const { page } = usePalette()
+  const id = useId()
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-x-0 bottom-0">
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={page} stopOpacity={0.3} />
+            <Stop offset="1" stopColor={page} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  )
+}
 
 /** Of a line: enough to show that the text goes on. */
 const PEEK = 0.3
@@ -31,7 +51,7 @@ type Props = PieceActions & {
 }
 
 /** The text as it was recognised, with furigana over its kanji and each word's extent marked. */
-export function RecognisedText(props: Props) {
+export function FuriganaText(props: Props) {
   const { findings, picked, doubtful, tapped, topRow, width, room, children, ...actions } = props
   const { text, mode } = findings
   const scale = clamp(useWindowDimensions().fontScale, 1, LARGEST_SCALE)
