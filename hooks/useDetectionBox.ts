@@ -4,7 +4,7 @@ import { fitBox } from "@/lib/geometry/box"
 import type { Rect, Size } from "@/lib/geometry/rect"
 import { useStoredBox } from "@/stores/detection-box"
 import { useLivePrint } from "@/stores/live-print"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 
 const setBox = (box: Rect) => useStoredBox.setState({ box })
 
@@ -15,7 +15,7 @@ export function useDetectionBox(preview: Size, { top, bottom }: Covered) {
   const box = useMemo(() => fitBox(stored, limits), [stored, limits])
   useEffect(
     () =>
-      useReadingChoices.subscribe(({ direction }, before) => {
+      useModes.subscribe(({ direction }, before) => {
         if (direction === before.direction) return
         const lines = useLivePrint.getState().settled?.blocks ?? []
         setBox(shapeBoxFor(direction, box, preview, lines))

@@ -8,13 +8,13 @@ import { TooMuchText } from "@/lib/ocr/core/too-much-text"
 import { recognisePixels } from "@/lib/ocr/recogniser"
 import { NO_SLIDE, useLivePrint } from "@/stores/live-print"
 import { useLiveLookup } from "@/stores/lookup"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 import { useSettings } from "@/stores/settings"
 
 /** Recognises the box's text into the Live panel for as long as it has a source and a framing. */
 export function useLiveRecognition(source: FrameSource | null, framing: Framing | null): void {
   const [read] = useState(createLiveReader)
-  const choices = useReadingChoices()
+  const choices = useModes()
   const intervalMs = useSettings(({ liveRate }) => FRAME_INTERVAL_MS[liveRate])
 
   useEffect(() => {

@@ -10,7 +10,7 @@ import { takeSharedPicture } from "@/lib/pictures/inbound-share"
 import { openPicture } from "@/lib/pictures/open-picture"
 import type { Picture } from "@/lib/pictures/picture"
 import { PictureRefused } from "@/lib/pictures/refusal"
-import { useReadingChoices } from "./reading-choices"
+import { useModes } from "./modes"
 
 /** One picture to be read. It lives in memory only. */
 type Capture = {
@@ -55,7 +55,7 @@ function refused(id: string, error: unknown): Still {
 
 async function open(details: NewCapture): Promise<void> {
   const id = newId()
-  const capture = { ...details, id, direction: useReadingChoices.getState().direction }
+  const capture = { ...details, id, direction: useModes.getState().direction }
   replaceStill({ status: "opening", id })
   const outcome = await openPicture(capture.imageUri).then(
     (picture): Still => ({ status: "open", id, capture, picture }),

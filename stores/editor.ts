@@ -14,7 +14,7 @@ import { ModelsUnavailable, recognise } from "@/lib/ocr/recogniser"
 import type { RecognisedCrop } from "@/lib/results/outlines"
 import type { StillCapture } from "./capture"
 import { useEditorLookup } from "./lookup"
-import { useReadingChoices } from "./reading-choices"
+import { useModes } from "./modes"
 
 /** The recognised character that is being corrected, and what now stands for it. */
 export type Correcting = { character: OcrCharacter; text: string }
@@ -70,7 +70,7 @@ export async function recogniseCrop(
   useEditor.setState({ progress: 0, correcting: null })
   lookup.beginRecognising()
   try {
-    const { direction } = useReadingChoices.getState()
+    const { direction } = useModes.getState()
     const { turn, turnedByHand, corrections } = useEditor.getState()
     const options = { signal, onProgress, captureId: capture.id, likelyTurn: turn }
     const result = await recognise(capture.imageUri, crop, direction, options)
@@ -95,7 +95,7 @@ export function recogniseAgain(crop?: Rect): void {
   if (latest) recogniseCrop(latest.capture, crop ?? latest.crop, { mayTurn })
 }
 
-useReadingChoices.subscribe(({ direction }, before) => {
+useModes.subscribe(({ direction }, before) => {
   if (direction !== before.direction) recogniseAgain()
 })
 

@@ -5,7 +5,7 @@ import type { KanjiRow, WordRow } from "@/lib/lookup/core/types"
 import { lookUpKanji } from "@/lib/lookup/kanji"
 import { lookUpWords } from "@/lib/lookup/words"
 import { lookupState } from "@/lib/results/lookup-state"
-import { useReadingChoices } from "./reading-choices"
+import { useModes } from "./modes"
 
 export async function findKanji(text: string): Promise<KanjiRow[]> {
   return lookUpKanji(await getDictionary(), text)
@@ -21,9 +21,9 @@ export async function warmUpLookup(): Promise<void> {
 }
 
 function createLookupStore() {
-  const currentMode = () => useReadingChoices.getState().mode
+  const currentMode = () => useModes.getState().mode
   const store = create(lookupState({ findWords, findKanji, currentMode }))
-  useReadingChoices.subscribe(({ mode }, before) => {
+  useModes.subscribe(({ mode }, before) => {
     if (mode !== before.mode) store.getState().lookUpAgain()
   })
   return store

@@ -13,7 +13,7 @@ import { importFromGallery, openInEditor } from "@/stores/capture"
 import { useStoredBox } from "@/stores/detection-box"
 import { useLivePrint } from "@/stores/live-print"
 import { useLiveLookup } from "@/stores/lookup"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 import {
   answerWith,
   FAILURE,
@@ -81,7 +81,7 @@ beforeEach(async () => {
   AppState.currentState = "active"
   useIsFocused.mockReturnValue(true)
   useLiveLookup.getState().reset()
-  useReadingChoices.setState({ mode: "word", direction: "auto" })
+  useModes.setState({ mode: "word", direction: "auto" })
   useLivePrint.setState(useLivePrint.getInitialState())
   useStoredBox.setState(useStoredBox.getInitialState())
   answerWith(lineOf("日本語"))
@@ -289,7 +289,7 @@ describe("reading", () => {
   })
 
   test("a launch with Vertical as the default leaves the box as it was left", async () => {
-    useReadingChoices.setState({ direction: "vertical" })
+    useModes.setState({ direction: "vertical" })
     await openCamera()
     await until(shownText)
     expect(useStoredBox.getState().box).toEqual(useStoredBox.getInitialState().box)

@@ -7,7 +7,7 @@ import type { RecognisedText } from "@/lib/ocr/core/types"
 import { rowOutlines } from "@/lib/results/outlines"
 import { printFrameOf, useLivePrint } from "@/stores/live-print"
 import { useLiveLookup } from "@/stores/lookup"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 
 const HIGHLIGHTS = {
   word: "absolute rounded-md bg-word/15",
@@ -29,7 +29,7 @@ function PickedWord({ settled, frame }: { settled: RecognisedText; frame: Rect }
 /** Marks each line that was read, as a highlighter would, and outlines the picked word. */
 export function FoundPrint() {
   const { settled, framing, slide } = useLivePrint()
-  const mode = useReadingChoices((choices) => choices.mode)
+  const mode = useModes((choices) => choices.mode)
   if (!settled || !framing) return null
   const frame = printFrameOf(framing, slide)
   return (

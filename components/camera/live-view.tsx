@@ -1,7 +1,7 @@
 import { useState } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { ReadingControls } from "@/components/reading/reading-controls"
+import { ModeControls } from "@/components/modes/mode-controls"
 import { ResultsPanel, resultsHeight } from "@/components/results/results-panel"
 import { PANEL_LIP, PANEL_REACH, PullUpPanel } from "@/components/ui/pull-up-panel"
 import type { Camera } from "@/hooks/useCamera"
@@ -74,7 +74,7 @@ export function LiveView({ camera }: { camera: Camera }) {
           </View>
         </PullUpPanel>
         <View className="border-rule border-t pt-1">
-          <ReadingControls />
+          <ModeControls />
           <ActionRow shutter={shutter} />
         </View>
       </View>

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { WHOLE } from "@/lib/geometry/rect"
 import { TooMuchText } from "@/lib/ocr/core/too-much-text"
 import { useEditor } from "@/stores/editor"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 import { saveEntry } from "@/stores/saved"
 import {
   answerWith,
@@ -40,7 +40,7 @@ async function recogniseAs(answer) {
 
 beforeEach(async () => {
   jest.clearAllMocks()
-  useReadingChoices.setState({ mode: "word", direction: "auto" })
+  useModes.setState({ mode: "word", direction: "auto" })
   render(<StillEditor capture={CAPTURE} picture={PICTURE} />)
   fireEvent(screen.getByTestId("stage"), "layout", { nativeEvent: { layout: LAYOUT } })
   // The picture takes its place in the frames that follow.

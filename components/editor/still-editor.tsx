@@ -6,7 +6,7 @@ import ZoomIn from "lucide-react-native/icons/zoom-in"
 import { useEffect, useMemo, useState } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { ReadingControls } from "@/components/reading/reading-controls"
+import { ModeControls } from "@/components/modes/mode-controls"
 import { ResultsPanel, resultsHeight } from "@/components/results/results-panel"
 import { Icon } from "@/components/ui/icon"
 import { PullUpPanel } from "@/components/ui/pull-up-panel"
@@ -98,7 +98,7 @@ export function StillEditor({ capture, picture }: Props) {
           raised={raised && !correcting}
           onRaised={setRaised}
         >
-          <ReadingControls />
+          <ModeControls />
           <ResultsPanel
             lookup={useEditorLookup}
             idleMessage={busy ? "Recognising…" : "Crop to the text, then tap Recognise."}

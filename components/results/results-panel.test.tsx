@@ -4,7 +4,7 @@ import { copyText } from "@/lib/sharing/copy"
 import { sendText } from "@/lib/sharing/send"
 import { useVisits } from "@/stores/entries"
 import { useEditorLookup } from "@/stores/lookup"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 import { useSettings } from "@/stores/settings"
 import { getDictionary } from "@/tests/support/bundled-database"
 import { translate, translator } from "@/tests/support/test-translator"
@@ -37,7 +37,7 @@ beforeEach(() => {
   lookup().reset()
   useVisits.setState({ visits: [] })
   useSettings.setState(useSettings.getInitialState())
-  useReadingChoices.setState({ mode: "word" })
+  useModes.setState({ mode: "word" })
 })
 
 describe("Word mode", () => {
@@ -154,7 +154,7 @@ describe("Word mode", () => {
 })
 
 describe("Kanji mode", () => {
-  const chooseKanji = () => act(async () => useReadingChoices.setState({ mode: "kanji" }))
+  const chooseKanji = () => act(async () => useModes.setState({ mode: "kanji" }))
 
   test("looks the text up again, with one row for each distinct kanji", async () => {
     await panelWith("生きて生まれた鿕")

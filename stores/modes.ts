@@ -3,18 +3,18 @@ import type { Mode } from "@/lib/lookup/core/types"
 import type { Direction } from "@/lib/ocr/core/types"
 import { useSettings } from "./settings"
 
-type ReadingChoices = { mode: Mode; direction: Direction }
+type Modes = { mode: Mode; direction: Direction }
 
 /** The mode and direction in use, shared by the camera and the editor. They start at the defaults. */
-export const useReadingChoices = create<ReadingChoices>(() => {
+export const useModes = create<Modes>(() => {
   const { defaultMode, defaultDirection } = useSettings.getState()
   return { mode: defaultMode, direction: defaultDirection }
 })
 
 // A new default takes effect at once, not only at the next launch.
 useSettings.subscribe(({ defaultMode, defaultDirection }, before) => {
-  if (defaultMode !== before.defaultMode) useReadingChoices.setState({ mode: defaultMode })
+  if (defaultMode !== before.defaultMode) useModes.setState({ mode: defaultMode })
   if (defaultDirection !== before.defaultDirection) {
-    useReadingChoices.setState({ direction: defaultDirection })
+    useModes.setState({ direction: defaultDirection })
   }
 })

@@ -1,7 +1,7 @@
 import { View } from "react-native"
 import type { Mode } from "@/lib/lookup/core/types"
 import type { Direction } from "@/lib/ocr/core/types"
-import { useReadingChoices } from "@/stores/reading-choices"
+import { useModes } from "@/stores/modes"
 import { type Pill, PillGroup } from "./pill-group"
 
 const MODE_PILLS: Pill<Mode>[] = [
@@ -16,21 +16,21 @@ const DIRECTION_PILLS: Pill<Direction>[] = [
 ]
 
 /** Word or Kanji, and the text's direction, in one row that wraps under large text. */
-export function ReadingControls() {
-  const { mode, direction } = useReadingChoices()
+export function ModeControls() {
+  const { mode, direction } = useModes()
   return (
     <View className="flex-row flex-wrap gap-x-1.5 px-2">
       <PillGroup
         label="Look up"
         pills={MODE_PILLS}
         chosen={mode}
-        onChoose={(mode) => useReadingChoices.setState({ mode })}
+        onChoose={(mode) => useModes.setState({ mode })}
       />
       <PillGroup
         label="Text direction"
         pills={DIRECTION_PILLS}
         chosen={direction}
-        onChoose={(direction) => useReadingChoices.setState({ direction })}
+        onChoose={(direction) => useModes.setState({ direction })}
       />
     </View>
   )
