@@ -16,8 +16,6 @@ export const FURIGANA = {
   overKanji: 0.75,
   reach: 3,
   sureKanji: 0.9,
-  /** The greatest elongation of one character together with its furigana. */
-  glyphWithFurigana: 2.5,
 }
 
 /** A track is sampled this often a glyph, for this many glyphs. */

@@ -1,4 +1,6 @@
 import KANJI_READINGS from "@/assets/trained/kanji-readings.json"
+import { hasKanji } from "@/lib/japanese/characters"
+import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 
 /** For each kanji, and each word such as 大人 that is read as a whole, readings with spaces between. */
 export type ReadingTable = Record<string, string | undefined>
@@ -6,6 +8,10 @@ export type ReadingTable = Record<string, string | undefined>
 export const LONGEST_ENTRY = 3
 const SMALL_KANA = "ぁぃぅぇぉっゃゅょゎ"
 const KATAKANA_OFFSET = 0x60
+
+export function takesFurigana({ text }: ReadCharacter): boolean {
+  return hasKanji(text) || text === "々"
+}
 
 /** Hiragana without what furigana is too small to show, or compounds change: ギョ is きよ. */
 export function plainKana(kana: string): string {

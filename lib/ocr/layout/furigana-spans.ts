@@ -1,8 +1,7 @@
 import { minBy } from "es-toolkit/array"
 import { type Line, placeIn } from "@/lib/ocr/core/line"
 import { centreOf, type ReadCharacter } from "@/lib/ocr/core/text-line"
-import { takesFurigana } from "@/lib/ocr/filter/furigana"
-import { spellingOf } from "@/lib/ocr/filter/kanji-readings"
+import { spellingOf, takesFurigana } from "@/lib/ocr/filter/kanji-readings"
 import { SPANS } from "./tuning"
 
 /** Kana, and the kanji of one line that they are printed for. */

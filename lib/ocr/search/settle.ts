@@ -1,8 +1,6 @@
 import { mapYielding } from "@/lib/async/time-slices"
 import type { Line } from "@/lib/ocr/core/line"
-import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { refuseIfTooMuchText } from "@/lib/ocr/core/too-much-text"
-import { withoutFuriganaEnd } from "@/lib/ocr/filter/furigana"
 import { withoutSlivers } from "@/lib/ocr/filter/slivers"
 import { SLIVER } from "@/lib/ocr/filter/tuning"
 import { fitInk } from "@/lib/ocr/refine/fit-ink"
@@ -16,8 +14,5 @@ export async function settleLines(pixels: Pixels, pieces: Line[]): Promise<Line[
   const onInk = await mapYielding(joinPieces(pieces, JOIN.gap), (line) => fitInk(pixels, line))
   const fitted = onInk.filter((line) => line.thickness >= SLIVER.leastPixels)
   // Fitting can grow two pieces over the same character.
-  const lines = joinPieces(fitted, 0)
-  const near = neighboursAmong(lines)
-  const trimmed = lines.map((line) => near(line, 0).reduce(withoutFuriganaEnd, line))
-  return withoutSlivers(trimmed, pixels)
+  return withoutSlivers(joinPieces(fitted, 0), pixels)
 }
