@@ -1,6 +1,5 @@
 import { mapYielding } from "@/lib/async/time-slices"
-import type { ReadCharacter, TextLine } from "@/lib/ocr/core/text-line"
-import { unitsOf } from "@/lib/ocr/core/text-line"
+import { type ReadCharacter, type TextLine, unitsOf } from "@/lib/ocr/core/text-line"
 import { hasTwin } from "./confusables"
 import { type LanguageModel, NGRAM_ORDER } from "./language-model"
 import { rescored } from "./rescore"

@@ -3,7 +3,7 @@ import type { ReadCharacter } from "@/lib/ocr/core/text-line"
 import { beamSearch, contextFactor, type Emission, endFactor, extendContext } from "./beam-search"
 import { type LanguageModel, NGRAM_ORDER } from "./language-model"
 import { BLANK, type Posteriors, TATE_CHU_YOKO } from "./line-model"
-import { CALIBRATION, LEAST_RIVAL, MOST_RUNNERS_UP } from "./tuning"
+import { LEAST_RIVAL, MOST_RUNNERS_UP } from "./tuning"
 
 type Verdict = Pick<ReadCharacter, "confidence" | "runnersUp">
 
@@ -57,9 +57,8 @@ export function scoreCharacter(
   const unlisted = Math.max(0, 1 - sum([...posteriors.values()])) * worstFit
   const others = rivals.filter(({ text }) => text !== chosen)
   const own = rivals.find(({ text }) => text === chosen)?.score ?? 0
-  const odds = own / (unlisted + sumBy(others, ({ score }) => score))
   return {
-    confidence: 1 / (1 + Math.exp(-CALIBRATION.offset) * odds ** -CALIBRATION.slope),
+    confidence: own / (own + unlisted + sumBy(others, ({ score }) => score)),
     runnersUp: others
       .map(({ text }) => text)
       .filter(isGlyph)

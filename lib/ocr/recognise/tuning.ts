@@ -60,9 +60,6 @@ export const CONFUSABLE_SHARE = { twins: 0.15, sizes: 0.03 }
 /** The share of its probability that a katakana keeps against its twin, with no other beside it. */
 export const LONE_KATAKANA = 0.15
 
-/** Platt scaling of a character's share among its rivals, fitted on held-out lines. */
-export const CALIBRATION = { slope: 1, offset: 0 }
-
 /** Context is not asked about a rival with less probability than this, which saves most of its time. */
 export const LEAST_RIVAL = 0.0002
 
