@@ -17,7 +17,7 @@ export const MAP = {
 
 export const LOOKS = {
   /** The first look's size: a share of the crop's pixels, which tapers off for whole pages. */
-  firstPoints: { least: 3_500, share: 0.1, page: 40_000, pageShare: 0.035 },
+  firstPoints: { least: 6_000, share: 0.1, page: 40_000, pageShare: 0.035 },
   closerLooks: 2,
   largestScale: 1.5,
   /** A closer look that enlarges less than this is not worth its time. */
