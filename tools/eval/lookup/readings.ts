@@ -41,8 +41,8 @@ export const readingsAccuracy: AccuracySuite = async (cases) => {
   const { everyday, prose, stations, towns, surnames } = sets
   return [
     { name: "readings: everyday reading right %", value: everyday.reading, atLeast: 98.1 },
-    { name: "readings: everyday meaning shown %", value: everyday.meaning, atLeast: 89.6 },
-    { name: "readings: everyday texts with no fault %", value: everyday.texts, atLeast: 60.3 },
+    { name: "readings: everyday meaning shown %", value: everyday.meaning, atLeast: 95.3 },
+    { name: "readings: everyday texts with no fault %", value: everyday.texts, atLeast: 83.2 },
     { name: "readings: prose reading right %", value: prose.reading, atLeast: 98.5 },
     { name: "readings: stations right %", value: stations.reading, atLeast: 98.8 },
     { name: "readings: towns right %", value: towns.reading, atLeast: 99.6 },
