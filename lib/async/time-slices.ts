@@ -1,7 +1,5 @@
 import { delay } from "es-toolkit/promise"
-
-/** JavaScript has one thread, and taps wait for as long as it works. */
-const SLICE_MS = 10
+import { PIXELS_A_PIECE, SLICE_MS } from "./tuning"
 
 /** When the present stretch of work was first noticed; null once the event loop has turned. */
 let busySince: number | null = null
@@ -30,9 +28,6 @@ export async function mapYielding<Item, Result>(
   }
   return results
 }
-
-/** A few milliseconds of a simple loop on Hermes. */
-const PIXELS_A_PIECE = 2 ** 15
 
 /** Works through `count` rows or columns, each of which touches about `pixels` pixels. */
 export async function forEachRow(

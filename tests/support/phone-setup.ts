@@ -23,6 +23,12 @@ jest.mock("react-native-nitro-modules", () => ({
 }))
 NativeModules.Onnxruntime = { install: () => require("./native/onnxruntime").install() }
 
+// Work never waits for a timer, so what a screen shows after `act` does not go by the machine's speed.
+jest.mock("@/lib/async/tuning", () => ({
+  ...jest.requireActual("@/lib/async/tuning"),
+  SLICE_MS: Number.POSITIVE_INFINITY,
+}))
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
 jest.mock(
   "react-native-safe-area-context",

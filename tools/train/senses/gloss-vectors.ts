@@ -88,7 +88,7 @@ function reduced(vectors: number[][]): number[][] {
   while (components.length < DIMENSIONS) {
     let component = covariance[components.length]
     for (let step = 0; step < POWER_ITERATIONS; step++) {
-      let next = Array.from(covariance, (row) => dot(row, component))
+      let next: number[] = Array.from(covariance, (row) => dot(row, component))
       for (const earlier of components) {
         const share = dot(next, earlier)
         next = next.map((value, at) => value - share * earlier[at])
