@@ -31,6 +31,11 @@ const FACTS = [
     address: "tatoeba.org",
   },
   {
+    title: "Wikipedia Annotated Corpus",
+    text: "Readings are also learnt from its sentences, by Kyoto University’s Language Media Lab and Wikipedia’s contributors, under CC BY-SA 4.0.",
+    address: "github.com/ku-nlp/WikipediaAnnotatedCorpus",
+  },
+  {
     title: "Noto Sans JP",
     text: "The Japanese typeface, by Adobe and Google, under the SIL Open Font License 1.1.",
     address: "openfontlicense.org",
