@@ -54,6 +54,9 @@ export const PRIOR = {
   unknown: [-10, -8, -8, -8, -2, -8, -6],
 } as const
 
+/** No training text starts inside a verb as a box may, so the weights underrate a bare ました. */
+export const CUT_ENDING_BONUS = 3
+
 /** Another word for the same kana is not worth a tap below this share of the best one's probability. */
 export const HOMOPHONE_SHARE = 1e-3
 

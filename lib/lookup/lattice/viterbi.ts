@@ -1,6 +1,7 @@
 import type { SearchText } from "@/lib/japanese/search-text"
 import type { Match } from "@/lib/lookup/candidates/search"
-import { DOUBT } from "@/lib/lookup/core/tuning"
+import { UNKNOWN } from "@/lib/lookup/candidates/unknown-words"
+import { CUT_ENDING_BONUS, DOUBT } from "@/lib/lookup/core/tuning"
 import { textContextOf } from "./context"
 import { candidateFeaturesOf } from "./features"
 import { bestPath, graphOf, type LinkGraph, marginalsOf } from "./graph"
@@ -67,6 +68,9 @@ export function chooseWords(
   const seenLevel: SeenLevel = (wordId, inKanji) => weightOf(weights, seenFeature(wordId, inKanji))
   const lattice = buildLattice(text, matches, seenLevel, bonuses)
   const { contenders, graph, priors, features } = featuredGraphOf(text, lattice)
+  contenders.forEach((candidate, at) => {
+    if (!candidate.match && candidate.kind === UNKNOWN.cutEnding) priors[at + 1] += CUT_ENDING_BONUS
+  })
   const scores = linkScoresOf(graph, priors, features, weights)
   const { nodes } = marginalsOf(
     graph,

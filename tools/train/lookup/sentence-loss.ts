@@ -115,11 +115,13 @@ function standsForGuess({ words }: TrainingSentence, candidate: Candidate, span:
 
 function isMisread(
   { words }: Labelled,
-  { match }: Candidate,
+  candidate: Candidate,
   { isReadingGiven, reading }: Partial<TrainingWord>,
 ): boolean {
-  if (!match || !reading || !isSpelling(match.form.features)) return false
-  if (!isReadingGiven && match.form.features.readingRank < UNCOMMON_READING) return false
+  if (!candidate.match || !reading || !isSpelling(candidate.match.form.features)) return false
+  const { match, frequencyBehind } = candidate
+  const isUncommon = match.form.features.readingRank >= UNCOMMON_READING && frequencyBehind > 0
+  if (!isReadingGiven && !isUncommon) return false
   return dictionaryReadingOf(match, words.get(match.form.wordId)) !== soundOf(reading)
 }
 
