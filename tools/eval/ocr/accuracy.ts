@@ -21,15 +21,15 @@ type Floors = {
 const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
-  simulated: { error: 0.45, exact: 95 },
-  real: { error: 1.6, exact: 85.2 },
-  pages: { error: 0.3 },
-  everyday: { error: 8.8, exact: 73 },
-  faults: { exact: 1 },
-  turned: { error: 50, exact: 30, oneIn: 2 },
-  joyo: { exact: 95, oneIn: 4 },
-  kana: { exact: 70 },
-  empty: { invented: 3 },
+  simulated: { error: 0.25, exact: 97.3 },
+  real: { error: 0.7, exact: 90.5 },
+  pages: { error: 0.15 },
+  everyday: { error: 3.9, exact: 82 },
+  faults: { exact: 90 },
+  turned: { error: 0.5, exact: 95, oneIn: 4 },
+  joyo: { exact: 99.45, oneIn: 4 },
+  kana: { exact: 96.5 },
+  empty: { invented: 8 },
 }
 
 export const ocrAccuracy: AccuracySuite = async (cases) => {
