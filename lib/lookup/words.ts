@@ -4,13 +4,14 @@ import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import type { Furigana } from "@/lib/japanese/furigana"
 import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
-import { type Match, searchEach } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
+import { searchEach } from "@/lib/lookup/candidates/search"
 import { overlap } from "@/lib/lookup/core/spans"
 import { BATCH_LENGTH, LONGEST_TEXT } from "@/lib/lookup/core/tuning"
 import type { LookupOptions, WordRow } from "@/lib/lookup/core/types"
 import { rubiesIn, weighFurigana } from "@/lib/lookup/furigana/furigana"
 import { chooseWords } from "@/lib/lookup/lattice/viterbi"
-import { rowAt, type Spot, spotOf } from "@/lib/lookup/present/alternatives"
+import { rowOfSpot, type Spot, spotOf } from "@/lib/lookup/present/alternatives"
 import { withoutCountedNumbers } from "@/lib/lookup/present/numbers"
 import { toWordMatch } from "@/lib/lookup/present/word-match"
 import { unpackSenseModel } from "@/lib/lookup/senses/model"
@@ -55,7 +56,7 @@ function rowsOf(given: string, text: SearchText, spots: Spot[], words: Map<numbe
       text,
       previous: last?.end === spot.matches[0].start ? last : undefined,
     }
-    return rowAt(spot, (match) => toWordMatch(setting, match, words.get(match.form.wordId)))
+    return rowOfSpot(spot, (match) => toWordMatch(setting, match, words.get(match.form.wordId)))
   })
 }
 

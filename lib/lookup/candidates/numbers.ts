@@ -11,7 +11,7 @@ import {
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import { numeralsOf } from "@/lib/lookup/core/numerals"
 import type { Span } from "@/lib/lookup/core/types"
-import type { Match } from "./search"
+import type { Match } from "./match"
 
 /** Stands for every number that JMdict lacks. Its entry is made from the numeral. */
 export const NUMBER_ID = 1

@@ -8,7 +8,7 @@ import {
 } from "@/lib/japanese/old-kana"
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
-import type { Match } from "./search"
+import type { Match } from "./match"
 
 /** A run of the text in the dictionary's spelling. */
 export type Respelling = {

@@ -3,28 +3,11 @@ import { DERIVED } from "@/lib/dictionary/form-features"
 import type { Name } from "@/lib/dictionary/names"
 import { LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
-import {
-  type Inflection,
-  type InflectionGroup,
-  inflectionsAt,
-} from "@/lib/lookup/deinflect/inflections"
+import { type InflectionGroup, inflectionsAt } from "@/lib/lookup/deinflect/inflections"
+import type { Match } from "./match"
 import { formOfName, nameFits } from "./names"
 import { withWholeNumbers } from "./numbers"
 import { type Respelling, respellingsOf } from "./respellings"
-
-/** A dictionary form that fits some characters of the search text. */
-export type Match = Span & {
-  form: Form
-  /** The key that the form was found under: 食べる. */
-  key: string
-  /** How much of the key is printed as it stands: 2 for 食べました. */
-  stemLength: number
-  inflection: Inflection | undefined
-  /** The word classes that the inflection belongs to, as bits. */
-  classes: number
-  /** Found only in another spelling of the text: without a drawn-out sound, or in modern kana. */
-  respelt: boolean
-}
 
 /** A key to ask for. With a group, its stem is followed by one of the group's inflections. */
 type Probe = { key: string; start: number; stemEnd: number; group: InflectionGroup | undefined }

@@ -1,8 +1,8 @@
 import { DERIVED, isCommon } from "@/lib/dictionary/form-features"
 import { GAP, HARD_BREAK, LONGEST_WORD, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
 import type { Span } from "@/lib/lookup/core/types"
+import type { Match } from "./match"
 import { hasTitle } from "./names"
-import type { Match } from "./search"
 
 export const UNKNOWN = {
   character: 0,

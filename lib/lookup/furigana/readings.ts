@@ -1,7 +1,7 @@
 import { isSpelling } from "@/lib/dictionary/form-features"
 import { readingFits, type StoredWord } from "@/lib/dictionary/stored-word"
 import { isKana, type SearchText, toSearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import type { Span } from "@/lib/lookup/core/types"
 import { conjugatedReading } from "@/lib/lookup/present/spoken-form"
 

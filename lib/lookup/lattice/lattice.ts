@@ -1,6 +1,6 @@
 import { isCommon, ROLE } from "@/lib/dictionary/form-features"
 import { GAP, isKana, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { type UnknownSpan, unknownSpansOf } from "@/lib/lookup/candidates/unknown-words"
 import { affixPositionOf } from "@/lib/lookup/core/affix-position"
 import { PRIOR, RIVALS_KEPT } from "@/lib/lookup/core/tuning"

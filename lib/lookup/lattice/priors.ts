@@ -1,7 +1,7 @@
 import { categoryOf, isCommon, ROLE, USAGE } from "@/lib/dictionary/form-features"
 import type { Name } from "@/lib/dictionary/names"
 import { GAP, SCRIPT, type SearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { AFFIX_POSITION } from "@/lib/lookup/core/affix-position"
 import { PRIOR } from "@/lib/lookup/core/tuning"
 

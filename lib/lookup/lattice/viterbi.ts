@@ -1,5 +1,5 @@
 import type { SearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { UNKNOWN } from "@/lib/lookup/candidates/unknown-words"
 import { CUT_ENDING_BONUS, DOUBT } from "@/lib/lookup/core/tuning"
 import { textContextOf } from "./context"

@@ -2,7 +2,7 @@ import { orderBy, uniqWith } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
 import { DERIVED, isSpelling } from "@/lib/dictionary/form-features"
 import { hasKanji } from "@/lib/japanese/characters"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { DOUBT, HOMOPHONE_SHARE, MOST_ALTERNATIVES } from "@/lib/lookup/core/tuning"
 import type { WordMatch, WordRow } from "@/lib/lookup/core/types"
 import type { Rival } from "@/lib/lookup/lattice/viterbi"
@@ -98,7 +98,7 @@ function isPieceOf(piece: WordMatch, whole: WordMatch): boolean {
 }
 
 /** The spot's row. A runner-up that is close comes before the other alternatives. */
-export function rowAt(spot: Spot, present: (match: Match) => WordMatch | undefined): WordRow {
+export function rowOfSpot(spot: Spot, present: (match: Match) => WordMatch | undefined): WordRow {
   const [word, ...others] = spot.matches.flatMap((match) => present(match) ?? [])
   let confidence = spot.probability
   let runnerUp: WordMatch | undefined

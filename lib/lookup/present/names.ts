@@ -4,8 +4,8 @@ import type { Name, NameKind } from "@/lib/dictionary/names"
 import type { Sense, WordEntry } from "@/lib/dictionary/types"
 import { toHepburn } from "@/lib/japanese/hepburn"
 import type { SearchText } from "@/lib/japanese/search-text"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { hasTitle } from "@/lib/lookup/candidates/names"
-import type { Match } from "@/lib/lookup/candidates/search"
 
 const PERSONAL: NameKind[] = ["surname", "given name", "person"]
 const BEFORE_STATION = /(次は|つぎは|まもなく)[、 ]?$/

@@ -8,7 +8,7 @@ import {
 } from "@/lib/dictionary/stored-word"
 import type { WordEntry } from "@/lib/dictionary/types"
 import { toSearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 
 const KATAKANA = /[ァ-ヺ]/
 

@@ -1,7 +1,7 @@
 import { ROLE } from "@/lib/dictionary/form-features"
 import type { WordEntry } from "@/lib/dictionary/types"
 import { SCRIPT, type SearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { NUMERALS, type Numeral, numeralsOf } from "@/lib/lookup/core/numerals"
 import type { WordMatch } from "@/lib/lookup/core/types"
 

@@ -1,7 +1,7 @@
 import { toHiragana } from "wanakana"
 import { hasKanji } from "@/lib/japanese/characters"
 import type { SearchText } from "@/lib/japanese/search-text"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { slurredFrom } from "@/lib/lookup/deinflect/slurs"
 
 const LAST_KANA = /[ぁ-ゖァ-ー]*$/

@@ -2,7 +2,7 @@ import { isKatakana, toHiragana } from "wanakana"
 import { categoryOf, isCommon, isSpelling, USAGE } from "@/lib/dictionary/form-features"
 import { readingFits, type StoredSense, type StoredWord } from "@/lib/dictionary/stored-word"
 import { hasKanji } from "@/lib/japanese/characters"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import type { Span } from "@/lib/lookup/core/types"
 import type { Token } from "./notation"
 

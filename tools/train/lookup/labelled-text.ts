@@ -1,7 +1,8 @@
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
 import { type SearchText, toSearchText } from "@/lib/japanese/search-text"
-import { type Match, searchDictionary } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
+import { searchDictionary } from "@/lib/lookup/candidates/search"
 import type { Span } from "@/lib/lookup/core/types"
 import type { Candidate } from "@/lib/lookup/lattice/lattice"
 

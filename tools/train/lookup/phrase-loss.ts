@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit/math"
 import { isKatakana } from "wanakana"
 import type { StoredWord } from "@/lib/dictionary/stored-word"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { encloses, overlap } from "@/lib/lookup/core/spans"
 import type { Span } from "@/lib/lookup/core/types"
 import { dictionaryReadingOf, soundOf } from "@/lib/lookup/furigana/readings"

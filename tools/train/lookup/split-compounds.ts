@@ -1,5 +1,5 @@
 import type { Dictionary } from "@/lib/dictionary/dictionary"
-import type { Match } from "@/lib/lookup/candidates/search"
+import type { Match } from "@/lib/lookup/candidates/match"
 import { isTrusted } from "@/lib/lookup/candidates/unknown-words"
 import type { Span } from "@/lib/lookup/core/types"
 import { dictionaryReadingOf, soundOf } from "@/lib/lookup/furigana/readings"
