@@ -90,6 +90,7 @@ export const HARMLESS_USES: Record<string, string[]> = {
   "@noble/hashes": [".toHex", "Uint8Array.fromHex", "crypto"],
   "@paralleldrive/cuid2": ["crypto"],
   "bignumber.js": ["crypto"],
+  "es-toolkit": ["SharedArrayBuffer"],
   "react-native-gesture-handler": ["document"],
   "react-native-mmkv": ["FinalizationRegistry"],
   scheduler: ["MessageChannel"],
