@@ -3,6 +3,7 @@ import path from "node:path"
 import { test as base, expect } from "@playwright/test"
 import { noCameraNotice } from "@/tests/browser/pages/live-screen"
 import { launchPhoneBrowser } from "@/tests/browser/pages/phone-browser"
+import { spaceTapsOut } from "@/tests/browser/pages/touch"
 import { serveSite } from "@/tools/browser/site"
 import { FIXTURES } from "@/tools/node/paths"
 
@@ -30,6 +31,7 @@ export const test = base.extend({
         const url = request.url()
         if (/^https?:/.test(url) && !url.startsWith(site.address)) faults.push(`request: ${url}`)
       })
+      await spaceTapsOut(browser.page)
       await browser.page.goto(site.address)
       return browser.page
     })

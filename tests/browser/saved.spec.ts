@@ -3,7 +3,7 @@ import {
   FIRST_FORMAT_DATABASE,
   relaunchWithDatabase,
 } from "@/tests/browser/pages/installed-database"
-import { doubleTap, moveFingers, tapAfresh } from "@/tests/browser/pages/touch"
+import { doubleTap, moveFingers } from "@/tests/browser/pages/touch"
 import { acceptanceFrame, expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 
@@ -66,7 +66,7 @@ test("acceptance check 9: Save, edit, delete", async ({ openApp }) => {
   await button(page, "Back").click()
   await button(page, "Settings").click()
   await button(page, "Clear all saved items").click()
-  await tapAfresh(button(page, "Clear all"))
+  await button(page, "Clear all").tap()
   await expect(page.getByText("All saved items cleared")).toBeVisible()
   await restartIntoSaved(page)
   await expect(page.getByText(EMPTY)).toBeVisible()

@@ -1,5 +1,4 @@
 import { buttonNamed } from "@/tests/browser/pages/editor"
-import { tapAfresh } from "@/tests/browser/pages/touch"
 import { expect, test } from "./app"
 import { storageLimiter } from "./storage-limit"
 
@@ -66,15 +65,15 @@ test("each way that installing can fail is named, and Retry recovers", async ({ 
     await page.route(address, answer)
     const requested = page.waitForRequest(address)
     if (at === 0) await reinstall(page, () => limitStorage(10_000_000))
-    else await tapAfresh(retry(page))
+    else await retry(page).tap()
     await requested
     await expect(failure).toContainText(cause)
     await page.unroute(address)
   }
-  await tapAfresh(retry(page))
+  await retry(page).tap()
   await expect(failure).toContainText("free storage")
   await limitStorage()
-  await tapAfresh(retry(page))
+  await retry(page).tap()
   await expect(camera(page)).toBeVisible()
 })
 

@@ -31,16 +31,25 @@ export async function moveFingers(page: Page, ...strokes: Stroke[]): Promise<voi
   await devtools.detach()
 }
 
-/** Waits first, so that the tap does not count as the second of a double tap. */
-export async function tapAfresh(control: Locator): Promise<void> {
-  await control.page().waitForTimeout(DOUBLE_TAP.ms)
-  await control.click()
+/**
+ * A script taps faster than a finger, and the app would take two taps on one spot for a double tap.
+ * So each click's clock runs ahead of the last one's, except within `doubleTap`.
+ */
+export async function spaceTapsOut(page: Page): Promise<void> {
+  await page.addInitScript(`{
+    let lead = 0
+    addEventListener("click", (click) => {
+      if (!globalThis.inDoubleTap) lead += ${DOUBLE_TAP.ms}
+      Object.defineProperty(click, "timeStamp", { value: click.timeStamp + lead })
+    }, { capture: true })
+  }`)
 }
 
 /** Two quick taps on one spot, whatever appears there in between. `across` is 0–1 of its width. */
 export async function doubleTap(control: Locator, across = 0.5): Promise<void> {
   const page = control.page()
   await page.waitForTimeout(DOUBLE_TAP.ms)
+  await page.evaluate("globalThis.inDoubleTap = true")
   const box = await control.boundingBox()
   if (!box) throw new Error("There is nothing to tap.")
   const touchPoints = [{ x: box.x + box.width * across, y: box.y + box.height / 2 }]
@@ -58,4 +67,5 @@ export async function doubleTap(control: Locator, across = 0.5): Promise<void> {
   }
   await devtools.detach()
   await page.waitForTimeout(DOUBLE_TAP.ms)
+  await page.evaluate("globalThis.inDoubleTap = false")
 }
