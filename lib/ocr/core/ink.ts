@@ -1,7 +1,7 @@
 import { grown, type Point, type Size } from "@/lib/geometry/rect"
 import { median, percentile } from "@/lib/numbers"
 import { coloursOf, lightnessOf, type Pixels } from "@/lib/pictures/pixels"
-import { boundsOf, elongationOf, facing, type Line, placeIn } from "./line"
+import { boundsOf, elongationOf, facing, headingOf, type Line, placeIn } from "./line"
 
 const INK = {
   samples: 4000,
@@ -72,9 +72,10 @@ export function inkBeside(ink: InkSample, lines: Line[], { width, height }: Size
 function coveredBy(line: Line, margin: number): (point: Point) => boolean {
   const slack = margin * line.thickness
   const { x, y, w, h } = grown(boundsOf(line), slack)
+  const heading = headingOf(line)
   return (point) => {
     if (point.x < x || point.y < y || point.x > x + w || point.y > y + h) return false
-    const { along, across } = placeIn(line, point)
+    const { along, across } = placeIn(line, point, heading)
     return (
       Math.abs(along) < line.length / 2 + slack && Math.abs(across) < line.thickness / 2 + slack
     )

@@ -43,10 +43,14 @@ export function pointIn(line: Line, along: number, across: number): Point {
   return { x: line.centre.x + along * x - aside * y, y: line.centre.y + along * y + aside * x }
 }
 
-/** The inverse of `pointIn`. */
-export function placeIn(line: Line, point: Point): { along: number; across: number } {
-  const heading = headingOf(line)
-  const [x, y] = [point.x - line.centre.x, point.y - line.centre.y]
+/** The inverse of `pointIn`. A caller with many points can work out the heading once. */
+export function placeIn(
+  line: Line,
+  point: Point,
+  heading = headingOf(line),
+): { along: number; across: number } {
+  const x = point.x - line.centre.x
+  const y = point.y - line.centre.y
   const along = x * heading.x + y * heading.y
   return { along, across: y * heading.x - x * heading.y - strayAt(line, along) }
 }
@@ -86,12 +90,20 @@ export function facing(line: Line, vertical: boolean): Line {
 
 /** The smallest upright rectangle around the line. */
 export function boundsOf(line: Line): Rect {
-  const outline = [-0.5, 0, 0.5].flatMap((along) =>
-    [-0.5, 0.5].map((across) => pointIn(line, along * line.length, across * line.thickness)),
-  )
-  const [xs, ys] = [outline.map(({ x }) => x), outline.map(({ y }) => y)]
-  const [x, y] = [Math.min(...xs), Math.min(...ys)]
-  return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y }
+  let left = Infinity
+  let top = Infinity
+  let right = -Infinity
+  let bottom = -Infinity
+  for (let along = -0.5; along <= 0.5; along += 0.5) {
+    for (let across = -0.5; across <= 0.5; across++) {
+      const { x, y } = pointIn(line, along * line.length, across * line.thickness)
+      left = Math.min(left, x)
+      top = Math.min(top, y)
+      right = Math.max(right, x)
+      bottom = Math.max(bottom, y)
+    }
+  }
+  return { x: left, y: top, w: right - left, h: bottom - top }
 }
 
 /** How far two lines run side by side. Below zero, it is the gap from one's end to the other. */

@@ -74,11 +74,8 @@ function advance(
     for (const hypothesis of beam) {
       const { last, context } = hypothesis
       if (text === BLANK) {
-        offer({
-          ...hypothesis,
-          afterBlank: probabilityOf(hypothesis) * probability,
-          afterCharacter: 0,
-        })
+        const afterBlank = probabilityOf(hypothesis) * probability
+        offer({ text: hypothesis.text, context, last, afterBlank, afterCharacter: 0 })
         continue
       }
       const repeats = last?.text === text

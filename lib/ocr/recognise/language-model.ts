@@ -34,8 +34,15 @@ export function symbolOf(character: string): string {
 export function openLanguageModel(file: Uint8Array): LanguageModel {
   const { firstChildren, symbols, costs, backoffs } = tablesIn(file)
 
+  // Every question starts at the root, which has a child for each character.
+  const unigrams = new Uint32Array(2 ** 16)
+  for (let child = firstChildren[0]; child < firstChildren[1]; child++) {
+    unigrams[symbols[child]] = child
+  }
+
   /** 0 when there is none. */
   const childOf = (node: number, symbol: number): number => {
+    if (node === 0) return unigrams[symbol]
     let low = firstChildren[node]
     let high = firstChildren[node + 1]
     while (low < high) {

@@ -30,8 +30,10 @@ export type ScorerTrees = Record<"invented" | "right" | "exact", Tree[]>
 
 export const scoreByTrees: Scorer = ({ line, glyphs }) => {
   const trees = TREES as ScorerTrees
+  // One record serves every glyph, since building one this wide takes longer than the trees do.
+  const features = { ...line }
   const verdicts = glyphs.map((glyph) => {
-    const features = { ...line, ...glyph }
+    Object.assign(features, glyph)
     const invented = probabilityOf(trees.invented, features)
     const right = (1 - invented) * probabilityOf(trees.right, features)
     return { right, misread: 1 - invented - right, invented }
