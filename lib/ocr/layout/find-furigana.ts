@@ -3,6 +3,7 @@
 import { sumBy } from "es-toolkit/math"
 import { yieldIfDue } from "@/lib/async/time-slices"
 import { median, stepsOf } from "@/lib/numbers"
+import type { LineClassifier } from "@/lib/ocr/classify/line-classifier"
 import { stopIfCancelled } from "@/lib/ocr/core/cancellation"
 import { edgesIn, facing, type Line, refitted, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
@@ -28,10 +29,9 @@ const TRACKS = Array.from(
   (_, index) => BESIDE.tracks.first - index * BESIDE.tracks.step,
 )
 
-export async function findFurigana(
-  lines: TextLine[],
-  job: ReadJob & RecogniseOptions,
-): Promise<FuriganaSpan[]> {
+export type FuriganaJob = ReadJob & RecogniseOptions & { classifier: LineClassifier }
+
+export async function findFurigana(lines: TextLine[], job: FuriganaJob): Promise<FuriganaSpan[]> {
   const near = neighboursAmong(lines)
   const spans: FuriganaSpan[] = []
   for (const line of lines) {
@@ -41,6 +41,7 @@ export async function findFurigana(
       const kana: ReadCharacter[] = []
       for (const strip of stripsBeside(frame, words, near(line, 1), job.pixels)) {
         stopIfCancelled(job.signal)
+        if (!(await looksJapanese(job, strip))) continue
         kana.push(...(await readOnce(job, strip, CROPS.row, onlyKana)).characters)
       }
       const found = spansOf(kana, words, frame)
@@ -68,6 +69,12 @@ function framesOf(line: TextLine): Line[] {
   return line.thickness > BESIDE.swollen * pitch
     ? [line, refitted(line, { top: line.thickness / 2 - pitch })]
     : [line]
+}
+
+/** A frame or a line of romaji makes a band of ink too, and reading it costs more than its line. */
+async function looksJapanese({ classifier, pixels }: FuriganaJob, strip: Line): Promise<boolean> {
+  const { steps } = await classifier(pixels, strip)
+  return steps.some(({ japanese }) => japanese > BESIDE.leastJapanese)
 }
 
 function onlyKana(posteriors: Posteriors): Posteriors {

@@ -4,16 +4,15 @@ import type { Rect, Size } from "@/lib/geometry/rect"
 import { clamp } from "@/lib/numbers"
 import { boundsOf } from "@/lib/ocr/core/line"
 import type { ReadCharacter, TextLine } from "@/lib/ocr/core/text-line"
-import type { Direction, OcrBlock, RecognisedText, RecogniseOptions } from "@/lib/ocr/core/types"
-import type { ReadJob } from "@/lib/ocr/recognise/decode-line"
+import type { Direction, OcrBlock, RecognisedText } from "@/lib/ocr/core/types"
 import { readInContext } from "@/lib/ocr/recognise/in-context"
-import { findFurigana } from "./find-furigana"
+import { type FuriganaJob, findFurigana } from "./find-furigana"
 import type { FuriganaSpan } from "./furigana-spans"
 import { groupRows } from "./groups"
 import { rowsOf, withLoneGlyphsFaced } from "./rows"
 import { orderGroups } from "./xy-cut"
 
-type Job = ReadJob & RecogniseOptions & { direction: Direction }
+type Job = FuriganaJob & { direction: Direction }
 
 /** Puts the main lines in reading order, and joins them into a text with its furigana. */
 export async function layOut(lines: TextLine[], job: Job): Promise<RecognisedText> {

@@ -75,4 +75,6 @@ export const BESIDE = {
   beyondEdge: 0.7,
   thinnest: 0.18,
   overhang: 0.3,
+  /** The band is read only if the classifier finds Japanese this likely somewhere in it. */
+  leastJapanese: 0.5,
 }
