@@ -15,18 +15,18 @@ type Floors = {
 }
 
 /**
- * In per cent, a few cases short of what is reached, since other processors round differently.
+ * In per cent, just short of what is reached, since other processors round differently.
  * The one miss in `files` is HEIC, which sharp lacks.
  */
 const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
-  simulated: { error: 0.25, exact: 97.3 },
-  real: { error: 0.7, exact: 90.5 },
-  pages: { error: 0.15 },
-  everyday: { error: 3.9, exact: 82 },
-  faults: { exact: 90 },
-  turned: { error: 0.5, exact: 95, oneIn: 4 },
+  simulated: { error: 0.12, exact: 97.7 },
+  real: { error: 0.45, exact: 91.5 },
+  pages: { error: 0.04 },
+  everyday: { error: 3.6, exact: 82 },
+  faults: { exact: 93 },
+  turned: { error: 0.27, exact: 95.5, oneIn: 4 },
   joyo: { exact: 99.45, oneIn: 4 },
   kana: { exact: 96.5 },
   empty: { invented: 8 },
