@@ -1,7 +1,10 @@
 import type { FileChooser, Locator, Page } from "@playwright/test"
+import { delay } from "es-toolkit/promise"
 import { type Point, placeInside, type Rect } from "@/lib/geometry/rect"
 import { placeOf } from "./live-screen"
 import { moveFingers } from "./touch"
+
+const PICKER_WAIT_MS = 10_000
 
 export type PictureFile = Parameters<FileChooser["setFiles"]>[0]
 
@@ -15,10 +18,12 @@ export const recognisedText = (page: Page) =>
   page.getByTestId("recognised-text").filter({ visible: true })
 
 export async function pickFile(page: Page, file: PictureFile, button = "Gallery"): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    buttonNamed(page, button).tap(),
-  ])
+  const opening = page.waitForEvent("filechooser")
+  await buttonNamed(page, button).tap()
+  // On a busy machine, a tap just after Back has now and then opened nothing.
+  const opened = await Promise.race([opening, delay(PICKER_WAIT_MS)])
+  if (!opened) await buttonNamed(page, button).tap()
+  const chooser = await opening
   await chooser.setFiles(file)
 }
 
