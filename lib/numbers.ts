@@ -10,8 +10,18 @@ export function stepsOf(values: number[]): number[] {
 
 /** Nearest rank, as the scorers have it. */
 export function percentile(values: ArrayLike<number>, share: number): number {
-  const sorted = Float64Array.from(values).sort()
-  return sorted[Math.max(0, Math.ceil(share * sorted.length) - 1)]
+  const rank = Math.max(0, Math.ceil(share * values.length) - 1)
+  if (values instanceof Uint8Array) return byteAtRank(values, rank)
+  return new Float64Array(values).sort()[rank]
+}
+
+/** Pictures give bytes by the thousand, and counting them is far quicker than sorting. */
+function byteAtRank(bytes: Uint8Array, rank: number): number {
+  const counts = new Uint32Array(256)
+  for (let at = bytes.length - 1; at >= 0; at--) counts[bytes[at]]++
+  let byte = 0
+  for (let seen = counts[0]; seen <= rank; seen += counts[byte]) byte++
+  return byte
 }
 
 export function median(values: ArrayLike<number>): number {

@@ -1,11 +1,11 @@
 import { inPieces } from "./time-slices"
 
-test("timers run between the pieces of long work, and every byte is reached once", async () => {
+test("other tasks run between the pieces of long work, and every byte is reached once", async () => {
   let now = 0
   jest.spyOn(performance, "now").mockImplementation(() => now)
   const bytes = new Uint8Array(2 ** 20 + 4)
   let tappedAt = null
-  setTimeout(() => {
+  setImmediate(() => {
     tappedAt = now
   })
   await inPieces(bytes, (piece) => {

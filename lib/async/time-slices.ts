@@ -1,17 +1,24 @@
-import { delay } from "es-toolkit/promise"
+import { unstable_NormalPriority, unstable_scheduleCallback } from "scheduler"
 import { PIXELS_A_PIECE, SLICE_MS } from "./tuning"
 
 /** When the present stretch of work was first noticed; null once the event loop has turned. */
 let busySince: number | null = null
 
+/** A timer would idle for a millisecond each time, and in a browser for four. */
+function nextTask(): Promise<void> {
+  return new Promise((resolve) =>
+    unstable_scheduleCallback(unstable_NormalPriority, () => resolve()),
+  )
+}
+
 /** Lets taps and drawing through if the thread has been busy for a while. Cheap otherwise. */
 export async function yieldIfDue(): Promise<void> {
   if (busySince !== null) {
     if (performance.now() - busySince < SLICE_MS) return
-    await delay(0)
+    await nextTask()
   }
   busySince = performance.now()
-  setTimeout(() => {
+  void nextTask().then(() => {
     busySince = null
   })
 }

@@ -1,17 +1,36 @@
-/** A leaf's log-odds, or a feature's name, a threshold, and the trees up to it and above it. */
-export type Tree = number | [feature: string, threshold: number, low: Tree, high: Tree]
+/** A leaf's log-odds, or a feature, a threshold, and the trees up to it and above it. */
+export type Tree<Key = string> =
+  number | [feature: Key, threshold: number, low: Tree<Key>, high: Tree<Key>]
 
 export type Features = Record<string, number>
 
-export function leafOf(tree: Tree, features: Features): number {
+/** The probability of a yes. `shared` holds further features, which many questions have in common. */
+export type Forest = (features: Features, shared?: Features) => number
+
+export function leafOf<Key extends string | number>(
+  tree: Tree<Key>,
+  features: Record<Key, number>,
+): number {
   let node = tree
   while (typeof node !== "number") node = features[node[0]] <= node[1] ? node[2] : node[3]
   return node
 }
 
-/** What gradient-boosted trees make of a yes-or-no question. */
-export function probabilityOf(trees: Tree[], features: Features): number {
-  let logOdds = 0
-  for (const tree of trees) logOdds += leafOf(tree, features)
-  return 1 / (1 + Math.exp(-logOdds))
+/** Gradient-boosted trees, with their features numbered, since a lookup by name at each node is slow. */
+export function forestOf(trees: Tree[]): Forest {
+  const names: string[] = []
+  const numbered = (tree: Tree): Tree<number> => {
+    if (typeof tree === "number") return tree
+    const [name, threshold, low, high] = tree
+    if (!names.includes(name)) names.push(name)
+    return [names.indexOf(name), threshold, numbered(low), numbered(high)]
+  }
+  const numberedTrees = trees.map(numbered)
+
+  return (features, shared = {}) => {
+    const values = names.map((name) => features[name] ?? shared[name])
+    let logOdds = 0
+    for (const tree of numberedTrees) logOdds += leafOf<number>(tree, values)
+    return 1 / (1 + Math.exp(-logOdds))
+  }
 }

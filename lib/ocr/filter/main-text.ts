@@ -4,7 +4,7 @@ import { meanBy } from "es-toolkit/math"
 import TREES from "@/assets/trained/main-text-trees.json"
 import { hasKanji, KANA_TWIN_OF } from "@/lib/japanese/characters"
 import { clamp, median, stepsOf } from "@/lib/numbers"
-import { type Features, probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { type Features, forestOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import { edgesIn, elongationOf, type Line, placeIn, pointIn } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { type Base, basesOf } from "@/lib/ocr/core/position"
@@ -16,6 +16,8 @@ import { spellingOf, takesFurigana } from "./kanji-readings"
 import { inkAtEdge, mainThickness } from "./slivers"
 import { CUT_LATIN } from "./tuning"
 
+const asideForest = forestOf(TREES as Tree[])
+
 export type SeparatedLines = { main: TextLine[]; aside: TextLine[] }
 
 export function separateMainText(lines: TextLine[], pixels: Pixels): SeparatedLines {
@@ -23,7 +25,7 @@ export function separateMainText(lines: TextLine[], pixels: Pixels): SeparatedLi
   const featuresOf = asideFeaturesAmong(lines, pixels)
   const [aside, main] = partition(lines, (line) => {
     const features = featuresOf(line)
-    return isCutLatin(features) || probabilityOf(TREES as Tree[], features) > 0.5
+    return isCutLatin(features) || asideForest(features) > 0.5
   })
   return { main, aside }
 }

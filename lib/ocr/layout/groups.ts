@@ -1,7 +1,7 @@
 import TREES from "@/assets/trained/layout-trees.json"
 import { clustersOf } from "@/lib/clusters"
 import { median, stepsOf } from "@/lib/numbers"
-import { type Features, probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { type Features, forestOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import { edgesIn, sharedLength } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { glyphPlacesOf, type TextLine, textOf } from "@/lib/ocr/core/text-line"
@@ -11,13 +11,15 @@ import type { Row } from "./rows"
 import { GROUP } from "./tuning"
 import { wordingFeaturesOf } from "./wording"
 
+const runsOnForest = forestOf(TREES.runsOn as Tree[])
+
 /** The end of a row, and the row that its text might run on into. */
 export type RowEnd = { row: Row; next: Row; features: Features }
 
 /** Gathers rows into paragraphs, tiers, bubbles and menu entries, each in reading order. */
 export function groupRows(rows: Row[], language: LanguageModel): TextLine[][] {
   const links = rowEndsAmong(rows, language)
-    .filter(({ features }) => probabilityOf(TREES.runsOn as Tree[], features) > GROUP.runsOn)
+    .filter(({ features }) => runsOnForest(features) > GROUP.runsOn)
     .map(({ row, next }): [Row, Row] => [row, next])
   return clustersOf(rows, links).map((group) => group.sort(([a], [b]) => -middleOf(a, b)).flat())
 }

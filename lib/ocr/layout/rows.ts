@@ -3,7 +3,7 @@ import TREES from "@/assets/trained/layout-trees.json"
 import { mapYielding } from "@/lib/async/time-slices"
 import { clustersOf } from "@/lib/clusters"
 import { around } from "@/lib/geometry/rect"
-import { type Features, probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { type Features, forestOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import { placeIn, pointIn } from "@/lib/ocr/core/line"
 import { neighboursAmong } from "@/lib/ocr/core/neighbours"
 import { glyphsOf, type TextLine } from "@/lib/ocr/core/text-line"
@@ -12,6 +12,9 @@ import { type Gap, gapsAmong } from "./gaps"
 import { splitAtGutters } from "./gutters"
 import { withoutLeaders } from "./prices"
 import { GUTTER, ROW } from "./tuning"
+
+const sameRowForest = forestOf(TREES.sameRow as Tree[])
+const spaceForest = forestOf(TREES.space as Tree[])
 
 /** The pieces of one printed line, in reading order: 親子丼 and its price, say. */
 export type Row = TextLine[]
@@ -43,7 +46,7 @@ export async function rowsOf(readLines: TextLine[], language: LanguageModel): Pr
     row.sort((a, b) => -placeIn(a, b.centre).along)
     return withoutLeaders(row).map((line, index) => {
       const gap = gapAfter.get(row[index])
-      const isSpace = gap && probabilityOf(TREES.space as Tree[], gap.features) > 0.5
+      const isSpace = gap && spaceForest(gap.features) > 0.5
       return isSpace ? withSpace(line) : line
     })
   })
@@ -53,7 +56,7 @@ export async function rowsOf(readLines: TextLine[], language: LanguageModel): Pr
 function sameRowProbabilityOf(features: Features): number {
   const { endToEnd, growth, crossing } = features
   const touch = endToEnd < ROW.touching && Math.min(growth, 1 / growth) > GUTTER.likeness
-  return touch && crossing > 0 ? 1 : probabilityOf(TREES.sameRow as Tree[], features)
+  return touch && crossing > 0 ? 1 : sameRowForest(features)
 }
 
 function withSpace(line: TextLine): TextLine {

@@ -1,9 +1,10 @@
 import { maxBy } from "es-toolkit/array"
 import { sumBy } from "es-toolkit/math"
+import { mapValues } from "es-toolkit/object"
 import TREES from "@/assets/trained/line-scorer.json"
 import { mapYielding } from "@/lib/async/time-slices"
 import type { Size } from "@/lib/geometry/rect"
-import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { forestOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import type { InkSample } from "@/lib/ocr/core/ink"
 import { glyphsOf } from "@/lib/ocr/core/text-line"
 import type { LanguageModel } from "@/lib/ocr/recognise/language-model"
@@ -28,17 +29,15 @@ export type Scorer = (features: ReturnType<typeof evidenceOf>, line: Hypothesis)
 /** Of the glyphs that stand for print, `right` tells which are read rightly. */
 export type ScorerTrees = Record<"invented" | "right" | "exact", Tree[]>
 
+const FORESTS = mapValues(TREES as ScorerTrees, forestOf)
+
 export const scoreByTrees: Scorer = ({ line, glyphs }) => {
-  const trees = TREES as ScorerTrees
-  // One record serves every glyph, since building one this wide takes longer than the trees do.
-  const features = { ...line }
   const verdicts = glyphs.map((glyph) => {
-    Object.assign(features, glyph)
-    const invented = probabilityOf(trees.invented, features)
-    const right = (1 - invented) * probabilityOf(trees.right, features)
+    const invented = FORESTS.invented(glyph, line)
+    const right = (1 - invented) * FORESTS.right(glyph, line)
     return { right, misread: 1 - invented - right, invented }
   })
-  return { verdicts, exact: probabilityOf(trees.exact, line) }
+  return { verdicts, exact: FORESTS.exact(line) }
 }
 
 export type ScoreJob = { scorer: Scorer; language: LanguageModel; pixels: Size; ink: InkSample }

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from "node:fs/promises"
 import path from "node:path"
 import { mapValues } from "es-toolkit/object"
-import { probabilityOf, type Tree } from "@/lib/ocr/core/boosted-trees"
+import { forestOf, type Tree } from "@/lib/ocr/core/boosted-trees"
 import { openLanguageModel } from "@/lib/ocr/recognise/language-model"
 import { findDictionarySources } from "@/tools/build/downloads/dictionary-sources"
 import { sha256Of } from "@/tools/build/downloads/files"
@@ -73,9 +73,10 @@ async function write(name: string, content: unknown, madeFor: unknown, inputs: T
 
 function fit(name: string, training: Example[], heldOut: Example[], rounds: number): Tree[] {
   const trees = boost(training, rounds)
+  const forest = forestOf(trees)
   const missed = (label: boolean) => {
     const examples = heldOut.filter((each) => each.label === label)
-    const wrong = examples.filter(({ features }) => probabilityOf(trees, features) > 0.5 !== label)
+    const wrong = examples.filter(({ features }) => forest(features) > 0.5 !== label)
     return `${wrong.length} of ${examples.length} ${label ? "yeses" : "noes"}`
   }
   report(
