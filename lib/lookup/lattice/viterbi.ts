@@ -8,7 +8,7 @@ import { bestPath, graphOf, type LinkGraph, marginalsOf } from "./graph"
 import { type Bonuses, buildLattice, type Candidate, type Lattice, type SeenLevel } from "./lattice"
 import { prune } from "./prune"
 import { type CandidateFeatures, EDGE_FEATURES } from "./templates"
-import { mix, seenFeature, weightOf } from "./weights"
+import { seenFeature, weightOf, weightOfAll, weightOfPairs } from "./weights"
 
 /** A candidate with its marginal probability, which is 0 if it was pruned. */
 export type Rival = { candidate: Candidate; probability: number }
@@ -32,12 +32,6 @@ export function featuredGraphOf(text: SearchText, lattice: Lattice) {
   }
 }
 
-function sumOf(weights: Int32Array, features: number[]): number {
-  let sum = 0
-  for (let at = 0; at < features.length; at++) sum += weightOf(weights, features[at])
-  return sum
-}
-
 /** Each link's score includes that of the node which it leads to. */
 function linkScoresOf(
   graph: LinkGraph,
@@ -47,12 +41,9 @@ function linkScoresOf(
 ) {
   const scores = new Float64Array(graph.linkFrom.length)
   features.forEach(({ general, lexical, head }, node) => {
-    const own = priors[node] + sumOf(weights, general) + sumOf(weights, lexical)
+    const own = priors[node] + weightOfAll(weights, general) + weightOfAll(weights, lexical)
     for (let link = graph.firstLink[node]; link < graph.firstLink[node + 1]; link++) {
-      const { tail } = features[graph.linkFrom[link]]
-      let score = own
-      for (let at = 0; at < head.length; at++) score += weightOf(weights, mix(head[at], tail[at]))
-      scores[link] = score
+      scores[link] = own + weightOfPairs(weights, head, features[graph.linkFrom[link]].tail)
     }
   })
   return scores

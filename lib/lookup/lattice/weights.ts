@@ -21,11 +21,25 @@ export function hashOf(text: string): number {
 
 export function weightOf(slots: Int32Array, feature: number): number {
   const check = feature >> WEIGHT_BITS
-  for (let at = (feature & 0x7fffffff) % slots.length; ; at = (at + 1) % slots.length) {
+  const size = slots.length
+  for (let at = (feature & 0x7fffffff) % size; ; at = at + 1 < size ? at + 1 : 0) {
     const slot = slots[at]
     if (slot === 0) return 0
     if (slot >> WEIGHT_BITS === check) return ((slot << CHECK_BITS) >> CHECK_BITS) / UNITS_PER_POINT
   }
+}
+
+export function weightOfAll(slots: Int32Array, features: number[]): number {
+  let sum = 0
+  for (let at = 0; at < features.length; at++) sum += weightOf(slots, features[at])
+  return sum
+}
+
+/** Of the features that two lists make together, index by index. */
+export function weightOfPairs(slots: Int32Array, ones: number[], others: number[]): number {
+  let sum = 0
+  for (let at = 0; at < ones.length; at++) sum += weightOf(slots, mix(ones[at], others[at]))
+  return sum
 }
 
 /** Needs more slots than weights, and is quick with twice as many. */

@@ -1,4 +1,3 @@
-import Sqlite from "libsql"
 import type { InferenceSession } from "onnxruntime-common"
 import sharp from "sharp"
 import { databaseOver } from "@/db/database"
@@ -15,7 +14,7 @@ import { flattenTransparency } from "@/lib/pictures/transparency"
 import { readCases } from "@/tools/cli/read-cases"
 import { casesFile } from "@/tools/eval/suite"
 import { command } from "@/tools/node/command"
-import { statementRunner } from "@/tools/node/database"
+import { connectTo } from "@/tools/node/database"
 import { nodeRuntime } from "@/tools/node/model-runtime"
 import { DICTIONARY_FILE } from "@/tools/node/paths"
 import { cropPicture, decodePicture } from "@/tools/node/pictures"
@@ -120,7 +119,7 @@ command(async () => {
   }
 
   const pipeline = await openPipeline()
-  const query = statementRunner(new Sqlite(DICTIONARY_FILE))
+  const query = connectTo(DICTIONARY_FILE)
   const dictionary = dictionaryOver(databaseOver((...args) => offThread(() => query(...args))))
   const crops = (await readCases(casesFile(cases, "real"))).filter((_, at) => at % SAMPLE_EVERY < 1)
   for (const [name, set] of Object.entries({ "a crop": crops, "a page": pages })) {

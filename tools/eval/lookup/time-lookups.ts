@@ -1,5 +1,4 @@
 import path from "node:path"
-import Sqlite from "libsql"
 import { databaseOver } from "@/db/database"
 import { dictionaryOver } from "@/db/dictionary-queries"
 import { lookUpWords } from "@/lib/lookup/words"
@@ -7,7 +6,7 @@ import { median, percentile } from "@/lib/numbers"
 import { readSentences } from "@/tools/cli/lookup-scorer"
 import { millisecondsOf } from "@/tools/eval/suite"
 import { command } from "@/tools/node/command"
-import { statementRunner } from "@/tools/node/database"
+import { connectTo } from "@/tools/node/database"
 
 const SENTENCE_LENGTH = { least: 28, most: 32 }
 /** How many other sentences are looked up before each timing. */
@@ -18,7 +17,7 @@ const ODD_CHARACTERS = "'\"%_😀\ud800"
 /** Run by `bench.ts` in a process of its own, so that it can be without a JIT. */
 command(async () => {
   const [file, cases] = process.argv.slice(2)
-  const run = statementRunner(new Sqlite(file))
+  const run = connectTo(file)
   let queries = 0
   const db = databaseOver((sql, params) => {
     queries++
