@@ -100,6 +100,20 @@ describe.each([
   })
 })
 
+test("Latin on its side beside a column does not turn the picture", async () => {
+  const rows = [
+    { lines: ["Traditional"], size: 30, at: { x: 190, y: 35 } },
+    { lines: ["Restaurant"], size: 30, at: { x: 190, y: 175 } },
+  ]
+  const sign = await turnedPixels(await picture(rows, 380, 210), 90)
+  const column = await picture([{ lines: ["料理店"], size: 56, vertical: true }], 210, 380)
+  const data = sign.data.map((byte, at) => Math.min(byte, column.data[at]))
+  expect(await recognise({ ...sign, data })).toMatchObject({
+    text: expect.stringContaining("料理店"),
+    turn: 0,
+  })
+})
+
 describe("one or two characters", () => {
   test.each([..."一二三十口力入静かつ", "川口"])("%s alone in the box", async (text) => {
     expect(await textIn(await picture([{ lines: [text], size: 56 }], 160, 110))).toBe(text)

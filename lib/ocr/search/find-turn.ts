@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit/math"
 import { TURNS, type Turn } from "@/lib/geometry/turn"
-import { textnessOf } from "@/lib/ocr/classify/line-classifier"
+import { type Appearance, textnessOf } from "@/lib/ocr/classify/line-classifier"
 import { inkOf } from "@/lib/ocr/core/ink"
 import { glyphsOf } from "@/lib/ocr/core/text-line"
 import { turnedPixels } from "@/lib/ocr/core/turn"
@@ -30,7 +30,7 @@ export async function readAtBestTurn(given: Omit<Job, "ink">): Promise<Attempt> 
     const job = further === 0 ? likelyJob : await jobAt(turn)
     const found = further === 0 ? likelySurvey : await survey(job)
     const worthOf = (lines: Scored[]) =>
-      holdsJapanese(lines) ? sumBy(lines, gainOf) * Math.exp(TURN.oddsPower * logOdds) : 0
+      sumBy(lines.filter(holdsJapanese), gainOf) * Math.exp(TURN.oddsPower * logOdds)
     // Progress would start again with each turn.
     const first = await readFirst(job, found, index === 0 ? given.onProgress : undefined)
     // Rivals cost more than a first reading, so an unlikely turn has to earn them.
@@ -59,11 +59,18 @@ function plausibleTurns(lines: CandidateLine[]): { further: Turn; logOdds: numbe
       sumBy(
         lines,
         ({ appearance }) =>
-          textnessOf(appearance) * Math.log(appearance.turns[index] + TURN.leastProbability),
+          voteOf(appearance) * Math.log(appearance.turns[index] + TURN.leastProbability),
       ),
   )
   const best = Math.max(...evidence)
   return TURNS.map((further, index) => ({ further, logOdds: evidence[index] - best }))
     .filter(({ further, logOdds }) => further === 0 || logOdds > Math.log(TURN.worthTrying))
     .sort((a, b) => b.logOdds - a.logOdds)
+}
+
+/** A line counts as far as it looks like print, and less for each part of it that is Latin. */
+function voteOf(appearance: Appearance): number {
+  const latin = sumBy(appearance.steps, (step) => step.latin)
+  const print = latin + sumBy(appearance.steps, (step) => step.japanese)
+  return print && textnessOf(appearance) * (1 - ((1 - TURN.latinVote) * latin) / print)
 }

@@ -36,6 +36,8 @@ export const REPEAT = {
 export const TURN = {
   /** How many times likelier than each other the likely turn is, before the print is seen. */
   likelyOdds: 20,
+  /** Against a Japanese line's. Beside columns, Latin is printed on its side. */
+  latinVote: 0.3,
   /** No line rules a turn out by itself. */
   leastProbability: 0.002,
   /** A turn is tried if it has this share of the best one's odds. */

@@ -55,10 +55,8 @@ test("a misread line leads at its place although it is not chosen, and a crack i
 
 test("an invented glyph does not make Latin print count as Japanese", () => {
   const line = lineOf("OPEN口", 0, 0)
-  expect(holdsJapanese([scored(line)])).toBe(true)
-  expect(holdsJapanese([scored(line, (text) => (text === "口" ? INVENTED : likely(1)))])).toBe(
-    false,
-  )
+  expect(holdsJapanese(scored(line))).toBe(true)
+  expect(holdsJapanese(scored(line, (text) => (text === "口" ? INVENTED : likely(1))))).toBe(false)
 })
 
 test.each([

@@ -61,11 +61,9 @@ export function leadersAmong(pool: Scored[]): Scored[] {
 }
 
 /** Latin print counts only beside Japanese, and a wall's cracks do not count at all. */
-export function holdsJapanese(lines: Scored[]): boolean {
-  return lines.some((line) =>
-    glyphsOf(line).some(
-      ({ text }, index) => isJapanese(text) && line.verdicts[index].invented < CHOICE.japanese,
-    ),
+export function holdsJapanese(line: Scored): boolean {
+  return glyphsOf(line).some(
+    ({ text }, index) => isJapanese(text) && line.verdicts[index].invented < CHOICE.japanese,
   )
 }
 
