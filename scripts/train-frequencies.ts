@@ -12,7 +12,7 @@ import { recordTrained } from "@/tools/build/manifest"
 import { command, report } from "@/tools/node/command"
 import { openNodeDatabase } from "@/tools/node/database"
 import { FREQUENCY_TABLE } from "@/tools/node/paths"
-import { isProper, readMozc } from "@/tools/train/names/mozc"
+import { isProper, MOZC_CLASS, readMozc } from "@/tools/train/names/mozc"
 import { asTrainingInput, fetchPackage, MOZC } from "@/tools/train/names/packages"
 
 /**
@@ -21,31 +21,44 @@ import { asTrainingInput, fetchPackage, MOZC } from "@/tools/train/names/package
  */
 const COST = { rarest: 8500, perLevel: 800, perClassShare: 300 }
 
+/** JMdict takes some thousands of names from JMnedict, and keeps their numbers. */
+const FIRST_NAME_ID = 5_000_000
+
 function levelOf(cost: number): number {
   return Math.min(FREQUENCY_LEVELS - 1, Math.ceil((COST.rarest - cost) / COST.perLevel))
 }
 
 command(async () => {
-  const listed = new Set<string>()
+  const [listed, ofWords] = [new Set<string>(), new Set<string>()]
   const entries = await openNodeDatabase()
-    .select({ spellings: words.spellings, readings: words.readings })
+    .select({ id: words.id, spellings: words.spellings, readings: words.readings })
     .from(words)
-  for (const { spellings, readings } of entries) {
+  for (const { id, spellings, readings } of entries) {
     for (const reading of unpackWritings(readings)) {
-      for (const { text } of [...unpackWritings(spellings), reading])
-        listed.add(frequencyKey(text, reading.text))
+      for (const { text } of [...unpackWritings(spellings), reading]) {
+        const key = frequencyKey(text, reading.text)
+        listed.add(key)
+        if (id < FIRST_NAME_ID) ofWords.add(key)
+      }
     }
   }
-  const mozc = readMozc(await fetchPackage(MOZC)).filter((word) => !isProper(word))
+  const mozc = readMozc(await fetchPackage(MOZC))
   const classSizes = countBy(mozc, ({ first }) => first)
-  const largest = Math.max(...Object.values(classSizes))
+  const nouns = classSizes[MOZC_CLASS.noun]
   const frequencies: Frequencies = new Map()
   const raise = (key: string, level: number) => {
     if (listed.has(key) && level > (frequencies.get(key) ?? 0)) frequencies.set(key, level)
   }
-  for (const { spelling, reading, cost, first } of mozc) {
-    const level = levelOf(cost + COST.perClassShare * Math.log(largest / classSizes[first]))
-    raise(`${spelling}\t${reading}`, level)
+  for (const word of mozc) {
+    const { spelling, reading, cost, first } = word
+    const level = levelOf(cost + COST.perClassShare * Math.log(nouns / classSizes[first]))
+    const key = `${spelling}\t${reading}`
+    // A name's frequency tells two names of one spelling apart, and says nothing of a word.
+    if (isProper(word)) {
+      if (!ofWords.has(key)) raise(key, level)
+      continue
+    }
+    raise(key, level)
     // Mozc counts お皿 as a prefix and 皿.
     for (const prefix of "おご") raise(`${prefix}${spelling}\t${prefix}${reading}`, level - 1)
   }
