@@ -215,6 +215,8 @@ const NOUN_WITH_SURU = [...SURU_RULES, ...verb({ potential: "でき" })].map(asV
 
 export const PARADIGMS: Paradigm[] = [
   { classes: ["v1", "v1-s"], ending: "る", after: ICHIDAN_STEM_END, rules: ICHIDAN_RULES },
+  { classes: ["v1"], ending: "る", after: ICHIDAN_STEM_END, rules: [NASAL_PLAIN] },
+  { classes: ["vs-i"], ending: "る", rules: [{ ...NASAL_PLAIN, before: "のじだ" }] },
   { classes: ["v1-s"], ending: "れる", rules: NASAL_NEGATIVES },
   { classes: ["v1"], ending: "える", after: AFTER_KANJI, rules: [rule("ゆる", ["attributive"])] },
   { classes: ["v1"], ending: "れる", after: AFTER_KANJI, rules: [rule("るる", ["attributive"])] },
@@ -270,7 +272,11 @@ export const PARADIGMS: Paradigm[] = [
     ending: "ない",
     rules: [...politeNegatives(""), ...politeNegatives("あり")],
   },
-  { classes: ["ends-nai"], ending: "らない", rules: politeNegatives("り") },
+  {
+    classes: ["ends-nai"],
+    ending: "らない",
+    rules: [...politeNegatives("り"), ...slurredAs(["んない", ...lengthened("んね")])],
+  },
   { classes: ["ends-nai"], ending: "かない", rules: politeNegatives("き") },
 ]
 

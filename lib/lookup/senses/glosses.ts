@@ -20,6 +20,8 @@ const STOP_WORDS = new Set(
 )
 const BRACKETS = / ?\([^)]*\)+/g
 
+export const withoutBrackets = (gloss: string) => gloss.replace(BRACKETS, "")
+
 export function wordsOfGloss(gloss: string): string[] {
   return (gloss.toLowerCase().match(/[a-z]{2,}/g) ?? []).filter((word) => !STOP_WORDS.has(word))
 }
@@ -48,7 +50,7 @@ export function profileOf(vectors: GlossVectors, { gloss }: Sense): GlossProfile
   const vector = zeroVector()
   for (const word of words) addWordVector(vectors, word, vector)
   const profile = {
-    key: hashOf(gloss.slice(0, 2).join().replace(BRACKETS, "")),
+    key: hashOf(withoutBrackets(gloss.slice(0, 2).join())),
     stems: words.map((word) => hashOf(word.slice(0, SENSES.stemLength))),
     vector: normalise(vector),
   }

@@ -1,4 +1,4 @@
-import { isKatakana, toHiragana } from "wanakana"
+import { isHiragana, isKatakana, toHiragana } from "wanakana"
 import { categoryOf, isCommon, isSpelling, USAGE } from "@/lib/dictionary/form-features"
 import { readingFits, type StoredSense, type StoredWord } from "@/lib/dictionary/stored-word"
 import { hasKanji } from "@/lib/japanese/characters"
@@ -12,7 +12,7 @@ export type Found = Span & { match: Match; word: StoredWord }
 /** What a kana word with no label is taken for, before any particle that is spelt alike: して. */
 const BASIC_WORDS = ["為る", "有る", "居る", "成る", "無い", "下さい", "出来る", "来る", "事", "物"]
 const GRAMMATICAL = ["particle", "auxiliary", "copula"]
-const UNLIKELY_STEPS = ["potential", "imperative"]
+const UNLIKELY_STEPS = ["potential", "imperative", "causative"]
 const HONORIFIC = /^[おご]$/
 
 function folded(kana: string): string {
@@ -80,8 +80,11 @@ function preferencesFor(printed: string, { hint, keywords }: Token): Preference[
       ({ word }) => printed.length > 1 && BASIC_WORDS.includes(word.spellings[0]?.text),
       (found) =>
         printed.length === 1 && isOf(found, HONORIFIC.test(printed) ? ["prefix"] : GRAMMATICAL),
-      isCommonForm,
+      // もやし is a word in its own right, though 燃やす is commoner.
+      (found) =>
+        isCommonForm(found) || (printed.length > 2 && !found.match.inflection && isAsUsual(found)),
       ({ match }) => !isPast && !match.inflection,
+      isCommonForm,
       isAsUsual,
     ]
   }
@@ -90,6 +93,7 @@ function preferencesFor(printed: string, { hint, keywords }: Token): Preference[
     // A keyword is enough to tell a rare suffix from a common noun.
     (found) => keywords.length === 0 && isCommonForm(found),
     isAsUsual,
+    isLikelyForm,
     (found) => (found.match.inflection ? isPast : !isPast && isOf(found, ["noun"])),
   ]
 }
@@ -108,7 +112,7 @@ export function resolveToken(text: string, token: Token, all: Found[]): Found[] 
             found.match.inflection &&
             found.end < end &&
             found.end - start > found.match.stemLength &&
-            !hasKanji(text.slice(found.end, end)),
+            isHiragana(text.slice(found.end, end)),
         )
   if (spanning.length === 0) return "is not in the dictionary"
 

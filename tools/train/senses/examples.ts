@@ -5,6 +5,7 @@ import type { Sense } from "@/lib/dictionary/types"
 import type { WordMatch } from "@/lib/lookup/core/types"
 import { type Context, contextsOf } from "@/lib/lookup/senses/context"
 import { glossFeature, senseFeaturesOf } from "@/lib/lookup/senses/features"
+import { withoutBrackets } from "@/lib/lookup/senses/glosses"
 import { type GlossVectors, packSenseModel } from "@/lib/lookup/senses/model"
 import { lookUpWords } from "@/lib/lookup/words"
 import { withoutLongBrackets } from "@/lib/results/wording"
@@ -26,7 +27,8 @@ export type SenseExample = {
 type Label = {
   start: number
   entryIds: number[]
-  fits: (sense: Sense) => boolean
+  /** Those of an entry's senses that the label allows. */
+  allowed: (senses: Sense[]) => Sense[]
   /** What the labeller calls the sense. */
   keywords: string[]
 }
@@ -39,6 +41,15 @@ const INDEXED_SENTENCE = z.object({
   ),
 })
 
+/** A keyword in brackets counts only if no sense has it outside them. */
+function sensesNamedBy(keywords: string[], senses: Sense[]): Sense[] {
+  const named = senses.filter((sense) => hasKeyword(sense, keywords))
+  const outright = named.filter(({ gloss }) =>
+    hasKeyword({ gloss: gloss.map(withoutBrackets) }, keywords),
+  )
+  return outright.length > 0 ? outright : named
+}
+
 async function everydayTexts(dictionary: Dictionary): Promise<LabelledText[]> {
   return (await loadEverydayTexts(dictionary)).map(({ text, heldOut, words }) => ({
     text,
@@ -49,7 +60,7 @@ async function everydayTexts(dictionary: Dictionary): Promise<LabelledText[]> {
       .map(({ start, entryId, otherIds = [], keywords }) => ({
         start,
         entryIds: [entryId, ...otherIds],
-        fits: (sense: Sense) => hasKeyword(sense, keywords),
+        allowed: (senses: Sense[]) => sensesNamedBy(keywords, senses),
         keywords,
       })),
   }))
@@ -71,8 +82,10 @@ async function indexedSentences(file: string): Promise<LabelledText[]> {
       start,
       entryIds: [entryId],
       keywords: [],
-      fits: (sense: Sense) =>
-        !isObscure(sense) && sense.gloss[0].toLowerCase().includes(meaning[0]),
+      allowed: (senses: Sense[]) =>
+        senses.filter(
+          (sense) => !isObscure(sense) && sense.gloss[0].toLowerCase().includes(meaning[0]),
+        ),
     })),
   }))
 }
@@ -81,8 +94,9 @@ function senseCandidates(
   vectors: GlossVectors,
   word: WordMatch,
   context: Context,
-  { fits }: Label,
+  { allowed }: Label,
 ) {
+  const right = allowed(word.entry.senses)
   const addFeatures = senseFeaturesOf(vectors, word, context)
   return word.entry.senses.map((sense, rank): SenseOption => {
     const features: number[] = []
@@ -91,12 +105,12 @@ function senseCandidates(
       features.push(feature)
       values.push(value)
     })
-    return { features, values, isRight: fits(sense) }
+    return { features, values, isRight: right.includes(sense) }
   })
 }
 
-function glossCandidates({ entry }: WordMatch, { fits, keywords }: Label): SenseOption[] {
-  const [sense, other] = entry.senses.filter(fits)
+function glossCandidates({ entry }: WordMatch, { allowed, keywords }: Label): SenseOption[] {
+  const [sense, other] = allowed(entry.senses)
   if (!sense || other) return []
   return sense.gloss.map((gloss) => ({
     features: [glossFeature(entry.id, sense, gloss)],
