@@ -49,7 +49,7 @@ export const PRIOR = {
   /** By GAP: a word may wrap over a line's end, and signs space their letters out. */
   acrossGap: [0, -1, -2.5],
   /** 左 右 is two buttons, where 氏 名 is one label. */
-  spreadPair: -3,
+  spreadPair: -5,
   /** By UNKNOWN, in its order. */
   unknown: [-10, -8, -8, -8, -2, -8, -6],
 } as const
@@ -64,7 +64,7 @@ export const DOUBT = {
   /** Training with a margin spreads the scores. Divided by this, they give honest probabilities. */
   temperature: 1.5,
   /** A runner-up with this share of the chosen word's probability makes a close call. */
-  closeShare: 0.03,
+  closeShare: 0.027,
   /** The same for another reading of the same entry, which is often right too: あした and あす. */
   closeShareInEntry: 0.75,
   /** A name, or a form that JMdict does not list, needs this probability to be offered. */

@@ -15,6 +15,8 @@ const IN_CONTEXT = [
   ["パンを薄く切った", "切", /^to cut/],
   ["タクシーを降りた", "降り", /get off|alight/],
   ["山を降りた", "降り", /descend/],
+  ["本がある", "ある", /^to be\b/],
+  ["何をしていますか", "して", /^to do\b/],
   ["この時計は値段が高い", "高い", /expensive/],
   ["傘が5本ある", "本", /counter/],
   ["本を読む", "本", /book/],
@@ -50,7 +52,7 @@ test("a vulgar sense does not lead although JMdict lists it first", async () => 
 })
 
 test("the context changes the order of a word's senses, and loses none", async () => {
-  const glossesOf = ({ entry }) => entry.senses.map(({ gloss }) => gloss.join()).sort()
+  const glossesOf = ({ entry }) => entry.senses.map(({ gloss }) => gloss.toSorted().join()).sort()
   const alone = glossesOf(await rowOf("切る", "切"))
   const around = fc.array(fc.constantFrom("水を", "電話を", "。", "\n", "😀", "紙を", " "), {
     maxLength: 6,

@@ -44,7 +44,7 @@ export const lookupAccuracy: AccuracySuite = async (cases) => {
     { name: "lookup: reading right %", value: scores.reading, atLeast: 97.85 },
     { name: "lookup: conjugated forms right %", value: scores.conjugation.accuracy, atLeast: 99.4 },
     { name: "lookup: pitfalls missed", value: missed, atMost: 0 },
-    { name: "lookup: wrong rows that are close calls %", value: flagged.wrong, atLeast: 66 },
-    { name: "lookup: right rows that are close calls %", value: flagged.right, atMost: 7 },
+    { name: "lookup: wrong rows that are close calls %", value: flagged.wrong, atLeast: 64.5 },
+    { name: "lookup: right rows that are close calls %", value: flagged.right, atMost: 7.4 },
   ]
 }

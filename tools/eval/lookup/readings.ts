@@ -41,13 +41,13 @@ export const readingsAccuracy: AccuracySuite = async (cases) => {
   const { everyday, prose, stations, towns, surnames } = sets
   return [
     { name: "readings: everyday reading right %", value: everyday.reading, atLeast: 98.1 },
-    { name: "readings: everyday meaning shown %", value: everyday.meaning, atLeast: 95.3 },
-    { name: "readings: everyday texts with no fault %", value: everyday.texts, atLeast: 83.2 },
+    { name: "readings: everyday meaning shown %", value: everyday.meaning, atLeast: 96.1 },
+    { name: "readings: everyday texts with no fault %", value: everyday.texts, atLeast: 84.7 },
     { name: "readings: prose reading right %", value: prose.reading, atLeast: 98.5 },
     { name: "readings: stations right %", value: stations.reading, atLeast: 98.8 },
     { name: "readings: towns right %", value: towns.reading, atLeast: 99.6 },
     { name: "readings: surnames right %", value: surnames.reading, atLeast: 95.6 },
-    { name: "readings: misread rows that are close calls %", value: flagged.wrong, atLeast: 59 },
+    { name: "readings: misread rows that are close calls %", value: flagged.wrong, atLeast: 61 },
     { name: "readings: right rows that are close calls %", value: flagged.right, atMost: 10 },
   ]
 }

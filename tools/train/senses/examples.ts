@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array"
 import { z } from "zod"
 import type { Dictionary } from "@/lib/dictionary/dictionary"
 import { isObscure } from "@/lib/dictionary/stored-word"
@@ -10,7 +11,7 @@ import { type GlossVectors, packSenseModel } from "@/lib/lookup/senses/model"
 import { lookUpWords } from "@/lib/lookup/words"
 import { withoutLongBrackets } from "@/lib/results/wording"
 import { readJsonLines } from "@/tools/node/json-lines"
-import { loadEverydayTexts } from "@/tools/train/everyday/load"
+import { type EverydayWord, loadEverydayTexts } from "@/tools/train/everyday/load"
 import { hasKeyword } from "@/tools/train/everyday/resolve"
 import { SENSE_TRAINING } from "./tuning"
 
@@ -50,20 +51,28 @@ function sensesNamedBy(keywords: string[], senses: Sense[]): Sense[] {
   return outright.length > 0 ? outright : named
 }
 
+function labelOf({ start, entryId, otherIds = [], keywords }: EverydayWord): Label {
+  return {
+    start,
+    entryIds: [entryId, ...otherIds],
+    allowed: (senses) =>
+      keywords.length > 0 ? sensesNamedBy(keywords, senses) : senses.slice(0, 1),
+    keywords,
+  }
+}
+
+/**
+ * A word is mostly left unmarked when its first sense is meant. Without those uses, ある would be
+ * learnt as "to happen". They are guesses, so they count for less and are never scored.
+ */
 async function everydayTexts(dictionary: Dictionary): Promise<LabelledText[]> {
-  return (await loadEverydayTexts(dictionary)).map(({ text, heldOut, words }) => ({
-    text,
-    heldOut,
-    importance: 1,
-    labels: words
-      .filter(({ keywords }) => keywords.length > 0)
-      .map(({ start, entryId, otherIds = [], keywords }) => ({
-        start,
-        entryIds: [entryId, ...otherIds],
-        allowed: (senses: Sense[]) => sensesNamedBy(keywords, senses),
-        keywords,
-      })),
-  }))
+  return (await loadEverydayTexts(dictionary)).flatMap(({ text, heldOut, words }) => {
+    const [marked, unmarked] = partition(words.map(labelOf), ({ keywords }) => keywords.length > 0)
+    return [
+      { text, heldOut, importance: 1, labels: marked },
+      { text, heldOut: false, importance: SENSE_TRAINING.unmarkedImportance, labels: unmarked },
+    ]
+  })
 }
 
 /** Their sense numbers are of an older JMdict, so they count for less and attest no obscure sense. */

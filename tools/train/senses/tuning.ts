@@ -9,6 +9,8 @@ export const SENSE_TRAINING = {
   initialAccumulator: 1,
   /** What a label of the Tanaka Corpus counts for, beside an everyday text's. */
   indexedImportance: 0.25,
+  /** The same for the first sense of an everyday word that has no keyword. */
+  unmarkedImportance: 0.3,
   /** Only an entry's first labels are taken, or 彼女 would be learnt a thousand times. */
   indexedUsesOfEntry: 40,
   /** Smaller weights are left out of the file. */
