@@ -11,12 +11,12 @@ import { vocabularyInputs } from "@/tools/train/scenes/vocabulary"
 import { writeClassifierExamples } from "@/tools/train/scorer/classifier-examples"
 
 const SCENES: SceneSet[] = [
-  { split: "training", count: 5000, seed: 11 },
+  { split: "training", count: 12_000, seed: 11 },
   {
     split: "training",
-    count: 3000,
+    count: 8000,
     seed: 12,
-    kinds: ["lone", "wayfinding", "lone", "wayfinding", "empty"],
+    kinds: ["lone", "wayfinding", "empty", "lone", "wayfinding", "empty", "banner"],
   },
 ]
 

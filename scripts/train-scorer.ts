@@ -17,12 +17,12 @@ import { scorerExamplesOf } from "@/tools/train/scorer/scorer-examples"
 
 /** The classifier has seen none of these. */
 const SCENES: SceneSet[] = [
-  { split: "training", count: 1000, seed: 21 },
+  { split: "training", count: 3500, seed: 21 },
   {
     split: "training",
-    count: 1400,
+    count: 4500,
     seed: 22,
-    kinds: ["lone", "empty", "lone", "banner", "empty", "wayfinding", "bubble"],
+    kinds: ["lone", "empty", "banner", "lone", "empty", "banner", "wayfinding", "empty", "bubble"],
   },
 ]
 

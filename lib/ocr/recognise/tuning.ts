@@ -21,7 +21,7 @@ export const CROPS = {
 
 export const SECOND_PASS = {
   /** It is for a line with a character less sure than this. Scratches pass for short lines. */
-  below: { long: 0.7, short: 0.99 },
+  below: { long: 0.85, short: 0.99 },
   /** Or for one that may have left a character out. */
   mostLeftOut: 0.1,
   /** Or for repeated digits, which are miscounted with full confidence: 500000. */

@@ -28,7 +28,7 @@ export const CHOICE = {
   /** A glyph that is likelier than this to be invented is dropped. */
   stray: 0.7,
   /** The box needs one Japanese glyph that is less likely than this to be invented. */
-  japanese: 0.2,
+  japanese: 0.1,
   /** Of having no error, for a line of one glyph. */
-  sure: 0.88,
+  sure: 0.92,
 }

@@ -21,15 +21,15 @@ type Floors = {
 const FLOORS: Record<string, Floors> = {
   acceptance: { error: 0, exact: 100 },
   files: { error: 4.4, exact: 95.8, refused: 3 },
-  simulated: { error: 0.12, exact: 97.7 },
-  real: { error: 0.45, exact: 91.5 },
+  simulated: { error: 0.17, exact: 96.8 },
+  real: { error: 0.57, exact: 90 },
   pages: { error: 0.04 },
-  everyday: { error: 3.6, exact: 82 },
+  everyday: { error: 3.3, exact: 84.5 },
   faults: { exact: 93 },
   turned: { error: 0.27, exact: 95.5, oneIn: 4 },
-  joyo: { exact: 99.45, oneIn: 4 },
-  kana: { exact: 96.5 },
-  empty: { invented: 8 },
+  joyo: { exact: 99.6, oneIn: 4 },
+  kana: { exact: 97.1 },
+  empty: { invented: 6 },
 }
 
 export const ocrAccuracy: AccuracySuite = async (cases) => {

@@ -82,5 +82,5 @@ function someShape(line: Line, random: Random): CropShape {
   const short = { ...CROPS.second, pitch: EXAMPLES.shortPitch }
   const first = isShort ? short : line.vertical ? CROPS.column : CROPS.row
   const shape = random.chance(EXAMPLES.shareOfSecondPasses) ? CROPS.second : first
-  return { ...shape, pitch: shape.pitch * random.between(0.9, 1.25) }
+  return { ...shape, pitch: shape.pitch * random.between(...EXAMPLES.pitchRange) }
 }

@@ -19,20 +19,20 @@ export const LEAST_GAIN = 0.7
  */
 export const STAGES = {
   layers: {
-    lines: 19_000,
+    lines: 42_000,
     seed: 1,
     epochs: 1,
-    batchesPerUpdate: 3,
+    batchesPerUpdate: 5,
     rate: 0.0025,
     classifierRate: 0.008,
     pullBack: 0.0012,
     keptChange: 0.8,
   },
   head: {
-    lines: 26_000,
+    lines: 52_000,
     seed: 3,
     epochs: 3,
-    batchesPerUpdate: 8,
+    batchesPerUpdate: 12,
     rate: 0.0012,
     classifierRate: 0.012,
     pullBack: 0.0012,
@@ -65,6 +65,8 @@ export const EXAMPLES = {
   shareOfLone: 0.12,
   shareOfSecondPasses: 0.25,
   shortPitch: 25,
+  /** A line that is found too thick has its glyphs narrowed as much. */
+  pitchRange: [0.75, 1.25] as const,
 }
 
 export const DRILLS = {

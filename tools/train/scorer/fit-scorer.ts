@@ -4,7 +4,7 @@ import { Random } from "@/tools/train/random"
 import { INVENTED, RIGHT } from "./labels"
 import type { LabelledHypothesis } from "./scorer-examples"
 
-const ROUNDS = { invented: 70, right: 60, exact: 60 }
+const ROUNDS = { invented: 140, right: 100, exact: 100 }
 /** A hard scene gives many hypotheses and a long line many glyphs, and neither may drown the rest. */
 const MOST = { hypothesesAScene: 12, glyphsAHypothesis: 5 }
 

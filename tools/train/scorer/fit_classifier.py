@@ -14,7 +14,7 @@ from torch.nn import functional as F
 
 HEIGHT, STEP, SCRIPTS, TURNS = 24, 8, 4, 4
 JAPANESE, LATIN, HANGUL, UNCLEAR = 1, 2, 3, -1
-BATCHES, STEPS_A_BATCH, RATE, MOMENTUM, DECAY = 9000, 640, 0.015, 0.9, 0.03
+BATCHES, STEPS_A_BATCH, RATE, MOMENTUM, DECAY = 30000, 640, 0.015, 0.9, 0.03
 # How often a strip is drawn, against one of Japanese: Hangul is rare, and bare ground is easy.
 HANGUL_WEIGHT, GROUND_WEIGHT = 2.5, 0.5
 # The widths of the windows that are cut from the strips, in steps. The first holds one glyph.
