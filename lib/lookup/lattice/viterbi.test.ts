@@ -34,6 +34,8 @@ test.each([
   ["何 before a particle", "何が見えるの", "何", "なに"],
   ["何 before the copula", "あの音は何だろう", "何", "なん"],
   ["a destination", "快速 小田原行", "行", "ゆき"],
+  ["the better known of two names", "山手線", "山", "やまのてせん"],
+  ["a slurred る", "何食べんの", "食", "たべん"],
 ])("reads %s: %s", async (_, text, printed, said) => {
   expect((await rowFor(text, printed))?.surfaceReading).toBe(said)
 })
