@@ -18,14 +18,16 @@ export function leafOf<Key extends string | number>(
 
 /** Gradient-boosted trees, with their features numbered, since a lookup by name at each node is slow. */
 export function forestOf(trees: Tree[]): Forest {
-  const names: string[] = []
+  const numbers = new Map<string, number>()
   const numbered = (tree: Tree): Tree<number> => {
     if (typeof tree === "number") return tree
     const [name, threshold, low, high] = tree
-    if (!names.includes(name)) names.push(name)
-    return [names.indexOf(name), threshold, numbered(low), numbered(high)]
+    const number = numbers.get(name) ?? numbers.size
+    numbers.set(name, number)
+    return [number, threshold, numbered(low), numbered(high)]
   }
   const numberedTrees = trees.map(numbered)
+  const names = [...numbers.keys()]
 
   return (features, shared = {}) => {
     const values = names.map((name) => features[name] ?? shared[name])
